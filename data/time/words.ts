@@ -1,0 +1,47 @@
+import { format } from 'date-fns/format';
+
+import { countOf } from '../text/plural';
+import { type Day, dayToLocalDate, daysBetween } from './day';
+import { DAY, HOUR, type Instant, MINUTE } from './instant';
+
+const dayPatterns = {
+  weekday: 'EEE d MMM',
+  weekdayAndYear: 'EEE d MMM yyyy',
+  withYear: 'd MMM yyyy',
+  short: 'd MMM',
+  date: 'd',
+  month: 'MMM',
+} as const;
+
+/** "Sat 6 Mar" by default. */
+export const formatDay = (day: Day, pattern: keyof typeof dayPatterns = 'weekday'): string =>
+  format(dayToLocalDate(day), dayPatterns[pattern]);
+
+const nearbyDayNames: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** "Today · Sat 6 Mar", or just the date when it is further away. */
+export function formatDayFrom(today: Day, day: Day): string {
+  const name = nearbyDayNames[daysBetween(today, day)];
+  return name ? `${name} · ${formatDay(day)}` : formatDay(day);
+}
+
+/** "5–8 Mar" or "28 Feb – 2 Mar", with the year when it is not this one. */
+export function formatDayRange(first: Day, last: Day, today: Day): string {
+  const end = formatDay(last, last.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
+  if (first === last) return end;
+  return first.slice(0, 7) === last.slice(0, 7)
+    ? `${formatDay(first, 'date')}–${end}`
+    : `${formatDay(first, 'short')} – ${end}`;
+}
+
+/** "33 min", "2 h 30 min" or "3 days". */
+export function formatDuration(length: number): string {
+  if (length >= DAY) return countOf(Math.round(length / DAY), 'day');
+  const hours = Math.floor(length / HOUR);
+  const minutes = Math.floor((length % HOUR) / MINUTE);
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+export const formatAge = (then: Instant, now: Instant): string =>
+  now - then < MINUTE ? 'just now' : `${formatDuration(now - then)} ago`;

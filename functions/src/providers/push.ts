@@ -1,0 +1,8 @@
+import type { Device } from '@/data/account/device';
+
+export interface PushSender {
+  /** A device belongs to the user who registered it last. */
+  register(device: Device, userId: string): Promise<void>;
+  unregister(device: Device, userId: string): Promise<void>;
+  send(userIds: string[], title: string, body: string, urgent: boolean): Promise<void>;
+}
