@@ -1,0 +1,33 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'com.awayside.app';
+const NAVY = '#1F3D63';
+
+const config: ExpoConfig = {
+  name: 'Awayside',
+  slug: 'awayside',
+  scheme: 'awayside',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
+  plugins: [
+    'expo-font',
+    'expo-localization',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: NAVY },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,34 @@
+const { escapeRegExp } = require('es-toolkit');
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const REQUIRED_SETTINGS = {
+  EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+  EXPO_PUBLIC_FUNCTIONS_REGION: process.env.EXPO_PUBLIC_FUNCTIONS_REGION,
+};
+
+const missing = Object.keys(REQUIRED_SETTINGS).filter((name) => !REQUIRED_SETTINGS[name]);
+if (missing.length > 0) {
+  throw new Error(`Awayside cannot be built without ${missing.join(', ')}. See .env.example.`);
+}
+
+const holdsSettings = ({ output }) =>
+  output.some(({ data }) => Object.values(REQUIRED_SETTINGS).some((it) => data.code.includes(it)));
+
+// A release build writes the settings into api/settings.ts, but Metro's cache key leaves them out.
+// Were that module cached, a build for production could get the settings of the last test build.
+const withoutSettings = (store) => ({
+  get: (key) => store.get(key),
+  set: async (key, module) => (holdsSettings(module) ? undefined : store.set(key, module)),
+  clear: () => store.clear(),
+});
+
+const config = getDefaultConfig(__dirname);
+config.cacheStores = config.cacheStores.map(withoutSettings);
+config.resolver.blockList.push(
+  new RegExp(`^${escapeRegExp(path.join(__dirname, 'out'))}($|[\\\\/])`),
+);
+
+module.exports = config;
