@@ -1,0 +1,44 @@
+import { type CallableFunction, type CallableRequest, onCall } from 'firebase-functions/https';
+import type { ZodType } from 'zod';
+
+import { type SignedInUser, VERIFIED_EMAIL_CLAIM } from '@/data/account/signIn';
+
+import { refusal } from './refusal';
+import type { Services } from './services';
+
+export type Callable<Output> = CallableFunction<unknown, Promise<Output>>;
+
+function validInput<Input>(schema: ZodType<Input>, data: unknown): Input {
+  const result = schema.safeParse(data);
+  if (result.success) return result.data;
+  throw refusal('invalid-argument', result.error.issues[0]?.message ?? 'Check what you entered');
+}
+
+async function signedInUser({ db }: Services, { auth }: CallableRequest): Promise<SignedInUser> {
+  const email: unknown = auth?.token[VERIFIED_EMAIL_CLAIM];
+  if (!auth || typeof email !== 'string') throw refusal('unauthenticated', 'Sign in to carry on.');
+
+  // A token outlives its account by up to an hour.
+  const mark = await db.collection('deletedAccounts').doc(auth.uid).get();
+  if (mark.exists) throw refusal('unauthenticated', 'This account has been deleted.');
+
+  return { uid: auth.uid, email };
+}
+
+export function publicCallable<Input, Output>(
+  schema: ZodType<Input>,
+  handler: (input: Input, request: CallableRequest<unknown>) => Promise<Output>,
+): Callable<Output> {
+  return onCall(async (request) => handler(validInput(schema, request.data), request));
+}
+
+export function signedInCallable<Input, Output>(
+  services: Services,
+  schema: ZodType<Input>,
+  handler: (input: Input, user: SignedInUser) => Promise<Output>,
+): Callable<Output> {
+  return onCall(async (request) => {
+    const user = await signedInUser(services, request);
+    return handler(validInput(schema, request.data), user);
+  });
+}

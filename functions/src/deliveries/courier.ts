@@ -1,0 +1,19 @@
+import type { Services } from '../services';
+import type { Message } from './storedDelivery';
+
+/** Takes a message to one recipient, so that each succeeds or fails alone. */
+export type Courier = (recipient: string) => Promise<void>;
+
+/** Gives nothing where the message's channel has no provider. */
+export async function courierFor(
+  services: Services,
+  { channel, title, body, urgent }: Message,
+): Promise<Courier | undefined> {
+  if (channel === 'mail') {
+    const mail = await services.mail();
+    return (to) => mail.send({ to, subject: title, text: body });
+  }
+  const push = await services.push();
+  if (!push) return undefined;
+  return (uid) => push.send([uid], title, body, urgent);
+}

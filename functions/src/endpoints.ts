@@ -1,0 +1,39 @@
+import { setGlobalOptions } from 'firebase-functions/options';
+
+import { deviceSchema } from '@/data/account/device';
+import { codeAttemptSchema, codeRequestSchema } from '@/data/account/signIn';
+import type { Clock } from '@/data/time/instant';
+
+import { type Callable, publicCallable, signedInCallable } from './callable';
+import { createServices } from './createServices';
+import { type DeliveryTrigger, deliveryTrigger } from './deliveries/trigger';
+import { registerDevice, unregisterDevice } from './devices/registration';
+import { functionsLocation, signInSecret, smtpUrl } from './settings';
+import { requestCode } from './sign-in/requestCode';
+import { verifyCode } from './sign-in/verifyCode';
+
+type Endpoints = {
+  requestSignInCode: Callable<null>;
+  verifySignInCode: Callable<{ token: string }>;
+  registerDevice: Callable<null>;
+  unregisterDevice: Callable<null>;
+  sendDelivery: DeliveryTrigger;
+};
+
+export function createEndpoints(now: Clock): Endpoints {
+  // An endpoint reads these as it is defined, so they come first.
+  setGlobalOptions({ region: functionsLocation, secrets: [smtpUrl, signInSecret] });
+  const services = createServices(now);
+
+  return {
+    requestSignInCode: publicCallable(codeRequestSchema, (input) => requestCode(services, input)),
+    verifySignInCode: publicCallable(codeAttemptSchema, (input) => verifyCode(services, input)),
+    registerDevice: signedInCallable(services, deviceSchema, (device, { uid }) =>
+      registerDevice(services, device, uid),
+    ),
+    unregisterDevice: signedInCallable(services, deviceSchema, (device, { uid }) =>
+      unregisterDevice(services, device, uid),
+    ),
+    sendDelivery: deliveryTrigger(services),
+  };
+}

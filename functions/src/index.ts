@@ -1,0 +1,9 @@
+import { createEndpoints } from './endpoints';
+
+export const {
+  requestSignInCode,
+  verifySignInCode,
+  registerDevice,
+  unregisterDevice,
+  sendDelivery,
+} = createEndpoints(Date.now);
