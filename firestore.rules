@@ -1,0 +1,131 @@
+rules_version = '2';
+
+// Whatever is not allowed here belongs to the server alone. See docs/access.md.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // Only the sign-in function issues this claim.
+    function isSignedIn() {
+      return request.auth != null && request.auth.token.get('verifiedEmail', null) is string;
+    }
+
+    function isUser(uid) {
+      return isSignedIn() && request.auth.uid == uid;
+    }
+
+    function hasExactly(data, fields) {
+      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+    }
+
+    function isText(value, shortest, longest) {
+      return value is string && value.size() >= shortest && value.size() <= longest;
+    }
+
+    function isNumber(value, least, most) {
+      return value is number && value >= least && value <= most;
+    }
+
+    match /users/{uid} {
+      // A token outlives its account by up to an hour.
+      function isDeleted() {
+        return exists(/databases/$(database)/documents/deletedAccounts/$(uid));
+      }
+
+      function isPhoneOrBlank(value) {
+        return value is string && value.matches('([+][1-9][0-9]{1,14})?');
+      }
+
+      function isProfile(data) {
+        return hasExactly(data,
+            ['displayName', 'phoneE164', 'dietary', 'emergencyName', 'emergencyPhoneE164'])
+          && isText(data.displayName, 1, 80)
+          && isPhoneOrBlank(data.phoneE164)
+          && isText(data.dietary, 0, 500)
+          && isText(data.emergencyName, 0, 80)
+          && isPhoneOrBlank(data.emergencyPhoneE164);
+      }
+
+      allow get: if isUser(uid) && !isDeleted();
+      allow create, update: if isUser(uid) && isProfile(request.resource.data) && !isDeleted();
+
+      match /trips/{tripId} {
+        allow read: if isUser(uid);
+      }
+    }
+
+    match /trips/{tripId} {
+      // Fails, and so refuses, for anyone who is not a member.
+      function access() {
+        return get(/databases/$(database)/documents/users/$(request.auth.uid)/trips/$(tripId)).data;
+      }
+
+      function isAdmin() {
+        return isSignedIn() && 'admins' in access().keys;
+      }
+
+      function writesAsSelf(uid) {
+        return isUser(uid) && request.resource.data.memberId == access().memberId;
+      }
+
+      match /records/{recordId} {
+        allow read: if isSignedIn() && resource.data.readers.hasAny(access().keys);
+      }
+
+      match /log/{seq} {
+        allow read: if isAdmin();
+      }
+
+      match /seen/{uid} {
+        function isMarker(data) {
+          return hasExactly(data, ['memberId', 'upTo']) && data.upTo is int && data.upTo >= 0;
+        }
+
+        // The user comes first, which spares them a billed look-up.
+        allow get: if isUser(uid) || isAdmin();
+        allow list: if isAdmin();
+        allow create: if writesAsSelf(uid) && isMarker(request.resource.data);
+        allow update: if writesAsSelf(uid) && isMarker(request.resource.data)
+          && request.resource.data.upTo >= resource.data.upTo;
+      }
+
+      match /headcounts/{headcountId}/answers/{uid} {
+        function isAnswer(data) {
+          return hasExactly(data, ['memberId', 'answer', 'at'])
+            && data.answer in ['here', 'away']
+            && data.at == request.time;
+        }
+
+        function isBeingAsked() {
+          let id = 'headcount.' + headcountId;
+          let headcount = get(/databases/$(database)/documents/trips/$(tripId)/records/$(id)).data;
+          return headcount.closedAt == null
+            && headcount.audience.hasAny(access().keys)
+            && headcount.createdBy != access().memberId;
+        }
+
+        allow get: if isUser(uid) || isAdmin();
+        allow list: if isAdmin();
+        allow create, update: if writesAsSelf(uid) && isAnswer(request.resource.data)
+          && isBeingAsked();
+      }
+
+      match /pings/{uid} {
+        function isSharing() {
+          return isSignedIn() && access().sharesLocation == true;
+        }
+
+        // No fix can be out by more than half the way round the world.
+        function isPing(data) {
+          return hasExactly(data, ['memberId', 'lat', 'lng', 'accuracyM', 'at'])
+            && isNumber(data.lat, -90, 90)
+            && isNumber(data.lng, -180, 180)
+            && isNumber(data.accuracyM, 0, 20000000)
+            && data.at == request.time;
+        }
+
+        allow read: if isSharing();
+        allow create, update: if writesAsSelf(uid) && isPing(request.resource.data) && isSharing();
+        allow delete: if isUser(uid);
+      }
+    }
+  }
+}
