@@ -18,8 +18,14 @@ export function createSmtpSender(url: string, from: string): MailSender {
 
   return {
     async send({ to, subject, text }): Promise<void> {
-      // Given as a string, `to` would be read as a list of addresses.
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      await transport.sendMail({
+        from,
+        // A plain string would be read as a list of addresses.
+        to: { name: '', address: to },
+        // Mail apps decode whatever follows "=?" in a header.
+        subject: subject.replaceAll('=?', '= ?'),
+        text,
+      });
     },
   };
 }

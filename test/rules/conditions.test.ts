@@ -1,0 +1,63 @@
+import { deleteDoc, getDoc, getDocs, setDoc } from 'firebase/firestore';
+
+import { docAs, setUpRules, store, verdict } from './support/rules';
+import { access, answer, headcount, keyOf, marker, memberIdOf, ping, TRIP } from './support/world';
+
+setUpRules();
+
+const MARKER = `${TRIP}/seen/traveller`;
+const ANSWER = `${TRIP}/headcounts/coach/answers/traveller`;
+const PING = `${TRIP}/pings/traveller`;
+
+const mine = (path) => docAs('traveller', path);
+
+test.each([MARKER, ANSWER])('its user can read %s before it exists', async (path) => {
+  expect((await getDoc(mine(path))).exists()).toBe(false);
+});
+
+test.each([
+  [6, 'allowed'],
+  [5, 'allowed'],
+  [4, 'refused'],
+])('moving a read marker from 5 to %i is %s', async (upTo, expected) => {
+  await store({ [MARKER]: { ...marker('traveller'), upTo: 5 } });
+  expect(await verdict(setDoc(mine(MARKER), { ...marker('traveller'), upTo }))).toBe(expected);
+});
+
+describe.each([
+  ['a first answer', null],
+  ['a changed answer', { ...answer('traveller'), answer: 'away' }],
+])('%s to a headcount', (_, earlier) => {
+  test.each([
+    ['of everyone', 'allowed', headcount()],
+    ['that names them', 'allowed', headcount({ audience: ['group:golf', keyOf('traveller')] })],
+    ['of other people', 'refused', headcount({ audience: ['group:golf', keyOf('other')] })],
+    ['that has closed', 'refused', headcount({ closedAt: 1 })],
+    ['that they asked', 'refused', headcount({ createdBy: memberIdOf('traveller') })],
+    ['that does not exist', 'refused', null],
+  ])('%s is %s', async (_, expected, asked) => {
+    await store({ [`${TRIP}/records/headcount.coach`]: asked, [ANSWER]: earlier });
+    expect(await verdict(setDoc(mine(ANSWER), answer('traveller')))).toBe(expected);
+  });
+});
+
+describe.each(['traveller', 'coadmin'])('a %s who has stopped sharing their location', (role) => {
+  beforeEach(() =>
+    store({
+      'users/traveller/trips/dublin': { ...access('traveller', role), sharesLocation: false },
+      [PING]: ping('traveller'),
+      [`${TRIP}/pings/owner`]: ping('owner'),
+    }),
+  );
+
+  test('sees no one', async () => {
+    expect(await verdict(getDoc(mine(`${TRIP}/pings/owner`)))).toBe('refused');
+    expect(await verdict(getDocs(mine(PING).parent))).toBe('refused');
+  });
+
+  test('can take their position away, but not send another', async () => {
+    expect(await verdict(setDoc(mine(PING), ping('traveller')))).toBe('refused');
+    expect(await verdict(deleteDoc(mine(PING)))).toBe('allowed');
+    expect(await verdict(setDoc(mine(PING), ping('traveller')))).toBe('refused');
+  });
+});
