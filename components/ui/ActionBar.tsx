@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme';
+
+import type { Action } from './ActionButton';
+import { Glyph } from './Glyph';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+type Props = { actions: readonly Required<Action>[]; label?: string };
+
+/** The admin's shortcuts, for a Page's footer. */
+export function ActionBar({ actions, label = 'Admin actions' }: Props): ReactElement {
+  return (
+    <View role="toolbar" aria-label={label} style={styles.bar}>
+      {actions.map((action) => (
+        <Tappable
+          key={action.label}
+          label={action.label}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
+          <Glyph icon={action.icon} size="large" />
+          <Words variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.word}>
+            {action.label}
+          </Words>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', margin: -space.sm },
+  action: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  word: { fontSize: 12, lineHeight: 16 },
+});

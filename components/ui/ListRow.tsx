@@ -1,0 +1,76 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { space, themedStyles, useLargeText } from '@/theme';
+
+import { Glyph } from './Glyph';
+import { RowWords, type RowWordsProps } from './RowWords';
+import { Tappable, type TappableProps } from './Tappable';
+
+export type ListRowProps = RowWordsProps &
+  Pick<TappableProps, 'label' | 'role' | 'aria-checked' | 'disabled' | 'onLongPress'> & {
+    leading?: ReactNode;
+    /** A tag or figure at the right, pressed and read as part of the row. */
+    status?: ReactNode;
+    /** Buttons at the right, kept outside the row's own button. */
+    trailing?: ReactNode;
+    chevron?: boolean;
+    hairline?: boolean;
+    onPress?: () => void;
+  };
+
+export function ListRow({
+  title,
+  alert,
+  detail,
+  tone,
+  children,
+  leading,
+  status,
+  trailing,
+  onPress,
+  chevron = Boolean(onPress && !status && !trailing),
+  hairline = true,
+  ...control
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const largeText = useLargeText();
+  const content = (
+    <>
+      {leading}
+      <RowWords title={title} alert={alert} detail={detail} tone={tone}>
+        {largeText && status ? <View style={styles.statusBelow}>{status}</View> : null}
+        {children}
+      </RowWords>
+      {!largeText && status}
+      {chevron && <Glyph icon={ChevronRight} tone="quiet" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, hairline && styles.hairline]}>
+      {onPress ? (
+        <Tappable onPress={() => onPress()} style={styles.main} {...control}>
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  hairline: { borderBottomWidth: 1, borderBottomColor: palette.hairline },
+  main: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 10,
+  },
+  statusBelow: { alignItems: 'flex-start' },
+}));

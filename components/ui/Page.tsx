@@ -1,0 +1,75 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { space, Surface, themedStyles, usePalette } from '@/theme';
+
+import { EdgeSpace } from './EdgeSpace';
+import { KeyboardClear } from './KeyboardClear';
+
+type Props = {
+  /** A TitleBar or a HeaderBand. Each makes its own room for the status bar. */
+  header?: ReactNode;
+  /** Lets a tall header scroll away, so that a form keeps room above the keyboard. */
+  headerScrolls?: boolean;
+  /** Stays in view between the header and the body, as a SegmentBar should. */
+  pinned?: ReactNode;
+  /** Turn off for a body that is its own list. It then fills the page, with no gutters. */
+  scroll?: boolean;
+  /** Buttons or an ActionBar, under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  surface?: 'page' | 'band';
+  children?: ReactNode;
+};
+
+export function Page({
+  header = <EdgeSpace edge="top" />,
+  headerScrolls,
+  pinned,
+  scroll = true,
+  footer,
+  surface = 'page',
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { isDark } = usePalette(surface);
+  return (
+    <Surface name={surface} style={styles.fill}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <KeyboardClear>
+        {!(scroll && headerScrolls) && header}
+        {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            bounces={!headerScrolls}
+            contentContainerStyle={styles.scrolled}
+          >
+            {headerScrolls && header}
+            <View style={styles.body}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <EdgeSpace edge="bottom" />
+      </KeyboardClear>
+    </Surface>
+  );
+}
+
+const block = { gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.md };
+
+const useStyles = themedStyles((palette) => ({
+  fill: { flex: 1 },
+  scrolled: { flexGrow: 1 },
+  pinned: block,
+  body: { ...block, flexGrow: 1, paddingBottom: space.lg },
+  footer: {
+    ...block,
+    gap: space.sm,
+    paddingBottom: space.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+}));

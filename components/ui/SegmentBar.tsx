@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { corner, themedStyles } from '@/theme';
+
+import { CountBadge } from './CountBadge';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+export type Segment<T extends string> = {
+  value: T;
+  label: string;
+  /** How many new things wait there. */
+  count?: number;
+};
+
+type Props<T extends string> = {
+  segments: readonly Segment<T>[];
+  value: T;
+  onChange: (value: T) => void;
+};
+
+const RIM = 3;
+
+/** Five segments fit the narrowest phone. The bar scrolls only when large text needs it to. */
+export function SegmentBar<T extends string>({
+  segments,
+  value,
+  onChange,
+}: Props<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.track}
+      contentContainerStyle={styles.segments}
+    >
+      {segments.map(({ value: own, label, count }) => (
+        <Tappable
+          key={own}
+          role="tab"
+          label={count ? `${label}, ${count} new` : label}
+          aria-selected={own === value}
+          onPress={() => onChange(own)}
+          style={styles.segment}
+        >
+          <View style={[styles.face, own === value && styles.chosen]}>
+            <Words variant="label" tone={own === value ? 'text' : 'quiet'}>
+              {label}
+            </Words>
+            {count ? <CountBadge count={count} /> : null}
+          </View>
+        </Tappable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderRadius: corner.control,
+    backgroundColor: palette.deepWell,
+  },
+  segments: { flexGrow: 1, paddingHorizontal: RIM },
+  segment: { flexGrow: 1, paddingVertical: RIM },
+  face: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: RIM,
+    paddingHorizontal: 2,
+    borderRadius: corner.control - RIM,
+  },
+  chosen: { backgroundColor: palette.ground },
+}));

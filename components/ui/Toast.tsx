@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, space, Surface } from '@/theme';
+
+import { type Action, ActionButton } from './ActionButton';
+import { EdgeSpace } from './EdgeSpace';
+import { useAnnouncement } from './useAnnouncement';
+import { Words } from './Words';
+
+type Props = { message: string; action?: Action };
+
+const ABOVE_FOOTER = 84;
+
+/** Floats over the screen, clear of its footer. Whoever shows it decides for how long. */
+export function Toast({ message, action }: Props): ReactElement {
+  useAnnouncement(message);
+  return (
+    <View style={styles.place}>
+      <Surface name="inverse" role="alert" style={styles.toast}>
+        <Words variant="label" style={styles.message}>
+          {message}
+        </Words>
+        {action && <ActionButton compact {...action} />}
+      </Surface>
+      <EdgeSpace edge="bottom" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    bottom: ABOVE_FOOTER,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    borderRadius: corner.control + space.xs,
+  },
+  message: { flex: 1, padding: space.md },
+});
