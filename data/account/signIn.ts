@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { withoutSpaces } from '../text/spaces';
+
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
 
@@ -7,9 +9,6 @@ export const SIGN_IN_CODE_MINUTES = 10;
 export const VERIFIED_EMAIL_CLAIM = 'verifiedEmail';
 
 export type SignedInUser = { uid: string; email: string };
-
-// Pasted text brings invisible format characters along with its spaces.
-const withoutSpaces = (text: string): string => text.replace(/[\s\p{Cf}]/gu, '');
 
 export const emailSchema = z
   .string()

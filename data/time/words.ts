@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { countOf } from '../text/plural';
 import { type Day, dayToLocalDate, daysBetween } from './day';
 import { DAY, HOUR, type Instant, MINUTE } from './instant';
+import { wallTimeAt } from './zoned';
 
 const dayPatterns = {
   weekday: 'EEE d MMM',
@@ -16,6 +17,12 @@ const dayPatterns = {
 /** "Sat 6 Mar" by default. */
 export const formatDay = (day: Day, pattern: keyof typeof dayPatterns = 'weekday'): string =>
   format(dayToLocalDate(day), dayPatterns[pattern]);
+
+/** "Sat 6 Mar 15:10", as clocks in the zone show it. */
+export function formatMoment(instant: Instant, zone: string): string {
+  const { day, time } = wallTimeAt(instant, zone);
+  return `${formatDay(day)} ${time}`;
+}
 
 const nearbyDayNames: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 

@@ -1,0 +1,57 @@
+import { isAdmin, memberWithAccount } from '../people/members';
+import type { Member } from '../people/records';
+import type { Instant } from '../time/instant';
+import type { Decision, Outside, ServerCommand, Who } from './command';
+import { commands, isCommandName } from './commands';
+import { idsFrom } from './ids';
+import type { Operation } from './protocol';
+import type { TripRecords } from './records';
+import { type Refusal, refuse } from './refusal';
+
+/** Whose operation it is, and whether the server itself issued it. */
+export type Sender = { uid?: string; isServer: boolean };
+
+/** An operation that is well formed and that its sender may run. */
+export type Admitted = {
+  actor: Member | undefined;
+  gather(outside: Outside): Promise<unknown>;
+  decide(moment: { now: Instant; seq: number; facts?: unknown }): Decision | Refusal;
+};
+
+function checkRole(who: Who, sender: Sender, actor: Member | undefined): Refusal | undefined {
+  if (who === 'anyone') return undefined;
+  if (who === 'server') return sender.isServer ? undefined : refuse('The app cannot do that');
+  if (!actor) return refuse('You are not on this trip');
+  if (who === 'owner' && actor.role !== 'owner') return refuse('Only the owner can do that');
+  if (who === 'admin' && !isAdmin(actor.role)) return refuse('Only organisers can do that');
+  return undefined;
+}
+
+/** The one way in for an operation, on the phone and on the server. */
+export function admit(
+  records: TripRecords,
+  { id, name, input, madeAt }: Operation,
+  sender: Sender,
+): Admitted | Refusal {
+  if (!isCommandName(name)) return refuse('Update the app to do that');
+  const command: ServerCommand = commands[name];
+
+  const actor = sender.uid === undefined ? undefined : memberWithAccount(records, sender.uid);
+  const forbidden = checkRole(command.who, sender, actor);
+  if (forbidden) return forbidden;
+
+  const { data, error } = command.input.safeParse(input);
+  const [issue] = error?.issues ?? [];
+  if (issue)
+    return refuse(
+      issue.message,
+      issue.path.findLast((part) => typeof part === 'string'),
+    );
+
+  return {
+    actor,
+    gather: async (outside) => command.gather?.(outside, data),
+    decide: ({ now, seq, facts }) =>
+      command.decide(records, data, { actor, facts, now, madeAt, seq, newId: idsFrom(id) }),
+  };
+}

@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+
+import { itineraryCommands } from '../itinerary/commands';
+import { peopleCommands } from '../people/commands';
+import { tripCommands } from '../trips/commands';
+import { announcementCommands } from '../updates/announcementCommands';
+import { headcountCommands } from '../updates/headcountCommands';
+
+/** Names are stored in outboxes and in the log, so a command keeps its name for good. */
+export const commands = {
+  ...tripCommands,
+  ...peopleCommands,
+  ...itineraryCommands,
+  ...announcementCommands,
+  ...headcountCommands,
+};
+
+type Commands = typeof commands;
+
+export type CommandName = keyof Commands;
+export type InputOf<Name extends CommandName> = z.output<Commands[Name]['input']>;
+
+export type OfflineCommandName = {
+  [Name in CommandName]: Commands[Name]['waitsOffline'] extends true ? Name : never;
+}[CommandName];
+export type ServerCommandName = Exclude<CommandName, OfflineCommandName>;
+
+/** A command's name with an input that fits it. */
+export type Order<Name extends CommandName = CommandName> = {
+  [N in Name]: { name: N; input: InputOf<N> };
+}[Name];
+
+export const isCommandName = (name: string): name is CommandName => Object.hasOwn(commands, name);

@@ -1,0 +1,40 @@
+import {
+  applyChanges,
+  noRecords,
+  recordAt,
+  type RecordRef,
+  type Stamp,
+  type TripRecord,
+  type TripRecords,
+} from './records';
+
+/** Tells those who could read some records that they no longer can. */
+export type Drop = { kind: 'drop'; id: string; targets: RecordRef[] };
+
+/** A document of a trip's records collection, with the last operation of the commit it came in. */
+export type RecordDocument = (TripRecord | Drop) & Stamp & { operationId: string };
+
+/** Confirmed records, complete up to the commit that `cursor` numbers. */
+export type Copy = { cursor: number; records: TripRecords };
+
+export const emptyCopy: Copy = { cursor: 0, records: noRecords };
+
+/** Brings a copy up to date, on a phone or a server. Documents may repeat or come in any order. */
+export function catchUp(copy: Copy, documents: RecordDocument[]): Copy {
+  let { cursor } = copy;
+  const put: TripRecord[] = [];
+  const drops: (Drop & Stamp)[] = [];
+
+  for (const { operationId: _operationId, ...document } of documents) {
+    cursor = Math.max(cursor, document.seq);
+    if (document.kind === 'drop') drops.push(document);
+    else if (document.seq > (recordAt(copy.records, document)?.seq ?? 0)) put.push(document);
+  }
+
+  const records = applyChanges(copy.records, { put });
+  // Someone who lost one key to a record but holds another gets both with the same number.
+  const remove = drops.flatMap(({ seq, targets }) =>
+    targets.filter((target) => seq > (recordAt(records, target)?.seq ?? Infinity)),
+  );
+  return { cursor, records: applyChanges(records, { remove }) };
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+/** A member holds keys, and a record lists the keys that may read it. */
+export type Key = 'all' | 'admins' | `member:${string}`;
+
+export const EVERYONE: Key = 'all';
+export const ADMINS: Key = 'admins';
+
+export const memberKey = (memberId: string): Key => `member:${memberId}`;
+
+export const keySchema = z.custom<Key>(
+  (value) => typeof value === 'string' && /^(all|admins|member:[0-9a-f-]{1,64})$/.test(value),
+);
+
+export const opens = (keys: readonly Key[], readers: readonly Key[]): boolean =>
+  keys.some((key) => readers.includes(key));

@@ -1,0 +1,16 @@
+import type { RecordRef } from './records';
+
+export const documentName = ({ kind, id }: { kind: string; id: string }): string => `${kind}.${id}`;
+
+/** Where the documents that both phone and server know lie in Firestore. */
+export const paths = {
+  profile: (uid: string): string => `users/${uid}`,
+  accessList: (uid: string): string => `users/${uid}/trips`,
+  access: (uid: string, tripId: string): string => `users/${uid}/trips/${tripId}`,
+  records: (tripId: string): string => `trips/${tripId}/records`,
+  record: (tripId: string, ref: RecordRef): string =>
+    `trips/${tripId}/records/${documentName(ref)}`,
+  seen: (tripId: string, uid: string): string => `trips/${tripId}/seen/${uid}`,
+  answers: (tripId: string, headcountId: string): string =>
+    `trips/${tripId}/headcounts/${headcountId}/answers`,
+};

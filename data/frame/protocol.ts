@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { instantSchema } from '../time/instant';
+import { operationIdSchema } from './ids';
+import type { Refusal } from './refusal';
+
+export const MAX_OPERATIONS_PER_CALL = 50;
+
+export const operationSchema = z.object({
+  id: operationIdSchema,
+  name: z.string().max(64),
+  input: z.unknown(),
+  madeAt: instantSchema,
+});
+
+/** One use of a command. However often it is sent, it lands once. */
+export type Operation = z.infer<typeof operationSchema>;
+
+export const commandCallSchema = z.object({
+  tripId: operationIdSchema,
+  /** By the same clock as each `madeAt`, which lets the server correct them. */
+  sentAt: instantSchema,
+  operations: z
+    .array(operationSchema)
+    .min(1)
+    .max(MAX_OPERATIONS_PER_CALL, `Send at most ${MAX_OPERATIONS_PER_CALL} changes at a time`),
+});
+
+export type CommandCall = z.infer<typeof commandCallSchema>;
+
+/** `visibleAt` is the commit in which the sender will see it, or 0 if they can read none of it. */
+export type Verdict = { status: 'done'; visibleAt: number } | ({ status: 'refused' } & Refusal);
+
+/** In the order sent. The list ends at an operation that crashed, so that order is kept. */
+export type Outcome = Verdict | { status: 'crashed' };

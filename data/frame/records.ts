@@ -1,0 +1,69 @@
+import type { Item } from '../itinerary/records';
+import type { Contact, Emergency, Member, Stay } from '../people/records';
+import type { Invite, Trip } from '../trips/records';
+import type { Announcement, Headcount, HeadcountResult, Notice } from '../updates/records';
+import type { Key } from './keys';
+
+export type TripRecord =
+  | Trip
+  | Invite
+  | Member
+  | Contact
+  | Stay
+  | Emergency
+  | Item
+  | Announcement
+  | Headcount
+  | HeadcountResult
+  | Notice;
+
+export type Kind = TripRecord['kind'];
+export type RecordOf<K extends Kind> = Extract<TripRecord, { kind: K }>;
+export type RecordRef = { kind: Kind; id: string };
+
+/** What the server adds on storing a record. One that only a phone has decided may lack it. */
+export type Stamp = { seq: number; readers: Key[] };
+
+export type Table<R = TripRecord> = Readonly<Record<string, R & Partial<Stamp>>>;
+
+/** A trip, or the part that one member may read. A change replaces only the tables it touches. */
+export type TripRecords = { readonly [K in Kind]: Table<RecordOf<K>> };
+
+export type Changes = { put?: TripRecord[]; remove?: RecordRef[] };
+
+export const noRecords: TripRecords = {
+  trip: {},
+  invite: {},
+  member: {},
+  contact: {},
+  stay: {},
+  emergency: {},
+  item: {},
+  announcement: {},
+  headcount: {},
+  headcountResult: {},
+  notice: {},
+};
+
+export const allRecords = (records: TripRecords): Table[string][] =>
+  Object.values(records).flatMap((table: Table) => Object.values(table));
+
+/** Also answers for a kind that only a newer server knows. */
+export const recordAt = (
+  records: Partial<Record<Kind, Table>>,
+  { kind, id }: RecordRef,
+): Table[string] | undefined => records[kind]?.[id];
+
+export function applyChanges(
+  records: TripRecords,
+  { put = [], remove = [] }: Changes,
+): TripRecords {
+  if (put.length + remove.length === 0) return records;
+  const touched: Partial<Record<Kind, Record<string, TripRecord>>> = {};
+  const tableOf = (kind: Kind): Record<string, TripRecord> =>
+    (touched[kind] ??= { ...records[kind] });
+
+  for (const record of put) tableOf(record.kind)[record.id] = record;
+  for (const { kind, id } of remove) delete tableOf(kind)[id];
+  return { ...records, ...touched } as TripRecords;
+}

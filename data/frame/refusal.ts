@@ -1,0 +1,7 @@
+/** Why something cannot be done, in the user's words, and the form field at fault if one is. */
+export type Refusal = { refusal: string; field?: string };
+
+export const refuse = (refusal: string, field?: string): Refusal =>
+  field ? { refusal, field } : { refusal };
+
+export const isRefusal = (value: object): value is Refusal => 'refusal' in value;

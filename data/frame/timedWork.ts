@@ -1,0 +1,28 @@
+import type { Instant } from '../time/instant';
+import { nextStatusChange } from '../trips/status';
+import type { Order } from './commands';
+import type { TripRecords } from './records';
+
+export type TimedOrder = Order & { dueAt: Instant };
+
+const statusChanges = (records: TripRecords): TimedOrder[] =>
+  Object.values(records.trip).flatMap((trip) => {
+    const dueAt = nextStatusChange(trip);
+    return dueAt === undefined ? [] : [{ name: 'trip.advance', input: {}, dueAt }];
+  });
+
+const resultsToStore = (records: TripRecords): TimedOrder[] =>
+  Object.values(records.headcount).flatMap(({ id, closedAt }) =>
+    closedAt === null || records.headcountResult[id]
+      ? []
+      : [{ name: 'headcount.storeResult', input: { headcountId: id }, dueAt: closedAt }],
+  );
+
+/** The commands that the server owes a trip. Each goes from the list once it has run. */
+export const timedWork = (records: TripRecords): TimedOrder[] =>
+  [statusChanges, resultsToStore].flatMap((job) => job(records));
+
+export function nextDueAt(records: TripRecords): Instant | null {
+  const times = timedWork(records).map(({ dueAt }) => dueAt);
+  return times.length === 0 ? null : Math.min(...times);
+}

@@ -1,0 +1,24 @@
+import { ADMINS, EVERYONE, type Key, memberKey } from '../frame/keys';
+import type { TripRecords } from '../frame/records';
+import { isAdmin } from './members';
+import type { Member, Role } from './records';
+
+/** A user's way into one trip. The rules trust it, so only the server writes it. */
+export type Access = { memberId: string; role: Role; keys: Key[]; sharesLocation: boolean };
+
+export const keysOf = ({ id, role }: Member): Key[] =>
+  isAdmin(role) ? [EVERYONE, memberKey(id), ADMINS] : [EVERYONE, memberKey(id)];
+
+export function accessByUser(records: TripRecords): Map<string, Access> {
+  const byUser = new Map<string, Access>();
+  for (const member of Object.values(records.member)) {
+    if (member.uid === null || member.rsvp !== 'joined') continue;
+    byUser.set(member.uid, {
+      memberId: member.id,
+      role: member.role,
+      keys: keysOf(member),
+      sharesLocation: member.shareLocation,
+    });
+  }
+  return byUser;
+}

@@ -1,0 +1,77 @@
+import { compact, union } from 'es-toolkit';
+import { z } from 'zod';
+
+import { serverCommand } from '../frame/command';
+import { recordIdSchema } from '../frame/ids';
+import { withoutMember } from '../frame/kinds';
+import { refuse } from '../frame/refusal';
+import { CODE_REFUSED, inviteAdmits } from '../trips/invite';
+import { inviteOf } from '../trips/trip';
+import { postedBy } from '../updates/posted';
+import { MAX_MEMBERS } from './members';
+import { newMember, withProfile } from './person';
+
+// The server's own, so that nobody can try codes except through the callable that limits guesses.
+const join = serverCommand({
+  input: z.object({ code: z.string() }),
+  who: 'server',
+  gather: (outside) => outside.caller(),
+  decide(records, { code }, { actor, facts: person, now, newId }) {
+    if (!person) return refuse('Finish your profile first');
+    if (!inviteAdmits(inviteOf(records), { code, uid: person.uid, now }))
+      return refuse(CODE_REFUSED);
+    if (actor) return {};
+    if (Object.keys(records.member).length >= MAX_MEMBERS) {
+      return refuse(`This trip is full: it already has ${MAX_MEMBERS} people`);
+    }
+    return { put: withProfile(records, newMember(newId(), person, 'traveller'), person) };
+  },
+});
+
+const carryProfile = serverCommand({
+  input: z.object({}),
+  who: 'server',
+  gather: (outside) => outside.caller(),
+  decide: (records, _input, { actor, facts: person }) =>
+    actor && person ? { put: withProfile(records, actor, person) } : {},
+});
+
+const setRole = serverCommand({
+  input: z.object({ memberId: recordIdSchema, role: z.enum(['coadmin', 'traveller']) }),
+  who: 'admin',
+  decide(records, { memberId, role }, context) {
+    const member = records.member[memberId];
+    if (!member) return refuse('That person is no longer on this trip');
+    if (member.role === 'owner') return refuse('The owner’s role cannot be changed');
+    if (member.role === role) return {};
+    return {
+      put: [
+        { ...member, role },
+        { kind: 'notice', ...postedBy(context), memberId, topic: 'role', role },
+      ],
+    };
+  },
+});
+
+const remove = serverCommand({
+  input: z.object({ memberId: recordIdSchema }),
+  who: 'admin',
+  decide(records, { memberId }) {
+    const member = records.member[memberId];
+    if (!member) return {};
+    if (member.role === 'owner') return refuse('The owner cannot be removed');
+    const changes = withoutMember(records, memberId);
+    const barred = Object.values(records.invite).map((invite) => ({
+      ...invite,
+      barredUids: union(invite.barredUids, compact([member.uid])),
+    }));
+    return { ...changes, put: [...changes.put, ...barred] };
+  },
+});
+
+export const peopleCommands = {
+  'member.join': join,
+  'member.carryProfile': carryProfile,
+  'member.setRole': setRole,
+  'member.remove': remove,
+};

@@ -1,0 +1,28 @@
+import type { Table, TripRecords } from '../frame/records';
+import { fold } from '../text/search';
+import type { Member, Role } from './records';
+
+export const MAX_MEMBERS = 500;
+
+export const roleNames: Record<Role, string> = {
+  owner: 'Owner',
+  coadmin: 'Co-admin',
+  traveller: 'Traveller',
+};
+
+export const isAdmin = (role: Role): boolean => role !== 'traveller';
+
+export const memberWithAccount = (records: TripRecords, uid: string): Member | undefined =>
+  Object.values(records.member).find((member) => member.uid === uid);
+
+/** Organisers come and go, but what they wrote stays. */
+export const authorName = (members: Table<Member>, memberId: string): string =>
+  members[memberId]?.name ?? 'A former organiser';
+
+export function byName(members: Member[]): Member[] {
+  // Folded once each: a collator on every comparison is slow on phones.
+  return members
+    .map((member) => ({ member, order: `${fold(member.name)} ${member.id}` }))
+    .sort((a, b) => (a.order < b.order ? -1 : 1))
+    .map(({ member }) => member);
+}

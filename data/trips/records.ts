@@ -1,0 +1,32 @@
+import type { Day } from '../time/day';
+import type { Instant } from '../time/instant';
+import type { Sport } from './sports';
+
+export type TripStatus = 'planning' | 'active' | 'completed' | 'archived';
+
+export type TripFields = {
+  name: string;
+  sport: Sport;
+  eventName: string;
+  city: string;
+  countryCode: string;
+  timeZone: string;
+  startDate: Day;
+  endDate: Day;
+};
+
+export type Trip = TripFields & {
+  kind: 'trip';
+  id: 'trip';
+  status: TripStatus;
+  createdAt: Instant;
+};
+
+export type Invite = {
+  kind: 'invite';
+  id: 'invite';
+  code: string;
+  expiresAt: Instant;
+  /** Users removed while this code stood, whom it does not let back in. */
+  barredUids: string[];
+};

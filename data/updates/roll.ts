@@ -1,0 +1,31 @@
+import { keyBy } from 'es-toolkit';
+
+import type { Table } from '../frame/records';
+import type { Member } from '../people/records';
+import type { Answer, HeadcountResult, Tally } from './records';
+
+export type RollEntry = { member: Member; answer: Answer | undefined };
+
+/** One entry for each person counted, so an answer from someone who has gone counts for nothing. */
+export function rollOf(counted: Member[], answers: Answer[]): RollEntry[] {
+  const answerOf = keyBy(answers, ({ memberId }) => memberId);
+  return counted.map((member) => ({ member, answer: answerOf[member.id] }));
+}
+
+export function tallyOf(roll: RollEntry[]): Tally {
+  const tally: Tally = { here: 0, away: 0, noAnswer: 0 };
+  for (const { answer } of roll) tally[answer?.answer ?? 'noAnswer'] += 1;
+  return tally;
+}
+
+export const totalOf = ({ here, away, noAnswer }: Tally): number => here + away + noAnswer;
+
+/** Who was in a closed count, which leaves out anyone who joined after it. */
+export const countedIn = (
+  result: HeadcountResult,
+  answers: Answer[],
+  members: Table<Member>,
+): Member[] =>
+  [...result.silentIds, ...answers.map(({ memberId }) => memberId)].flatMap(
+    (id) => members[id] ?? [],
+  );

@@ -1,0 +1,81 @@
+import { type Firestore, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import type { RecordDocument } from '@/data/frame/copy';
+import { documentName, paths } from '@/data/frame/paths';
+import type { Instant } from '@/data/time/instant';
+
+import { queueDeliveries } from '../deliveries/queueDeliveries';
+import type { Services } from '../services';
+import { unlessBeaten } from '../unlessBeaten';
+import type { Change, Ledger, Receipt } from './ledger';
+import { outsideOf } from './outside';
+
+export const TRIPS = 'trips';
+
+type Head = { seq: number; dueAt: Instant | null };
+
+// The SDK's own checks throw errors that have no status.
+const isFaultOfTheData = (error: unknown): boolean =>
+  [undefined, GrpcStatus.INVALID_ARGUMENT].includes((error as { code?: GrpcStatus }).code);
+
+function addChange(db: Firestore, batch: WriteBatch, tripId: string, change: Change): void {
+  const { seq, at, dueAt } = change;
+  const trip = db.collection(TRIPS).doc(tripId);
+  const records = db.collection(paths.records(tripId));
+
+  // Only one call can create this entry, which orders commits without a transaction.
+  batch.create(trip.collection('log').doc(String(seq)), { seq, at, operations: change.log });
+  if (seq === 1) batch.create(trip, { seq, dueAt } satisfies Head);
+  else batch.update(trip, { seq, dueAt } satisfies Head);
+
+  for (const document of change.documents) batch.set(records.doc(documentName(document)), document);
+  for (const name of change.deleted) batch.delete(records.doc(name));
+  for (const { uid, access } of change.access) {
+    const ref = db.doc(paths.access(uid, tripId));
+    if (access) batch.set(ref, access);
+    else batch.delete(ref);
+  }
+  queueDeliveries(db, batch, tripId, change.deliveries, at);
+}
+
+export function firestoreLedger(services: Pick<Services, 'db' | 'now'>): Ledger {
+  const { db } = services;
+  const receiptPath = (tripId: string, id: string): string => `${TRIPS}/${tripId}/operations/${id}`;
+
+  return {
+    async lookUp(tripId, operationIds) {
+      const [head, ...receipts] = await db.getAll(
+        db.collection(TRIPS).doc(tripId),
+        ...operationIds.map((id) => db.doc(receiptPath(tripId, id))),
+      );
+      const found = receipts.filter(({ exists }) => exists);
+      return {
+        seq: (head?.data() as Head | undefined)?.seq ?? 0,
+        receipts: new Map(found.map((receipt) => [receipt.id, receipt.data() as Receipt])),
+      };
+    },
+
+    async documentsAfter(tripId, cursor) {
+      const { docs } = await db.collection(paths.records(tripId)).where('seq', '>', cursor).get();
+      return docs.map((document) => document.data() as RecordDocument);
+    },
+
+    async commit(tripId, receipts, change) {
+      try {
+        const batch = db.batch();
+        if (change) addChange(db, batch, tripId, change);
+        for (const [id, receipt] of receipts) {
+          batch.create(db.doc(receiptPath(tripId, id)), receipt);
+        }
+        return (await unlessBeaten(batch.commit())) ? 'stored' : 'beaten';
+      } catch (error) {
+        if (!isFaultOfTheData(error)) throw error;
+        logger.error(`Firestore will not take a change to trip ${tripId}`, error);
+        return 'unfit';
+      }
+    },
+
+    outside: (tripId, user) => outsideOf(services, tripId, user),
+  };
+}

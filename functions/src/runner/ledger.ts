@@ -1,0 +1,48 @@
+import type { SignedInUser } from '@/data/account/signIn';
+import type { Outside } from '@/data/frame/command';
+import type { RecordDocument } from '@/data/frame/copy';
+import type { Delivery } from '@/data/frame/delivery';
+import type { Verdict } from '@/data/frame/protocol';
+import type { AccessChange } from '@/data/frame/settle';
+import type { Instant } from '@/data/time/instant';
+
+/** Kept as long as the trip, since an outbox can wait that long before it sends again. */
+export type Receipt = { uid: string; verdict: Verdict };
+
+/** One operation in the history. A bulk change lists only the first of its records. */
+export type LogLine = { name: string; by: string | null; records: string[]; recordCount: number };
+
+export type Change = {
+  seq: number;
+  at: Instant;
+  log: LogLine[];
+  documents: RecordDocument[];
+  /** Names of the documents to delete. */
+  deleted: string[];
+  access: AccessChange[];
+  deliveries: Delivery[];
+  dueAt: Instant | null;
+};
+
+/** Where the runner keeps trips. */
+export interface Ledger {
+  /** The trip's latest commit, 0 if there is no such trip, and which operations it has seen. */
+  lookUp(
+    tripId: string,
+    operationIds: string[],
+  ): Promise<{ seq: number; receipts: Map<string, Receipt> }>;
+
+  documentsAfter(tripId: string, cursor: number): Promise<RecordDocument[]>;
+
+  /**
+   * Stores all or nothing. It is `beaten` when another call took the number or a receipt first,
+   * and `unfit` when trying again cannot help.
+   */
+  commit(
+    tripId: string,
+    receipts: Map<string, Receipt>,
+    change?: Change,
+  ): Promise<'stored' | 'beaten' | 'unfit'>;
+
+  outside(tripId: string, user?: SignedInUser): Outside;
+}

@@ -1,0 +1,32 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+
+import type { Profile } from '@/data/account/profile';
+import type { SignedInUser } from '@/data/account/signIn';
+import type { Outside } from '@/data/frame/command';
+import { paths } from '@/data/frame/paths';
+import type { Answer } from '@/data/updates/records';
+
+import type { Services } from '../services';
+import { reserveInviteCode } from '../trips/inviteCodes';
+
+export const outsideOf = (
+  services: Pick<Services, 'db' | 'now'>,
+  tripId: string,
+  user: SignedInUser | undefined,
+): Outside => ({
+  async caller() {
+    if (!user) return undefined;
+    const profile = await services.db.doc(paths.profile(user.uid)).get();
+    return profile.exists ? { ...(profile.data() as Profile), ...user } : undefined;
+  },
+
+  unusedInviteCode: () => reserveInviteCode(services, tripId),
+
+  async answers(headcountId) {
+    const { docs } = await services.db.collection(paths.answers(tripId, headcountId)).get();
+    return docs.map((answer) => ({
+      ...(answer.data() as Answer),
+      at: (answer.get('at') as Timestamp).toMillis(),
+    }));
+  },
+});

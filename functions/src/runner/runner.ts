@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+
+import { delay, Mutex, random } from 'es-toolkit';
+import * as logger from 'firebase-functions/logger';
+import { LRUCache } from 'lru-cache';
+
+import type { SignedInUser } from '@/data/account/signIn';
+import type { Order } from '@/data/frame/commands';
+import { catchUp, type Copy, emptyCopy } from '@/data/frame/copy';
+import { operationIdFrom } from '@/data/frame/ids';
+import type { CommandCall, Operation, Outcome, Verdict } from '@/data/frame/protocol';
+import { timedWork } from '@/data/frame/timedWork';
+import type { Clock } from '@/data/time/instant';
+
+import { decideCall } from './decideCall';
+import type { Ledger, Receipt } from './ledger';
+
+const TRIPS_KEPT_WARM = 20;
+const MAX_ATTEMPTS = 100;
+const LONGEST_WAIT_MS = 150;
+
+export type Runner = {
+  /** Runs what a phone sent. */
+  runCall(call: CommandCall, user: SignedInUser): Promise<Outcome[]>;
+  /** Runs a command on the server's own authority, for a user if one is given. */
+  issue(tripId: string, order: Order, as?: { user: SignedInUser; id?: string }): Promise<Verdict>;
+  runTimedWork(tripId: string): Promise<void>;
+};
+
+type WarmTrip = { copy: Copy; queue: Mutex };
+type Source = { user?: SignedInUser; isServer: boolean };
+
+export function createRunner(ledger: Ledger, now: Clock): Runner {
+  const warmTrips = new LRUCache<string, WarmTrip>({
+    max: TRIPS_KEPT_WARM,
+    memoMethod: () => ({ copy: emptyCopy, queue: new Mutex() }),
+  });
+
+  /** Calls for one trip queue here, so that only other instances can take a number from them. */
+  async function inTurn<T>(tripId: string, work: (trip: WarmTrip) => Promise<T>): Promise<T> {
+    const trip = warmTrips.memo(tripId);
+    await trip.queue.acquire();
+    return work(trip).finally(() => trip.queue.release());
+  }
+
+  async function refresh(
+    tripId: string,
+    trip: WarmTrip,
+    operationIds: string[],
+  ): Promise<Map<string, Receipt>> {
+    const { seq, receipts } = await ledger.lookUp(tripId, operationIds);
+    if (seq < trip.copy.cursor) trip.copy = emptyCopy;
+    if (seq > trip.copy.cursor) {
+      trip.copy = catchUp(trip.copy, await ledger.documentsAfter(tripId, trip.copy.cursor));
+    }
+    return receipts;
+  }
+
+  const run = (tripId: string, operations: Operation[], source: Source): Promise<Outcome[]> =>
+    inTurn(tripId, async (trip) => {
+      const ids = operations.map(({ id }) => id);
+      for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt++) {
+        const earlier = await refresh(tripId, trip, ids);
+        const { outcomes, receipts, change } = await decideCall(operations, {
+          stored: trip.copy,
+          sender: { uid: source.user?.uid, isServer: source.isServer },
+          outside: ledger.outside(tripId, source.user),
+          now: now(),
+          earlier,
+        });
+        if (!change && receipts.size === 0) return outcomes;
+        const result = await ledger.commit(tripId, receipts, change);
+        if (result === 'unfit') return [{ status: 'crashed' }];
+        if (result === 'stored') {
+          trip.copy = catchUp(trip.copy, change?.documents ?? []);
+          return outcomes;
+        }
+        await delay(random(Math.min(attempt * 20, LONGEST_WAIT_MS)));
+      }
+      throw new Error(`Trip ${tripId} was too busy to commit to`);
+    });
+
+  const issue: Runner['issue'] = async (tripId, { name, input }, as) => {
+    const operation = { id: as?.id ?? operationIdFrom(randomUUID()), name, input, madeAt: now() };
+    const [outcome] = await run(tripId, [operation], { user: as?.user, isServer: true });
+    if (!outcome || outcome.status === 'crashed') throw new Error(`${name} crashed on ${tripId}`);
+    return outcome;
+  };
+
+  async function runDue(tripId: string, { records }: Copy): Promise<void> {
+    for (const order of timedWork(records)) {
+      if (order.dueAt <= now()) await issue(tripId, order);
+    }
+  }
+
+  return {
+    issue,
+
+    async runCall({ tripId, sentAt, operations }, user) {
+      const receivedAt = now();
+      const onServerClock = operations.map((operation) => ({
+        ...operation,
+        madeAt: receivedAt - Math.max(0, sentAt - operation.madeAt),
+      }));
+      const outcomes = await run(tripId, onServerClock, { user, isServer: false });
+      // Work that the call made due need not wait for the tick, which is there if this fails.
+      await runDue(tripId, warmTrips.memo(tripId).copy).catch(logger.error);
+      return outcomes;
+    },
+
+    async runTimedWork(tripId) {
+      const copy = await inTurn(tripId, (trip) => refresh(tripId, trip, []).then(() => trip.copy));
+      await runDue(tripId, copy);
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+
+import { commandCallSchema, type Outcome } from '@/data/frame/protocol';
+import { joinCallSchema, type Joined } from '@/data/trips/invite';
+
+import { type Callable, signedInCallable } from '../callable';
+import { runnerFor } from '../runner/runnerFor';
+import type { Services } from '../services';
+import { tick } from '../tick';
+import { carryProfile } from './carryProfile';
+import { joinTrip } from './joinTrip';
+
+const PROFILE = 'users/{uid}';
+
+export type TripEndpoints = {
+  runCommands: Callable<Outcome[]>;
+  joinTrip: Callable<Joined>;
+  carryProfile: ReturnType<typeof onDocumentUpdated<typeof PROFILE>>;
+  tickEachMinute: ScheduleFunction;
+};
+
+export const tripEndpoints = (services: Services): TripEndpoints => ({
+  runCommands: signedInCallable(services, commandCallSchema, (call, user) =>
+    runnerFor(services).runCall(call, user),
+  ),
+  joinTrip: signedInCallable(services, joinCallSchema, (call, user) =>
+    joinTrip(services, call, user),
+  ),
+  carryProfile: onDocumentUpdated<typeof PROFILE>(
+    { document: PROFILE, retry: true },
+    ({ params }) => carryProfile(services, params.uid),
+  ),
+  tickEachMinute: onSchedule('* * * * *', () => tick(services)),
+});
