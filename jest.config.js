@@ -45,8 +45,10 @@ module.exports = {
       ),
       setupFiles: ['<rootDir>/test/setup/storage.ts', '<rootDir>/test/setup/nativeModules.ts'],
     },
-    nodeProject('rules', ['test/rules']),
-    nodeProject('functions', ['test/functions']),
+    ...['rules', 'functions'].map((name) => ({
+      ...nodeProject(name, [`test/${name}`]),
+      setupFiles: ['<rootDir>/test/setup/emulators.ts'],
+    })),
     nodeProject('release', ['test/release']),
   ],
 };

@@ -1,0 +1,25 @@
+import { rm } from 'node:fs/promises';
+
+import { run } from '../process/programs';
+import { fromRoot } from '../process/root';
+import { runCommand } from '../process/shutdown';
+import { seedSamples } from '../samples';
+import { stackFor, stackServices, withStack } from '../stack';
+
+runCommand(async () => {
+  const stack = stackFor('screens');
+  const filters = process.argv.slice(2);
+
+  await withStack(stack, { web: true }, async () => {
+    await seedSamples(stackServices(stack));
+    if (filters.length === 0) await rm(fromRoot('out/screens'), { recursive: true, force: true });
+    // One at a time, since every picture is of the same people and trips.
+    await run(
+      ['playwright', 'test', ...filters, '--project=light', '--project=dark', '--workers=1'],
+      {
+        env: { AWAYSIDE_PORT: String(stack.ports.app) },
+      },
+    );
+  });
+  console.log('The pictures are in out/screens/.');
+});

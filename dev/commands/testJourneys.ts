@@ -1,0 +1,32 @@
+import { takeWhile, without } from 'es-toolkit';
+import { readdirSync } from 'node:fs';
+
+import { Problem } from '../process/problem';
+import { run } from '../process/programs';
+import { fromRoot } from '../process/root';
+import { runCommand } from '../process/shutdown';
+import { stackFor } from '../stack/layout';
+import { withAnyStack } from '../stack/testStack';
+import { CHECKS } from './checks';
+
+const SPEC = '.spec.ts';
+const NO_BUILD = '--no-build';
+
+function specOf(area: string): string {
+  const areas = readdirSync(fromRoot('test/e2e'))
+    .filter((file) => file.endsWith(SPEC))
+    .map((file) => file.slice(0, -SPEC.length));
+  if (areas.includes(area)) return `test/e2e/${area}${SPEC}`;
+  throw new Problem(`There are no journeys for "${area}". The areas are: ${areas.join(', ')}.`);
+}
+
+runCommand(async () => {
+  const args = without(process.argv.slice(2), NO_BUILD);
+  const specs = takeWhile(args, (arg) => !arg.startsWith('-')).map(specOf);
+  const playwrightFlags = args.slice(specs.length);
+  const rebuild = !process.argv.includes(NO_BUILD);
+
+  await withAnyStack(stackFor('test'), { web: true, rebuild }, () =>
+    run([...CHECKS.journeys, ...specs, ...playwrightFlags]),
+  );
+});

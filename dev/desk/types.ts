@@ -1,0 +1,25 @@
+import type { Instant } from '@/data/time/instant';
+import type { Mail } from '@/functions/src/providers/mail';
+
+export type SampleLogin = { name: string; email: string; about: string };
+
+export type Arrival = { id: string; at: Instant };
+
+export type DeskMail = Mail & Arrival & { signInCode?: string };
+
+export type Recipient = { uid: string; name?: string; email?: string };
+
+type PushText = { title: string; body: string; urgent: boolean };
+export type SentPush = PushText & { userIds: string[] };
+export type DeskPush = PushText & Arrival & { recipients: Recipient[] };
+
+/** What the desk keeps across a restart. The lists have the newest first. */
+export type DeskContents = { mail: DeskMail[]; pushes: DeskPush[]; clockLead: number };
+
+export type DeskStatus = {
+  folder: string;
+  now: Instant;
+  clockLead: number;
+  clockMoves: boolean;
+  sampleLogins: readonly SampleLogin[];
+};

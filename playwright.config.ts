@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import { MINUTE, SECOND } from './data/time/instant';
+import { stackFor } from './dev/stack/layout';
+import { launchOptions, PHONE } from './test/e2e/support/browser';
+
+const stack = stackFor('test');
+
+export default defineConfig({
+  outputDir: stack.file('journeys'),
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 3 * MINUTE,
+  // A function's first call starts a worker, which takes seconds on a busy machine.
+  expect: { timeout: 20 * SECOND },
+  use: {
+    ...PHONE,
+    baseURL: stack.url('app'),
+    launchOptions: launchOptions(),
+    actionTimeout: 20 * SECOND,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'light', testDir: 'test/screens', use: { colorScheme: 'light', deviceScaleFactor: 2 } },
+    { name: 'dark', testDir: 'test/screens', use: { colorScheme: 'dark', deviceScaleFactor: 2 } },
+  ],
+});

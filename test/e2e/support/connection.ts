@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { createServer, request as forward, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { pipeline } from 'node:stream';
+
+import { LOOPBACK, type Stack } from '@/dev/stack/layout';
+
+export const isFirebase = (stack: Stack, url: string) =>
+  (['auth', 'firestore', 'functions'] as const).some((part) =>
+    url.startsWith(`${stack.url(part)}/`),
+  );
+
+/**
+ * One phone's connection, as a proxy that reaches the stack and nothing else. Playwright's own
+ * routing stops only new requests, and a listener's open stream would go on bringing changes.
+ */
+export async function openConnection(stack: Stack) {
+  const firebaseReplies = new Set<ServerResponse>();
+  let connected = true;
+
+  const proxy = createServer((request, response) => {
+    const { url = '', method, headers } = request;
+    if (connected && isFirebase(stack, url)) firebaseReplies.add(response);
+    else if (!url.startsWith(`${stack.url('app')}/`)) return void response.destroy();
+
+    const onward = forward(url, { method, headers, agent: false }, (reply) => {
+      response.writeHead(reply.statusCode!, reply.headers).flushHeaders();
+      pipeline(reply, response, () => {});
+    });
+    onward.on('error', () => response.destroy());
+    response.on('close', () => {
+      firebaseReplies.delete(response);
+      onward.destroy();
+    });
+    request.pipe(onward);
+  }).listen(0, LOOPBACK);
+  await once(proxy, 'listening');
+
+  return {
+    proxyUrl: `http://${LOOPBACK}:${(proxy.address() as AddressInfo).port}`,
+    cutOff() {
+      connected = false;
+      for (const response of firebaseReplies) response.destroy();
+    },
+    reconnect() {
+      connected = true;
+    },
+    close: () => proxy.close().closeAllConnections(),
+  };
+}

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export { codeSentTo, mailTo, pushesTo } from './desk';
+export { test } from './fixtures';
+export type { Phone, PhoneOptions } from './phone';
+export { takePicture } from './picture';

@@ -1,0 +1,50 @@
+import type { Browser, BrowserContextOptions } from '@playwright/test';
+
+import type { Stack } from '@/dev/stack/layout';
+
+import { PHONE } from './browser';
+import { openConnection } from './connection';
+import { gatherErrors } from './pageErrors';
+
+export type PhoneOptions = BrowserContextOptions & {
+  timeZone?: string;
+  /** Where the app opens. With `null` the page stays blank, so that it can be prepared first. */
+  path?: string | null;
+};
+
+export type Phone = Awaited<ReturnType<typeof createPhone>>;
+
+/** One person's phone: a browser context with its own storage and its own connection. */
+export async function createPhone(
+  browser: Browser,
+  stack: Stack,
+  { timeZone = PHONE.timezoneId, path = '/', ...options }: PhoneOptions = {},
+) {
+  const connection = await openConnection(stack);
+  const context = await browser.newContext({
+    ...PHONE,
+    baseURL: stack.url('app'),
+    timezoneId: timeZone,
+    proxy: { server: connection.proxyUrl },
+    ...options,
+  });
+  context.on('close', connection.close);
+
+  // It stays set after reconnecting, since the browser reports a lost request some time later.
+  let wasCutOff = false;
+  const errors = gatherErrors(stack, context, () => wasCutOff);
+  const page = await context.newPage();
+  if (path !== null) await page.goto(path);
+
+  return {
+    page,
+    context,
+    errors,
+    /** Blocks Firebase, open streams included. The app's own files can still be loaded. */
+    cutOff() {
+      wasCutOff = true;
+      connection.cutOff();
+    },
+    reconnect: connection.reconnect,
+  };
+}
