@@ -24,7 +24,8 @@ const dress = (base: MD3Theme, palette: Palette): MD3Theme => ({
     surface: palette.ground,
     onSurface: palette.text,
     surfaceVariant: palette.well,
-    onSurfaceVariant: palette.quiet,
+    // Not the quiet tone, since the calendar fades its month's name further.
+    onSurfaceVariant: palette.text,
     outline: palette.hairline,
     error: palette.alarm,
     backdrop: brand.scrim,

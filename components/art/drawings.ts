@@ -66,10 +66,10 @@ export const drawings: Record<ArtName, Drawing> = {
     ],
   },
   oval: {
-    transform: 'translate(176 66) rotate(-32)',
+    transform: 'translate(146 56) rotate(32)',
     lines: [
-      ellipse(0, 0, 102, 88),
-      ellipse(0, 0, 94, 80),
+      ellipse(0, 0, 92, 80),
+      ellipse(0, 0, 84, 72),
       'M-26 -7H26V7H-26Z',
       'M-19 -11V11M19 -11V11',
     ],

@@ -5,7 +5,10 @@ import type { ReactElement } from 'react';
 import { Glyph } from './Glyph';
 import { ListRow, type ListRowProps } from './ListRow';
 
-type Props = Pick<ListRowProps, 'title' | 'detail' | 'leading' | 'hairline' | 'disabled'> & {
+type Props = Pick<
+  ListRowProps,
+  'title' | 'alert' | 'detail' | 'leading' | 'hairline' | 'disabled'
+> & {
   checked: boolean;
   onChange: (checked: boolean) => void;
 };
@@ -17,7 +20,7 @@ export function CheckRow({ checked, onChange, ...row }: Props): ReactElement {
       role="checkbox"
       aria-checked={checked}
       onPress={() => onChange(!checked)}
-      status={
+      mark={
         <Glyph
           icon={checked ? SquareCheck : Square}
           tone={checked ? 'text' : 'quiet'}

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space, Surface } from '@/theme';
 
@@ -21,6 +21,9 @@ type Props = HeadlineWords &
     tagTone?: TagTone;
   };
 
+/** In a shorter window the poster shrinks, to keep the form beneath it in view. */
+const HEIGHT_FOR_FULL_POSTER = 720;
+
 export function HeaderBand({
   form = 'tall',
   art = 'track',
@@ -31,11 +34,13 @@ export function HeaderBand({
   tagTone = 'lime',
   ...line
 }: Props): ReactElement {
+  const { height } = useWindowDimensions();
+  const isFullPoster = form === 'poster' && height >= HEIGHT_FOR_FULL_POSTER;
   const stateTag = tag ? <StateTag label={tag} tone={tagTone} /> : null;
   return (
     <Surface name="band" style={styles.band}>
       <StatusBar style="light" />
-      {form !== 'compact' && <LineArt name={art} strength={form === 'poster' ? 'bold' : 'faint'} />}
+      {form !== 'compact' && <LineArt name={art} strength={isFullPoster ? 'bold' : 'faint'} />}
       <EdgeSpace edge="top" atLeast={space.md} />
       <TopLine {...line}>
         {form === 'compact' && (
@@ -61,7 +66,7 @@ export function HeaderBand({
         </View>
       )}
       {form === 'poster' && (
-        <View style={styles.poster}>
+        <View style={[styles.poster, isFullPoster && styles.belowArt]}>
           <Headline variant="display" eyebrow={eyebrow} title={title} detail={detail} />
         </View>
       )}
@@ -74,5 +79,6 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   rest: { flex: 1 },
   tall: { gap: space.xs, paddingBottom: space.sm },
-  poster: { paddingTop: 200, paddingBottom: space.gutter },
+  poster: { paddingVertical: space.gutter },
+  belowArt: { paddingTop: 220 },
 });

@@ -9,12 +9,17 @@ import { RowWords, type RowWordsProps } from './RowWords';
 import { Tappable, type TappableProps } from './Tappable';
 
 export type ListRowProps = RowWordsProps &
-  Pick<TappableProps, 'label' | 'role' | 'aria-checked' | 'disabled' | 'onLongPress'> & {
+  Pick<
+    TappableProps,
+    'label' | 'role' | 'aria-checked' | 'aria-expanded' | 'disabled' | 'onLongPress'
+  > & {
     leading?: ReactNode;
     /** A tag or figure at the right, pressed and read as part of the row. */
     status?: ReactNode;
     /** Buttons at the right, kept outside the row's own button. */
     trailing?: ReactNode;
+    /** A small icon at the row's end, such as a tick, in place of the chevron. */
+    mark?: ReactNode;
     chevron?: boolean;
     hairline?: boolean;
     onPress?: () => void;
@@ -29,6 +34,7 @@ export function ListRow({
   leading,
   status,
   trailing,
+  mark,
   onPress,
   chevron = Boolean(onPress && !status && !trailing),
   hairline = true,
@@ -44,7 +50,7 @@ export function ListRow({
         {children}
       </RowWords>
       {!largeText && status}
-      {chevron && <Glyph icon={ChevronRight} tone="quiet" />}
+      {mark ?? (chevron && <Glyph icon={ChevronRight} tone="quiet" />)}
     </>
   );
   return (

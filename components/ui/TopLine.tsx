@@ -35,8 +35,8 @@ export function TopLine({
 const OVERHANG = -10;
 
 const styles = StyleSheet.create({
-  line: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  line: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   overhangLeft: { marginLeft: OVERHANG },
   overhangRight: { marginRight: OVERHANG },
-  middle: { flex: 1, paddingRight: space.sm },
+  middle: { flex: 1 },
 });

@@ -1,0 +1,56 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-paper-dates';
+
+import { type Day, dayFromLocalDate, dayToLocalDate } from '@/data/time/day';
+import { formatDay } from '@/data/time/words';
+import { PICKER_LOCALE, space } from '@/theme';
+
+import { Sheet } from '../sheets/Sheet';
+import { type PickerBasics, PickerField } from './PickerField';
+
+type Props = PickerBasics & {
+  value: Day | '' | null | undefined;
+  onChange: (day: Day) => void;
+  /** The first day that can be chosen. An empty field opens on its month. */
+  earliest?: Day;
+  latest?: Day;
+};
+
+const asDate = (day: Props['value']): Date | undefined => (day ? dayToLocalDate(day) : undefined);
+
+export function DayField({ value, onChange, earliest, latest, ...field }: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+
+  function choose({ date }: { date: Date | undefined }): void {
+    if (date) onChange(dayFromLocalDate(date));
+    setOpen(false);
+  }
+
+  return (
+    <PickerField
+      icon={CalendarIcon}
+      chevron={false}
+      {...field}
+      value={value && formatDay(value, 'weekdayAndYear')}
+      onPress={() => setOpen(true)}
+    >
+      <Sheet visible={open} title={field.label} onClose={() => setOpen(false)}>
+        <View style={styles.sixWeeks}>
+          <Calendar
+            mode="single"
+            locale={PICKER_LOCALE}
+            startWeekOnMonday
+            date={asDate(value)}
+            startDate={asDate(value || earliest)}
+            validRange={{ startDate: asDate(earliest), endDate: asDate(latest) }}
+            onChange={choose}
+          />
+        </View>
+      </Sheet>
+    </PickerField>
+  );
+}
+
+const styles = StyleSheet.create({ sixWeeks: { height: 436, marginHorizontal: -space.gutter } });

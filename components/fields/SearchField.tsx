@@ -1,0 +1,26 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+
+import { ClearButton } from './ClearButton';
+import { TypingBox, type TypingBoxProps } from './TypingBox';
+
+type Props = Omit<TypingBoxProps, 'label' | 'icon' | 'trailing'> & { label?: string };
+
+export function SearchField({ label = 'Search', ...box }: Props): ReactElement {
+  return (
+    <TypingBox
+      role="searchbox"
+      label={label}
+      placeholder={label}
+      icon={Search}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        box.value !== '' && <ClearButton fieldLabel={label} onPress={() => box.onChange('')} />
+      }
+      {...box}
+    />
+  );
+}

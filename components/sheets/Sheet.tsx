@@ -1,0 +1,39 @@
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { Modal, Platform } from 'react-native';
+
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+
+type Props = SheetPanelProps & {
+  /** Called once the sheet has left the screen. */
+  onGone?: () => void;
+};
+
+/** What every kind of sheet takes. */
+export type SheetBasics = Pick<Props, 'visible' | 'onClose' | 'eyebrow' | 'title'>;
+
+export function Sheet({ onGone, ...panel }: Props): ReactElement {
+  const { visible, title, onClose } = panel;
+  const wasVisible = useRef(false);
+  const reportGone = useEffectEvent(() => onGone?.());
+
+  useEffect(() => {
+    // Android's Modal goes at once and never calls onDismiss.
+    if (wasVisible.current && Platform.OS === 'android') reportGone();
+    wasVisible.current = visible;
+  }, [visible]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={visible}
+      onRequestClose={() => onClose()}
+      onDismiss={onGone}
+    >
+      <SheetPanel {...panel} />
+    </Modal>
+  );
+}
