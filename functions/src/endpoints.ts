@@ -11,8 +11,9 @@ import { registerDevice, unregisterDevice } from './devices/registration';
 import { functionsLocation, signInSecret, smtpUrl } from './settings';
 import { requestCode } from './sign-in/requestCode';
 import { verifyCode } from './sign-in/verifyCode';
+import { type TripEndpoints, tripEndpoints } from './trips/endpoints';
 
-type Endpoints = {
+type Endpoints = TripEndpoints & {
   requestSignInCode: Callable<null>;
   verifySignInCode: Callable<{ token: string }>;
   registerDevice: Callable<null>;
@@ -35,5 +36,6 @@ export function createEndpoints(now: Clock): Endpoints {
       unregisterDevice(services, device, uid),
     ),
     sendDelivery: deliveryTrigger(services),
+    ...tripEndpoints(services),
   };
 }

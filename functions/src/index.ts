@@ -6,4 +6,8 @@ export const {
   registerDevice,
   unregisterDevice,
   sendDelivery,
+  runCommands,
+  joinTrip,
+  carryProfile,
+  tickEachMinute,
 } = createEndpoints(Date.now);
