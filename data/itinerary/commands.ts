@@ -52,7 +52,7 @@ const edit = offlineCommand({
   who: 'admin',
   decide(records, { itemId, ...change }, context) {
     const item = records.item[itemId];
-    if (!item) return refuse('Someone else deleted this item');
+    if (!item) return refuse('This item is no longer in the itinerary');
 
     const mark = { at: context.madeAt, by: context.actor.id };
     const { values, edits, losses } = mergeEdit<ItemFields>(item, change, mark);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { delay, Mutex, random } from 'es-toolkit';
+import { delay, random } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { LRUCache } from 'lru-cache';
 
@@ -9,6 +9,7 @@ import type { Order } from '@/data/frame/commands';
 import { catchUp, type Copy, emptyCopy } from '@/data/frame/copy';
 import { operationIdFrom } from '@/data/frame/ids';
 import type { CommandCall, Operation, Outcome, Verdict } from '@/data/frame/protocol';
+import { createQueue, type Queue } from '@/data/frame/queue';
 import { timedWork } from '@/data/frame/timedWork';
 import type { Clock } from '@/data/time/instant';
 
@@ -27,20 +28,19 @@ export type Runner = {
   runTimedWork(tripId: string): Promise<void>;
 };
 
-type WarmTrip = { copy: Copy; queue: Mutex };
+type WarmTrip = { copy: Copy; queue: Queue };
 type Source = { user?: SignedInUser; isServer: boolean };
 
 export function createRunner(ledger: Ledger, now: Clock): Runner {
   const warmTrips = new LRUCache<string, WarmTrip>({
     max: TRIPS_KEPT_WARM,
-    memoMethod: () => ({ copy: emptyCopy, queue: new Mutex() }),
+    memoMethod: () => ({ copy: emptyCopy, queue: createQueue() }),
   });
 
   /** Calls for one trip queue here, so that only other instances can take a number from them. */
-  async function inTurn<T>(tripId: string, work: (trip: WarmTrip) => Promise<T>): Promise<T> {
+  function inTurn<T>(tripId: string, work: (trip: WarmTrip) => Promise<T>): Promise<T> {
     const trip = warmTrips.memo(tripId);
-    await trip.queue.acquire();
-    return work(trip).finally(() => trip.queue.release());
+    return trip.queue(() => work(trip));
   }
 
   async function refresh(

@@ -1,0 +1,64 @@
+import type { Device } from '@/data/account/device';
+import type { Profile } from '@/data/account/profile';
+import type { CodeAttempt, CodeRequest } from '@/data/account/signIn';
+import type { RecordDocument } from '@/data/frame/copy';
+import type { Key } from '@/data/frame/keys';
+import type { CommandCall, Outcome } from '@/data/frame/protocol';
+import type { Access } from '@/data/people/access';
+import type { JoinCall, Joined } from '@/data/trips/invite';
+import type { Answer, Reply } from '@/data/updates/records';
+
+export type Stop = () => void;
+
+/** Hears only what the server has confirmed. After `onError` it hears no more. */
+export type Listener<T> = {
+  onValue: (value: T) => void;
+  onOffline?: () => void;
+  onError: (error: Error) => void;
+};
+
+export type AccountBackend = {
+  watchUser(onUser: (uid: string | undefined) => void): Stop;
+  verifiedEmail(): Promise<string>;
+  requestSignInCode(request: CodeRequest): Promise<void>;
+  signIn(attempt: CodeAttempt): Promise<void>;
+  signOut(): Promise<void>;
+  watchProfile(uid: string, listener: Listener<Profile | null>): Stop;
+  saveProfile(uid: string, profile: Profile): Promise<void>;
+  registerDevice(device: Device): Promise<void>;
+  unregisterDevice(device: Device): Promise<void>;
+};
+
+export type TripsBackend = {
+  watchAccess(uid: string, listener: Listener<Record<string, Access>>): Stop;
+  /** The trip's own record alone, which is enough for its card. */
+  fetchCover(tripId: string): Promise<RecordDocument>;
+  fetchRecords(tripId: string, keys: Key[]): Promise<RecordDocument[]>;
+  watchRecords(
+    tripId: string,
+    keys: Key[],
+    cursor: number,
+    listener: Listener<RecordDocument[]>,
+  ): Stop;
+  runCommands(call: CommandCall): Promise<Outcome[]>;
+  joinTrip(call: JoinCall): Promise<Joined>;
+  /** Cuts short Firestore's own wait, of up to a minute, before it next tries to connect. */
+  reconnect(): Promise<void>;
+};
+
+export type CountRef = { tripId: string; headcountId: string };
+
+export type UpdatesBackend = {
+  watchSeen(tripId: string, uid: string, listener: Listener<number>): Stop;
+  saveSeen(tripId: string, uid: string, seen: { memberId: string; upTo: number }): Promise<void>;
+  watchAnswers(count: CountRef, listener: Listener<Answer[]>): Stop;
+  watchOwnAnswer(count: CountRef, uid: string, listener: Listener<Answer | null>): Stop;
+  saveAnswer(
+    count: CountRef,
+    uid: string,
+    answer: { memberId: string; answer: Reply },
+  ): Promise<void>;
+};
+
+/** All that the app asks of the server. */
+export type Backend = AccountBackend & TripsBackend & UpdatesBackend;

@@ -1,0 +1,11 @@
+import { accountBackend } from './account';
+import type { Backend } from './backend';
+import type { Firebase } from './firebase';
+import { tripsBackend } from './trips';
+import { updatesBackend } from './updates';
+
+export const firebaseBackend = (firebase: Firebase): Backend => ({
+  ...accountBackend(firebase),
+  ...tripsBackend(firebase),
+  ...updatesBackend(firebase),
+});

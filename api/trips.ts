@@ -1,0 +1,66 @@
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  type Query,
+  where,
+} from 'firebase/firestore';
+
+import type { RecordDocument } from '@/data/frame/copy';
+import type { Key } from '@/data/frame/keys';
+import { paths } from '@/data/frame/paths';
+import type { Access } from '@/data/people/access';
+import { TRIP_REF } from '@/data/trips/trip';
+
+import type { TripsBackend } from './backend';
+import type { Firebase } from './firebase';
+import { listenToQuery } from './listen';
+import { call } from './request';
+
+export function tripsBackend(firebase: Firebase): TripsBackend {
+  const { db } = firebase;
+  const readableWith = (tripId: string, keys: Key[]): Query =>
+    query(collection(db, paths.records(tripId)), where('readers', 'array-contains-any', keys));
+
+  return {
+    watchAccess: (uid, listener) =>
+      listenToQuery(collection(db, paths.accessList(uid)), listener, ({ docs }) =>
+        Object.fromEntries(docs.map((access) => [access.id, access.data() as Access])),
+      ),
+
+    async fetchCover(tripId) {
+      const cover = await getDocFromServer(doc(db, paths.record(tripId, TRIP_REF)));
+      return cover.data() as RecordDocument;
+    },
+
+    async fetchRecords(tripId, keys) {
+      const { docs } = await getDocsFromServer(readableWith(tripId, keys));
+      return docs.map((record) => record.data() as RecordDocument);
+    },
+
+    watchRecords(tripId, keys, cursor, listener) {
+      // Counted here, since docChanges() would leave out what first came in a cached snapshot.
+      let heardUpTo = cursor;
+      const sinceCursor = query(readableWith(tripId, keys), where('seq', '>', cursor));
+      return listenToQuery(sinceCursor, listener, ({ docs }) => {
+        const news = docs
+          .filter((record) => record.get('seq') > heardUpTo)
+          .map((record) => record.data() as RecordDocument);
+        for (const { seq } of news) heardUpTo = Math.max(heardUpTo, seq);
+        return news;
+      });
+    },
+
+    runCommands: (commands) => call(firebase, 'runCommands', commands),
+    joinTrip: (join) => call(firebase, 'joinTrip', join),
+
+    async reconnect() {
+      await disableNetwork(db);
+      await enableNetwork(db);
+    },
+  };
+}

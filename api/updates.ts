@@ -1,0 +1,46 @@
+import {
+  collection,
+  doc,
+  type DocumentSnapshot,
+  serverTimestamp,
+  type Timestamp,
+} from 'firebase/firestore';
+
+import { paths } from '@/data/frame/paths';
+import type { Answer } from '@/data/updates/records';
+
+import type { CountRef, UpdatesBackend } from './backend';
+import type { Firebase } from './firebase';
+import { listenToDocument, listenToQuery } from './listen';
+import { writeNow } from './request';
+
+const answersPath = ({ tripId, headcountId }: CountRef): string =>
+  paths.answers(tripId, headcountId);
+
+const answerIn = (snapshot: DocumentSnapshot): Answer => ({
+  ...(snapshot.data() as Answer),
+  at: (snapshot.get('at') as Timestamp).toMillis(),
+});
+
+export function updatesBackend(firebase: Firebase): UpdatesBackend {
+  const { db } = firebase;
+  return {
+    watchSeen: (tripId, uid, listener) =>
+      listenToDocument(doc(db, paths.seen(tripId, uid)), listener, (seen) =>
+        Number(seen.get('upTo') ?? 0),
+      ),
+
+    saveSeen: (tripId, uid, seen) => writeNow(firebase, paths.seen(tripId, uid), seen),
+
+    watchAnswers: (count, listener) =>
+      listenToQuery(collection(db, answersPath(count)), listener, ({ docs }) => docs.map(answerIn)),
+
+    watchOwnAnswer: (count, uid, listener) =>
+      listenToDocument(doc(db, answersPath(count), uid), listener, (answer) =>
+        answer.exists() ? answerIn(answer) : null,
+      ),
+
+    saveAnswer: (count, uid, answer) =>
+      writeNow(firebase, `${answersPath(count)}/${uid}`, { ...answer, at: serverTimestamp() }),
+  };
+}

@@ -1,0 +1,7 @@
+import type { PushReceiver } from './types';
+
+/** A browser takes no pushes. Urgent updates reach it by e-mail. */
+export const pushReceiver: PushReceiver = {
+  address: async () => undefined,
+  silence: async () => undefined,
+};

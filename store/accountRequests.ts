@@ -1,0 +1,49 @@
+import { delay, invariant, noop } from 'es-toolkit';
+
+import type { Profile } from '@/data/account/profile';
+import type { CodeAttempt, CodeRequest } from '@/data/account/signIn';
+import { SECOND } from '@/data/time/instant';
+
+import { request } from './request';
+import { accountLearned } from './sessionSlice';
+import type { Thunk, Tools } from './store';
+
+const LONGEST_WAIT_TO_UNREGISTER = 3 * SECOND;
+
+export const requestSignInCode = (input: CodeRequest): Thunk<Promise<void>> =>
+  request((backend) => backend.requestSignInCode(input));
+
+export const signIn = (attempt: CodeAttempt): Thunk<Promise<void>> =>
+  request((backend) => backend.signIn(attempt));
+
+export const saveProfile =
+  (profile: Profile): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const uid = getState().session.account?.uid;
+    invariant(uid, 'Only a signed-in user has a profile');
+    await dispatch(request((backend) => backend.saveProfile(uid, profile)));
+    dispatch(accountLearned({ profile }));
+  };
+
+/** A failure needs no message: every alert is also in Updates, and the next call tries again. */
+export const registerForPushes =
+  (): Thunk<Promise<void>> =>
+  (_dispatch, _getState, { push, backend }) =>
+    push
+      .address({ mayAsk: true })
+      .then((device) => device && backend.registerDevice(device))
+      .catch(noop);
+
+async function stopPushes({ push, backend }: Tools): Promise<void> {
+  const device = await push.address({ mayAsk: false });
+  if (device) await Promise.all([push.silence(), backend.unregisterDevice(device)]);
+}
+
+/** Leaves nothing on the phone for whoever signs in next, unsent changes included. */
+export const signOut = (): Thunk<Promise<void>> => async (_dispatch, _getState, tools) => {
+  await Promise.race([stopPushes(tools).catch(noop), delay(LONGEST_WAIT_TO_UNREGISTER)]);
+  const session = tools.session.current;
+  session?.end();
+  await session?.shelf.erase();
+  await tools.backend.signOut();
+};

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { startFirebase } from '@/api/firebase';
+import { firebaseBackend } from '@/api/firebaseBackend';
+import { watchNetwork } from '@/device/network';
+import { pushReceiver } from '@/device/push';
+
+import type { Ports } from './ports';
+
+export const phonePorts: Ports = {
+  backend: firebaseBackend(startFirebase()),
+  storage: AsyncStorage,
+  push: pushReceiver,
+  now: () => Date.now(),
+  randomUuid: randomUUID,
+  watchNetwork,
+};

@@ -1,0 +1,60 @@
+import type { Stop } from '@/api/backend';
+import { createQueue } from '@/data/frame/queue';
+
+import { sendOutbox } from './outbox/sendOutbox';
+import { keepSaved } from './saved/keepSaved';
+import { removeRows, rowNames } from './saved/rows';
+import { openShelf } from './saved/shelf';
+import { sessionClosed, sessionOpened } from './state';
+import type { Phone } from './store';
+import { wakeListeners } from './sync/connection';
+import { followAccount } from './sync/followAccount';
+import { followTrips } from './sync/followTrips';
+import { networkChanged } from './sync/syncSlice';
+
+async function openSession(phone: Phone, uid: string): Promise<void> {
+  const { shelf, holdings } = await openShelf(phone, uid);
+  const controller = new AbortController();
+  const { signal } = controller;
+  let turn = holdings.outbox.at(-1)?.turn ?? 0;
+  phone.session.current = { uid, shelf, nextTurn: () => ++turn, end: () => controller.abort() };
+  phone.store.dispatch(sessionOpened(holdings));
+
+  void keepSaved(phone.store, shelf, signal);
+  void sendOutbox(phone, signal);
+  followAccount(phone, uid, signal);
+  followTrips(phone, uid, signal);
+}
+
+/** A sign-in that merely lapses erases nothing, so its outbox is there when the user is back. */
+async function switchUser(phone: Phone, uid: string | undefined): Promise<void> {
+  if (uid !== undefined && uid === phone.session.current?.uid) return;
+  phone.session.current?.end();
+  phone.session.current = undefined;
+  if (uid !== undefined) return openSession(phone, uid);
+  phone.store.dispatch(sessionClosed());
+  await removeRows(phone.storage, [rowNames.lastUser]);
+}
+
+/** Opens the last user's saved copy, and from then on follows whoever is signed in. */
+export function startPhone(phone: Phone): Stop {
+  const { store, storage, backend } = phone;
+  const inTurn = createQueue();
+
+  // Firebase checks a kept sign-in with its server first, which on one bar of signal takes a minute.
+  void inTurn(async () => {
+    const lastUid = await storage.getItem(rowNames.lastUser);
+    if (lastUid) await switchUser(phone, lastUid);
+  });
+  const stopWatchingUser = backend.watchUser((uid) => void inTurn(() => switchUser(phone, uid)));
+  const stopWatchingNetwork = phone.watchNetwork((hasNetwork) => {
+    store.dispatch(networkChanged(hasNetwork));
+    if (hasNetwork) store.dispatch(wakeListeners());
+  });
+
+  return () => {
+    stopWatchingUser();
+    stopWatchingNetwork();
+    phone.session.current?.end();
+  };
+}

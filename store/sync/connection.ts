@@ -1,0 +1,18 @@
+import type { AppState, Thunk } from '../store';
+import { nudged } from './syncSlice';
+
+export const selectIsOnline = ({ sync }: AppState): boolean =>
+  sync.hasNetwork && sync.isServerInReach;
+
+/** For any sign that the server is back: wakes Firestore if it still thinks otherwise. */
+export const wakeListeners =
+  (): Thunk =>
+  (_dispatch, getState, { backend }) => {
+    if (!getState().sync.isServerInReach) void backend.reconnect();
+  };
+
+/** Retries at once everything that is waiting to. */
+export const tryAgainNow = (): Thunk => (dispatch) => {
+  dispatch(wakeListeners());
+  dispatch(nudged());
+};

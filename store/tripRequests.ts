@@ -1,0 +1,67 @@
+import { invariant } from 'es-toolkit';
+
+import type { CountRef } from '@/api/backend';
+import { Refused } from '@/api/failure';
+import type { Order, ServerCommandName } from '@/data/frame/commands';
+import { SECOND } from '@/data/time/instant';
+import type { TripFields } from '@/data/trips/records';
+import type { Reply } from '@/data/updates/records';
+
+import { request } from './request';
+import type { Thunk } from './store';
+import { tripOpened } from './sync/syncSlice';
+
+// Each takes its operation id from the caller, who keeps it for a retry after a lost reply.
+
+const LONGEST_WAIT_TO_SEE = 5 * SECOND;
+
+/** So that the next screen opens on the result and not on what came before it. */
+const untilVisible =
+  (tripId: string, visibleAt: number): Thunk<Promise<void>> =>
+  (dispatch, _getState, { waitFor }) => {
+    dispatch(tripOpened(tripId));
+    return waitFor(
+      ({ trips }) => (trips[tripId]?.copy.cursor ?? 0) >= visibleAt,
+      LONGEST_WAIT_TO_SEE,
+    );
+  };
+
+/** Runs a command that needs a connection. */
+export const askServer =
+  (tripId: string, order: Order<ServerCommandName>, id: string): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { now }) => {
+    const sentAt = now();
+    const operations = [{ id, ...order, madeAt: sentAt }];
+    const [outcome] = await dispatch(
+      request((backend) => backend.runCommands({ tripId, sentAt, operations })),
+    );
+    if (outcome?.status === 'refused') throw new Refused(outcome.refusal, outcome.field);
+    if (outcome?.status !== 'done')
+      throw new Refused('Something went wrong at our end. Try again.');
+    await dispatch(untilVisible(tripId, outcome.visibleAt));
+  };
+
+/** The trip takes its id from the operation that creates it. */
+export const createTrip =
+  (input: TripFields, operationId: string): Thunk<Promise<string>> =>
+  async (dispatch) => {
+    await dispatch(askServer(operationId, { name: 'trip.create', input }, operationId));
+    return operationId;
+  };
+
+export const joinTrip =
+  (code: string, operationId: string): Thunk<Promise<string>> =>
+  async (dispatch) => {
+    const joined = await dispatch(request((backend) => backend.joinTrip({ operationId, code })));
+    await dispatch(untilVisible(joined.tripId, joined.visibleAt));
+    return joined.tripId;
+  };
+
+export const answerHeadcount =
+  (count: CountRef, answer: Reply): Thunk<Promise<void>> =>
+  (dispatch, getState) => {
+    const { session, trips } = getState();
+    const [uid, memberId] = [session.account?.uid, trips[count.tripId]?.access.memberId];
+    invariant(uid && memberId, 'Only a member can answer');
+    return dispatch(request((backend) => backend.saveAnswer(count, uid, { memberId, answer })));
+  };

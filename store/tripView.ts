@@ -1,0 +1,37 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { admit } from '@/data/frame/admit';
+import type { Operation } from '@/data/frame/protocol';
+import { applyChanges, type TripRecords } from '@/data/frame/records';
+import { isRefusal, type Refusal } from '@/data/frame/refusal';
+
+import type { OutboxEntry } from './state';
+import type { AppState } from './store';
+
+/** Remembered by its arguments, so a long outbox is replayed only when the records under it change. */
+export const decideOnPhone = weakMapMemoize(
+  (records: TripRecords, operation: Operation, uid: string | undefined): TripRecords | Refusal => {
+    const admitted = admit(records, operation, { uid, isServer: false });
+    const decision = isRefusal(admitted)
+      ? admitted
+      : admitted.decide({ now: operation.madeAt, seq: 0 });
+    return isRefusal(decision) ? decision : applyChanges(records, decision);
+  },
+);
+
+export const isOnItsWay = ({ status }: OutboxEntry): boolean =>
+  status === 'waiting' || status === 'accepted';
+
+/** What the screen shows: the confirmed records, with the user's own waiting changes on top. */
+export function selectRecords(state: AppState, tripId: string): TripRecords | undefined {
+  const held = state.trips[tripId];
+  if (!held?.copyKeys) return held?.copy.records;
+
+  let { records } = held.copy;
+  for (const entry of state.outbox) {
+    if (entry.tripId !== tripId || !isOnItsWay(entry) || entry.hasLanded) continue;
+    const next = decideOnPhone(records, entry.operation, state.session.account?.uid);
+    if (!isRefusal(next)) records = next;
+  }
+  return records;
+}

@@ -1,0 +1,34 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit';
+
+import { emptyCopy } from '@/data/frame/copy';
+
+import { copyChanged, type Holdings, sessionClosed, sessionOpened, tripsListed } from './state';
+
+export const tripsSlice = createSlice({
+  name: 'trips',
+  initialState: {} as Holdings['trips'],
+  reducers: {
+    updatesRead(trips, { payload }: PayloadAction<{ tripId: string; upTo: number }>) {
+      const trip = trips[payload.tripId];
+      if (trip) trip.seenUpTo = Math.max(trip.seenUpTo, payload.upTo);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionOpened, (_, { payload }) => payload.trips)
+      .addCase(sessionClosed, () => ({}))
+      .addCase(tripsListed, (trips, { payload }) => {
+        for (const { tripId } of payload.lost) delete trips[tripId];
+        for (const [tripId, access] of Object.entries(payload.access)) {
+          const trip = (trips[tripId] ??= { access, copy: emptyCopy, copyKeys: null, seenUpTo: 0 });
+          if (!isEqual(trip.access, access)) trip.access = access;
+        }
+      })
+      .addCase(copyChanged, (trips, { payload: { tripId, copy, copyKeys } }) => {
+        const trip = trips[tripId];
+        if (trip) Object.assign(trip, { copy, copyKeys });
+      }),
+});
+
+export const { updatesRead } = tripsSlice.actions;
