@@ -10,9 +10,11 @@ import { fromRoot } from '../process/root';
 import { onShutdown } from '../process/shutdown';
 import { sampleLogins, seedSamples } from '../samples';
 import { startEmulators } from './emulators';
+import { watchFunctions } from './functions';
+import { keepSignedIn } from './keepSignedIn';
 import { EVERY_ADDRESS, LOOPBACK, type Stack } from './layout';
 import { requireFreePorts } from './listen';
-import { startLiveApp } from './liveApp';
+import { serveLiveApp, startMetro } from './liveApp';
 import { stackServices } from './services';
 
 type DevOptions = {
@@ -37,14 +39,17 @@ export async function startDevStack(stack: Stack, { fresh, lanHost }: DevOptions
   const saved = isNew ? undefined : (JSON.parse(await readFile(savedDesk, 'utf8')) as DeskContents);
   const desk = await startDesk(stack, { saved, sampleLogins, runTick });
 
+  const functionsEntry = fromRoot('dev/clock/functionsEntry.ts');
   await Promise.all([
     startEmulators(stack, {
-      functionsEntry: fromRoot('dev/clock/functionsEntry.ts'),
+      functionsEntry,
       host: lanHost ? EVERY_ADDRESS : LOOPBACK,
       savedIn: savedEmulators,
     }),
-    startLiveApp(stack, lanHost),
+    startMetro(stack, lanHost),
   ]);
+  await keepSignedIn(stack, services.auth);
+  await watchFunctions(stack, functionsEntry);
 
   if (isNew) {
     console.error('Making the sample trips…');
@@ -52,6 +57,8 @@ export async function startDevStack(stack: Stack, { fresh, lanHost }: DevOptions
   }
   // Not before now, so that a start which was cut short among the samples begins again.
   onShutdown(() => writeFile(savedDesk, JSON.stringify(desk.contents())));
+
+  await serveLiveApp(stack);
 
   // The emulator runs no schedules.
   const ticking = setInterval(() => runTick().catch(console.error), MINUTE);

@@ -1,8 +1,10 @@
+import { build, type BuildOptions, context } from 'esbuild';
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 
-import { bundleForServer } from '@/functions/build';
+import { serverBundle } from '@/functions/build';
 
 import { fromRoot } from '../process/root';
+import { onShutdown } from '../process/shutdown';
 import type { Stack } from './layout';
 import { clockFile, MAIL_FROM, REGION, SIGN_IN_SECRET, smtpUrl } from './settings';
 
@@ -11,14 +13,26 @@ const dotenv = (settings: Record<string, string>): string =>
     .map(([name, value]) => `${name}=${JSON.stringify(value)}\n`)
     .join('');
 
-/** Bundles the functions and the stand-ins, and tells whether the functions' code has changed. */
+const withStandIns = (stack: Stack, entry: string): BuildOptions =>
+  serverBundle(
+    { index: entry, push: fromRoot('dev/stand-ins/push.ts') },
+    stack.file('functions/lib'),
+  );
+
+/** Bundles again on each edit. The emulator notices, and loads the new code. */
+export async function watchFunctions(stack: Stack, entry: string): Promise<void> {
+  const bundler = await context(withStandIns(stack, entry));
+  onShutdown(() => void bundler.dispose());
+  await bundler.watch();
+}
+
+/** Bundles the functions, and tells whether their code has changed. */
 export async function bundleFunctions(stack: Stack, entry: string): Promise<boolean> {
   const readBundle = (): Promise<string> =>
     readFile(stack.file('functions/lib/index.js'), 'utf8').catch(() => '');
 
   const before = await readBundle();
-  const entries = { index: entry, push: fromRoot('dev/stand-ins/push.ts') };
-  await bundleForServer(entries, stack.file('functions/lib'));
+  await build(withStandIns(stack, entry));
   return before !== (await readBundle());
 }
 

@@ -8,7 +8,7 @@ import type { Stack } from './layout';
 import { listen } from './listen';
 import { appSettings, clockFile } from './settings';
 
-async function startMetro(stack: Stack, lanHost?: string): Promise<void> {
+export async function startMetro(stack: Stack, lanHost?: string): Promise<void> {
   const log = stack.file('metro.log');
   const reach = lanHost ? '--lan' : '--localhost';
   keepRunning(['expo', 'start', reach, '--port', String(stack.ports.metro)], {
@@ -21,10 +21,8 @@ async function startMetro(stack: Stack, lanHost?: string): Promise<void> {
   await waitForLog(log, /Waiting on/);
 }
 
-/** Metro, behind a proxy that adds the desk's clock to the page. */
-export async function startLiveApp(stack: Stack, lanHost?: string): Promise<void> {
-  await startMetro(stack, lanHost);
-
+/** A proxy in front of Metro that adds the desk's clock to the page. */
+export async function serveLiveApp(stack: Stack): Promise<void> {
   const clock = sharedClock(clockFile(stack));
   const metro = createProxyMiddleware({ target: stack.url('metro') });
   const app = express()
