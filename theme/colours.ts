@@ -27,7 +27,7 @@ export type Tone = 'text' | 'quiet' | 'accent' | 'alarm';
 export type Scheme = 'light' | 'dark';
 
 /** `inverse` is the other scheme's page, for what must stand out from this one. */
-export type SurfaceName = 'page' | 'band' | 'lime' | 'white' | 'alarm' | 'inverse';
+export type SurfaceName = 'page' | 'band' | 'lime' | 'white' | 'alarm' | 'danger' | 'inverse';
 
 const onWhite: Palette = {
   isDark: false,
@@ -55,6 +55,8 @@ const onNavy: Palette = {
   alarmWash: '#3D2B3A',
 };
 
+const onMidnight: Palette = { ...onNavy, ground: brand.midnight, deepWell: brand.navy };
+
 const onLime: Palette = {
   ...onWhite,
   ground: brand.lime,
@@ -65,30 +67,34 @@ const onLime: Palette = {
   hairline: 'rgba(31, 61, 99, 0.3)',
 };
 
-const onAlarmWash = (page: Palette): Palette => ({
-  ...page,
-  ground: page.alarmWash,
-  text: page.alarm,
-  quiet: page.alarm,
-  accent: page.alarm,
-  hairline: `${page.alarm}55`,
+const twoColour = (ink: string, ground: string, isDark: boolean): Palette => ({
+  isDark,
+  ground,
+  well: ground,
+  deepWell: ground,
+  text: ink,
+  quiet: ink,
+  accent: ink,
+  hairline: `${ink}55`,
+  alarm: ink,
+  alarmWash: ground,
+});
+
+const surfacesAround = (
+  page: Palette,
+  band: Palette,
+  inverse: Palette,
+): Record<SurfaceName, Palette> => ({
+  page,
+  band,
+  inverse,
+  lime: onLime,
+  white: onWhite,
+  alarm: twoColour(page.alarm, page.alarmWash, page.isDark),
+  danger: twoColour(page.ground, page.alarm, !page.isDark),
 });
 
 export const palettes: Record<Scheme, Record<SurfaceName, Palette>> = {
-  light: {
-    page: onWhite,
-    band: onNavy,
-    lime: onLime,
-    white: onWhite,
-    alarm: onAlarmWash(onWhite),
-    inverse: onNavy,
-  },
-  dark: {
-    page: onNavy,
-    band: { ...onNavy, ground: brand.midnight, deepWell: brand.navy },
-    lime: onLime,
-    white: onWhite,
-    alarm: onAlarmWash(onNavy),
-    inverse: onWhite,
-  },
+  light: surfacesAround(onWhite, onNavy, onNavy),
+  dark: surfacesAround(onNavy, onMidnight, onWhite),
 };

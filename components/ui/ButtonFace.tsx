@@ -5,7 +5,7 @@ import { corner, size, Surface, type SurfaceName, themedStyles } from '@/theme';
 
 export type ButtonLook = 'lime' | 'outline' | 'danger' | 'quiet';
 
-const surfaces: Partial<Record<ButtonLook, SurfaceName>> = { lime: 'lime', danger: 'alarm' };
+const surfaces: Partial<Record<ButtonLook, SurfaceName>> = { lime: 'lime', danger: 'danger' };
 
 type Props = Pick<ViewProps, 'style' | 'children'> & { look: ButtonLook; dimmed?: boolean };
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { corner, themedStyles } from '@/theme';
+import { corner, space, themedStyles, useLargeText } from '@/theme';
 
 import { CountBadge } from './CountBadge';
 import { Tappable } from './Tappable';
@@ -22,6 +22,9 @@ type Props<T extends string> = {
 
 const RIM = 3;
 
+/** With less of the window than this for each segment, a count moves up into the corner. */
+const ROOM_FOR_COUNT = 74;
+
 /** Five segments fit the narrowest phone. The bar scrolls only when large text needs it to. */
 export function SegmentBar<T extends string>({
   segments,
@@ -29,6 +32,8 @@ export function SegmentBar<T extends string>({
   onChange,
 }: Props<T>): ReactElement {
   const styles = useStyles();
+  const largeText = useLargeText();
+  const isCrowded = useWindowDimensions().width / segments.length < ROOM_FOR_COUNT;
   return (
     <ScrollView
       horizontal
@@ -48,11 +53,15 @@ export function SegmentBar<T extends string>({
           onPress={() => onChange(own)}
           style={styles.segment}
         >
-          <View style={[styles.face, own === value && styles.chosen]}>
+          <View style={[styles.face, largeText && styles.roomy, own === value && styles.chosen]}>
             <Words variant="label" tone={own === value ? 'text' : 'quiet'}>
               {label}
             </Words>
-            {count ? <CountBadge count={count} /> : null}
+            {count ? (
+              <View style={isCrowded && styles.corner}>
+                <CountBadge count={count} />
+              </View>
+            ) : null}
           </View>
         </Tappable>
       ))}
@@ -78,5 +87,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: 2,
     borderRadius: corner.control - RIM,
   },
+  corner: { position: 'absolute', top: -RIM, right: -RIM },
+  roomy: { paddingHorizontal: space.md },
   chosen: { backgroundColor: palette.ground },
 }));

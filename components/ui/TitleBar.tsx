@@ -25,5 +25,5 @@ export function TitleBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.gutter, paddingBottom: space.xs },
+  bar: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
 });

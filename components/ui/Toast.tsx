@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, space, Surface } from '@/theme';
+import { corner, space, Surface, useLargeText } from '@/theme';
 
 import { type Action, ActionButton } from './ActionButton';
 import { EdgeSpace } from './EdgeSpace';
@@ -11,12 +11,14 @@ import { Words } from './Words';
 type Props = { message: string; action?: Action };
 
 const ABOVE_FOOTER = 84;
+const ABOVE_STACKED_FOOTER = 156;
 
 /** Floats over the screen, clear of its footer. Whoever shows it decides for how long. */
 export function Toast({ message, action }: Props): ReactElement {
   useAnnouncement(message);
+  const largeText = useLargeText();
   return (
-    <View style={styles.place}>
+    <View style={[styles.place, largeText && styles.higher]}>
       <Surface name="inverse" role="alert" style={styles.toast}>
         <Words variant="label" style={styles.message}>
           {message}
@@ -36,6 +38,7 @@ const styles = StyleSheet.create({
     bottom: ABOVE_FOOTER,
     pointerEvents: 'box-none',
   },
+  higher: { bottom: ABOVE_STACKED_FOOTER },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,13 @@
+import type { Sport } from '@/data/trips/sports';
+
+import type { ArtName } from './drawings';
+
+export const sportArt: Record<Sport, ArtName> = {
+  football: 'pitch',
+  rugby: 'pitch',
+  motor: 'circuit',
+  tennis: 'court',
+  golf: 'green',
+  cricket: 'oval',
+  other: 'track',
+};

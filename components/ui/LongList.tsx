@@ -1,0 +1,57 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme';
+
+type Props<Row> = {
+  rows: readonly Row[];
+  keyOf: (row: Row) => string;
+  /** Rows of one type share their views as they scroll by. */
+  typeOf?: (row: Row) => string;
+  renderRow: (row: Row, index: number) => ReactElement;
+  /** What stands above the rows, and scrolls away with them. */
+  header?: ReactNode;
+  empty?: ReactElement;
+  ref?: Ref<FlashListRef<Row>>;
+};
+
+// Left on, a row added at the top would arrive out of sight.
+const SHOW_NEW_ROWS = { disabled: true };
+
+/** A page's body that draws only the rows in view, so 500 cost what 50 do. */
+export function LongList<Row>({
+  rows,
+  keyOf,
+  typeOf,
+  renderRow,
+  header,
+  empty,
+  ref,
+}: Props<Row>): ReactElement {
+  return (
+    <FlashList
+      ref={ref}
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <View />
+        </View>
+      }
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.lg },
+  // Its empty last child puts a gap under the header only when there is something in it.
+  header: { gap: space.md, paddingTop: space.md },
+});
