@@ -1,4 +1,5 @@
 import type { Backend } from '@/api/backend';
+import { operationIdFrom } from '@/data/frame/ids';
 
 import type { Thunk } from './store';
 import { wakeListeners } from './sync/connection';
@@ -12,3 +13,8 @@ export const request =
     dispatch(wakeListeners());
     return result;
   };
+
+export const newOperationId =
+  (): Thunk<string> =>
+  (_dispatch, _getState, { randomUuid }) =>
+    operationIdFrom(randomUuid());

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type Account, departureSeen, sessionClosed, sessionOpened, tripsListed } from './state';
+import { type Account, sessionClosed, sessionOpened, tripsListed } from './state';
 
 type SessionState = { hasStarted: boolean; account?: Account };
 
@@ -10,6 +10,10 @@ export const sessionSlice = createSlice({
   reducers: {
     accountLearned({ account }, { payload }: PayloadAction<Pick<Account, 'email' | 'profile'>>) {
       if (account) Object.assign(account, payload);
+    },
+    departureSeen({ account }, { payload: seenId }: PayloadAction<string>) {
+      if (account)
+        account.departures = account.departures.filter(({ tripId }) => tripId !== seenId);
     },
   },
   extraReducers: (builder) =>
@@ -22,11 +26,7 @@ export const sessionSlice = createSlice({
         account.departures = [...account.departures, ...lost].filter(
           ({ tripId }) => !access[tripId],
         );
-      })
-      .addCase(departureSeen, ({ account }, { payload }) => {
-        if (!account) return;
-        account.departures = account.departures.filter(({ tripId }) => tripId !== payload.tripId);
       }),
 });
 
-export const { accountLearned } = sessionSlice.actions;
+export const { accountLearned, departureSeen } = sessionSlice.actions;

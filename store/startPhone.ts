@@ -56,5 +56,6 @@ export function startPhone(phone: Phone): Stop {
     stopWatchingUser();
     stopWatchingNetwork();
     phone.session.current?.end();
+    phone.session.current = undefined;
   };
 }

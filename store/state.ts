@@ -61,5 +61,3 @@ export const copyChanged = createAction<
 export const tripsListed = createAction<{ access: Record<string, Access>; lost: Departure[] }>(
   'trips/listed',
 );
-
-export const departureSeen = createAction<{ tripId: string }>('trips/departureSeen');

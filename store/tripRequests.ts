@@ -26,9 +26,9 @@ const untilVisible =
     );
   };
 
-/** Runs a command that needs a connection. */
+/** Runs a command that needs a connection. Its id is also that of the first thing it makes. */
 export const askServer =
-  (tripId: string, order: Order<ServerCommandName>, id: string): Thunk<Promise<void>> =>
+  (tripId: string, order: Order<ServerCommandName>, id: string): Thunk<Promise<string>> =>
   async (dispatch, _getState, { now }) => {
     const sentAt = now();
     const operations = [{ id, ...order, madeAt: sentAt }];
@@ -39,15 +39,11 @@ export const askServer =
     if (outcome?.status !== 'done')
       throw new Refused('Something went wrong at our end. Try again.');
     await dispatch(untilVisible(tripId, outcome.visibleAt));
+    return id;
   };
 
-/** The trip takes its id from the operation that creates it. */
-export const createTrip =
-  (input: TripFields, operationId: string): Thunk<Promise<string>> =>
-  async (dispatch) => {
-    await dispatch(askServer(operationId, { name: 'trip.create', input }, operationId));
-    return operationId;
-  };
+export const createTrip = (input: TripFields, operationId: string): Thunk<Promise<string>> =>
+  askServer(operationId, { name: 'trip.create', input }, operationId);
 
 export const joinTrip =
   (code: string, operationId: string): Thunk<Promise<string>> =>

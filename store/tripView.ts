@@ -5,7 +5,7 @@ import type { Operation } from '@/data/frame/protocol';
 import { applyChanges, type TripRecords } from '@/data/frame/records';
 import { isRefusal, type Refusal } from '@/data/frame/refusal';
 
-import type { OutboxEntry } from './state';
+import type { HeldTrip, OutboxEntry } from './state';
 import type { AppState } from './store';
 
 /** Remembered by its arguments, so a long outbox is replayed only when the records under it change. */
@@ -23,15 +23,25 @@ export const isOnItsWay = ({ status }: OutboxEntry): boolean =>
   status === 'waiting' || status === 'accepted';
 
 /** What the screen shows: the confirmed records, with the user's own waiting changes on top. */
-export function selectRecords(state: AppState, tripId: string): TripRecords | undefined {
-  const held = state.trips[tripId];
-  if (!held?.copyKeys) return held?.copy.records;
-
+export function recordsShown(
+  tripId: string,
+  held: HeldTrip,
+  outbox: OutboxEntry[],
+  uid: string | undefined,
+): TripRecords {
   let { records } = held.copy;
-  for (const entry of state.outbox) {
+  for (const entry of outbox) {
     if (entry.tripId !== tripId || !isOnItsWay(entry) || entry.hasLanded) continue;
-    const next = decideOnPhone(records, entry.operation, state.session.account?.uid);
+    const next = decideOnPhone(records, entry.operation, uid);
     if (!isRefusal(next)) records = next;
   }
   return records;
+}
+
+export function selectRecords(
+  { trips, outbox, session }: AppState,
+  tripId: string,
+): TripRecords | undefined {
+  const held = Object.hasOwn(trips, tripId) ? trips[tripId] : undefined;
+  return held && recordsShown(tripId, held, outbox, session.account?.uid);
 }

@@ -13,14 +13,22 @@ import { type PickerBasics, PickerField } from './PickerField';
 type Props = PickerBasics & {
   value: Day | '' | null | undefined;
   onChange: (day: Day) => void;
-  /** The first day that can be chosen. An empty field opens on its month. */
   earliest?: Day;
   latest?: Day;
+  /** An empty field opens on this day's month. */
+  opensOn?: Day;
 };
 
 const asDate = (day: Props['value']): Date | undefined => (day ? dayToLocalDate(day) : undefined);
 
-export function DayField({ value, onChange, earliest, latest, ...field }: Props): ReactElement {
+export function DayField({
+  value,
+  onChange,
+  earliest,
+  latest,
+  opensOn = earliest,
+  ...field
+}: Props): ReactElement {
   const [open, setOpen] = useState(false);
 
   function choose({ date }: { date: Date | undefined }): void {
@@ -43,7 +51,7 @@ export function DayField({ value, onChange, earliest, latest, ...field }: Props)
             locale={PICKER_LOCALE}
             startWeekOnMonday
             date={asDate(value)}
-            startDate={asDate(value || earliest)}
+            startDate={asDate(value || opensOn)}
             validRange={{ startDate: asDate(earliest), endDate: asDate(latest) }}
             onChange={choose}
           />

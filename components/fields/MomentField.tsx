@@ -4,7 +4,7 @@ import type { Day } from '@/data/time/day';
 import type { ClockTime } from '@/data/time/instant';
 import { clockChangeAt, type MomentChoice } from '@/data/time/momentChoice';
 
-import { ButtonRow } from '../ui/ButtonRow';
+import { SideBySide } from '../ui/SideBySide';
 import { Callout } from '../ui/Callout';
 import { ChoiceChips } from './ChoiceChips';
 import { DayField } from './DayField';
@@ -35,7 +35,7 @@ export function MomentField({
   const change = clockChangeAt(value, zone);
   return (
     <>
-      <ButtonRow>
+      <SideBySide>
         <DayField
           label={dayLabel}
           value={value.day}
@@ -49,7 +49,7 @@ export function MomentField({
           value={value.time}
           onChange={(chosen) => onChange({ time: chosen, pass: null })}
         />
-      </ButtonRow>
+      </SideBySide>
       {change?.kind === 'skipped' && (
         <Callout
           tone="alarm"

@@ -3,6 +3,7 @@ import type { TripRecords } from '../frame/records';
 import { describeAudience } from '../people/audience';
 import type { Instant } from '../time/instant';
 import { formatMoment } from '../time/words';
+import { wallTimeAt } from '../time/zoned';
 import { tripOf } from '../trips/trip';
 import type { ItemFields, ItemType } from './records';
 
@@ -37,4 +38,12 @@ export function describeItemFields(
   return Object.values(lines).flatMap(([label, text]) =>
     text === undefined ? [] : { label, text },
   );
+}
+
+/** "11:30 to 12:10", with the day of an end that falls on a later one. */
+export function describeSpan({ startAt, endAt }: ItemFields, zone: string): string {
+  const start = wallTimeAt(startAt, zone);
+  if (endAt === null) return start.time;
+  const end = wallTimeAt(endAt, zone);
+  return `${start.time} to ${end.day === start.day ? end.time : formatMoment(endAt, zone)}`;
 }

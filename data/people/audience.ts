@@ -4,9 +4,10 @@ import { z } from 'zod';
 import { ADMINS, EVERYONE, type Key, keySchema, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import type { Table } from '../frame/records';
+import { listedBriefly } from '../text/join';
 import { countOfPeople } from '../text/plural';
 import { keysOf } from './access';
-import { MAX_MEMBERS } from './members';
+import { byName, MAX_MEMBERS } from './members';
 import type { Member } from './records';
 
 // An audience is a list of keys and not of people, so it stays true as people come and go.
@@ -24,6 +25,9 @@ export function peopleIn(audience: Key[], members: Table<Member>): Member[] {
 
 export const describeAudience = (audience: Key[], members: Table<Member>): string =>
   isForEveryone(audience) ? 'Everyone' : countOfPeople(peopleIn(audience, members).length);
+
+export const namesIn = (audience: Key[], members: Table<Member>): string =>
+  listedBriefly(byName(peopleIn(audience, members)).map(({ name }) => name));
 
 /** Leaves out whoever has gone since the audience was chosen. */
 export function currentAudience(audience: Key[], members: Table<Member>): Key[] {

@@ -1,6 +1,6 @@
 import type { Table, TripRecords } from '../frame/records';
 import { fold } from '../text/search';
-import type { Member, Role } from './records';
+import type { Member, Role, Rsvp } from './records';
 
 export const MAX_MEMBERS = 500;
 
@@ -8,6 +8,12 @@ export const roleNames: Record<Role, string> = {
   owner: 'Owner',
   coadmin: 'Co-admin',
   traveller: 'Traveller',
+};
+
+export const rsvpNames: Record<Rsvp, string> = {
+  invited: 'Invited',
+  joined: 'Joined',
+  declined: 'Declined',
 };
 
 export const isAdmin = (role: Role): boolean => role !== 'traveller';

@@ -22,5 +22,7 @@ export const phoneSchema = (homeCountry: string): z.ZodType<string, string> =>
 export const displayPhone = (phoneE164: string): string =>
   parsePhoneNumberFromString(phoneE164)?.formatInternational() ?? phoneE164;
 
-export const callingCodeOf = (country: string): string | undefined =>
-  isSupportedCountry(country) ? `+${getCountryCallingCode(country)}` : undefined;
+export const phoneHint = (homeCountry: string): string =>
+  isSupportedCountry(homeCountry)
+    ? `Read as +${getCountryCallingCode(homeCountry)} unless it starts with another country code`
+    : 'Start with + and the country code';

@@ -7,8 +7,11 @@ import { z } from 'zod';
 /** A calendar date such as 2027-03-06. It belongs to no time zone, and sorts as text. */
 export type Day = `${number}-${number}-${number}`;
 
-export const daySchema = (message: string): z.ZodType<Day, string> =>
-  z.iso.date(message).transform((text) => text as Day);
+const isoDateThisCentury = z.iso.date().startsWith('20');
+
+/** Takes a form's empty field too, and answers it with the message. */
+export const daySchema = (message: string): z.ZodType<Day, Day | ''> =>
+  z.custom<Day>((text) => isoDateThisCentury.safeParse(text).success, message);
 
 /** The day that a Date shows on this device's own calendar, which is how pickers mean it. */
 export const dayFromLocalDate = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd') as Day;

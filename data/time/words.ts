@@ -52,3 +52,10 @@ export function formatDuration(length: number): string {
 
 export const formatAge = (then: Instant, now: Instant): string =>
   now - then < MINUTE ? 'just now' : `${formatDuration(now - then)} ago`;
+
+/** "15:10" for today, and with its day otherwise. */
+export function formatMomentFrom(now: Instant, instant: Instant, zone: string): string {
+  const { day, time } = wallTimeAt(instant, zone);
+  const daysAway = daysBetween(wallTimeAt(now, zone).day, day);
+  return daysAway === 0 ? time : `${nearbyDayNames[daysAway] ?? formatDay(day)} ${time}`;
+}

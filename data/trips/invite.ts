@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { operationIdSchema } from '../frame/ids';
 import { withoutSpaces } from '../text/spaces';
 import { DAY, type Instant } from '../time/instant';
-import type { Invite } from './records';
+import type { Invite, Trip } from './records';
 
 export const INVITE_CODE_LENGTH = 6;
 /** Without 0, O, 1, I and L, which people misread. */
@@ -37,3 +37,6 @@ export const inviteAdmits = (
   invite: Invite | undefined,
   { code, uid, now }: { code: string; uid: string; now: Instant },
 ): boolean => invite?.code === code && !hasExpired(invite, now) && !invite.barredUids.includes(uid);
+
+export const invitationText = (trip: Trip, { code }: Invite): string =>
+  `Join ${trip.name} on Awayside. Open the app, choose “Join with code” and enter ${code}`;

@@ -38,3 +38,16 @@ export const tripFieldsSchema = z
     ...onceBothAreChosen,
     message: `A trip can last at most ${MAX_TRIP_DAYS} days`,
   });
+
+export type TripForm = z.input<typeof tripFieldsSchema>;
+
+export const blankTripForm: TripForm = {
+  name: '',
+  sport: 'other',
+  eventName: '',
+  city: '',
+  countryCode: '',
+  timeZone: '',
+  startDate: '',
+  endDate: '',
+};

@@ -1,8 +1,10 @@
-import { keyBy } from 'es-toolkit';
+import { groupBy, keyBy } from 'es-toolkit';
 
 import type { Table } from '../frame/records';
 import type { Member } from '../people/records';
-import type { Answer, HeadcountResult, Tally } from './records';
+import type { Answer, HeadcountResult, Reply, Tally } from './records';
+
+export const replyNames: Record<Reply, string> = { here: "I'm here", away: 'Not with group' };
 
 export type RollEntry = { member: Member; answer: Answer | undefined };
 
@@ -29,3 +31,16 @@ export const countedIn = (
   [...result.silentIds, ...answers.map(({ memberId }) => memberId)].flatMap(
     (id) => members[id] ?? [],
   );
+
+export const describeTally = ({ here, away, noAnswer }: Tally): string =>
+  `${here} here, ${away} away, ${noAnswer} no answer`;
+
+/** Among the missing, those who have said that they are away come first. */
+export function splitRoll(roll: RollEntry[]): { here: RollEntry[]; missing: RollEntry[] } {
+  const {
+    here = [],
+    away = [],
+    silent = [],
+  } = groupBy(roll, ({ answer }) => answer?.answer ?? 'silent');
+  return { here, missing: [...away, ...silent] };
+}

@@ -3,14 +3,7 @@ import { remove } from 'es-toolkit';
 
 import type { Outcome } from '@/data/frame/protocol';
 
-import {
-  copyChanged,
-  departureSeen,
-  type OutboxEntry,
-  sessionClosed,
-  sessionOpened,
-  tripsListed,
-} from '../state';
+import { copyChanged, type OutboxEntry, sessionClosed, sessionOpened, tripsListed } from '../state';
 
 export const CRASHES_BEFORE_SETTING_ASIDE = 4;
 
@@ -76,10 +69,7 @@ export const outboxSlice = createSlice({
           if (access[entry.tripId] || entry.status === 'refused') continue;
           takeOutcome(entry, { status: 'refused', refusal: 'You are no longer on this trip' });
         }
-      })
-      .addCase(departureSeen, (outbox, { payload }) =>
-        outbox.filter(({ tripId }) => tripId !== payload.tripId),
-      ),
+      }),
 });
 
 export const { queued, answered, retried, discarded } = outboxSlice.actions;

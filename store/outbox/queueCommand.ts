@@ -3,9 +3,9 @@ import { invariant } from 'es-toolkit';
 import { Refused } from '@/api/failure';
 import type { OfflineCommand } from '@/data/frame/command';
 import { commands, type OfflineCommandName, type Order } from '@/data/frame/commands';
-import { operationIdFrom } from '@/data/frame/ids';
 import { isRefusal } from '@/data/frame/refusal';
 
+import { newOperationId } from '../request';
 import type { OutboxEntry } from '../state';
 import type { Thunk } from '../store';
 import { decideOnPhone, selectRecords } from '../tripView';
@@ -14,11 +14,11 @@ import { queued } from './outboxSlice';
 /** Decides a command here and now, and resolves once it is safe in the outbox. */
 export const queueCommand =
   (tripId: string, { name, input }: Order<OfflineCommandName>): Thunk<Promise<void>> =>
-  async (dispatch, getState, { session: { current: session }, now, randomUuid }) => {
+  async (dispatch, getState, { session: { current: session }, now }) => {
     const records = selectRecords(getState(), tripId);
     invariant(session && records, 'Only a trip that is on the phone can be edited');
 
-    const operation = { id: operationIdFrom(randomUuid()), name, input, madeAt: now() };
+    const operation = { id: dispatch(newOperationId()), name, input, madeAt: now() };
     const decided = decideOnPhone(records, operation, session.uid);
     if (isRefusal(decided)) throw new Refused(decided.refusal, decided.field);
 

@@ -16,3 +16,7 @@ export const tryAgainNow = (): Thunk => (dispatch) => {
   dispatch(wakeListeners());
   dispatch(nudged());
 };
+
+/** Whether waiting for a task is pointless just now, so a screen should say so. */
+export const selectIsStuck = (state: AppState, task: string): boolean =>
+  !selectIsOnline(state) || state.sync.failing[task] === true;

@@ -31,5 +31,5 @@ export const tripEndpoints = (services: Services): TripEndpoints => ({
     { document: PROFILE, retry: true },
     ({ params }) => carryProfile(services, params.uid),
   ),
-  tickEachMinute: onSchedule('* * * * *', () => tick(services)),
+  tickEachMinute: onSchedule({ schedule: '* * * * *', timeoutSeconds: 120 }, () => tick(services)),
 });

@@ -4,3 +4,4 @@ export { codeSentTo, mailTo, pushesTo } from './desk';
 export { test } from './fixtures';
 export type { Phone, PhoneOptions } from './phone';
 export { takePicture } from './picture';
+export * from './gestures';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { space, useLargeText } from '@/theme';
 
-/** Buttons of equal width side by side, or stacked when text is large. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+/** Buttons or fields of equal width side by side, or stacked when text is large. */
+export function SideBySide({ children }: { children: ReactNode }): ReactElement {
   if (useLargeText()) return <View style={styles.stack}>{children}</View>;
   return (
     <View style={styles.row}>

@@ -1,0 +1,30 @@
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { PhoneColumn } from '@/components/ui/PhoneColumn';
+import { Navigation } from '@/navigation/Navigation';
+import { phonePorts } from '@/store/phonePorts';
+import { startPhone } from '@/store/startPhone';
+import { createPhone } from '@/store/store';
+import { Look } from '@/theme';
+
+const phone = createPhone(phonePorts);
+
+export function App(): ReactElement {
+  useEffect(() => startPhone(phone), []);
+  return (
+    <Provider store={phone.store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <Look>
+            <PhoneColumn>
+              <Navigation />
+            </PhoneColumn>
+          </Look>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import type { NoticeWords } from '@/data/updates/noticeWords';
+
+import { Panel } from '../ui/Panel';
+import { StateTag } from '../ui/StateTag';
+import { Words } from '../ui/Words';
+import { CardHead } from './CardHead';
+import { TypedLines } from './TypedLines';
+
+type Props = NoticeWords & { time: string; isNew: boolean };
+
+export function NoticeCard({ title, detail, typed, time, isNew }: Props): ReactElement {
+  return (
+    <Panel>
+      <CardHead eyebrow={`Just for you · ${time}`} title={title}>
+        {isNew && <StateTag label="New" tone="lime" />}
+      </CardHead>
+      <Words>{detail}</Words>
+      <TypedLines typed={typed} />
+    </Panel>
+  );
+}

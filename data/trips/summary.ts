@@ -1,0 +1,57 @@
+import { groupBy, sortBy } from 'es-toolkit';
+
+import type { TripRecords } from '../frame/records';
+import type { Item } from '../itinerary/records';
+import { nextItem } from '../itinerary/schedule';
+import type { Access } from '../people/access';
+import { roleNames } from '../people/members';
+import type { Instant } from '../time/instant';
+import { formatDayRange } from '../time/words';
+import { dayAt } from '../time/zoned';
+import { isUnread, timelineOf } from '../updates/timeline';
+import type { Trip, TripStatus } from './records';
+import { describeProgress, statusAt } from './status';
+import { tripOf } from './trip';
+
+/** What a trip's card says. */
+export type TripSummary = {
+  tripId: string;
+  trip: Trip;
+  status: TripStatus;
+  progress: string;
+  dates: string;
+  role: string;
+  unread: number;
+  next: Item | undefined;
+};
+
+type Holding = { tripId: string; records: TripRecords; access: Access; seenUpTo: number };
+
+export function summarise(
+  { tripId, records, access, seenUpTo }: Holding,
+  now: Instant,
+): TripSummary {
+  const trip = tripOf(records);
+  return {
+    tripId,
+    trip,
+    status: statusAt(trip, now),
+    progress: describeProgress(trip, now),
+    dates: formatDayRange(trip.startDate, trip.endDate, dayAt(now, trip.timeZone)),
+    role: roleNames[access.role],
+    unread: timelineOf(records).filter((update) => isUnread(update, access.memberId, seenUpTo))
+      .length,
+    next: nextItem(records.item, now),
+  };
+}
+
+const periods = { active: 'now', planning: 'coming', completed: 'past', archived: 'past' } as const;
+
+export type TripsByPeriod = Record<(typeof periods)[TripStatus], TripSummary[]>;
+
+/** Each period has the trip nearest to today first. */
+export function byPeriod(summaries: TripSummary[]): TripsByPeriod {
+  const inOrder = sortBy(summaries, [({ trip }) => trip.startDate, 'tripId']);
+  const { now = [], coming = [], past = [] } = groupBy(inOrder, ({ status }) => periods[status]);
+  return { now, coming, past: past.reverse() };
+}

@@ -1,0 +1,54 @@
+import type { Person } from '@/data/account/profile';
+import { addDays } from '@/data/time/day';
+import { DAY } from '@/data/time/instant';
+import { dayAt } from '@/data/time/zoned';
+import type { TripFields } from '@/data/trips/records';
+import type { Services } from '@/functions/src/services';
+
+import { guests } from './people';
+import { announcing, ordersFor, type Planned } from './plan';
+import { bringIn, earlier, runAs, signUp, stageTrip } from './stage';
+
+const YACHT = 'Aboard Mistral, Port Hercule';
+
+// prettier-ignore
+const plan: Planned[] = [
+  [1, '14:00', '14:15', 'transfer', 'Helicopter from Nice', { venueName: 'Nice Airport, Terminal 2', notes: 'One soft bag each. The rest follows by road.' }],
+  [1, '15:00', '11:00', 'hotel', 'Hôtel du Rocher', { endDay: 5, venueName: 'Monte Carlo' }],
+  [1, '20:00', '22:30', 'meal', 'Dinner on the terrace', { venueName: 'Hôtel du Rocher' }],
+  [2, '10:00', '11:00', 'experience', 'Pit lane walk', { venueName: 'Paddock gate', dressCode: 'Closed shoes' }],
+  [2, '13:30', '18:00', 'event', 'Practice', { venueName: 'Grandstand K' }],
+  [3, '16:00', '17:00', 'event', 'Qualifying', { venueName: YACHT }],
+  [4, '15:00', '17:00', 'event', 'Monaco Grand Prix', { venueName: YACHT, notes: 'The last tender leaves at 13:30. Ear defenders are on board.' }],
+  [4, '22:30', '01:30', 'experience', 'After-party', { venueName: 'La Rascasse', dressCode: 'Cocktail' }],
+  [5, '11:30', '12:15', 'transfer', 'Cars to Nice Airport', { venueName: 'Hotel entrance' }],
+];
+
+/** A private party of 8, three months off. */
+export async function stageGrandPrix(
+  services: Services,
+  { owner, friend }: Record<'owner' | 'friend', Person>,
+): Promise<void> {
+  const startDate = addDays(dayAt(services.now(), 'Europe/Paris'), 89);
+  const trip: TripFields = {
+    name: 'Monaco from the Harbour',
+    sport: 'motor',
+    eventName: 'Grand Prix',
+    city: 'Monaco',
+    countryCode: 'MC',
+    timeZone: 'Europe/Paris',
+    startDate,
+    endDate: addDays(startDate, 4),
+  };
+
+  const theOtherDay = earlier(services, 2 * DAY);
+  const { tripId } = await stageTrip(theOtherDay, owner, trip);
+  const party = await Promise.all(guests(6, 200).map((newcomer) => signUp(theOtherDay, newcomer)));
+  await bringIn(theOtherDay, tripId, [friend, ...party]);
+  await runAs(theOtherDay, tripId, owner, [
+    ...ordersFor(trip, plan),
+    announcing(
+      'The berth is confirmed: first row, by the swimming pool section. Check that your passports are in date.',
+    ),
+  ]);
+}

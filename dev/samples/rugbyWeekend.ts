@@ -1,0 +1,90 @@
+import type { Person } from '@/data/account/profile';
+import { type Key, memberKey } from '@/data/frame/keys';
+import { addDays } from '@/data/time/day';
+import { DAY, HOUR, MINUTE } from '@/data/time/instant';
+import { dayAt } from '@/data/time/zoned';
+import type { TripFields } from '@/data/trips/records';
+import type { Services } from '@/functions/src/services';
+
+import { guests } from './people';
+import { announcing, ordersFor, type Planned } from './plan';
+import { answerAs, bringIn, earlier, runAs, signUp, type StagedMember, stageTrip } from './stage';
+
+const HOTEL = 'Hotel Villa Flaminia';
+const STADIUM = 'Stadio Olimpico';
+
+// prettier-ignore
+const plan = (suite: Key[], pitchside: Key[]): Planned[] => [
+  [1, '13:30', '14:30', 'transfer', 'Coaches from the airport', { venueName: 'Fiumicino, Terminal 3', notes: 'Look for the Northgate signs after customs.' }],
+  [1, '15:00', '11:00', 'hotel', HOTEL, { endDay: 4, venueName: 'Via Flaminia', notes: 'Breakfast is from 07:00 on the terrace. Bring your passport to the desk.' }],
+  [1, '19:30', '22:30', 'meal', 'Welcome dinner', { venueName: 'Terrazza del Pincio', dressCode: 'Smart casual' }],
+  [2, '11:30', '12:10', 'transfer', 'Coaches to the stadium', { venueName: 'Hotel lobby', notes: 'Bags no larger than A4. Bring photo ID, as tickets are named.' }],
+  [2, '12:30', '14:00', 'meal', 'Lunch in the suite', { venueName: 'Suite 4', dressCode: 'Jacket, no tie', audience: suite }],
+  [2, '15:10', '17:00', 'event', 'Italy v Scotland', { venueName: `${STADIUM}, Gate 14`, notes: 'Gates open at 13:00. Afterwards we meet at the obelisk, at the south end.' }],
+  [2, '17:30', '18:15', 'experience', 'Pitchside with the captain', { venueName: 'Players’ tunnel', audience: pitchside }],
+  [2, '20:00', '23:00', 'meal', 'Team dinner', { venueName: 'Osteria del Ponte', dressCode: 'Kilts welcome' }],
+  [3, '09:30', '12:00', 'experience', 'Colosseum before the crowds', { venueName: 'Piazza del Colosseo', dressCode: 'Flat shoes' }],
+  [3, '13:00', '18:00', 'free', 'Afternoon in Rome'],
+  [3, '19:30', '22:00', 'meal', 'Farewell supper', { venueName: 'Trastevere' }],
+  [4, '11:15', '12:15', 'transfer', 'Coaches to the airport', { venueName: 'Hotel lobby' }],
+];
+
+const keysOf = (members: StagedMember[]): Key[] =>
+  members.map(({ memberId }) => memberKey(memberId));
+
+/** A corporate weekend of 120, on its second day, with a count open. */
+export async function stageRugbyWeekend(
+  services: Services,
+  { owner, coadmin, guest }: Record<'owner' | 'coadmin' | 'guest', Person>,
+): Promise<void> {
+  const startDate = addDays(dayAt(services.now(), 'Europe/Rome'), -1);
+  const trip: TripFields = {
+    name: 'Rome Rugby Weekend',
+    sport: 'rugby',
+    eventName: 'Italy v Scotland',
+    city: 'Rome',
+    countryCode: 'IT',
+    timeZone: 'Europe/Rome',
+    startDate,
+    endDate: addDays(startDate, 3),
+  };
+
+  const lastWeek = earlier(services, 5 * DAY);
+  const { tripId } = await stageTrip(lastWeek, owner, trip);
+  const others = await Promise.all(guests(117).map((newcomer) => signUp(lastWeek, newcomer)));
+  const group = await bringIn(lastWeek, tripId, [coadmin, guest, ...others]);
+  await runAs(lastWeek, tripId, owner, [
+    { name: 'member.setRole', input: { memberId: group[0]?.memberId ?? '', role: 'coadmin' } },
+    ...ordersFor(trip, plan(keysOf(group.slice(2, 26)), keysOf(group.slice(0, 12)))),
+    announcing(
+      'Welcome to Northgate’s weekend in Rome. The whole plan is in Itinerary, and it works without a signal.',
+    ),
+  ]);
+
+  const yesterday = earlier(services, 20 * HOUR);
+  const [arrivals = ''] = await runAs(yesterday, tripId, owner, [
+    { name: 'headcount.open', input: { label: 'Coaches from the airport' } },
+  ]);
+  await answerAs(yesterday, { tripId, headcountId: arrivals }, group, 'here');
+  await runAs(yesterday, tripId, owner, [
+    { name: 'headcount.close', input: { headcountId: arrivals } },
+  ]);
+
+  await runAs(earlier(services, 90 * MINUTE), tripId, coadmin, [
+    announcing(
+      'Tickets are named, so bring photo ID to the stadium. Showers are forecast from 16:00.',
+    ),
+  ]);
+
+  const justNow = earlier(services, 4 * MINUTE);
+  const [headcountId = ''] = await runAs(justNow, tripId, owner, [
+    { name: 'headcount.open', input: { label: 'Leaving the hotel' } },
+  ]);
+  await answerAs(
+    justNow,
+    { tripId, headcountId },
+    [...group.slice(0, 1), ...group.slice(6)],
+    'here',
+  );
+  await answerAs(earlier(services, MINUTE), { tripId, headcountId }, group.slice(5, 6), 'away');
+}

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+
+import { chunk } from 'es-toolkit';
+import { Timestamp } from 'firebase-admin/firestore';
+
+import type { Person, Profile } from '@/data/account/profile';
+import type { Order } from '@/data/frame/commands';
+import { operationIdFrom } from '@/data/frame/ids';
+import { paths } from '@/data/frame/paths';
+import { MAX_OPERATIONS_PER_CALL } from '@/data/frame/protocol';
+import type { TripFields } from '@/data/trips/records';
+import type { Reply } from '@/data/updates/records';
+import { runnerFor } from '@/functions/src/runner/runnerFor';
+import type { Services } from '@/functions/src/services';
+import { accountFor } from '@/functions/src/sign-in/accounts';
+import { joinTrip } from '@/functions/src/trips/joinTrip';
+
+// Sets a scene through the real commands, for the sample trips, the tests and the bench.
+
+export type Newcomer = Pick<Person, 'email' | 'displayName'> & Partial<Profile>;
+export type StagedMember = Person & { memberId: string };
+export type StagedTrip = { tripId: string; owner: StagedMember };
+
+const newId = (): string => operationIdFrom(randomUUID());
+
+export async function signUp(services: Services, { email, ...given }: Newcomer): Promise<Person> {
+  const user = await accountFor(services, email);
+  const blanks = { phoneE164: '', dietary: '', emergencyName: '', emergencyPhoneE164: '' };
+  const profile: Profile = { ...blanks, ...given };
+  await services.db.doc(paths.profile(user.uid)).set(profile);
+  return { ...user, ...profile };
+}
+
+/** Gives each order's id, which is also that of what it made. Throws if any is not done. */
+export async function runAs(
+  services: Services,
+  tripId: string,
+  user: Person,
+  orders: Order[],
+): Promise<string[]> {
+  const sentAt = services.now();
+  const all = orders.map((order) => ({ ...order, id: newId(), madeAt: sentAt }));
+  for (const operations of chunk(all, MAX_OPERATIONS_PER_CALL)) {
+    const call = { tripId, sentAt, operations };
+    const outcomes = await runnerFor(services).runCall(call, { uid: user.uid, email: user.email });
+    const failed = outcomes.find(({ status }) => status !== 'done');
+    if (failed) throw new Error(`A staged command was not done: ${JSON.stringify(failed)}`);
+  }
+  return all.map(({ id }) => id);
+}
+
+export async function stageTrip(
+  services: Services,
+  owner: Person,
+  input: TripFields,
+): Promise<StagedTrip> {
+  const tripId = newId();
+  const [memberId = ''] = await runAs(services, tripId, owner, [{ name: 'trip.create', input }]);
+  return { tripId, owner: { ...owner, memberId } };
+}
+
+export async function inviteCodeOf({ db }: Services, tripId: string): Promise<string> {
+  const invite = await db.doc(paths.record(tripId, { kind: 'invite', id: 'invite' })).get();
+  return invite.get('code') as string;
+}
+
+export async function bringIn(
+  services: Services,
+  tripId: string,
+  people: Person[],
+): Promise<StagedMember[]> {
+  const code = await inviteCodeOf(services, tripId);
+  return Promise.all(
+    people.map(async (person) => {
+      const memberId = newId();
+      await joinTrip(
+        services,
+        { operationId: memberId, code },
+        { uid: person.uid, email: person.email },
+      );
+      return { ...person, memberId };
+    }),
+  );
+}
+
+/** Writes what each of their phones would. */
+export async function answerAs(
+  { db, now }: Services,
+  { tripId, headcountId }: { tripId: string; headcountId: string },
+  members: StagedMember[],
+  answer: Reply,
+): Promise<void> {
+  const batch = db.batch();
+  const answers = db.collection(paths.answers(tripId, headcountId));
+  for (const { uid, memberId } of members) {
+    batch.set(answers.doc(uid), { memberId, answer, at: Timestamp.fromMillis(now()) });
+  }
+  await batch.commit();
+}
+
+/** The same services, with their clock set back. */
+export const earlier = (services: Services, by: number): Services => ({
+  ...services,
+  now: () => services.now() - by,
+});

@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+
+import type { Update } from '@/data/updates/records';
+import { isUnread, timelineOf } from '@/data/updates/timeline';
+
+import { useAppState } from './useStore';
+import { useTrip } from './useTrip';
+
+export function useUpdates(): { timeline: Update[]; unread: Update[]; seenUpTo: number } {
+  const { tripId, records, me } = useTrip();
+  const { announcement, headcount, notice } = records;
+  const seenUpTo = useAppState(({ trips }) => trips[tripId]?.seenUpTo ?? 0);
+  const timeline = useMemo(
+    () => timelineOf({ announcement, headcount, notice }),
+    [announcement, headcount, notice],
+  );
+  return {
+    timeline,
+    seenUpTo,
+    unread: timeline.filter((update) => isUnread(update, me.id, seenUpTo)),
+  };
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Plus from 'lucide-react-native/icons/plus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useState } from 'react';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { useTrip } from '@/hooks/useTrip';
+
+import { StartCountSheet } from '../../updates/StartCountSheet';
+
+export function AdminBar(): ReactElement {
+  const { navigate } = useNavigation();
+  const { tripId } = useTrip();
+  const [isStartingCount, setStartingCount] = useState(false);
+  return (
+    <>
+      <ActionBar
+        actions={[
+          { icon: UserPlus, label: 'Invite', onPress: () => navigate('Invite', { tripId }) },
+          { icon: ListChecks, label: 'Count', onPress: () => setStartingCount(true) },
+          { icon: Megaphone, label: 'Announce', onPress: () => navigate('Announce', { tripId }) },
+          { icon: Plus, label: 'Add', onPress: () => navigate('ItemEditor', { tripId }) },
+        ]}
+      />
+      {isStartingCount && <StartCountSheet onClose={() => setStartingCount(false)} />}
+    </>
+  );
+}

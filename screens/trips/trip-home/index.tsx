@@ -1,0 +1,73 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { sportArt } from '@/components/art/sportArt';
+import { HeaderBand } from '@/components/ui/HeaderBand';
+import { Page } from '@/components/ui/Page';
+import { SegmentBar } from '@/components/ui/SegmentBar';
+import { dotted } from '@/data/text/join';
+import { clockAt } from '@/data/time/zoned';
+import { describeProgress, isOver } from '@/data/trips/status';
+import { useNow } from '@/hooks/useNow';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useTrip } from '@/hooks/useTrip';
+import { useUpdates } from '@/hooks/useUpdates';
+import type { ScreenProps } from '@/navigation/routes';
+import { registerForPushes } from '@/store/accountRequests';
+
+import { SyncLine } from '../../desk/SyncLine';
+import { ItinerarySection } from '../../itinerary/ItinerarySection';
+import { PeopleSection } from '../../people/PeopleSection';
+import { UpdatesSection } from '../../updates/UpdatesSection';
+import { AdminBar } from './AdminBar';
+
+const sections = [
+  { value: 'itinerary', label: 'Itinerary', band: 'tall', Body: ItinerarySection },
+  { value: 'people', label: 'People', band: 'compact', Body: PeopleSection },
+  { value: 'updates', label: 'Updates', band: 'compact', Body: UpdatesSection },
+] as const;
+
+export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const { tripId, trip, amAdmin } = useTrip();
+  const { unread } = useUpdates();
+  const section = sections.find(({ value }) => value === route.params.section) ?? sections[0];
+
+  // Being on a trip is the first reason to want notifications.
+  useEffect(() => void dispatch(registerForPushes()), [dispatch]);
+
+  return (
+    <Page
+      scroll={false}
+      header={
+        <HeaderBand
+          form={section.band}
+          art={sportArt[trip.sport]}
+          eyebrow={trip.eventName}
+          title={trip.name}
+          tag={describeProgress(trip, now)}
+          tagTone={isOver(trip, now) ? 'white' : 'lime'}
+          detail={dotted(trip.city, `${clockAt(now, trip.timeZone)} local`)}
+          onBack={navigation.goBack}
+        />
+      }
+      pinned={
+        <>
+          <SegmentBar
+            segments={sections.map(({ value, label }) => ({
+              value,
+              label,
+              count: value === 'updates' ? unread.length : 0,
+            }))}
+            value={section.value}
+            onChange={(value) => navigation.setParams({ section: value })}
+          />
+          <SyncLine tripId={tripId} />
+        </>
+      }
+      footer={amAdmin && <AdminBar />}
+    >
+      <section.Body />
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useCallback, useState } from 'react';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { SideBySide } from '@/components/ui/SideBySide';
+import { Words } from '@/components/ui/Words';
+import { clockAt } from '@/data/time/zoned';
+import type { Answer, Reply } from '@/data/updates/records';
+import { replyNames } from '@/data/updates/roll';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useLive, type Watch } from '@/hooks/useLive';
+import { useTrip } from '@/hooks/useTrip';
+import { answerHeadcount } from '@/store/tripRequests';
+
+const replies: Reply[] = ['here', 'away'];
+
+/** Shows an answer as given only once the server has it. */
+export function AnswerButtons({ headcountId }: { headcountId: string }): ReactElement {
+  const { tripId, trip, me } = useTrip();
+  const watch = useCallback<Watch<Answer | null>>(
+    (backend, listener) => backend.watchOwnAnswer({ tripId, headcountId }, me.uid ?? '', listener),
+    [tripId, headcountId, me.uid],
+  );
+  const given = useLive(watch).value;
+  const [tapped, setTapped] = useState<Reply>();
+  const answering = useAttempt((reply: Reply) => answerHeadcount({ tripId, headcountId }, reply));
+
+  function answer(reply: Reply): void {
+    setTapped(reply);
+    void answering.run(reply);
+  }
+
+  return (
+    <>
+      <SideBySide>
+        {replies.map((reply) => (
+          <ActionButton
+            key={reply}
+            compact
+            variant={reply === (given?.answer ?? 'here') ? 'lime' : 'outline'}
+            icon={reply === given?.answer ? Check : undefined}
+            label={replyNames[reply]}
+            busy={answering.busy && reply === tapped}
+            disabled={answering.busy && reply !== tapped}
+            onPress={() => answer(reply)}
+          />
+        ))}
+      </SideBySide>
+      {answering.problem && (
+        <Words role="alert" variant="label" tone="alarm">
+          Your answer was not sent. {answering.problem.message}
+        </Words>
+      )}
+      {given && (
+        <Words role="status" variant="quiet">
+          You said “{replyNames[given.answer]}” at {clockAt(given.at, trip.timeZone)}. You can
+          change it while the count is open.
+        </Words>
+      )}
+    </>
+  );
+}

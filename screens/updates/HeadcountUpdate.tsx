@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { CardHead } from '@/components/cards/CardHead';
+import { ListRow } from '@/components/ui/ListRow';
+import { Panel } from '@/components/ui/Panel';
+import { ProgressLine } from '@/components/ui/ProgressLine';
+import { StateTag } from '@/components/ui/StateTag';
+import { dotted } from '@/data/text/join';
+import { clockAt } from '@/data/time/zoned';
+import { isAsked } from '@/data/updates/recipients';
+import type { Headcount } from '@/data/updates/records';
+import { describeTally, totalOf } from '@/data/updates/roll';
+import { useTrip } from '@/hooks/useTrip';
+
+import { AnswerButtons } from './AnswerButtons';
+import { useRoll } from './useRoll';
+
+/** A headcount's card: buttons for those it asks, and the live count for admins. */
+export function HeadcountUpdate({ headcount }: { headcount: Headcount }): ReactElement {
+  const { trip, me, amAdmin } = useTrip();
+  const isOpen = headcount.closedAt === null;
+  return (
+    <Panel>
+      <CardHead
+        eyebrow={dotted('Headcount', clockAt(headcount.createdAt, trip.timeZone))}
+        title={headcount.label}
+      >
+        {isOpen ? amAdmin && <StateTag label="Open" tone="lime" /> : <StateTag label="Closed" />}
+      </CardHead>
+      {amAdmin && <CountSoFar headcount={headcount} />}
+      {isAsked(headcount, me) && <AnswerButtons key={headcount.id} headcountId={headcount.id} />}
+    </Panel>
+  );
+}
+
+function CountSoFar({ headcount }: { headcount: Headcount }): ReactElement {
+  const navigation = useNavigation();
+  const { tripId, trip } = useTrip();
+  const { tally, staleSince, isUnavailable } = useRoll(headcount, { withNames: false });
+  const waiting = isUnavailable ? 'Answers need a connection' : 'Counting…';
+  return (
+    <Panel variant="well" rows>
+      <ListRow
+        title={tally ? describeTally(tally) : waiting}
+        alert={tally && staleSince ? `As of ${clockAt(staleSince, trip.timeZone)}` : undefined}
+        hairline={false}
+        onPress={() => navigation.navigate('Headcount', { tripId, headcountId: headcount.id })}
+      >
+        {tally && <ProgressLine label="Here" value={tally.here} total={totalOf(tally)} />}
+      </ListRow>
+    </Panel>
+  );
+}

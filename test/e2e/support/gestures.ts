@@ -1,0 +1,65 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { format, parse } from 'date-fns';
+
+import { type Day, dayToLocalDate } from '@/data/time/day';
+
+import { codeSentTo } from './desk';
+
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
+
+export const tap = (within: Page | Locator, name: string | RegExp) => button(within, name).click();
+
+/** Screens beneath the top one stay in the page, hidden. */
+export const shown = (within: Page | Locator, text: string | RegExp) =>
+  within.getByText(text, { exact: true }).filter({ visible: true });
+
+export const textBox = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const sheet = (page: Page) => page.getByRole('dialog');
+
+export const openSection = (page: Page, name: 'Itinerary' | 'People' | 'Updates') =>
+  page.getByRole('tab', { name }).click();
+
+/** Taps a sheet's button, and waits for the sheet to go. */
+export async function finishSheet(page: Page, name: string | RegExp) {
+  await tap(sheet(page), name);
+  await expect(sheet(page)).toBeHidden();
+}
+
+export async function signIn(page: Page, email: string) {
+  await textBox(page, 'E-mail').fill(email);
+  const code = await codeSentTo(email, () => tap(page, 'Send me a code'));
+  await textBox(page, 'Sign-in code').fill(code);
+}
+
+const openPicker = (page: Page, label: string) => tap(page, new RegExp(`^${label}(,|$)`));
+
+export async function pickDay(page: Page, label: string, day: Day) {
+  await openPicker(page, label);
+  const wanted = dayToLocalDate(day);
+  const heading = button(sheet(page), /^[A-Z][a-z]+ \d{4}$/);
+  for (;;) {
+    const month = (await heading.getAttribute('aria-label'))!;
+    if (month === format(wanted, 'MMMM yyyy')) break;
+    await tap(sheet(page), parse(month, 'MMMM yyyy', 0) < wanted ? 'Next month' : 'Previous month');
+    await expect(button(sheet(page), month)).toBeHidden();
+  }
+  await finishSheet(page, String(wanted.getDate()));
+}
+
+export async function pickTime(page: Page, label: string, time: string) {
+  await openPicker(page, label);
+  await tap(sheet(page), 'Type the time');
+  await textBox(page, 'Hour').fill(time.slice(0, 2));
+  await textBox(page, 'Minute').fill(time.slice(3));
+  await finishSheet(page, `Set ${time}`);
+}
+
+export async function pickOption(page: Page, label: string, option: string) {
+  await openPicker(page, label);
+  await sheet(page).getByRole('searchbox').fill(option);
+  await sheet(page).getByRole('radio', { name: option }).first().click();
+  await expect(sheet(page)).toBeHidden();
+}

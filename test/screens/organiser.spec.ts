@@ -1,0 +1,75 @@
+import { amara } from '@/dev/samples/people';
+
+import {
+  button,
+  expect,
+  finishSheet,
+  openSection,
+  shown,
+  signIn,
+  takePicture,
+  tap,
+  test,
+  textBox,
+} from '../e2e/support';
+
+test('the organiser of a large trip', async ({ openPhone }) => {
+  const { page, cutOff } = await openPhone();
+  await signIn(page, amara.email);
+  await expect(button(page, /Monaco.*unread/)).toBeVisible();
+  await takePicture(page, 'trips');
+
+  await tap(page, /Rome Rugby Weekend/);
+  await expect(button(page, /113 here/)).toBeVisible();
+  await takePicture(page, 'itinerary');
+
+  await tap(page, /113 here/);
+  await takePicture(page, 'headcount');
+  await tap(page, 'Close count');
+  await takePicture(page, 'headcount-closing');
+  await finishSheet(page, 'Keep counting');
+  await tap(page, 'Back');
+
+  await tap(page, 'Count');
+  await takePicture(page, 'headcount-start');
+  await finishSheet(page, 'Close');
+  await tap(page, 'Invite');
+  await takePicture(page, 'invite');
+  await tap(page, 'Back');
+  await tap(page, 'Announce');
+  await takePicture(page, 'announce');
+  await tap(page, 'Back');
+
+  await openSection(page, 'People');
+  await takePicture(page, 'people');
+  await page.getByRole('searchbox').fill('chiara');
+  await tap(page, /Chiara Russo/);
+  await takePicture(page, 'traveller-detail');
+  await tap(page, 'Remove');
+  await takePicture(page, 'traveller-removing');
+  await finishSheet(page, 'Close');
+  await tap(page, 'Back');
+
+  await openSection(page, 'Updates');
+  await expect(button(page, /113 here/)).toBeVisible();
+  await takePicture(page, 'updates');
+
+  await openSection(page, 'Itinerary');
+  await tap(page, /Italy v Scotland/);
+  await takePicture(page, 'item-detail');
+  await tap(page, 'Edit');
+  await takePicture(page, 'item-editor');
+  await tap(page, /^More/);
+  await page.getByRole('radio', { name: 'Chosen people' }).click();
+  await takePicture(page, 'people-picker');
+  await finishSheet(page, 'Close');
+
+  cutOff();
+  await textBox(page, 'Notes').fill('Gate 14 is shut. Use Gate 16.');
+  await tap(page, 'Save item');
+  await expect(shown(page, 'Offline · 1 change waiting')).toBeVisible();
+  await tap(page, 'Back');
+  await takePicture(page, 'itinerary-offline');
+  await tap(page, 'Offline · 1 change waiting');
+  await takePicture(page, 'unsent-changes');
+});
