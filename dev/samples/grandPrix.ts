@@ -20,7 +20,7 @@ const plan: Planned[] = [
   [2, '13:30', '18:00', 'event', 'Practice', { venueName: 'Grandstand K' }],
   [3, '16:00', '17:00', 'event', 'Qualifying', { venueName: YACHT }],
   [4, '15:00', '17:00', 'event', 'Monaco Grand Prix', { venueName: YACHT, notes: 'The last tender leaves at 13:30. Ear defenders are on board.' }],
-  [4, '22:30', '01:30', 'experience', 'After-party', { venueName: 'La Rascasse', dressCode: 'Cocktail' }],
+  [4, '22:30', '01:30', 'experience', 'After-party', { endDay: 5, venueName: 'La Rascasse', dressCode: 'Cocktail' }],
   [5, '11:30', '12:15', 'transfer', 'Cars to Nice Airport', { venueName: 'Hotel entrance' }],
 ];
 
