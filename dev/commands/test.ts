@@ -3,7 +3,7 @@ import { SECOND } from '@/data/time/instant';
 import { requireChromium, requireJava } from '../process/prerequisites';
 import { Problem } from '../process/problem';
 import { run } from '../process/programs';
-import { isQuitting, runCommand } from '../process/shutdown';
+import { runCommand, throwIfQuitting } from '../process/shutdown';
 import { stackFor, withStack } from '../stack';
 import { type CheckName, CHECKS } from './checks';
 
@@ -12,7 +12,7 @@ const failed: CheckName[] = [];
 /** A failure does not stop the run, so that one run shows all that is wrong. */
 async function check(...names: CheckName[]): Promise<void> {
   for (const name of names) {
-    if (isQuitting()) throw new Problem('Stopped.');
+    throwIfQuitting();
     console.log(`\n▶ ${name}`);
     const started = Date.now();
     await run(CHECKS[name]).catch(() => failed.push(name));

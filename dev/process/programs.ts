@@ -8,7 +8,7 @@ import { MINUTE } from '@/data/time/instant';
 
 import { Problem } from './problem';
 import { fromRoot } from './root';
-import { fail, isQuitting, onShutdown } from './shutdown';
+import { fail, onShutdown, throwIfQuitting } from './shutdown';
 
 export type Command = [program: string, ...args: string[]];
 
@@ -38,7 +38,7 @@ async function exitCodeOf(
   [program, ...args]: Command,
   { env, cwd = fromRoot(), log, detached }: Options & { detached?: boolean },
 ): Promise<number | null> {
-  if (isQuitting()) throw new Problem('Stopped.');
+  throwIfQuitting();
 
   if (log) mkdirSync(path.dirname(log), { recursive: true });
   const output = log ? openSync(log, 'w') : 'inherit';
@@ -75,6 +75,7 @@ export async function waitForLog(log: string, text: RegExp, skip = 0): Promise<s
     const written = readFileSync(log, 'utf8').slice(skip);
     if (text.test(written)) return written;
     await sleep(200);
+    throwIfQuitting();
   }
   throw problemInLog(`Gave up waiting for "${text.source}".`, log);
 }

@@ -9,7 +9,9 @@ const stops: Stop[] = [];
 let stopping = Promise.resolve();
 let quitting = false;
 
-export const isQuitting = (): boolean => quitting;
+export function throwIfQuitting(): void {
+  if (quitting) throw new Problem('Stopped.');
+}
 
 async function stopInReverse(): Promise<void> {
   for (let stop = stops.pop(); stop; stop = stops.pop()) {
