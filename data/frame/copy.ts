@@ -19,10 +19,10 @@ export type Copy = { cursor: number; records: TripRecords };
 
 export const emptyCopy: Copy = { cursor: 0, records: noRecords };
 
-/** Brings a copy up to date, on a phone or a server. Documents may repeat or come in any order. */
+/** Brings a copy up to date, on a phone or a server. Documents may repeat, and need no sorting. */
 export function catchUp(copy: Copy, documents: RecordDocument[]): Copy {
   let { cursor } = copy;
-  const put: TripRecord[] = [];
+  const put: (TripRecord & Stamp)[] = [];
   const drops: (Drop & Stamp)[] = [];
 
   for (const { operationId: _operationId, ...document } of documents) {
@@ -31,7 +31,7 @@ export function catchUp(copy: Copy, documents: RecordDocument[]): Copy {
     else if (document.seq > (recordAt(copy.records, document)?.seq ?? 0)) put.push(document);
   }
 
-  const records = applyChanges(copy.records, { put });
+  const records = applyChanges(copy.records, { put: put.sort((a, b) => a.seq - b.seq) });
   // Someone who lost one key to a record but holds another gets both with the same number.
   const remove = drops.flatMap(({ seq, targets }) =>
     targets.filter((target) => seq > (recordAt(records, target)?.seq ?? Infinity)),

@@ -39,7 +39,11 @@ export function mergeEdit<Fields extends object>(
 
   for (const name of namesOf(to)) {
     const [current, old, next] = [record[name], from[name], to[name]];
-    if (isEqual(current, next)) continue;
+    if (isEqual(current, next)) {
+      // Agreeing is an edit too, which an earlier one that arrives later must not beat.
+      if (mark.at > (edits[name]?.at ?? 0)) edits[name] = mark;
+      continue;
+    }
 
     if (Array.isArray(current) && Array.isArray(old) && Array.isArray(next)) {
       // A list is a set: additions and removals from both sides stand.

@@ -9,7 +9,7 @@ import { currentAudience } from '../people/audience';
 import { countOf } from '../text/plural';
 import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
-import { overruledNotice } from '../updates/overruled';
+import { overruledNotices } from '../updates/overruled';
 import type { Item, ItemFields } from './records';
 import { itemFieldsSchema } from './schema';
 import { checkTimes } from './times';
@@ -55,7 +55,8 @@ const edit = offlineCommand({
     if (!item) return refuse('This item is no longer in the itinerary');
 
     const mark = { at: context.madeAt, by: context.actor.id };
-    const { values, edits, losses } = mergeEdit<ItemFields>(item, change, mark);
+    const merged = mergeEdit<ItemFields>(item, change, mark);
+    const { values, edits } = merged;
     const edited: Item = {
       ...item,
       ...values,
@@ -63,8 +64,10 @@ const edit = offlineCommand({
       edits,
       updatedAt: Math.max(item.updatedAt, context.madeAt),
     };
-    const notices = losses.map((loss) => overruledNotice(records, itemId, loss, context));
-    return checkTimes(tripOf(records), edited, item) ?? { put: [edited, ...notices] };
+    const notices = overruledNotices(records, itemId, merged, context);
+    return (
+      checkTimes(tripOf(records), edited, item) ?? { ...notices, put: [edited, ...notices.put] }
+    );
   },
   describe: (records, { itemId, to }) => ({
     title: `Edit ${titleOf(records, itemId)}`,
@@ -83,8 +86,13 @@ const remove = offlineCommand({
 const restore = offlineCommand({
   input: z.object({ itemId: recordIdSchema, fields: itemFieldsSchema }),
   who: 'admin',
-  decide: (records, { itemId, fields }, { madeAt }) =>
-    records.item[itemId] ? {} : putNew(records, { ...fields, id: itemId, updatedAt: madeAt }),
+  decide(records, { itemId, fields }, { madeAt }) {
+    if (records.item[itemId]) return {};
+    return (
+      checkTimes(tripOf(records), fields, fields) ??
+      putNew(records, { ...fields, id: itemId, updatedAt: madeAt })
+    );
+  },
   describe: (records, { fields }) => add.describe(records, fields),
 });
 

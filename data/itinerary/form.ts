@@ -1,7 +1,8 @@
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import { EVERYONE } from '../frame/keys';
+import { type Refusal, refuse } from '../frame/refusal';
 import { addDays, type Day } from '../time/day';
 import { type MomentChoice, momentChoiceAt, readMoment } from '../time/momentChoice';
 import type { Instant } from '../time/instant';
@@ -9,7 +10,7 @@ import { dayAt } from '../time/zoned';
 import type { Trip } from '../trips/records';
 import type { ItemFields } from './records';
 import { itemFieldsSchema } from './schema';
-import { checkTimes } from './times';
+import { checkDay, checkOrder } from './times';
 
 export type ItemForm = Omit<ItemFields, 'startAt' | 'endAt'> & {
   startAt: MomentChoice;
@@ -66,18 +67,23 @@ function readTimes(
   };
 }
 
+function timeFaults(form: ItemForm, trip: Trip, before?: ItemFields): Refusal[] {
+  const { startAt, endAt } = readTimes(form, trip.timeZone);
+  const faultOf = (field: 'startAt' | 'endAt', read: typeof endAt): Refusal | undefined =>
+    typeof read === 'string' ? refuse(read, field) : checkDay(trip, field, read, before);
+  const isRead = typeof startAt !== 'string' && typeof endAt !== 'string';
+  return compact([
+    faultOf('startAt', startAt),
+    faultOf('endAt', endAt) ?? (isRead && checkOrder({ startAt, endAt })),
+  ]);
+}
+
 export const itemFormSchema = (trip: Trip, before?: ItemFields): z.ZodType<ItemFields, ItemForm> =>
   itemFieldsSchema
     .extend({ startAt: z.custom<ItemForm['startAt']>(), endAt: z.custom<ItemForm['endAt']>() })
     .superRefine((form, context) => {
-      const { startAt, endAt } = readTimes(form, trip.timeZone);
-      const fault = (field: string, message: string): void =>
-        context.addIssue({ code: 'custom', path: [field], message });
-
-      if (typeof startAt === 'string') fault('startAt', startAt);
-      if (typeof endAt === 'string') fault('endAt', endAt);
-      if (typeof startAt === 'string' || typeof endAt === 'string') return;
-      const refused = checkTimes(trip, { startAt, endAt }, before);
-      if (refused?.field) fault(refused.field, refused.refusal);
+      for (const { field = '', refusal } of timeFaults(form, trip, before)) {
+        context.addIssue({ code: 'custom', path: [field], message: refusal });
+      }
     })
     .transform((form) => ({ ...form, ...readTimes(form, trip.timeZone) }) as ItemFields);

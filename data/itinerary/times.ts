@@ -1,5 +1,6 @@
 import { type Refusal, refuse } from '../frame/refusal';
 import { addDays, type Day } from '../time/day';
+import type { Instant } from '../time/instant';
 import { dayAt } from '../time/zoned';
 import { formatDay } from '../time/words';
 import type { TripFields } from '../trips/records';
@@ -14,22 +15,27 @@ export const plannableDays = (trip: TripFields): { first: Day; last: Day } => ({
 });
 
 /** A time that has not moved may stay outside the dates, so such an item can still be edited. */
-export function checkTimes(
+export function checkDay(
+  trip: TripFields,
+  field: keyof ItemTimes,
+  instant: Instant | null,
+  before?: ItemTimes,
+): Refusal | undefined {
+  if (instant === null || instant === before?.[field]) return undefined;
+  const { first, last } = plannableDays(trip);
+  const day = dayAt(instant, trip.timeZone);
+  if (day >= first && day <= last) return undefined;
+  return refuse(`Choose a day from ${formatDay(first)} to ${formatDay(last)}`, field);
+}
+
+export const checkOrder = ({ startAt, endAt }: ItemTimes): Refusal | undefined =>
+  endAt !== null && endAt <= startAt ? refuse('It must end after it starts', 'endAt') : undefined;
+
+export const checkTimes = (
   trip: TripFields,
   times: ItemTimes,
   before?: ItemTimes,
-): Refusal | undefined {
-  const { first, last } = plannableDays(trip);
-  for (const field of ['startAt', 'endAt'] as const) {
-    const instant = times[field];
-    if (instant === null || instant === before?.[field]) continue;
-    const day = dayAt(instant, trip.timeZone);
-    if (day < first || day > last) {
-      return refuse(`Choose a day from ${formatDay(first)} to ${formatDay(last)}`, field);
-    }
-  }
-  if (times.endAt !== null && times.endAt <= times.startAt) {
-    return refuse('It must end after it starts', 'endAt');
-  }
-  return undefined;
-}
+): Refusal | undefined =>
+  checkDay(trip, 'startAt', times.startAt, before) ??
+  checkDay(trip, 'endAt', times.endAt, before) ??
+  checkOrder(times);

@@ -10,7 +10,8 @@ import { withoutSpaces } from '../text/spaces';
 /** Turns a typed number into E.164. A blank stays blank. */
 export const phoneSchema = (homeCountry: string): z.ZodType<string, string> =>
   z.string().transform((typed, context) => {
-    const text = withoutSpaces(typed);
+    // The parser takes brackets anywhere but before the plus, as in (+44).
+    const text = withoutSpaces(typed).replace(/^\(\+/, '+(');
     if (text === '') return '';
     const defaultCountry = isSupportedCountry(homeCountry) ? homeCountry : undefined;
     const phone = parsePhoneNumberFromString(text, { defaultCountry, extract: false });

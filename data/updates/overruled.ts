@@ -1,29 +1,44 @@
+import { omitBy } from 'es-toolkit';
+
 import type { Context } from '../frame/command';
 import type { Loss } from '../frame/edit';
-import type { TripRecords } from '../frame/records';
+import { applyChanges, type Changes, type TripRecords } from '../frame/records';
 import type { ItemFields } from '../itinerary/records';
-import type { Notice } from './records';
 
 export const OVERRULED = 'Updated by someone else';
 
 /** Tells whoever lost a conflict, and keeps what they typed. Losses that land together share one. */
-export function overruledNotice(
+export function overruledNotices(
   records: TripRecords,
   itemId: string,
-  { memberId, toMemberId, values }: Loss<ItemFields>,
-  { now, seq }: Context,
-): Notice {
-  const id = `${seq}-${memberId}-${itemId}`;
-  const earlier = records.notice[id];
-  return {
-    kind: 'notice',
-    id,
-    memberId,
-    createdBy: toMemberId,
-    createdAt: now,
-    position: seq,
-    topic: 'overruled',
-    itemId,
-    lost: { ...(earlier?.topic === 'overruled' && earlier.lost), ...values },
-  };
+  { values, losses }: { values: Partial<ItemFields>; losses: Loss<ItemFields>[] },
+  { actor, now, seq }: Context,
+): Required<Changes> {
+  const changes: Required<Changes> = { put: [], remove: [] };
+  const idFor = (memberId: string): string => `${seq}-${memberId}-${itemId}`;
+
+  for (const { memberId, toMemberId, values: lost } of losses) {
+    if (!records.member[memberId]) continue;
+    const earlier = records.notice[idFor(memberId)];
+    changes.put.push({
+      kind: 'notice',
+      id: idFor(memberId),
+      memberId,
+      createdBy: toMemberId,
+      createdAt: now,
+      position: seq,
+      topic: 'overruled',
+      itemId,
+      lost: { ...(earlier?.topic === 'overruled' && earlier.lost), ...lost },
+    });
+  }
+
+  // A field that the editor lost and then won back in the same commit was never lost.
+  const own = applyChanges(records, changes).notice[idFor(actor.id)];
+  if (own?.topic === 'overruled') {
+    const lost = omitBy(own.lost, (_value, name) => name in values);
+    if (Object.keys(lost).length > 0) changes.put.push({ ...own, lost });
+    else changes.remove.push(own);
+  }
+  return changes;
 }
