@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
 import { admit, type Sender } from '@/data/frame/admit';
@@ -61,7 +62,12 @@ export async function decideCall(operations: Operation[], setting: Setting): Pro
   const { stored, earlier, now } = setting;
   const { uid } = setting.sender;
   const { draft, decided } = await decideInOrder(operations, setting);
-  const change = changeFrom(stored, draft, now);
+  const [error, change] = attempt(() => changeFrom(stored, draft, now));
+  if (change === null) {
+    // Thrown, it would look like a lost connection, and the phone would send the same for ever.
+    logger.error(`The change after operation ${draft.lastOperationId} crashed`, error);
+    return { outcomes: [{ status: 'crashed' }], receipts: new Map() };
+  }
 
   const member = uid === undefined ? undefined : memberWithAccount(draft.records, uid);
   const seen = member && change?.documents.find(({ readers }) => opens(keysOf(member), readers));
