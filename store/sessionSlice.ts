@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { unionBy } from 'es-toolkit';
 
 import { type Account, sessionClosed, sessionOpened, tripsListed } from './state';
 
@@ -23,9 +24,8 @@ export const sessionSlice = createSlice({
       .addCase(tripsListed, ({ account }, { payload: { access, lost } }) => {
         if (!account) return;
         account.hasListedTrips = true;
-        account.departures = [...account.departures, ...lost].filter(
-          ({ tripId }) => !access[tripId],
-        );
+        const departures = unionBy(account.departures, lost, ({ tripId }) => tripId);
+        account.departures = departures.filter(({ tripId }) => !access[tripId]);
       }),
 });
 

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { Stop } from '@/api/backend';
 import { createQueue } from '@/data/frame/queue';
 
@@ -12,8 +14,9 @@ import { followAccount } from './sync/followAccount';
 import { followTrips } from './sync/followTrips';
 import { networkChanged } from './sync/syncSlice';
 
-async function openSession(phone: Phone, uid: string): Promise<void> {
+async function openSession(phone: Phone, uid: string, stopped: AbortSignal): Promise<void> {
   const { shelf, holdings } = await openShelf(phone, uid);
+  if (stopped.aborted) return;
   const controller = new AbortController();
   const { signal } = controller;
   let turn = holdings.outbox.at(-1)?.turn ?? 0;
@@ -27,32 +30,41 @@ async function openSession(phone: Phone, uid: string): Promise<void> {
 }
 
 /** A sign-in that merely lapses erases nothing, so its outbox is there when the user is back. */
-async function switchUser(phone: Phone, uid: string | undefined): Promise<void> {
-  if (uid !== undefined && uid === phone.session.current?.uid) return;
+async function switchUser(
+  phone: Phone,
+  uid: string | undefined,
+  stopped: AbortSignal,
+): Promise<void> {
+  if (stopped.aborted || (uid !== undefined && uid === phone.session.current?.uid)) return;
   phone.session.current?.end();
   phone.session.current = undefined;
-  if (uid !== undefined) return openSession(phone, uid);
+  if (uid !== undefined) return openSession(phone, uid, stopped);
   phone.store.dispatch(sessionClosed());
-  await removeRows(phone.storage, [rowNames.lastUser]);
+  await removeRows(phone.storage, [rowNames.lastUser]).catch(noop);
 }
 
 /** Opens the last user's saved copy, and from then on follows whoever is signed in. */
 export function startPhone(phone: Phone): Stop {
   const { store, storage, backend } = phone;
   const inTurn = createQueue();
+  const running = new AbortController();
+  const switchTo = (uid?: string): Promise<void> => switchUser(phone, uid, running.signal);
 
   // Firebase checks a kept sign-in with its server first, which on one bar of signal takes a minute.
   void inTurn(async () => {
-    const lastUid = await storage.getItem(rowNames.lastUser);
-    if (lastUid) await switchUser(phone, lastUid);
+    const lastUid = await storage.getItem(rowNames.lastUser).catch(noop);
+    if (lastUid) await switchTo(lastUid);
   });
-  const stopWatchingUser = backend.watchUser((uid) => void inTurn(() => switchUser(phone, uid)));
+  const stopWatchingUser = backend.watchUser((uid) => void inTurn(() => switchTo(uid)));
   const stopWatchingNetwork = phone.watchNetwork((hasNetwork) => {
     store.dispatch(networkChanged(hasNetwork));
     if (hasNetwork) store.dispatch(wakeListeners());
+    // A new stream fails at once, which marks live counts as stale without a wait.
+    else void backend.reconnect();
   });
 
   return () => {
+    running.abort();
     stopWatchingUser();
     stopWatchingNetwork();
     phone.session.current?.end();

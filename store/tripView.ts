@@ -3,7 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { admit } from '@/data/frame/admit';
 import type { Operation } from '@/data/frame/protocol';
 import { applyChanges, type TripRecords } from '@/data/frame/records';
-import { isRefusal, type Refusal } from '@/data/frame/refusal';
+import { isRefusal, type Refusal, refuse } from '@/data/frame/refusal';
 
 import type { HeldTrip, OutboxEntry } from './state';
 import type { AppState } from './store';
@@ -11,11 +11,17 @@ import type { AppState } from './store';
 /** Remembered by its arguments, so a long outbox is replayed only when the records under it change. */
 export const decideOnPhone = weakMapMemoize(
   (records: TripRecords, operation: Operation, uid: string | undefined): TripRecords | Refusal => {
-    const admitted = admit(records, operation, { uid, isServer: false });
-    const decision = isRefusal(admitted)
-      ? admitted
-      : admitted.decide({ now: operation.madeAt, seq: 0 });
-    return isRefusal(decision) ? decision : applyChanges(records, decision);
+    try {
+      const admitted = admit(records, operation, { uid, isServer: false });
+      const decision = isRefusal(admitted)
+        ? admitted
+        : admitted.decide({ now: operation.madeAt, seq: 0 });
+      return isRefusal(decision) ? decision : applyChanges(records, decision);
+    } catch (error) {
+      // The outbox is replayed at each launch, so a throw here would stop the app for good.
+      console.error(`Operation ${operation.id} crashed`, error);
+      return refuse('Something went wrong with this change');
+    }
   },
 );
 

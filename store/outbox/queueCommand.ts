@@ -14,11 +14,12 @@ import { queued } from './outboxSlice';
 /** Decides a command here and now, and resolves once it is safe in the outbox. */
 export const queueCommand =
   (tripId: string, { name, input }: Order<OfflineCommandName>): Thunk<Promise<void>> =>
-  async (dispatch, getState, { session: { current: session }, now }) => {
+  async (dispatch, getState, tools) => {
+    const session = tools.session.current;
     const records = selectRecords(getState(), tripId);
     invariant(session && records, 'Only a trip that is on the phone can be edited');
 
-    const operation = { id: dispatch(newOperationId()), name, input, madeAt: now() };
+    const operation = { id: dispatch(newOperationId()), name, input, madeAt: tools.now() };
     const decided = decideOnPhone(records, operation, session.uid);
     if (isRefusal(decided)) throw new Refused(decided.refusal, decided.field);
 
@@ -32,8 +33,10 @@ export const queueCommand =
       crashes: 0,
       hasLanded: false,
     };
-    await session.shelf.saveEntry(entry).catch(() => {
+    const show = (): void => {
+      if (tools.session.current === session) dispatch(queued(entry));
+    };
+    await session.shelf.saveEntry(entry, show).catch(() => {
       throw new Refused('This phone is out of room. Free some, then save again.');
     });
-    dispatch(queued(entry));
   };

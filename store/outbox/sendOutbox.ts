@@ -45,7 +45,8 @@ export async function sendOutbox(phone: Phone, signal: AbortSignal): Promise<voi
   for (;;) {
     await until(phone.store, ({ outbox }) => outbox.some(isWaiting), { signal });
     if (signal.aborted) return;
+    const wait = backOff(phone.store, signal);
     if (await sendOldest(phone)) failures = 0;
-    else await backOff(phone.store, failures++, signal);
+    else await wait(failures++);
   }
 }

@@ -10,12 +10,15 @@ const ROOT = `awayside/${FORMAT}`;
 /** A character takes at most 3 bytes, so a row stays under 256 KB. */
 const MAX_ROW_LENGTH = 80_000;
 
+export type Rows = Map<string, string | null>;
+
 export const rowNames = {
   lastUser: `${ROOT}/last-user`,
   user: (uid: string): string => `${ROOT}/users/${uid}/`,
   account: (uid: string): string => `${ROOT}/users/${uid}/account`,
   outbox: (uid: string): string => `${ROOT}/users/${uid}/outbox/`,
   trips: (uid: string): string => `${ROOT}/users/${uid}/trips/`,
+  allRecords: (uid: string): string => `${ROOT}/users/${uid}/records/`,
   records: (uid: string, tripId: string): string => `${ROOT}/users/${uid}/records/${tripId}/`,
 };
 
@@ -27,9 +30,16 @@ export async function removeRows(storage: Storage, names: string[]): Promise<voi
   if (names.length > 0) await storage.multiRemove(names);
 }
 
-/** Gives nothing for a row that is missing or damaged. */
-export const parseRow = <T>(text: string | null | undefined): T | undefined =>
-  attempt(() => JSON.parse(text ?? '') as T)[1] ?? undefined;
+export async function readRows(storage: Storage, prefix: string): Promise<Rows> {
+  const names = await namesUnder(storage, prefix);
+  return new Map(names.length > 0 ? await storage.multiGet(names) : []);
+}
+
+/** Gives nothing for a row that is missing, damaged, or without a field that it must have. */
+export function parseRow<T>(text: string | null | undefined, field: keyof T): T | undefined {
+  const [, value] = attempt(() => JSON.parse(text ?? '') as T | null);
+  return value?.[field] ? value : undefined;
+}
 
 /** Deals values into JSON lists that each fit in a row. */
 export function packRows(values: unknown[]): string[] {

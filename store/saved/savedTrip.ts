@@ -3,7 +3,7 @@ import type { Trip } from '@/data/trips/records';
 import { findTrip } from '@/data/trips/trip';
 
 import type { HeldTrip } from '../state';
-import { packRows, parseRow } from './rows';
+import { packRows, parseRow, type Rows } from './rows';
 
 /**
  * Names the rows that hold a trip's records. It is written after them and they are never written
@@ -19,11 +19,11 @@ export type TripIndex = Omit<HeldTrip, 'copy'> & {
 export type SavedTrip = { held: HeldTrip; index: TripIndex };
 
 /** A trip with a row missing or damaged opens as its cover, and is loaded again from the server. */
-export function readTrip(index: TripIndex, rows: Map<string, string | null>): SavedTrip {
+export function readTrip(index: TripIndex, rows: Rows): SavedTrip {
   const { cursor, cover, rows: names, ...rest } = index;
   const lists = Object.values(names)
     .flat()
-    .map((name) => parseRow<TripRecord[]>(rows.get(name)));
+    .map((name) => parseRow<TripRecord[]>(rows.get(name), 0));
 
   if (lists.every((list) => Array.isArray(list))) {
     const records = applyChanges(noRecords, { put: lists.flat() });

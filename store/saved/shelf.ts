@@ -1,18 +1,22 @@
-import { compact, difference, differenceBy, sortBy } from 'es-toolkit';
+import { compact, difference, sortBy } from 'es-toolkit';
 
 import { createQueue } from '@/data/frame/queue';
 
 import type { Ports } from '../ports';
 import type { Account, Holdings, OutboxEntry } from '../state';
-import { namesUnder, parseRow, removeRows, rowNames } from './rows';
+import { namesUnder, parseRow, readRows, removeRows, rowNames, type Rows } from './rows';
 import { openTripShelf } from './tripShelf';
 
 /** One user's account, trips and outbox in the phone's own storage. */
 export type Shelf = {
-  /** Rejects if there is no room even with every saved trip given up. */
-  saveEntry(entry: OutboxEntry): Promise<void>;
-  /** Writes what has changed since the last save, and says whether every trip fitted. */
+  /**
+   * Rejects if there is no room even with every saved trip given up. `onSaved` must add the entry
+   * to the holdings, since from then on a save without it removes it.
+   */
+  saveEntry(entry: OutboxEntry, onSaved: () => void): Promise<void>;
+  /** Writes what has changed since the last save, and says whether the unfinished trips fitted. */
   save(holdings: Holdings): Promise<boolean>;
+  /** Nothing is written after this. */
   erase(): Promise<void>;
 };
 
@@ -21,45 +25,66 @@ export async function openShelf(
   uid: string,
 ): Promise<{ shelf: Shelf; holdings: Holdings }> {
   const { storage } = ports;
-  const names = await namesUnder(storage, rowNames.user(uid));
-  const rows = new Map(names.length > 0 ? await storage.multiGet(names) : []);
+  // Storage that cannot be read must not stop the app from starting.
+  const rows = await readRows(storage, rowNames.user(uid)).catch((): Rows => new Map());
   const tripShelf = openTripShelf(ports, uid, rows);
 
-  const entries = names
-    .filter((name) => name.startsWith(rowNames.outbox(uid)))
-    .map((name) => parseRow<OutboxEntry>(rows.get(name)));
-  const account = parseRow<Account>(rows.get(rowNames.account(uid)));
-  let saved: Holdings = {
-    account: { hasListedTrips: false, departures: [], ...account, uid },
+  const entries = [...rows]
+    .filter(([name]) => name.startsWith(rowNames.outbox(uid)))
+    .map(([, text]) => parseRow<OutboxEntry>(text, 'operation'));
+  const account = parseRow<Account>(rows.get(rowNames.account(uid)), 'uid');
+  const holdings: Holdings = {
+    account: account ?? { uid, hasListedTrips: false, departures: [] },
     trips: tripShelf.trips,
     outbox: sortBy(compact(entries), ['turn']),
   };
 
   const inTurn = createQueue();
   const nameOf = ({ operation }: OutboxEntry): string => rowNames.outbox(uid) + operation.id;
-  const writeEntry = (entry: OutboxEntry): Promise<void> =>
-    tripShelf.writeEssential(nameOf(entry), JSON.stringify(entry));
+  const savedEntries = new Map(holdings.outbox.map((entry) => [nameOf(entry), entry]));
+  let savedAccount = holdings.account;
+  let isErased = false;
 
-  async function save(holdings: Holdings): Promise<boolean> {
-    // Trips go first: an entry leaves storage only once the records that replace it are there.
-    const fitted = await tripShelf.save(holdings.trips);
-    await removeRows(storage, differenceBy(saved.outbox, holdings.outbox, nameOf).map(nameOf));
-    for (const entry of difference(holdings.outbox, saved.outbox)) await writeEntry(entry);
-    if (holdings.account !== saved.account) {
-      await tripShelf.writeEssential(rowNames.account(uid), JSON.stringify(holdings.account));
-      await tripShelf.writeEssential(rowNames.lastUser, uid);
-    }
-    saved = holdings;
-    return fitted;
+  async function writeEntry(entry: OutboxEntry, onSaved?: () => void): Promise<void> {
+    if (isErased || savedEntries.get(nameOf(entry)) === entry) return;
+    await tripShelf.writeEssential(nameOf(entry), JSON.stringify(entry));
+    savedEntries.set(nameOf(entry), entry);
+    onSaved?.();
+  }
+
+  async function writeAccount(next: Account): Promise<void> {
+    if (next === savedAccount) return;
+    await tripShelf.writeEssential(rowNames.account(uid), JSON.stringify(next));
+    await tripShelf.writeEssential(rowNames.lastUser, uid);
+    savedAccount = next;
+  }
+
+  function save(next: Holdings): Promise<boolean> {
+    // Worked out before waiting, during which entries that `next` does not know may be saved.
+    const finished = difference([...savedEntries.keys()], next.outbox.map(nameOf));
+    return inTurn(async () => {
+      if (isErased) return true;
+      // In this order, a trip goes only after word of its loss, and an entry after its records.
+      await writeAccount(next.account);
+      const fitted = await tripShelf.save(next.trips);
+      await removeRows(storage, finished);
+      for (const name of finished) savedEntries.delete(name);
+      for (const entry of next.outbox) await writeEntry(entry);
+      return fitted;
+    });
+  }
+
+  async function erase(): Promise<void> {
+    isErased = true;
+    await removeRows(storage, await namesUnder(storage, rowNames.user(uid)));
   }
 
   return {
-    holdings: saved,
+    holdings,
     shelf: {
-      saveEntry: (entry) => inTurn(() => writeEntry(entry)),
-      save: (holdings) => inTurn(() => save(holdings)),
-      erase: () =>
-        inTurn(async () => removeRows(storage, await namesUnder(storage, rowNames.user(uid)))),
+      saveEntry: (entry, onSaved) => inTurn(() => writeEntry(entry, onSaved)),
+      save,
+      erase: () => inTurn(erase),
     },
   };
 }

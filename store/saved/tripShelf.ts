@@ -4,27 +4,47 @@ import { isOver } from '@/data/trips/status';
 
 import type { Ports } from '../ports';
 import type { HeldTrip, Holdings } from '../state';
-import { namesUnder, parseRow, removeRows, rowNames } from './rows';
+import { namesUnder, parseRow, removeRows, rowNames, type Rows } from './rows';
 import { planSave, readTrip, type SavedTrip, type TripIndex } from './savedTrip';
 
 export type TripShelf = {
   trips: Holdings['trips'];
-  /** Writes what has changed since the last save, and says whether it all fitted. */
+  /** Writes what has changed since the last save, and says whether the unfinished trips fitted. */
   save(trips: Holdings['trips']): Promise<boolean>;
   /** Writes a row that matters more than any saved trip. */
   writeEssential(name: string, text: string): Promise<void>;
 };
 
+const rowsOf = (index: TripIndex): string[] => Object.values(index.rows).flat();
+
 export function openTripShelf(
   { storage, now, randomUuid }: Ports,
   uid: string,
-  rows: Map<string, string | null>,
+  rows: Rows,
 ): TripShelf {
   const indexPrefix = rowNames.trips(uid);
   const saved: Record<string, SavedTrip> = {};
   for (const [name, text] of rows) {
-    const index = name.startsWith(indexPrefix) ? parseRow<TripIndex>(text) : undefined;
-    if (index?.rows) saved[name.slice(indexPrefix.length)] = readTrip(index, rows);
+    const index = name.startsWith(indexPrefix) ? parseRow<TripIndex>(text, 'access') : undefined;
+    if (index) saved[name.slice(indexPrefix.length)] = readTrip(index, rows);
+  }
+
+  const fitted: Record<string, boolean> = {};
+
+  // Left by a save that was cut off or an index that was damaged, perhaps of a trip since lost.
+  const strays = difference(
+    [...rows.keys()].filter((name) =>
+      [indexPrefix, rowNames.allRecords(uid)].some((prefix) => name.startsWith(prefix)),
+    ),
+    Object.entries(saved).flatMap(([tripId, { index }]) => [
+      indexPrefix + tripId,
+      ...rowsOf(index),
+    ]),
+  );
+
+  function isFinished(tripId: string): boolean {
+    const cover = saved[tripId]?.index.cover;
+    return cover !== undefined && isOver(cover, now());
   }
 
   const removeRecords = async (tripId: string): Promise<void> =>
@@ -36,7 +56,7 @@ export function openTripShelf(
       const cover = saved[tripId]?.index.cover;
       if (!cover) return 0;
       const start = Date.parse(cover.startDate);
-      return isOver(cover, now()) ? start : Number.MAX_SAFE_INTEGER - start;
+      return isFinished(tripId) ? start : Number.MAX_SAFE_INTEGER - start;
     };
     return Object.keys(saved).sort((a, b) => need(a) - need(b));
   }
@@ -48,6 +68,7 @@ export function openTripShelf(
     } catch (error) {
       if (spare === undefined) throw error;
       await removeRecords(spare);
+      fitted[spare] = false;
       await write(name, text, others);
     }
   }
@@ -70,11 +91,9 @@ export function openTripShelf(
       );
       return false;
     }
-    await removeRows(storage, difference(stored, Object.values(index.rows).flat()));
+    await removeRows(storage, difference(stored, rowsOf(index)));
     return true;
   }
-
-  const fitted: Record<string, boolean> = {};
 
   return {
     trips: mapValues(saved, ({ held }) => held),
@@ -82,6 +101,7 @@ export function openTripShelf(
     writeEssential: (name, text) => write(name, text, leastNeededFirst()),
 
     async save(trips) {
+      await removeRows(storage, strays.splice(0));
       for (const tripId of difference(Object.keys(saved), Object.keys(trips))) {
         await removeRecords(tripId);
         await removeRows(storage, [indexPrefix + tripId]);
@@ -90,7 +110,7 @@ export function openTripShelf(
       for (const [tripId, held] of Object.entries(trips)) {
         if (held !== saved[tripId]?.held) fitted[tripId] = await saveTrip(tripId, held);
       }
-      return Object.keys(trips).every((tripId) => fitted[tripId] !== false);
+      return Object.keys(trips).every((tripId) => fitted[tripId] !== false || isFinished(tripId));
     },
   };
 }

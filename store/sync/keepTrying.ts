@@ -10,15 +10,18 @@ export async function keepTrying(
   { signal, task }: { signal: AbortSignal; task?: string },
   work: (markWorking: () => void) => Promise<void>,
 ): Promise<void> {
+  let failures = 0;
   const report = (failed: boolean): void => {
+    if (!failed) failures = 0;
     if (task && !signal.aborted) store.dispatch(taskTried({ task, failed }));
   };
-  for (let failures = 0; !signal.aborted; failures++) {
+  while (!signal.aborted) {
+    const wait = backOff(store, signal);
     try {
       return await work(() => report(false));
     } catch {
       report(true);
-      await backOff(store, failures, signal);
+      await wait(failures++);
     }
   }
 }
@@ -31,6 +34,13 @@ export const listenUntil = <T>(
 ): Promise<void> =>
   new Promise((resolve, reject) => {
     if (signal.aborted) return resolve();
-    const stop = watch({ ...handlers, onError: reject });
-    signal.addEventListener('abort', () => resolve(stop()));
+    const end = (): void => resolve(stop());
+    const stop = watch({
+      ...handlers,
+      onError(error) {
+        signal.removeEventListener('abort', end);
+        reject(error);
+      },
+    });
+    signal.addEventListener('abort', end);
   });

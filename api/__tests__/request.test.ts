@@ -1,0 +1,39 @@
+import { noop } from 'es-toolkit';
+import { runTransaction } from 'firebase/firestore';
+import { FunctionsError, httpsCallable } from 'firebase/functions';
+
+import { Refused } from '../failure';
+import { call, writeNow } from '../request';
+
+jest.mock('firebase/firestore');
+jest.mock('firebase/functions', () => ({
+  ...jest.requireActual('firebase/functions'),
+  httpsCallable: jest.fn(),
+}));
+jest.useFakeTimers();
+
+function failureOf(...answer) {
+  httpsCallable.mockReturnValue(() => Promise.reject(new FunctionsError(...answer)));
+  return call({}, 'joinTrip', {}).catch((error) => error);
+}
+
+test('a refusal arrives in the server’s own words', async () => {
+  const failure = await failureOf('failed-precondition', 'Wrong code [400]', { refused: true });
+  expect(failure).toBeInstanceOf(Refused);
+  expect(failure.message).toBe('Wrong code');
+});
+
+test.each([
+  ['internal', undefined],
+  ['unauthenticated', { refused: true }],
+])('an answer of %s is not final', async (code, details) => {
+  expect(await failureOf(code, 'No', details)).not.toBeInstanceOf(Refused);
+});
+
+test('a call or a write that hangs fails after 20 seconds', async () => {
+  httpsCallable.mockReturnValue(() => new Promise(noop));
+  runTransaction.mockReturnValue(new Promise(noop));
+  const ends = Promise.allSettled([call({}, 'joinTrip', {}), writeNow({}, 'users/tom', {})]);
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(await ends).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+});
