@@ -7,6 +7,9 @@ import type { Thunk } from '@/store/store';
 
 import { useAppDispatch } from './useStore';
 
+/** A save to the outbox is over before the second tap of a pair comes down. */
+const DOUBLE_TAP_MS = 500;
+
 export type Problem = { message: string; field?: string };
 
 export type Send<Input, Result> = (input: Input, operationId: string) => Thunk<Promise<Result>>;
@@ -23,6 +26,13 @@ type Handlers<Input, Result> = {
   onProblem?: (problem: Problem) => void;
 };
 
+type Try<Input> = {
+  input: Input;
+  id: string;
+  tappedAt: number;
+  state: 'inFlight' | 'done' | 'refused' | 'unanswered';
+};
+
 export const problemOf = (error: unknown): Problem =>
   error instanceof Refused
     ? { message: error.message, field: error.field }
@@ -36,25 +46,31 @@ export function useAttempt<Input = void, Result = void>(
   const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<Problem>();
-  const unanswered = useRef<{ input: Input; id: string; isInFlight: boolean }>(undefined);
+  const latest = useRef<Try<Input>>(undefined);
+
+  // Async, so that a thunk that throws at once is a failure like any other.
+  const sendTry = async ({ input, id }: Try<Input>): Promise<Result> => dispatch(send(input, id));
 
   async function run(input: Input): Promise<void> {
-    const last = unanswered.current;
-    if (last?.isInFlight) return;
-    const id = last && isEqual(last.input, input) ? last.id : dispatch(newOperationId());
-    unanswered.current = { input, id, isInFlight: true };
+    const tappedAt = performance.now();
+    const same = isEqual(latest.current?.input, input) ? latest.current : undefined;
+    const isSecondTap = same?.state === 'done' && tappedAt - same.tappedAt < DOUBLE_TAP_MS;
+    if (isSecondTap || latest.current?.state === 'inFlight') return;
+
+    const id = same?.state === 'unanswered' ? same.id : dispatch(newOperationId());
+    const thisTry: Try<Input> = { input, id, tappedAt, state: 'inFlight' };
+    latest.current = thisTry;
     setBusy(true);
     setProblem(undefined);
 
-    await dispatch(send(input, id)).then(
+    await sendTry(thisTry).then(
       (result) => {
-        unanswered.current = undefined;
+        thisTry.state = 'done';
         setBusy(false);
         onDone?.(result, input);
       },
       (error: unknown) => {
-        unanswered.current =
-          error instanceof Refused ? undefined : { input, id, isInFlight: false };
+        thisTry.state = error instanceof Refused ? 'refused' : 'unanswered';
         setBusy(false);
         setProblem(problemOf(error));
         onProblem?.(problemOf(error));

@@ -2,8 +2,9 @@ import { useEffect, useState } from 'react';
 
 import type { Backend, Listener, Stop } from '@/api/backend';
 import type { Instant } from '@/data/time/instant';
+import { keepTrying, listenUntil } from '@/store/sync/keepTrying';
 
-import { useAppDispatch, useAppState } from './useStore';
+import { useAppStore } from './useStore';
 
 export type Live<T> = {
   value?: T;
@@ -17,27 +18,33 @@ export type Watch<T> = (backend: Backend, listener: Listener<T>) => Stop;
 
 /** Listens to something beyond the trip's records, only for as long as a screen shows it. */
 export function useLive<T>(watch: Watch<T> | undefined): Live<T> {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const [heard, setHeard] = useState<{ watch?: Watch<T>; value?: T; lostAt?: Instant }>({});
-  const [failedAtNudge, setFailedAtNudge] = useState(-1);
-  // A listener that failed hears no more, so the next nudge starts a new one.
-  const restart = useAppState(({ sync }) => Math.min(sync.nudges, failedAtNudge + 1));
 
   useEffect(() => {
     if (!watch) return undefined;
-    const onOffline = (): void =>
-      setHeard((last) => ({ watch, lostAt: Date.now(), ...(last.watch === watch && last) }));
-    return dispatch((_dispatch, getState, { backend }) =>
-      watch(backend, {
-        onValue: (value) => setHeard({ watch, value }),
+    const controller = new AbortController();
+    const { signal } = controller;
+    const { backend, now } = store.dispatch((_dispatch, _getState, tools) => tools);
+    function onOffline(): void {
+      const lost = { watch, lostAt: now() };
+      setHeard((last) => ({ ...lost, ...(last.watch === watch && last) }));
+    }
+
+    void keepTrying(store, { signal }, (markWorking) =>
+      listenUntil<T>(signal, (listener) => watch(backend, listener), {
         onOffline,
-        onError() {
-          onOffline();
-          setFailedAtNudge(getState().sync.nudges);
+        onValue(value) {
+          setHeard({ watch, value });
+          markWorking();
         },
+      }).catch((error: unknown) => {
+        onOffline();
+        throw error;
       }),
     );
-  }, [dispatch, watch, restart]);
+    return () => controller.abort();
+  }, [store, watch]);
 
   const { value, lostAt } = heard.watch === watch ? heard : ({} as typeof heard);
   return { value, staleSince: lostAt, isUnavailable: value === undefined && lostAt !== undefined };

@@ -1,6 +1,7 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import type { AppDispatch, AppState } from '@/store/store';
+import type { AppDispatch, AppState, AppStore } from '@/store/store';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppState = useSelector.withTypes<AppState>();
+export const useAppStore = useStore.withTypes<AppStore>();
