@@ -7,6 +7,7 @@ import {
 } from 'firebase/firestore';
 
 import type { Listener, Stop } from './backend';
+import { renewIfRefused } from './reconnect';
 
 const WITH_METADATA = { includeMetadataChanges: true };
 
@@ -23,10 +24,16 @@ export const listenToDocument = <T>(
   ref: DocumentReference,
   listener: Listener<T>,
   read: (snapshot: DocumentSnapshot) => T,
-): Stop => onSnapshot(ref, WITH_METADATA, confirmedOnly(listener, read), listener.onError);
+): Stop =>
+  onSnapshot(ref, WITH_METADATA, confirmedOnly(listener, read), (error) =>
+    listener.onError(renewIfRefused(ref.firestore, error)),
+  );
 
 export const listenToQuery = <T>(
   query: Query,
   listener: Listener<T>,
   read: (snapshot: QuerySnapshot) => T,
-): Stop => onSnapshot(query, WITH_METADATA, confirmedOnly(listener, read), listener.onError);
+): Stop =>
+  onSnapshot(query, WITH_METADATA, confirmedOnly(listener, read), (error) =>
+    listener.onError(renewIfRefused(query.firestore, error)),
+  );

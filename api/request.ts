@@ -6,11 +6,9 @@ import { SECOND } from '@/data/time/instant';
 
 import { Refused } from './failure';
 import type { Firebase } from './firebase';
+import { checkConnection } from './reconnect';
 
 const TIME_LIMIT = 20 * SECOND;
-
-// Around the whole request, as the SDK's own limit starts only once it has refreshed its token.
-const inTime = <T>(request: Promise<T>): Promise<T> => Promise.race([request, timeout(TIME_LIMIT)]);
 
 function ownErrorFor(error: unknown): unknown {
   // When a token cannot be refreshed the SDK calls without one, so that answer is not final.
@@ -21,23 +19,38 @@ function ownErrorFor(error: unknown): unknown {
   return isRefusal ? new Refused(error.message.replace(/ \[\d+]$/, '')) : error;
 }
 
-export async function call<Output>(
-  { functions }: Firebase,
-  name: string,
-  input: unknown,
-): Promise<Output> {
+// The limit covers the whole request, as the SDK's own starts only once it has refreshed its token.
+async function answerTo<T>({ db }: Firebase, request: Promise<T>): Promise<T> {
   try {
-    const { data } = await inTime(httpsCallable<unknown, Output>(functions, name)(input));
-    return data;
-  } catch (error) {
-    throw ownErrorFor(error);
+    return await Promise.race([request, timeout(TIME_LIMIT)]);
+  } catch (thrown) {
+    const error = ownErrorFor(thrown);
+    if (!(error instanceof Refused)) checkConnection(db);
+    throw error;
   }
 }
 
+export async function call<Output>(
+  firebase: Firebase,
+  name: string,
+  input: unknown,
+): Promise<Output> {
+  const { data } = await answerTo(
+    firebase,
+    httpsCallable<unknown, Output>(firebase.functions, name)(input),
+  );
+  return data;
+}
+
 /** Offline, a plain write would hang and then land late. A transaction fails instead. */
-export const writeNow = ({ db }: Firebase, path: string, data: DocumentData): Promise<void> =>
-  inTime(
-    runTransaction(db, async (transaction) => void transaction.set(doc(db, path), data), {
-      maxAttempts: 1,
-    }),
+export const writeNow = (firebase: Firebase, path: string, data: DocumentData): Promise<void> =>
+  answerTo(
+    firebase,
+    runTransaction(
+      firebase.db,
+      async (transaction) => void transaction.set(doc(firebase.db, path), data),
+      {
+        maxAttempts: 1,
+      },
+    ),
   );

@@ -1,8 +1,7 @@
 import {
   collection,
-  disableNetwork,
   doc,
-  enableNetwork,
+  type FirestoreError,
   getDocFromServer,
   getDocsFromServer,
   query,
@@ -19,12 +18,14 @@ import { TRIP_REF } from '@/data/trips/trip';
 import type { TripsBackend } from './backend';
 import type { Firebase } from './firebase';
 import { listenToQuery } from './listen';
+import { reconnect, renewIfRefused } from './reconnect';
 import { call } from './request';
 
 export function tripsBackend(firebase: Firebase): TripsBackend {
   const { db } = firebase;
   const readableWith = (tripId: string, keys: Key[]): Query =>
     query(collection(db, paths.records(tripId)), where('readers', 'array-contains-any', keys));
+  const fail = (error: FirestoreError): Promise<never> => Promise.reject(renewIfRefused(db, error));
 
   return {
     watchAccess: (uid, listener) =>
@@ -33,12 +34,12 @@ export function tripsBackend(firebase: Firebase): TripsBackend {
       ),
 
     async fetchCover(tripId) {
-      const cover = await getDocFromServer(doc(db, paths.record(tripId, TRIP_REF)));
+      const cover = await getDocFromServer(doc(db, paths.record(tripId, TRIP_REF))).catch(fail);
       return cover.data() as RecordDocument;
     },
 
     async fetchRecords(tripId, keys) {
-      const { docs } = await getDocsFromServer(readableWith(tripId, keys));
+      const { docs } = await getDocsFromServer(readableWith(tripId, keys)).catch(fail);
       return docs.map((record) => record.data() as RecordDocument);
     },
 
@@ -57,10 +58,6 @@ export function tripsBackend(firebase: Firebase): TripsBackend {
 
     runCommands: (commands) => call(firebase, 'runCommands', commands),
     joinTrip: (join) => call(firebase, 'joinTrip', join),
-
-    async reconnect() {
-      await disableNetwork(db);
-      await enableNetwork(db);
-    },
+    reconnect: () => reconnect(db),
   };
 }

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
+import { RevealContext } from '../ui/RevealingScroll';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { Words } from '../ui/Words';
 
@@ -16,9 +17,15 @@ type Props = FieldWords & {
 
 /** A label above a control, and its error or hint below. */
 export function FieldFrame({ label, error, hint, note, children }: Props): ReactElement {
+  const frame = useRef<View>(null);
+  const reveal = useContext(RevealContext);
   useAnnouncement(error);
+  useEffect(() => {
+    if (error && frame.current) reveal(frame.current);
+  }, [error, reveal]);
+
   return (
-    <View style={styles.field}>
+    <View ref={frame} collapsable={false} style={styles.field}>
       {/* The control carries the label for screen readers. */}
       <Words aria-hidden variant="capitals">
         {label}

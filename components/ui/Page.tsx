@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { space, Surface, themedStyles, usePalette } from '@/theme';
 
 import { EdgeSpace } from './EdgeSpace';
 import { KeyboardClear } from './KeyboardClear';
+import { RevealingScroll } from './RevealingScroll';
 
 type Props = {
   /** A TitleBar or a HeaderBand. Each makes its own room for the status bar. */
@@ -40,14 +41,10 @@ export function Page({
         {!(scroll && headerScrolls) && header}
         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            bounces={!headerScrolls}
-            contentContainerStyle={styles.scrolled}
-          >
+          <RevealingScroll bounces={!headerScrolls}>
             {headerScrolls && header}
             <View style={styles.body}>{children}</View>
-          </ScrollView>
+          </RevealingScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
@@ -62,7 +59,6 @@ const block = { gap: space.md, paddingHorizontal: space.gutter, paddingTop: spac
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
-  scrolled: { flexGrow: 1 },
   pinned: block,
   body: { ...block, flexGrow: 1, paddingBottom: space.lg },
   footer: {

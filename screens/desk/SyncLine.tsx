@@ -17,7 +17,7 @@ import { isOnItsWay } from '@/store/tripView';
 /** Says when the phone is offline, or when a trip's changes are waiting or were not taken. */
 export function SyncLine({ tripId }: { tripId?: string }): ReactElement | null {
   const navigation = useNavigation();
-  const isOnline = useAppState(selectIsOnline);
+  const isOnline = !useLasting(!useAppState(selectIsOnline), SECOND);
   const isOutOfRoom = useAppState(({ sync }) => sync.failing[tasks.saving]);
   const entries = useAppState(({ outbox }) => outbox).filter((entry) => entry.tripId === tripId);
   const waiting = entries.filter(({ status }) => status === 'waiting').length;

@@ -44,5 +44,5 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  step: { gap: space.md, paddingHorizontal: space.sm, paddingTop: space.md },
+  step: { gap: space.md, paddingTop: space.md },
 });

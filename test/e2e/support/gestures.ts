@@ -63,3 +63,33 @@ export async function pickOption(page: Page, label: string, option: string) {
   await sheet(page).getByRole('radio', { name: option }).first().click();
   await expect(sheet(page)).toBeHidden();
 }
+
+export async function fillTripForm(page: Page, dates: { start: Day; end: Day }) {
+  await textBox(page, 'Trip name').fill('Rome Rugby Weekend');
+  await page.getByRole('radio', { name: 'Rugby' }).click();
+  await textBox(page, 'Event').fill('Six Nations');
+  await textBox(page, 'City').fill('Rome');
+  await pickOption(page, 'Country', 'Italy');
+  await pickDay(page, 'Start date', dates.start);
+  await pickDay(page, 'End date', dates.end);
+}
+
+/** From Trip home: shares the invitation, and reads the code out of what was shared. */
+export async function shareCode(page: Page) {
+  await tap(page, 'Invite');
+  await tap(page, 'Share code');
+  await expect(shown(page, 'Invitation copied, ready to paste')).toBeVisible();
+  const invitation = await page.evaluate(() => navigator.clipboard.readText());
+  return /enter ([A-Z\d]{6})/.exec(invitation)![1]!;
+}
+
+export async function joinWith(page: Page, code: string) {
+  await tap(page, 'Join with code');
+  await textBox(page, 'Invite code').fill(code);
+  await tap(page, 'Join trip');
+}
+
+export const tally = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+/** All that the app has stored on this phone. */
+export const savedOn = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));

@@ -5,3 +5,4 @@ export { test } from './fixtures';
 export type { Phone, PhoneOptions } from './phone';
 export { takePicture } from './picture';
 export * from './gestures';
+export * from './scene';
