@@ -10,7 +10,7 @@ export function EditProfileScreen(): ReactElement {
   return (
     <FormPage
       title="Your profile"
-      detail="Changes reach all your trips."
+      detail="Changes reach all your trips. A field left blank erases nothing on them."
       form={form}
       submitLabel="Save profile"
     >

@@ -21,7 +21,9 @@ export function AnswerButtons({ headcountId }: { headcountId: string }): ReactEl
     (backend, listener) => backend.watchOwnAnswer({ tripId, headcountId }, me.uid ?? '', listener),
     [tripId, headcountId, me.uid],
   );
-  const given = useLive(watch).value;
+  const stored = useLive(watch).value;
+  // Someone who was removed and has come back is a new member, who has not answered.
+  const given = stored?.memberId === me.id ? stored : undefined;
   const [tapped, setTapped] = useState<Reply>();
   const answering = useAttempt((reply: Reply) => answerHeadcount({ tripId, headcountId }, reply));
 
