@@ -21,7 +21,7 @@ async function together(...steps: unknown[]): Promise<void> {
 /** Runs `work` against the shipped functions and a release web build, with no data at first. */
 export async function withStack<Result>(
   stack: Stack,
-  { web }: Needs,
+  { web, functionsEntry = SHIPPED_ENTRY }: Needs & { functionsEntry?: string },
   work: () => Promise<Result>,
 ): Promise<Result> {
   if (web) requireChromium();
@@ -29,7 +29,7 @@ export async function withStack<Result>(
   try {
     await together(
       startDesk(stack),
-      startEmulators(stack, { functionsEntry: SHIPPED_ENTRY }),
+      startEmulators(stack, { functionsEntry }),
       serveWebApp(stack),
       web && buildWebApp(stack),
     );

@@ -1,5 +1,11 @@
 import { once } from 'node:events';
-import { createServer, request as forward, type ServerResponse } from 'node:http';
+import {
+  type ClientRequest,
+  createServer,
+  type IncomingMessage,
+  request as forward,
+  type ServerResponse,
+} from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { pipeline } from 'node:stream';
 
@@ -10,11 +16,14 @@ export const isFirebase = (stack: Stack, url: string) =>
     url.startsWith(`${stack.url(part)}/`),
   );
 
+/** Sees each request as it is passed on, before any of its body has been. */
+export type Observer = (request: IncomingMessage, onward: ClientRequest) => void;
+
 /**
  * One phone's connection, as a proxy that reaches the stack and nothing else. Playwright's own
  * routing stops only new requests, and a listener's open stream would go on bringing changes.
  */
-export async function openConnection(stack: Stack) {
+export async function openConnection(stack: Stack, observe?: Observer) {
   const firebaseReplies = new Set<ServerResponse>();
   let connected = true;
 
@@ -32,6 +41,7 @@ export async function openConnection(stack: Stack) {
       firebaseReplies.delete(response);
       onward.destroy();
     });
+    observe?.(request, onward);
     request.pipe(onward);
   }).listen(0, LOOPBACK);
   await once(proxy, 'listening');
