@@ -11,6 +11,10 @@ export type OpenTrip = {
   records: TripRecords;
   me: Member;
   amAdmin: boolean;
+  /** An admin of a trip that is not archived. */
+  canEdit: boolean;
+  /** `me` is a traveller whom an admin is viewing the trip as, so nothing may act for them. */
+  isViewingAs: boolean;
 };
 
 export const OpenTripContext = createContext<OpenTrip | undefined>(undefined);

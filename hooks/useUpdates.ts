@@ -7,9 +7,12 @@ import { useAppState } from './useStore';
 import { useTrip } from './useTrip';
 
 export function useUpdates(): { timeline: Update[]; unread: Update[]; seenUpTo: number } {
-  const { tripId, records, me } = useTrip();
+  const { tripId, records, me, isViewingAs } = useTrip();
   const { announcement, headcount, notice } = records;
-  const seenUpTo = useAppState(({ trips }) => trips[tripId]?.seenUpTo ?? 0);
+  // The read marker is the admin's own, and says nothing about someone they view the trip as.
+  const seenUpTo = useAppState(({ trips }) =>
+    isViewingAs ? Infinity : (trips[tripId]?.seenUpTo ?? 0),
+  );
   const timeline = useMemo(
     () => timelineOf({ announcement, headcount, notice }),
     [announcement, headcount, notice],

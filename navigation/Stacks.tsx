@@ -7,11 +7,12 @@ import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
 import { SignInScreen } from '@/screens/account/sign-in';
 import { UnsentChangesScreen } from '@/screens/desk/UnsentChangesScreen';
 import { ItemEditorScreen } from '@/screens/itinerary/item-editor';
-import { ItemDetailScreen } from '@/screens/itinerary/ItemDetailScreen';
+import { ItemDetailScreen } from '@/screens/itinerary/item-detail';
 import { InviteScreen } from '@/screens/people/InviteScreen';
 import { TravellerScreen } from '@/screens/people/traveller';
 import { TripGate } from '@/screens/shared/TripGate';
 import { CreateTripScreen } from '@/screens/trips/trip-form/CreateTripScreen';
+import { EditTripScreen } from '@/screens/trips/trip-form/EditTripScreen';
 import { JoinTripScreen } from '@/screens/trips/JoinTripScreen';
 import { TripHomeScreen } from '@/screens/trips/trip-home';
 import { TripListScreen } from '@/screens/trips/trip-list';
@@ -51,6 +52,7 @@ const stacks = {
         <Screen name="Traveller" component={TravellerScreen} />
       </Group>
       <Group screenLayout={forAdmins}>
+        <Screen name="EditTrip" component={EditTripScreen} />
         <Screen name="ItemEditor" component={ItemEditorScreen} />
         <Screen name="Invite" component={InviteScreen} />
         <Screen name="Announce" component={AnnounceScreen} />

@@ -16,6 +16,7 @@ export const links: LinkingOptions<Routes> = {
       CreateTrip: 'new-trip',
       JoinTrip: 'join',
       TripHome: 'trips/:tripId',
+      EditTrip: 'trips/:tripId/edit',
       UnsentChanges: 'trips/:tripId/unsent',
       ItemDetail: 'trips/:tripId/items/:itemId',
       ItemEditor: 'trips/:tripId/edit-item/:itemId?',

@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Day } from '@/data/time/day';
+
 export type TripSection = 'itinerary' | 'people' | 'updates';
 
 type InTrip<Params = unknown> = { tripId: string } & Params;
@@ -12,9 +14,10 @@ export type Routes = {
   CreateTrip: undefined;
   JoinTrip: undefined;
   UnsentChanges: InTrip;
-  TripHome: InTrip<{ section?: TripSection }>;
+  TripHome: InTrip<{ section?: TripSection; day?: Day }>;
+  EditTrip: InTrip;
   ItemDetail: InTrip<{ itemId: string }>;
-  ItemEditor: InTrip<{ itemId?: string }>;
+  ItemEditor: InTrip<{ itemId?: string; copyOf?: string; day?: Day }>;
   Traveller: InTrip<{ memberId: string }>;
   Invite: InTrip;
   Announce: InTrip;

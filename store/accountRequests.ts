@@ -7,6 +7,7 @@ import { SECOND } from '@/data/time/instant';
 import { request } from './request';
 import { accountLearned } from './sessionSlice';
 import type { Thunk, Tools } from './store';
+import { nudged } from './sync/syncSlice';
 
 const LONGEST_WAIT_TO_UNREGISTER = 3 * SECOND;
 
@@ -28,9 +29,11 @@ export const saveProfile =
 /** A failure needs no message: every alert is also in Updates, and the next call tries again. */
 export const registerForPushes =
   (): Thunk<Promise<void>> =>
-  (_dispatch, _getState, { push, backend }) =>
+  (dispatch, _getState, { push, backend }) =>
     push
       .address({ mayAsk: true })
+      // Reminders wait for the same permission.
+      .finally(() => dispatch(nudged()))
       .then((device) => device && backend.registerDevice(device))
       .catch(noop);
 

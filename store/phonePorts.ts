@@ -5,6 +5,7 @@ import { startFirebase } from '@/api/firebase';
 import { firebaseBackend } from '@/api/firebaseBackend';
 import { watchNetwork } from '@/device/network';
 import { pushReceiver } from '@/device/push';
+import { setReminders } from '@/device/reminders';
 
 import type { Ports } from './ports';
 
@@ -12,6 +13,7 @@ export const phonePorts: Ports = {
   backend: firebaseBackend(startFirebase()),
   storage: AsyncStorage,
   push: pushReceiver,
+  setReminders,
   now: () => Date.now(),
   randomUuid: randomUUID,
   watchNetwork,

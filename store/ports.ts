@@ -3,6 +3,7 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import type { Backend, Stop } from '@/api/backend';
 import type { Clock } from '@/data/time/instant';
 import type { PushReceiver } from '@/device/push/types';
+import type { SetReminders } from '@/device/reminders/types';
 
 export type Storage = Pick<
   AsyncStorageStatic,
@@ -14,6 +15,7 @@ export type Ports = {
   backend: Backend;
   storage: Storage;
   push: PushReceiver;
+  setReminders: SetReminders;
   now: Clock;
   randomUuid: () => string;
   watchNetwork: (onChange: (hasNetwork: boolean) => void) => Stop;

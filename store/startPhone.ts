@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import type { Stop } from '@/api/backend';
 import { createQueue } from '@/data/frame/queue';
 
+import { keepReminders } from './keepReminders';
 import { sendOutbox } from './outbox/sendOutbox';
 import { keepSaved } from './saved/keepSaved';
 import { removeRows, rowNames } from './saved/rows';
@@ -25,6 +26,7 @@ async function openSession(phone: Phone, uid: string, stopped: AbortSignal): Pro
 
   void keepSaved(phone.store, shelf, signal);
   void sendOutbox(phone, signal);
+  void keepReminders(phone, signal);
   followAccount(phone, uid, signal);
   followTrips(phone, uid, signal);
 }
@@ -41,6 +43,7 @@ async function switchUser(
   if (uid !== undefined) return openSession(phone, uid, stopped);
   phone.store.dispatch(sessionClosed());
   await removeRows(phone.storage, [rowNames.lastUser]).catch(noop);
+  await phone.setReminders([]).catch(noop);
 }
 
 /** Opens the last user's saved copy, and from then on follows whoever is signed in. */

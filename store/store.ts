@@ -14,8 +14,9 @@ import { sessionSlice } from './sessionSlice';
 import { syncSlice } from './sync/syncSlice';
 import { tripsSlice } from './tripsSlice';
 import { until } from './until';
+import { viewAsSlice } from './viewAsSlice';
 
-const reducer = combineSlices(sessionSlice, tripsSlice, outboxSlice, syncSlice);
+const reducer = combineSlices(sessionSlice, tripsSlice, outboxSlice, syncSlice, viewAsSlice);
 
 export type AppState = ReturnType<typeof reducer>;
 

@@ -8,12 +8,14 @@ import type { TripFields } from '@/data/trips/records';
 import type { Reply } from '@/data/updates/records';
 
 import { request } from './request';
-import type { Thunk } from './store';
+import type { AppState, Thunk } from './store';
+import { tryAgainNow } from './sync/connection';
 import { tripOpened } from './sync/syncSlice';
 
 // Each takes its operation id from the caller, who keeps it for a retry after a lost reply.
 
 const LONGEST_WAIT_TO_SEE = 5 * SECOND;
+const LONGEST_WAIT_FOR_OUTBOX = 10 * SECOND;
 
 /** So that the next screen opens on the result and not on what came before it. */
 const untilVisible =
@@ -40,6 +42,18 @@ export const askServer =
       throw new Refused('Something went wrong at our end. Try again.');
     await dispatch(untilVisible(tripId, outcome.visibleAt));
     return id;
+  };
+
+/** For a command that speaks of edits which may still be waiting, and must not overtake them. */
+export const askAfterOutbox: typeof askServer =
+  (tripId, order, id) =>
+  async (dispatch, getState, { waitFor }) => {
+    const isClear = ({ outbox }: AppState): boolean =>
+      !outbox.some((entry) => entry.tripId === tripId && entry.status === 'waiting');
+    dispatch(tryAgainNow());
+    await waitFor((state) => isClear(state) || !state.sync.hasNetwork, LONGEST_WAIT_FOR_OUTBOX);
+    if (!isClear(getState())) throw new Error('Earlier changes have not been sent');
+    return dispatch(askServer(tripId, order, id));
   };
 
 export const createTrip = (input: TripFields, operationId: string): Thunk<Promise<string>> =>

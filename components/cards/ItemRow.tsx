@@ -1,25 +1,43 @@
 import type { ReactElement } from 'react';
 
-import type { Item } from '@/data/itinerary/records';
-import { clockAt } from '@/data/time/zoned';
+import type { Table } from '@/data/frame/records';
+import type { Entry } from '@/data/itinerary/days';
+import { describeEntry, type Standing, standingOf, tileOf } from '@/data/itinerary/entryWords';
+import type { Member } from '@/data/people/records';
+import type { Instant } from '@/data/time/instant';
 
 import { ListRow, type ListRowProps } from '../ui/ListRow';
-import { StateTag } from '../ui/StateTag';
+import { StateTag, type TagTone } from '../ui/StateTag';
 import { TimeTile } from '../ui/TimeTile';
 
-type Props = Pick<ListRowProps, 'detail' | 'hairline' | 'onPress'> & {
-  item: Item;
-  zone: string;
-  isOn: boolean;
+const standingTones: Record<Standing, TagTone> = {
+  Cancelled: 'alarm',
+  Draft: 'plain',
+  'On now': 'lime',
+  Changed: 'plain',
 };
 
-export function ItemRow({ item, zone, isOn, ...row }: Props): ReactElement {
-  const end = item.endAt === null || item.type === 'hotel' ? undefined : clockAt(item.endAt, zone);
+type Props = Pick<ListRowProps, 'trailing' | 'hairline' | 'onPress'> & {
+  entry: Entry;
+  members: Table<Member>;
+  zone: string;
+  now: Instant;
+};
+
+export function ItemRow({ entry, members, zone, now, ...row }: Props): ReactElement {
+  const { item, part } = entry;
+  // The later rows of a stay repeat its tag only to say that it is not going ahead.
+  const standing =
+    part === 'start' || item.state !== 'published' ? standingOf(item, zone, now) : undefined;
+  const isCancelled = standing === 'Cancelled';
   return (
     <ListRow
-      leading={<TimeTile top={clockAt(item.startAt, zone)} bottom={end} onNow={isOn} />}
+      leading={<TimeTile {...tileOf(entry, zone)} onNow={standing === 'On now'} />}
       title={item.title}
-      status={isOn && <StateTag label="On now" tone="lime" />}
+      tone={isCancelled ? 'quiet' : 'text'}
+      struck={isCancelled}
+      detail={describeEntry(entry, zone, members)}
+      status={standing && <StateTag label={standing} tone={standingTones[standing]} />}
       {...row}
     />
   );

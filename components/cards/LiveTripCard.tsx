@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { describeMeeting } from '@/data/itinerary/words';
 import { dotted } from '@/data/text/join';
 import type { Instant } from '@/data/time/instant';
 import { formatMomentFrom } from '@/data/time/words';
@@ -44,6 +45,7 @@ function NextLine({ summary: { trip, next }, now }: Omit<Props, 'onPress'>): Rea
         icon={itemIcons[next.type]}
         tone="text"
         title={dotted(formatMomentFrom(now, next.startAt, trip.timeZone), next.title)}
+        detail={describeMeeting(next, trip.timeZone)}
         chevron
         hairline={false}
       />

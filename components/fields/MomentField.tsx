@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { Day } from '@/data/time/day';
 import type { ClockTime } from '@/data/time/instant';
-import { clockChangeAt, type MomentChoice } from '@/data/time/momentChoice';
+import type { MomentChoice } from '@/data/time/momentChoice';
 
 import { SideBySide } from '../ui/SideBySide';
-import { Callout } from '../ui/Callout';
-import { ChoiceChips } from './ChoiceChips';
+import { ClockChangePrompt } from './ClockChangePrompt';
 import { DayField } from './DayField';
 import { TimeField } from './TimeField';
 
@@ -32,7 +31,6 @@ export function MomentField({
   onChange,
   ...time
 }: Props): ReactElement {
-  const change = clockChangeAt(value, zone);
   return (
     <>
       <SideBySide>
@@ -50,29 +48,7 @@ export function MomentField({
           onChange={(chosen) => onChange({ time: chosen, pass: null })}
         />
       </SideBySide>
-      {change?.kind === 'skipped' && (
-        <Callout
-          tone="alarm"
-          title={`There is no ${value.time} that night`}
-          detail="The clocks go forward."
-          action={{
-            label: `Use ${change.instead}`,
-            onPress: () => onChange({ time: change.instead }),
-          }}
-        />
-      )}
-      {change?.kind === 'repeated' && (
-        <ChoiceChips
-          label={`Which ${value.time}?`}
-          hint="The clocks go back that night, so it comes round twice."
-          options={[
-            { value: 'first', label: `The first ${value.time}` },
-            { value: 'second', label: `The second ${value.time}` },
-          ]}
-          value={value.pass}
-          onChange={(pass) => onChange({ pass })}
-        />
-      )}
+      <ClockChangePrompt zone={zone} value={value} onChange={onChange} />
     </>
   );
 }

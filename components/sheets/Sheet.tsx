@@ -9,7 +9,7 @@ type Props = SheetPanelProps & {
 };
 
 /** What every kind of sheet takes. */
-export type SheetBasics = Pick<Props, 'visible' | 'onClose' | 'eyebrow' | 'title'>;
+export type SheetBasics = Pick<Props, 'visible' | 'onClose' | 'onGone' | 'eyebrow' | 'title'>;
 
 export function Sheet({ onGone, ...panel }: Props): ReactElement {
   const { visible, title, onClose } = panel;

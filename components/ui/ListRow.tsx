@@ -30,6 +30,7 @@ export function ListRow({
   alert,
   detail,
   tone,
+  struck,
   children,
   leading,
   status,
@@ -45,7 +46,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <RowWords title={title} alert={alert} detail={detail} tone={tone}>
+      <RowWords title={title} alert={alert} detail={detail} tone={tone} struck={struck}>
         {largeText && status ? <View style={styles.statusBelow}>{status}</View> : null}
         {children}
       </RowWords>

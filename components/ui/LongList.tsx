@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
-type Props<Row> = {
+type Props<Row> = Pick<FlashListProps<Row>, 'scrollEnabled' | 'onScroll'> & {
   rows: readonly Row[];
   keyOf: (row: Row) => string;
   /** Rows of one type share their views as they scroll by. */
@@ -27,11 +27,11 @@ export function LongList<Row>({
   renderRow,
   header,
   empty,
-  ref,
+  ...list
 }: Props<Row>): ReactElement {
   return (
     <FlashList
-      ref={ref}
+      {...list}
       data={rows}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -11,14 +11,23 @@ export type RowWordsProps = {
   alert?: string;
   detail?: string;
   tone?: Tone;
+  /** For something that is cancelled. */
+  struck?: boolean;
   children?: ReactNode;
 };
 
 /** The title and quiet line that fill the middle of a row. */
-export function RowWords({ title, alert, detail, tone, children }: RowWordsProps): ReactElement {
+export function RowWords({
+  title,
+  alert,
+  detail,
+  tone,
+  struck,
+  children,
+}: RowWordsProps): ReactElement {
   return (
     <View style={styles.words}>
-      <Words variant="rowTitle" tone={tone}>
+      <Words variant="rowTitle" tone={tone} struck={struck}>
         {title}
       </Words>
       {alert || detail ? (

@@ -1,12 +1,13 @@
 import { isAdmin, memberWithAccount } from '../people/members';
 import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
+import { findTrip } from '../trips/trip';
 import type { Decision, Outside, ServerCommand, Who } from './command';
 import { commands, isCommandName } from './commands';
 import { idsFrom } from './ids';
 import type { Operation } from './protocol';
 import type { TripRecords } from './records';
-import { type Refusal, refuse } from './refusal';
+import { type Refusal, refusalFor, refuse } from './refusal';
 
 /** Whose operation it is, and whether the server itself issued it. */
 export type Sender = { uid?: string; isServer: boolean };
@@ -40,13 +41,12 @@ export function admit(
   const forbidden = checkRole(command.who, sender, actor);
   if (forbidden) return forbidden;
 
+  if (findTrip(records)?.status === 'archived' && !command.worksWhenArchived) {
+    return refuse('This trip is archived');
+  }
+
   const { data, error } = command.input.safeParse(input);
-  const [issue] = error?.issues ?? [];
-  if (issue)
-    return refuse(
-      issue.message,
-      issue.path.findLast((part) => typeof part === 'string'),
-    );
+  if (error) return refusalFor(error);
 
   return {
     actor,

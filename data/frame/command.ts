@@ -10,12 +10,13 @@ import type { Refusal } from './refusal';
 /** Who may run a command. Phones cannot send one that is the server's. */
 export type Who = 'owner' | 'admin' | 'member' | 'anyone' | 'server';
 
-/** What the server can fetch from beyond the trip's records before a command is decided. */
+/** What the server can reach beyond the trip's records before a command is decided. */
 export type Outside = {
   /** Nothing until the user has saved a profile. */
   caller(): Promise<Person | undefined>;
   unusedInviteCode(): Promise<string>;
   answers(headcountId: string): Promise<Answer[]>;
+  eraseTrip(): Promise<void>;
 };
 
 export type Context<Actor = Member, Facts = unknown> = {
@@ -42,6 +43,8 @@ type ActorOf<W extends Who> = W extends 'anyone' | 'server' ? Member | undefined
 export type Command<Input = unknown, W extends Who = Who, Facts = unknown> = {
   input: z.ZodType<Input>;
   who: W;
+  /** An archived trip refuses every other command. */
+  worksWhenArchived?: true;
   decide(
     records: TripRecords,
     input: Input,

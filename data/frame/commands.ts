@@ -1,16 +1,24 @@
 import type { z } from 'zod';
 
-import { itineraryCommands } from '../itinerary/commands';
+import { itemCommands } from '../itinerary/commands';
+import { orderCommands } from '../itinerary/orderCommands';
+import { tellOfChange } from '../itinerary/tellCommand';
 import { peopleCommands } from '../people/commands';
 import { tripCommands } from '../trips/commands';
+import { editTrip } from '../trips/editCommand';
+import { ownerCommands } from '../trips/ownerCommands';
 import { announcementCommands } from '../updates/announcementCommands';
 import { headcountCommands } from '../updates/headcountCommands';
 
 /** Names are stored in outboxes and in the log, so a command keeps its name for good. */
 export const commands = {
   ...tripCommands,
+  'trip.edit': editTrip,
+  ...ownerCommands,
   ...peopleCommands,
-  ...itineraryCommands,
+  ...itemCommands,
+  ...orderCommands,
+  'item.tell': tellOfChange,
   ...announcementCommands,
   ...headcountCommands,
 };

@@ -7,6 +7,7 @@ export const paths = {
   profile: (uid: string): string => `users/${uid}`,
   accessList: (uid: string): string => `users/${uid}/trips`,
   access: (uid: string, tripId: string): string => `users/${uid}/trips/${tripId}`,
+  trip: (tripId: string): string => `trips/${tripId}`,
   records: (tripId: string): string => `trips/${tripId}/records`,
   record: (tripId: string, ref: RecordRef): string =>
     `trips/${tripId}/records/${documentName(ref)}`,

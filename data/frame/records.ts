@@ -1,4 +1,4 @@
-import type { Item } from '../itinerary/records';
+import type { Item, Supplier } from '../itinerary/records';
 import type { Contact, Emergency, Member, Stay } from '../people/records';
 import type { Invite, Trip } from '../trips/records';
 import type { Announcement, Headcount, HeadcountResult, Notice } from '../updates/records';
@@ -12,6 +12,7 @@ export type TripRecord =
   | Stay
   | Emergency
   | Item
+  | Supplier
   | Announcement
   | Headcount
   | HeadcountResult
@@ -31,6 +32,11 @@ export type TripRecords = { readonly [K in Kind]: Table<RecordOf<K>> };
 
 export type Changes = { put?: TripRecord[]; remove?: RecordRef[] };
 
+export const mergeChanges = (...all: Changes[]): Required<Changes> => ({
+  put: all.flatMap(({ put = [] }) => put),
+  remove: all.flatMap(({ remove = [] }) => remove),
+});
+
 export const noRecords: TripRecords = {
   trip: {},
   invite: {},
@@ -39,6 +45,7 @@ export const noRecords: TripRecords = {
   stay: {},
   emergency: {},
   item: {},
+  supplier: {},
   announcement: {},
   headcount: {},
   headcountResult: {},

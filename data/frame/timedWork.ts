@@ -18,9 +18,14 @@ const resultsToStore = (records: TripRecords): TimedOrder[] =>
       : [{ name: 'headcount.storeResult', input: { headcountId: id }, dueAt: closedAt }],
   );
 
+const erasures = (records: TripRecords): TimedOrder[] =>
+  Object.values(records.trip).flatMap(({ deletedAt }) =>
+    deletedAt ? [{ name: 'trip.erase', input: {}, dueAt: deletedAt }] : [],
+  );
+
 /** The commands that the server owes a trip. Each goes from the list once it has run. */
 export const timedWork = (records: TripRecords): TimedOrder[] =>
-  [statusChanges, resultsToStore].flatMap((job) => job(records));
+  [statusChanges, resultsToStore, erasures].flatMap((job) => job(records));
 
 export function nextDueAt(records: TripRecords): Instant | null {
   const times = timedWork(records).map(({ dueAt }) => dueAt);

@@ -1,46 +1,37 @@
+import { isEqual, omitBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
-import { type Decision, offlineCommand } from '../frame/command';
+import { offlineCommand } from '../frame/command';
 import { mergeEdit } from '../frame/edit';
 import { recordIdSchema } from '../frame/ids';
-import type { TripRecords } from '../frame/records';
-import { type Refusal, refuse } from '../frame/refusal';
-import { currentAudience } from '../people/audience';
-import { countOf } from '../text/plural';
-import type { Instant } from '../time/instant';
+import { type Changes, mergeChanges } from '../frame/records';
+import { isRefusal, refuse } from '../frame/refusal';
+import { listed } from '../text/join';
+import { daySchema } from '../time/day';
+import { formatDay } from '../time/words';
+import { MAX_TRIP_DAYS } from '../trips/schema';
 import { tripOf } from '../trips/trip';
-import { overruledNotices } from '../updates/overruled';
-import type { Item, ItemFields } from './records';
+import { OVERRULED, overruledNotices } from '../updates/overruled';
+import { changeAfter } from './changes';
+import { fieldsOf, usualFields } from './fields';
+import { timesOn } from './moving';
+import type { ItemFields } from './records';
+import { checkRoomFor, itemGone, newItem, saveByTime, saveInPlace, titleOf } from './saving';
 import { itemFieldsSchema } from './schema';
 import { checkTimes } from './times';
 import { describeItemFields } from './words';
-
-export const MAX_ITEMS = 2000;
-
-function putNew(
-  records: TripRecords,
-  item: ItemFields & { id: string; updatedAt: Instant },
-): Decision | Refusal {
-  if (Object.keys(records.item).length >= MAX_ITEMS) {
-    return refuse(`An itinerary holds at most ${countOf(MAX_ITEMS, 'item')}`);
-  }
-  const audience = currentAudience(item.audience, records.member);
-  return { put: [{ kind: 'item', ...item, audience, edits: {} }] };
-}
-
-const titleOf = (records: TripRecords, itemId: string): string =>
-  records.item[itemId]?.title ?? 'an item';
 
 const add = offlineCommand({
   input: itemFieldsSchema,
   who: 'admin',
   decide: (records, fields, { madeAt, newId }) =>
     checkTimes(tripOf(records), fields) ??
-    putNew(records, { ...fields, id: newId(), updatedAt: madeAt }),
-  describe: (records, { title, ...rest }) => ({
-    title: `Add ${title}`,
-    typed: describeItemFields(rest, records).filter(({ text }) => text !== ''),
-  }),
+    checkRoomFor(1, records) ??
+    saveByTime(records, newItem(newId(), fields, madeAt)),
+  describe(records, { title, startAt, ...rest }) {
+    const chosen = omitBy(rest, (value, name) => isEqual(value, usualFields[name]));
+    return { title: `Add ${title}`, typed: describeItemFields({ startAt, ...chosen }, records) };
+  },
 });
 
 const edit = offlineCommand({
@@ -50,23 +41,26 @@ const edit = offlineCommand({
     to: itemFieldsSchema.partial(),
   }),
   who: 'admin',
-  decide(records, { itemId, ...change }, context) {
+  decide(records, { itemId, ...asked }, context) {
+    const { actor, madeAt } = context;
     const item = records.item[itemId];
-    if (!item) return refuse('This item is no longer in the itinerary');
+    if (!item) return itemGone;
 
-    const mark = { at: context.madeAt, by: context.actor.id };
-    const merged = mergeEdit<ItemFields>(item, change, mark);
-    const { values, edits } = merged;
-    const edited: Item = {
-      ...item,
-      ...values,
-      audience: currentAudience(values.audience ?? item.audience, records.member),
-      edits,
-      updatedAt: Math.max(item.updatedAt, context.madeAt),
-    };
-    const notices = overruledNotices(records, itemId, merged, context);
-    return (
-      checkTimes(tripOf(records), edited, item) ?? { ...notices, put: [edited, ...notices.put] }
+    const whole = { ...item, ...fieldsOf(item, records.supplier[itemId]) };
+    const merged = mergeEdit<ItemFields>(whole, asked, { at: madeAt, by: actor.id });
+    const edited = { ...whole, ...merged.values, edits: merged.edits };
+    const fault = checkTimes(tripOf(records), edited, item);
+    // The half of a move that won may make no sense beside the half that lost.
+    if (fault)
+      return merged.losses.some(({ memberId }) => memberId === actor.id)
+        ? refuse(OVERRULED)
+        : fault;
+
+    const change = changeAfter(item, edited, actor.id, records.member);
+    const save = edited.startAt === item.startAt ? saveInPlace : saveByTime;
+    return mergeChanges(
+      save(records, { ...edited, change, updatedAt: Math.max(item.updatedAt, madeAt) }),
+      overruledNotices(records, { kind: 'item', id: itemId }, merged, context),
     );
   },
   describe: (records, { itemId, to }) => ({
@@ -75,30 +69,67 @@ const edit = offlineCommand({
   }),
 });
 
+const repeat = offlineCommand({
+  input: z.object({
+    itemId: recordIdSchema,
+    days: z
+      .array(daySchema('Choose a day'))
+      .min(1, 'Choose a day')
+      .max(MAX_TRIP_DAYS + 2),
+    pass: z.enum(['first', 'second']).nullable(),
+  }),
+  who: 'admin',
+  decide(records, { itemId, days, pass }, { madeAt, newId }) {
+    const [trip, item] = [tripOf(records), records.item[itemId]];
+    if (!item) return itemGone;
+
+    const copies: Changes[] = [];
+    for (const day of uniq(days)) {
+      const times = timesOn(day, item, trip.timeZone, pass);
+      const fault = isRefusal(times) ? times : checkTimes(trip, times);
+      if (fault) return fault;
+      const fields = { ...fieldsOf(item, records.supplier[itemId]), ...times };
+      copies.push(saveByTime(records, newItem(newId(), fields, madeAt)));
+    }
+    return checkRoomFor(copies.length, records) ?? mergeChanges(...copies);
+  },
+  describe: (records, { itemId, days }) => ({
+    title: `Repeat ${titleOf(records, itemId)}`,
+    typed: [{ label: 'On', text: listed(days.map((day) => formatDay(day))) }],
+  }),
+});
+
 const remove = offlineCommand({
   input: z.object({ itemId: recordIdSchema }),
   who: 'admin',
-  decide: (_records, { itemId }) => ({ remove: [{ kind: 'item', id: itemId }] }),
+  decide: (_records, { itemId: id }) => ({
+    remove: [
+      { kind: 'item', id },
+      { kind: 'supplier', id },
+    ],
+  }),
   describe: (records, { itemId }) => ({ title: `Delete ${titleOf(records, itemId)}`, typed: [] }),
 });
 
-// Undo keeps the id, so that edits waiting on other phones still find the item.
+// Undo keeps the id, so that calendars and the edits waiting on other phones still find the item.
 const restore = offlineCommand({
-  input: z.object({ itemId: recordIdSchema, fields: itemFieldsSchema }),
+  input: z.object({ itemId: recordIdSchema, fields: itemFieldsSchema, sortIndex: z.int() }),
   who: 'admin',
-  decide(records, { itemId, fields }, { madeAt }) {
-    if (records.item[itemId]) return {};
+  decide(records, { itemId: id, fields, sortIndex }, { madeAt }) {
+    if (records.item[id]) return {};
     return (
       checkTimes(tripOf(records), fields, fields) ??
-      putNew(records, { ...fields, id: itemId, updatedAt: madeAt })
+      checkRoomFor(1, records) ??
+      saveInPlace(records, { ...newItem(id, fields, madeAt), sortIndex })
     );
   },
   describe: (records, { fields }) => add.describe(records, fields),
 });
 
-export const itineraryCommands = {
+export const itemCommands = {
   'item.add': add,
   'item.edit': edit,
+  'item.repeat': repeat,
   'item.delete': remove,
   'item.restore': restore,
 };

@@ -1,89 +1,128 @@
-import { compact, pick } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 import { z } from 'zod';
 
-import { EVERYONE } from '../frame/keys';
 import { type Refusal, refuse } from '../frame/refusal';
+import { displayPhone, phoneSchema } from '../people/phone';
 import { addDays, type Day } from '../time/day';
-import { type MomentChoice, momentChoiceAt, readMoment } from '../time/momentChoice';
 import type { Instant } from '../time/instant';
-import { dayAt } from '../time/zoned';
+import { type MomentChoice, momentChoiceAt, readMoment } from '../time/momentChoice';
 import type { Trip } from '../trips/records';
-import type { ItemFields } from './records';
+import { usualFields } from './fields';
+import type { ItemFields, ItemTimes } from './records';
 import { itemFieldsSchema } from './schema';
-import { checkDay, checkOrder } from './times';
+import { checkDay, checkEnd, checkMeeting, END_OF_DAY } from './times';
 
-export type ItemForm = Omit<ItemFields, 'startAt' | 'endAt'> & {
+type FormTimes = {
   startAt: MomentChoice;
   /** With no day of its own, the end is the first such time after the start. */
   endAt: Omit<MomentChoice, 'day'> & { day: Day | '' };
+  /** The last such time before the start. */
+  meetAt: Omit<MomentChoice, 'day'>;
+  isToConfirm: boolean;
 };
 
-export const fieldsOf = (item: ItemFields): ItemFields =>
-  pick(item, itemFieldsSchema.keyof().options);
+export type ItemForm = Omit<ItemFields, keyof ItemTimes | 'timing'> & FormTimes;
 
-export function endOf({ startAt, endAt }: Pick<ItemForm, 'startAt' | 'endAt'>): MomentChoice {
+export const noTime: ItemForm['meetAt'] = { time: '', pass: null };
+export const noEnd: ItemForm['endAt'] = { day: '', ...noTime };
+
+export function endOf({ startAt, endAt }: Pick<FormTimes, 'startAt' | 'endAt'>): MomentChoice {
   const passesMidnight = endAt.time !== '' && endAt.time < startAt.time;
   return { ...endAt, day: endAt.day || addDays(startAt.day, passesMidnight ? 1 : 0) };
 }
 
-export const noEnd: ItemForm['endAt'] = { day: '', time: '', pass: null };
-
-/** Today during the trip, and its first day otherwise. */
-export function likelyDay(trip: Trip, now: Instant): Day {
-  const today = dayAt(now, trip.timeZone);
-  return today >= trip.startDate && today <= trip.endDate ? today : trip.startDate;
+export function meetingOf({ startAt, meetAt }: FormTimes): MomentChoice {
+  const isEveningBefore = meetAt.time > startAt.time && startAt.pass !== 'second';
+  return { ...meetAt, day: addDays(startAt.day, isEveningBefore ? -1 : 0) };
 }
 
 export const blankItemForm = (day: Day): ItemForm => ({
-  title: '',
-  type: 'experience',
-  startAt: { day, time: '', pass: null },
+  ...omit(usualFields, ['timing']),
+  startAt: { day, ...noTime },
   endAt: noEnd,
-  venueName: '',
-  dressCode: '',
-  notes: '',
-  audience: [EVERYONE],
+  meetAt: noTime,
+  isToConfirm: false,
 });
 
-export function itemFormOf(item: ItemFields, zone: string): ItemForm {
-  const startAt = momentChoiceAt(item.startAt, zone);
+export function itemFormOf({ timing, ...item }: ItemFields, zone: string): ItemForm {
+  const start = momentChoiceAt(item.startAt, zone);
   const end = item.endAt === null ? noEnd : momentChoiceAt(item.endAt, zone);
   // An end day that goes without saying is left blank, so that it follows the start.
   const following = { ...end, day: '' } as const;
-  const endAt = endOf({ startAt, endAt: following }).day === end.day ? following : end;
-  return { ...fieldsOf(item), startAt, endAt };
-}
-
-function readTimes(
-  form: Pick<ItemForm, 'startAt' | 'endAt'>,
-  zone: string,
-): { startAt: Instant | string; endAt: Instant | string | null } {
   return {
-    startAt: readMoment(form.startAt, zone),
-    endAt:
-      form.endAt.time === '' && endOf(form).day === form.startAt.day
-        ? null
-        : readMoment(endOf(form), zone),
+    ...item,
+    startAt: timing === 'unknown' ? { ...start, ...noTime } : start,
+    endAt: endOf({ startAt: start, endAt: following }).day === end.day ? following : end,
+    meetAt: item.meetAt === null ? noTime : omit(momentChoiceAt(item.meetAt, zone), ['day']),
+    isToConfirm: timing !== 'confirmed',
+    supplierPhone: displayPhone(item.supplierPhone),
   };
 }
 
-function timeFaults(form: ItemForm, trip: Trip, before?: ItemFields): Refusal[] {
-  const { startAt, endAt } = readTimes(form, trip.timeZone);
-  const faultOf = (field: 'startAt' | 'endAt', read: typeof endAt): Refusal | undefined =>
-    typeof read === 'string' ? refuse(read, field) : checkDay(trip, field, read, before);
-  const isRead = typeof startAt !== 'string' && typeof endAt !== 'string';
+const hasEnd = (form: FormTimes): boolean =>
+  form.endAt.time !== '' || endOf(form).day !== form.startAt.day;
+
+function timingOf(form: FormTimes): ItemFields['timing'] {
+  if (!form.isToConfirm) return 'confirmed';
+  return form.startAt.time === '' && form.meetAt.time === '' && !hasEnd(form)
+    ? 'unknown'
+    : 'pencilled';
+}
+
+/** Each time as an instant, or as the reason why it is not one yet. */
+function readTimes(
+  form: FormTimes,
+  zone: string,
+): { [Name in keyof ItemTimes]: ItemTimes[Name] | string } {
+  const lastThing: MomentChoice = { day: form.startAt.day, time: END_OF_DAY, pass: 'second' };
+  return {
+    startAt: readMoment(timingOf(form) === 'unknown' ? lastThing : form.startAt, zone),
+    endAt: hasEnd(form) ? readMoment(endOf(form), zone) : null,
+    meetAt: form.meetAt.time === '' ? null : readMoment(meetingOf(form), zone),
+  };
+}
+
+function timeFaults(form: FormTimes, trip: Trip, before?: ItemTimes): Refusal[] {
+  const times = readTimes(form, trip.timeZone);
+  const start = typeof times.startAt === 'string' ? undefined : times.startAt;
+  const faultOf = (
+    field: keyof ItemTimes,
+    check: (instant: Instant | null) => Refusal | undefined,
+  ): Refusal | undefined => {
+    const read = times[field];
+    return typeof read === 'string' ? refuse(read, field) : check(read);
+  };
   return compact([
-    faultOf('startAt', startAt),
-    faultOf('endAt', endAt) ?? (isRead && checkOrder({ startAt, endAt })),
+    faultOf('startAt', (startAt) => checkDay(trip, 'startAt', startAt, before)),
+    faultOf(
+      'endAt',
+      (endAt) => checkDay(trip, 'endAt', endAt, before) ?? checkEnd(start ?? 0, endAt),
+    ),
+    faultOf('meetAt', (meetAt) => (start === undefined ? undefined : checkMeeting(start, meetAt))),
   ]);
 }
 
-export const itemFormSchema = (trip: Trip, before?: ItemFields): z.ZodType<ItemFields, ItemForm> =>
+export const itemFormSchema = (trip: Trip, before?: ItemTimes): z.ZodType<ItemFields, ItemForm> =>
   itemFieldsSchema
-    .extend({ startAt: z.custom<ItemForm['startAt']>(), endAt: z.custom<ItemForm['endAt']>() })
-    .superRefine((form, context) => {
-      for (const { field = '', refusal } of timeFaults(form, trip, before)) {
-        context.addIssue({ code: 'custom', path: [field], message: refusal });
-      }
+    .omit({ timing: true })
+    .extend({
+      startAt: z.custom<FormTimes['startAt']>(),
+      endAt: z.custom<FormTimes['endAt']>(),
+      meetAt: z.custom<FormTimes['meetAt']>(),
+      isToConfirm: z.boolean(),
+      // A driver or a restaurant is most often at the destination.
+      supplierPhone: phoneSchema(trip.countryCode),
     })
-    .transform((form) => ({ ...form, ...readTimes(form, trip.timeZone) }) as ItemFields);
+    .superRefine(
+      (form, context) => {
+        for (const { field = '', refusal } of timeFaults(form, trip, before)) {
+          context.addIssue({ code: 'custom', path: [field], message: refusal });
+        }
+      },
+      { when: () => true },
+    )
+    .transform((form) => ({
+      ...omit(form, ['isToConfirm']),
+      ...(readTimes(form, trip.timeZone) as ItemTimes),
+      timing: timingOf(form),
+    }));

@@ -1,25 +1,55 @@
 import type { EditMarks } from '../frame/edit';
 import type { Key } from '../frame/keys';
+import type { Place } from '../map/place';
 import type { Instant } from '../time/instant';
 
 export const itemTypes = ['transfer', 'event', 'meal', 'hotel', 'experience', 'free'] as const;
+export const itemStates = ['published', 'draft', 'cancelled'] as const;
+
+/** A time to be confirmed is either pencilled in, or not known at all. */
+export const timings = ['confirmed', 'pencilled', 'unknown'] as const;
 
 export type ItemType = (typeof itemTypes)[number];
+export type ItemState = (typeof itemStates)[number];
 
-export type ItemFields = {
+export type ItemTimes = { startAt: Instant; endAt: Instant | null; meetAt: Instant | null };
+
+/** What people plan their day by, and so must hear about when it changes. */
+export type Arrangement = ItemTimes & {
+  timing: (typeof timings)[number];
+  state: ItemState;
+  venueName: string;
+  place: Place | null;
+  meetPoint: string;
+};
+
+export type SharedFields = Arrangement & {
   title: string;
   type: ItemType;
-  startAt: Instant;
-  endAt: Instant | null;
-  venueName: string;
   dressCode: string;
   notes: string;
   audience: Key[];
 };
 
-export type Item = ItemFields & {
+export type SupplierFields = {
+  supplierName: string;
+  bookingReference: string;
+  supplierPhone: string;
+};
+
+/** An item as admins edit it. It is stored as two records, since travellers get only one part. */
+export type ItemFields = SharedFields & SupplierFields;
+
+export type Item = SharedFields & {
   kind: 'item';
   id: string;
+  /** Its place in its day. It starts out as the start time, so days that merge stay in order. */
+  sortIndex: number;
+  /** How it stood before its time or place last changed, and whether its people have been told. */
+  change: { was: Arrangement; isTold: boolean } | null;
   updatedAt: Instant;
   edits: EditMarks<ItemFields>;
 };
+
+/** Has its item's id, and exists only if something in it is filled in. */
+export type Supplier = SupplierFields & { kind: 'supplier'; id: string };

@@ -1,29 +1,33 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 
+import { type Key, opens } from '../frame/keys';
 import type { Table } from '../frame/records';
-import type { Day } from '../time/day';
 import { type Instant, MINUTE } from '../time/instant';
-import { dayAt } from '../time/zoned';
-import type { Item } from './records';
-
-export type PlannedDay = { day: Day; items: Item[] };
+import type { Arrangement, Item } from './records';
 
 /** How long an item with no end counts as being on. */
 const USUAL_LENGTH = 30 * MINUTE;
 
-const byTime = (items: Table<Item>): Item[] =>
-  sortBy(Object.values(items), ['startAt', 'title', 'id']);
+/** It is going ahead, at a time that people can go by. */
+export const isScheduled = ({ state, timing }: Arrangement): boolean =>
+  state === 'published' && timing !== 'unknown';
 
-export const plannedDays = (items: Table<Item>, zone: string): PlannedDay[] =>
-  Object.entries(groupBy(byTime(items), ({ startAt }) => dayAt(startAt, zone))).map(
-    ([day, ofThatDay]) => ({ day: day as Day, items: ofThatDay }),
-  );
+/** When its people must be somewhere. */
+export const dueAt = ({ meetAt, startAt }: Arrangement): Instant => meetAt ?? startAt;
 
 /** A stay lasts for days, so only its check-in counts. */
-export function isOnNow({ type, startAt, endAt }: Item, now: Instant): boolean {
+export function isOnNow(item: Item, now: Instant): boolean {
+  const { type, startAt, endAt } = item;
   const end = type === 'hotel' || endAt === null ? startAt + USUAL_LENGTH : endAt;
-  return startAt <= now && now < end;
+  return isScheduled(item) && startAt <= now && now < end;
 }
 
 export const nextItem = (items: Table<Item>, now: Instant): Item | undefined =>
-  byTime(items).find(({ startAt }) => startAt >= now);
+  minBy(
+    Object.values(items).filter((item) => isScheduled(item) && item.startAt >= now),
+    dueAt,
+  );
+
+/** A person's own itinerary. An admin holds other people's items too, and drafts. */
+export const ownItems = (items: Table<Item>, keys: Key[]): Item[] =>
+  Object.values(items).filter(({ state, audience }) => state !== 'draft' && opens(keys, audience));

@@ -1,19 +1,36 @@
 import { z } from 'zod';
 
+import { placeSchema } from '../map/place';
 import { audienceSchema } from '../people/audience';
 import { optionalText, requiredText } from '../text/schemas';
 import { instantSchema } from '../time/instant';
-import { type ItemFields, itemTypes } from './records';
+import { type ItemFields, itemStates, itemTypes, timings } from './records';
 
 export const MAX_NOTES_LENGTH = 2000;
+
+export const arrangementSchema = z.object({
+  startAt: instantSchema,
+  endAt: instantSchema.nullable(),
+  meetAt: instantSchema.nullable(),
+  timing: z.enum(timings),
+  state: z.enum(itemStates),
+  venueName: optionalText(120),
+  place: placeSchema.nullable(),
+  meetPoint: optionalText(120),
+});
+
+export const supplierSchema = z.object({
+  supplierName: optionalText(120),
+  bookingReference: optionalText(60),
+  supplierPhone: z.union([z.literal(''), z.e164('Check phone number')]),
+});
 
 export const itemFieldsSchema = z.object({
   title: requiredText(100, 'Give it a title'),
   type: z.enum(itemTypes, 'Choose a type'),
-  startAt: instantSchema,
-  endAt: instantSchema.nullable(),
-  venueName: optionalText(120),
+  ...arrangementSchema.shape,
   dressCode: optionalText(120),
   notes: optionalText(MAX_NOTES_LENGTH),
   audience: audienceSchema,
+  ...supplierSchema.shape,
 }) satisfies z.ZodType<ItemFields>;

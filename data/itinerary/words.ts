@@ -1,11 +1,15 @@
 import type { Description } from '../frame/command';
 import type { TripRecords } from '../frame/records';
+import { typedLines } from '../frame/typedLines';
 import { describeAudience } from '../people/audience';
+import { dotted } from '../text/join';
+import { countOf } from '../text/plural';
+import { daysBetween } from '../time/day';
 import type { Instant } from '../time/instant';
-import { formatMoment } from '../time/words';
-import { wallTimeAt } from '../time/zoned';
+import { formatDuration, formatMoment } from '../time/words';
+import { clockAt, dayAt, wallTimeAt } from '../time/zoned';
 import { tripOf } from '../trips/trip';
-import type { ItemFields, ItemType } from './records';
+import type { Arrangement, ItemFields, ItemState, ItemType, SharedFields } from './records';
 
 export const itemTypeNames: Record<ItemType, string> = {
   transfer: 'Transfer',
@@ -16,34 +20,59 @@ export const itemTypeNames: Record<ItemType, string> = {
   free: 'Free time',
 };
 
+export const itemStateNames: Record<ItemState, string> = {
+  published: 'Published',
+  draft: 'Draft',
+  cancelled: 'Cancelled',
+};
+
 /** Whichever of an item's fields are given, in words. */
 export function describeItemFields(
   fields: Partial<ItemFields>,
   records: TripRecords,
 ): Description['typed'] {
-  const moment = (instant: Instant | null | undefined): string | undefined => {
-    if (instant === undefined) return undefined;
-    return instant === null ? '' : formatMoment(instant, tripOf(records).timeZone);
-  };
-  const lines: Record<keyof ItemFields, [string, string | undefined]> = {
-    title: ['Title', fields.title],
-    type: ['Type', fields.type && itemTypeNames[fields.type]],
-    startAt: ['Starts', moment(fields.startAt)],
-    endAt: ['Ends', moment(fields.endAt)],
-    venueName: ['Venue', fields.venueName],
-    dressCode: ['Dress code', fields.dressCode],
-    notes: ['Notes', fields.notes],
-    audience: ['For', fields.audience && describeAudience(fields.audience, records.member)],
-  };
-  return Object.values(lines).flatMap(([label, text]) =>
-    text === undefined ? [] : { label, text },
-  );
+  const moment = (instant: Instant): string => formatMoment(instant, tripOf(records).timeZone);
+  return typedLines<ItemFields>(fields, {
+    title: ['Title'],
+    type: ['Type', (type) => itemTypeNames[type]],
+    state: ['Status', (state) => itemStateNames[state]],
+    startAt: ['Starts', moment],
+    endAt: ['Ends', moment],
+    timing: ['Time', (timing) => (timing === 'confirmed' ? 'Confirmed' : 'To be confirmed')],
+    meetAt: ['Meeting time', moment],
+    meetPoint: ['Meeting point'],
+    venueName: ['Venue'],
+    place: ['Map', () => 'A pin'],
+    dressCode: ['Dress code'],
+    notes: ['Notes'],
+    audience: ['For', (audience) => describeAudience(audience, records.member)],
+    supplierName: ['Supplier'],
+    bookingReference: ['Booking reference'],
+    supplierPhone: ['Supplier’s number'],
+  });
 }
 
 /** "11:30 to 12:10", with the day of an end that falls on a later one. */
-export function describeSpan({ startAt, endAt }: ItemFields, zone: string): string {
+export function describeSpan({ startAt, endAt, timing }: Arrangement, zone: string): string {
+  if (timing === 'unknown') return 'To be confirmed';
   const start = wallTimeAt(startAt, zone);
-  if (endAt === null) return start.time;
+  const proviso = timing === 'pencilled' ? ' (to be confirmed)' : '';
+  if (endAt === null) return start.time + proviso;
   const end = wallTimeAt(endAt, zone);
-  return `${start.time} to ${end.day === start.day ? end.time : formatMoment(endAt, zone)}`;
+  return `${start.time} to ${end.day === start.day ? end.time : formatMoment(endAt, zone)}${proviso}`;
+}
+
+/** "Meet 11:15 · hotel lobby", or nothing. */
+export function describeMeeting({ meetAt, meetPoint }: Arrangement, zone: string): string {
+  if (meetAt === null) return meetPoint && `Meet at ${meetPoint}`;
+  return dotted(`Meet ${clockAt(meetAt, zone)}`, meetPoint);
+}
+
+/** A stay is counted in nights, however few hours they come to. */
+export function describeLength({ type, startAt, endAt }: SharedFields, zone: string): string {
+  if (endAt === null) return '';
+  const nights = daysBetween(dayAt(startAt, zone), dayAt(endAt, zone));
+  return type === 'hotel' && nights > 0
+    ? countOf(nights, 'night')
+    : formatDuration(endAt - startAt);
 }

@@ -1,16 +1,25 @@
 import { ADMINS, EVERYONE, type Key, memberKey } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
+import { isEnd } from '../trips/status';
 import { isAdmin } from './members';
 import type { Member, Role } from './records';
 
 /** A user's way into one trip. The rules trust it, so only the server writes it. */
-export type Access = { memberId: string; role: Role; keys: Key[]; sharesLocation: boolean };
+export type Access = {
+  memberId: string;
+  role: Role;
+  keys: Key[];
+  sharesLocation: boolean;
+  /** Phones do not listen to a trip that is over, so this is how they hear that it is back. */
+  isTripOver: boolean;
+};
 
 export const keysOf = ({ id, role }: Member): Key[] =>
   isAdmin(role) ? [EVERYONE, memberKey(id), ADMINS] : [EVERYONE, memberKey(id)];
 
 export function accessByUser(records: TripRecords): Map<string, Access> {
   const byUser = new Map<string, Access>();
+  const isTripOver = Object.values(records.trip).some(({ status }) => isEnd(status));
   for (const member of Object.values(records.member)) {
     if (member.uid === null || member.rsvp !== 'joined') continue;
     byUser.set(member.uid, {
@@ -18,6 +27,7 @@ export function accessByUser(records: TripRecords): Map<string, Access> {
       role: member.role,
       keys: keysOf(member),
       sharesLocation: member.shareLocation,
+      isTripOver,
     });
   }
   return byUser;

@@ -69,9 +69,20 @@ const remove = serverCommand({
   },
 });
 
+const leave = serverCommand({
+  input: z.object({}),
+  who: 'member',
+  worksWhenArchived: true,
+  decide: (records, _input, { actor }) =>
+    actor.role === 'owner'
+      ? refuse('Transfer ownership before you leave')
+      : withoutMember(records, actor.id),
+});
+
 export const peopleCommands = {
   'member.join': join,
   'member.carryProfile': carryProfile,
   'member.setRole': setRole,
   'member.remove': remove,
+  'member.leave': leave,
 };

@@ -7,6 +7,7 @@ import { wallTimeAt } from './zoned';
 
 const dayPatterns = {
   weekday: 'EEE d MMM',
+  weekdayAndDate: 'EEE d',
   weekdayAndYear: 'EEE d MMM yyyy',
   withYear: 'd MMM yyyy',
   short: 'd MMM',

@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { attempt, memoize, uniq } from 'es-toolkit';
 
@@ -57,3 +58,7 @@ export const firstInstantAt = (wall: WallTime, zone: string): Instant =>
 
 export const startOfDay = (day: Day, zone: string): Instant =>
   firstInstantAt({ day, time: '00:00' }, zone);
+
+/** Whether this device's own clock shows the same as the zone's at an instant. */
+export const isDeviceTime = (instant: Instant, zone: string): boolean =>
+  Object.values(wallTimeAt(instant, zone)).join(' ') === lightFormat(instant, 'yyyy-MM-dd HH:mm');

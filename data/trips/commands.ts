@@ -17,7 +17,14 @@ const create = serverCommand({
     if (!person) return refuse('Finish your profile first');
     return {
       put: [
-        { ...TRIP_REF, ...fields, status: statusByClock(fields, now), createdAt: now },
+        {
+          ...TRIP_REF,
+          ...fields,
+          status: statusByClock(fields, now),
+          createdAt: now,
+          deletedAt: null,
+          edits: {},
+        },
         newInvite(code, now),
         ...withProfile(records, newMember(newId(), person, 'owner'), person),
       ],

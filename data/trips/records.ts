@@ -1,3 +1,4 @@
+import type { EditMarks } from '../frame/edit';
 import type { Day } from '../time/day';
 import type { Instant } from '../time/instant';
 import type { Sport } from './sports';
@@ -20,6 +21,9 @@ export type Trip = TripFields & {
   id: 'trip';
   status: TripStatus;
   createdAt: Instant;
+  /** Set for the moment between its deletion and its erasure. */
+  deletedAt: Instant | null;
+  edits: EditMarks<TripFields>;
 };
 
 export type Invite = {

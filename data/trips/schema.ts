@@ -1,9 +1,11 @@
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import { requiredText } from '../text/schemas';
 import { daySchema } from '../time/day';
 import { isTimeZone } from '../time/zoned';
 import { isCountryCode } from './countries';
+import type { TripFields } from './records';
 import { sports } from './sports';
 import { lengthInDays } from './status';
 
@@ -20,16 +22,19 @@ const onceBothAreChosen = {
   when: ({ value }: { value: unknown }): boolean => datesSchema.safeParse(value).success,
 };
 
-export const tripFieldsSchema = z
-  .object({
-    name: requiredText(80, 'Name the trip'),
-    sport: z.enum(sports, 'Choose a sport'),
-    eventName: requiredText(80, 'Say what you are going to see'),
-    city: requiredText(80, 'Enter the city'),
-    countryCode: z.string().refine(isCountryCode, 'Choose a country'),
-    timeZone: z.string().refine(isTimeZone, 'Choose a time zone'),
-    ...datesSchema.shape,
-  })
+const eachFieldSchema = z.object({
+  name: requiredText(80, 'Name the trip'),
+  sport: z.enum(sports, 'Choose a sport'),
+  eventName: requiredText(80, 'Say what you are going to see'),
+  city: requiredText(80, 'Enter the city'),
+  countryCode: z.string().refine(isCountryCode, 'Choose a country'),
+  timeZone: z.string().refine(isTimeZone, 'Choose a time zone'),
+  ...datesSchema.shape,
+});
+
+export const someTripFieldsSchema = eachFieldSchema.partial();
+
+export const tripFieldsSchema = eachFieldSchema
   .refine(({ startDate, endDate }) => endDate >= startDate, {
     ...onceBothAreChosen,
     message: 'The end date must be on or after the start date',
@@ -40,6 +45,9 @@ export const tripFieldsSchema = z
   });
 
 export type TripForm = z.input<typeof tripFieldsSchema>;
+
+export const tripFieldsOf = (trip: TripFields): TripFields =>
+  pick(trip, eachFieldSchema.keyof().options);
 
 export const blankTripForm: TripForm = {
   name: '',

@@ -1,7 +1,8 @@
+import { dotted } from '../text/join';
 import { countOf } from '../text/plural';
 import { addDays, type Day, daysBetween } from '../time/day';
 import type { Instant } from '../time/instant';
-import { dayAt, startOfDay } from '../time/zoned';
+import { dayAt, isDeviceTime, startOfDay } from '../time/zoned';
 import type { Trip, TripFields, TripStatus } from './records';
 
 type TripDates = Pick<TripFields, 'startDate' | 'endDate' | 'timeZone'>;
@@ -19,8 +20,10 @@ export function statusByClock(trip: TripDates, now: Instant): TripStatus {
 export const statusAt = (trip: Trip, now: Instant): TripStatus =>
   trip.status === 'archived' ? 'archived' : statusByClock(trip, now);
 
-export const isOver = (trip: Trip, now: Instant): boolean =>
-  ['completed', 'archived'].includes(statusAt(trip, now));
+export const isEnd = (status: TripStatus): boolean =>
+  status === 'completed' || status === 'archived';
+
+export const isOver = (trip: Trip, now: Instant): boolean => isEnd(statusAt(trip, now));
 
 export function nextStatusChange(trip: Trip): Instant | undefined {
   if (trip.status === 'planning') return startOfDay(trip.startDate, trip.timeZone);
@@ -41,4 +44,20 @@ export function describeProgress(trip: Trip, now: Instant): string {
   const daysToGo = daysBetween(today, trip.startDate);
   if (daysToGo > 0) return daysToGo === 1 ? 'Tomorrow' : `In ${countOf(daysToGo, 'day')}`;
   return dayNumberOf(trip, today) ?? 'Finished';
+}
+
+/** Today during the trip, and its first day otherwise. */
+export function likelyDay(trip: TripDates, now: Instant): Day {
+  const today = dayAt(now, trip.timeZone);
+  return dayNumberOf(trip, today) ? today : trip.startDate;
+}
+
+export const placeInTrip = (trip: TripDates, day: Day): string =>
+  dayNumberOf(trip, day) ?? (day < trip.startDate ? 'Before the trip' : 'After the trip');
+
+/** "Day 2 of 4", and whose time is shown if it is not this phone's. */
+export function describeDay(trip: TripFields, day: Day): string {
+  const ends = [day, addDays(day, 1)].map((each) => startOfDay(each, trip.timeZone));
+  const isOwnTime = ends.every((instant) => isDeviceTime(instant, trip.timeZone));
+  return dotted(placeInTrip(trip, day), !isOwnTime && `${trip.city} time`);
 }

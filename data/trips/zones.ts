@@ -26,7 +26,8 @@ const mainZones: Record<string, string> = {
   UZ: 'Asia/Tashkent',
 };
 
-const cityOf = (zone: string): string => zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+export const cityOf = (zone: string): string =>
+  zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 
 /** A neighbour's zone is offered only where the country has none of its own. */
 function zonesOf(countryCode: string): string[] {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { serverCommand } from '../frame/command';
+import { type Alert, type Context, serverCommand } from '../frame/command';
 import { EVERYONE } from '../frame/keys';
+import type { TripRecords } from '../frame/records';
 import { requiredText } from '../text/schemas';
 import { tripOf } from '../trips/trip';
 import { postedBy } from './posted';
@@ -15,21 +16,23 @@ export const announcementSchema = z.object({
   urgent: z.boolean(),
 });
 
+export function announce(
+  records: TripRecords,
+  message: Pick<Announcement, 'body' | 'urgent' | 'audience'>,
+  context: Context,
+): { put: Announcement[]; alerts: Alert[] } {
+  const { body, urgent } = message;
+  const announcement: Announcement = { kind: 'announcement', ...postedBy(context), ...message };
+  const memberIds = recipientsOf(announcement, records.member).map(({ id }) => id);
+  const alert = { memberIds, title: `Urgent: ${tripOf(records).name}`, body, urgent };
+  return { put: [announcement], alerts: urgent ? [alert] : [] };
+}
+
 const post = serverCommand({
   input: announcementSchema,
   who: 'admin',
-  decide(records, { body, urgent }, context) {
-    const announcement: Announcement = {
-      kind: 'announcement',
-      ...postedBy(context),
-      audience: [EVERYONE],
-      body,
-      urgent,
-    };
-    const memberIds = recipientsOf(announcement, records.member).map(({ id }) => id);
-    const alert = { memberIds, title: `Urgent: ${tripOf(records).name}`, body, urgent };
-    return { put: [announcement], alerts: urgent ? [alert] : [] };
-  },
+  decide: (records, input, context) =>
+    announce(records, { ...input, audience: [EVERYONE] }, context),
 });
 
 export const announcementCommands = { 'announcement.post': post };

@@ -48,6 +48,7 @@ const close = serverCommand({
 const storeResult = serverCommand({
   input: whichHeadcount,
   who: 'server',
+  worksWhenArchived: true,
   gather: (outside, { headcountId }) => outside.answers(headcountId),
   decide(records, { headcountId: id }, { facts: answers }) {
     const headcount = records.headcount[id];

@@ -3,19 +3,19 @@ import { omitBy } from 'es-toolkit';
 import type { Context } from '../frame/command';
 import type { Loss } from '../frame/edit';
 import { applyChanges, type Changes, type TripRecords } from '../frame/records';
-import type { ItemFields } from '../itinerary/records';
+import type { EditedFields, Subject } from './records';
 
 export const OVERRULED = 'Updated by someone else';
 
 /** Tells whoever lost a conflict, and keeps what they typed. Losses that land together share one. */
 export function overruledNotices(
   records: TripRecords,
-  itemId: string,
-  { values, losses }: { values: Partial<ItemFields>; losses: Loss<ItemFields>[] },
+  subject: Subject,
+  { values, losses }: { values: Partial<EditedFields>; losses: Loss<EditedFields>[] },
   { actor, now, seq }: Context,
 ): Required<Changes> {
   const changes: Required<Changes> = { put: [], remove: [] };
-  const idFor = (memberId: string): string => `${seq}-${memberId}-${itemId}`;
+  const idFor = (memberId: string): string => `${seq}-${memberId}-${subject.id}`;
 
   for (const { memberId, toMemberId, values: lost } of losses) {
     if (!records.member[memberId]) continue;
@@ -28,7 +28,7 @@ export function overruledNotices(
       createdAt: now,
       position: seq,
       topic: 'overruled',
-      itemId,
+      subject,
       lost: { ...(earlier?.topic === 'overruled' && earlier.lost), ...lost },
     });
   }

@@ -9,19 +9,21 @@ import { guests } from './people';
 import { announcing, ordersFor, type Planned } from './plan';
 import { bringIn, earlier, runAs, signUp, stageTrip } from './stage';
 
-const YACHT = 'Aboard Mistral, Port Hercule';
+const airport = { venueName: 'Nice Airport, Terminal 2', place: { lat: 43.6598, lng: 7.2051 } };
+const hotel = { venueName: 'Hôtel du Rocher', place: { lat: 43.7392, lng: 7.4273 } };
+const yacht = { venueName: 'Aboard Mistral, Port Hercule', place: { lat: 43.7355, lng: 7.4235 } };
 
 // prettier-ignore
 const plan: Planned[] = [
-  [1, '14:00', '14:15', 'transfer', 'Helicopter from Nice', { venueName: 'Nice Airport, Terminal 2', notes: 'One soft bag each. The rest follows by road.' }],
-  [1, '15:00', '11:00', 'hotel', 'Hôtel du Rocher', { endDay: 5, venueName: 'Monte Carlo' }],
-  [1, '20:00', '22:30', 'meal', 'Dinner on the terrace', { venueName: 'Hôtel du Rocher' }],
-  [2, '10:00', '11:00', 'experience', 'Pit lane walk', { venueName: 'Paddock gate', dressCode: 'Closed shoes' }],
-  [2, '13:30', '18:00', 'event', 'Practice', { venueName: 'Grandstand K' }],
-  [3, '16:00', '17:00', 'event', 'Qualifying', { venueName: YACHT }],
-  [4, '15:00', '17:00', 'event', 'Monaco Grand Prix', { venueName: YACHT, notes: 'The last tender leaves at 13:30. Ear defenders are on board.' }],
-  [4, '22:30', '01:30', 'experience', 'After-party', { endDay: 5, venueName: 'La Rascasse', dressCode: 'Cocktail' }],
-  [5, '11:30', '12:15', 'transfer', 'Cars to Nice Airport', { venueName: 'Hotel entrance' }],
+  [1, '14:00', '14:15', 'transfer', 'Helicopter from Nice', { ...airport, supplierName: 'Riviera Rotors', bookingReference: 'RR-2291', supplierPhone: '+442079460952', notes: 'One soft bag each. The rest follows by road.' }],
+  [1, '15:00', '11:00', 'hotel', hotel.venueName, { ...hotel, endDay: 5 }],
+  [1, '20:00', '22:30', 'meal', 'Dinner on the terrace', hotel],
+  [2, '10:00', '11:00', 'experience', 'Pit lane walk', { timing: 'pencilled', meetPoint: 'the paddock gate', dressCode: 'Closed shoes' }],
+  [2, '13:30', '18:00', 'event', 'Practice', { venueName: 'Grandstand K', place: { lat: 43.7366, lng: 7.4219 } }],
+  [3, '16:00', '17:00', 'event', 'Qualifying', yacht],
+  [4, '15:00', '17:00', 'event', 'Monaco Grand Prix', { ...yacht, meet: '13:15', meetPoint: 'tender dock', notes: 'The last tender leaves at 13:30. Ear defenders are on board.' }],
+  [4, '22:30', '01:30', 'experience', 'After-party', { endDay: 5, venueName: 'La Rascasse', place: { lat: 43.7325, lng: 7.4227 }, dressCode: 'Cocktail' }],
+  [5, '11:30', '12:15', 'transfer', 'Cars to Nice Airport', { ...hotel, meet: '11:20', meetPoint: 'hotel entrance' }],
 ];
 
 /** A private party of 8, three months off. */

@@ -1,5 +1,5 @@
 import type { Order } from '@/data/frame/commands';
-import { EVERYONE } from '@/data/frame/keys';
+import { usualFields } from '@/data/itinerary/fields';
 import type { ItemFields, ItemType } from '@/data/itinerary/records';
 import { addDays } from '@/data/time/day';
 import type { ClockTime, Instant } from '@/data/time/instant';
@@ -13,24 +13,22 @@ export type Planned = [
   end: ClockTime | null,
   type: ItemType,
   title: string,
-  more?: Partial<ItemFields> & { endDay?: number },
+  more?: Partial<ItemFields> & { endDay?: number; meet?: ClockTime },
 ];
 
 export function ordersFor(trip: TripFields, plan: Planned[]): Order<'item.add'>[] {
   const at = (day: number, time: ClockTime): Instant =>
     firstInstantAt({ day: addDays(trip.startDate, day - 1), time }, trip.timeZone);
 
-  return plan.map(([day, start, end, type, title, { endDay = day, ...more } = {}]) => ({
+  return plan.map(([day, start, end, type, title, { endDay = day, meet, ...more } = {}]) => ({
     name: 'item.add',
     input: {
+      ...usualFields,
       title,
       type,
       startAt: at(day, start),
       endAt: end && at(endDay, end),
-      venueName: '',
-      dressCode: '',
-      notes: '',
-      audience: [EVERYONE],
+      meetAt: meet ? at(day, meet) : null,
       ...more,
     },
   }));

@@ -10,23 +10,30 @@ import { guests } from './people';
 import { announcing, ordersFor, type Planned } from './plan';
 import { answerAs, bringIn, earlier, runAs, signUp, type StagedMember, stageTrip } from './stage';
 
-const HOTEL = 'Hotel Villa Flaminia';
-const STADIUM = 'Stadio Olimpico';
+const airport = { venueName: 'Fiumicino, Terminal 3', place: { lat: 41.7953, lng: 12.2507 } };
+const hotel = { venueName: 'Hotel Villa Flaminia', place: { lat: 41.9152, lng: 12.4742 } };
+const stadium = { venueName: 'Stadio Olimpico', place: { lat: 41.9341, lng: 12.4547 } };
+const coaches = {
+  supplierName: 'Tevere Coaches',
+  bookingReference: 'TC-48213',
+  supplierPhone: '+442079460950',
+};
 
 // prettier-ignore
 const plan = (suite: Key[], pitchside: Key[]): Planned[] => [
-  [1, '13:30', '14:30', 'transfer', 'Coaches from the airport', { venueName: 'Fiumicino, Terminal 3', notes: 'Look for the Northgate signs after customs.' }],
-  [1, '15:00', '11:00', 'hotel', HOTEL, { endDay: 4, venueName: 'Via Flaminia', notes: 'Breakfast is from 07:00 on the terrace. Bring your passport to the desk.' }],
-  [1, '19:30', '22:30', 'meal', 'Welcome dinner', { venueName: 'Terrazza del Pincio', dressCode: 'Smart casual' }],
-  [2, '11:30', '12:10', 'transfer', 'Coaches to the stadium', { venueName: 'Hotel lobby', notes: 'Bags no larger than A4. Bring photo ID, as tickets are named.' }],
-  [2, '12:30', '14:00', 'meal', 'Lunch in the suite', { venueName: 'Suite 4', dressCode: 'Jacket, no tie', audience: suite }],
-  [2, '15:10', '17:00', 'event', 'Italy v Scotland', { venueName: `${STADIUM}, Gate 14`, notes: 'Gates open at 13:00. Afterwards we meet at the obelisk, at the south end.' }],
-  [2, '17:30', '18:15', 'experience', 'Pitchside with the captain', { venueName: 'Players’ tunnel', audience: pitchside }],
-  [2, '20:00', '23:00', 'meal', 'Team dinner', { venueName: 'Osteria del Ponte', dressCode: 'Kilts welcome' }],
-  [3, '09:30', '12:00', 'experience', 'Colosseum before the crowds', { venueName: 'Piazza del Colosseo', dressCode: 'Flat shoes' }],
+  [1, '13:30', '14:30', 'transfer', 'Coaches from the airport', { ...airport, ...coaches, notes: 'Look for the Northgate signs after customs.' }],
+  [1, '15:00', '11:00', 'hotel', hotel.venueName, { ...hotel, endDay: 4, bookingReference: 'NORTHGATE-62', notes: 'Breakfast is from 07:00 on the terrace. Bring your passport to the desk.' }],
+  [1, '19:30', '22:30', 'meal', 'Welcome dinner', { venueName: 'Terrazza del Pincio', place: { lat: 41.9113, lng: 12.4784 }, dressCode: 'Smart casual' }],
+  [2, '11:30', '12:10', 'transfer', 'Coaches to the stadium', { ...hotel, ...coaches, meet: '11:15', meetPoint: 'hotel lobby', notes: 'Bags no larger than A4. Bring photo ID, as tickets are named.' }],
+  [2, '12:30', '14:00', 'meal', 'Lunch in the suite', { ...stadium, meetPoint: 'Suite 4', dressCode: 'Jacket, no tie', audience: suite }],
+  [2, '15:10', '17:00', 'event', 'Italy v Scotland', { ...stadium, notes: 'Gate 14 opens at 13:00. Afterwards we meet at the obelisk, at the south end.' }],
+  [2, '17:30', '18:15', 'experience', 'Pitchside with the captain', { ...stadium, meet: '17:15', meetPoint: 'players’ tunnel', audience: pitchside }],
+  [2, '20:00', null, 'meal', 'Team dinner', { timing: 'pencilled', state: 'draft', supplierName: 'Osteria del Ponte', supplierPhone: '+442079460951' }],
+  [3, '09:30', '12:00', 'experience', 'Colosseum before the crowds', { venueName: 'Colosseum', place: { lat: 41.8902, lng: 12.4922 }, meet: '09:00', meetPoint: 'hotel lobby', dressCode: 'Flat shoes' }],
   [3, '13:00', '18:00', 'free', 'Afternoon in Rome'],
-  [3, '19:30', '22:00', 'meal', 'Farewell supper', { venueName: 'Trastevere' }],
-  [4, '11:15', '12:15', 'transfer', 'Coaches to the airport', { venueName: 'Hotel lobby' }],
+  [3, '16:00', '17:30', 'experience', 'Boat on the Tiber', { state: 'cancelled', notes: 'The river is too high.' }],
+  [3, '19:30', '22:00', 'meal', 'Farewell supper', { venueName: 'Trastevere', place: { lat: 41.8894, lng: 12.4701 } }],
+  [4, '11:15', '12:15', 'transfer', 'Coaches to the airport', { ...hotel, ...coaches, meet: '11:00', meetPoint: 'hotel lobby' }],
 ];
 
 const keysOf = (members: StagedMember[]): Key[] =>

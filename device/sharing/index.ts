@@ -1,8 +1,17 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { ShareText } from './types';
+import type { ShareFile, ShareText } from './types';
 
 export const shareText: ShareText = async (message) => {
   await Share.share({ message });
   return 'shared';
+};
+
+export const shareFile: ShareFile = async ({ name, mimeType, text }) => {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType });
 };

@@ -1,8 +1,13 @@
 import { copyText } from '../clipboard';
-import type { ShareText } from './types';
+import type { ShareFile, ShareText } from './types';
 
 /** Many browsers have no share sheet. */
 export const shareText: ShareText = async (text) => {
   await copyText(text);
   return 'copied';
+};
+
+export const shareFile: ShareFile = async ({ name, mimeType, text }) => {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
 };

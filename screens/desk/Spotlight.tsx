@@ -4,24 +4,21 @@ import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
 import { opening } from '@/data/text/opening';
-import { describeNotice } from '@/data/updates/noticeWords';
 import { isOpenCount } from '@/data/updates/timeline';
 import { useTrip } from '@/hooks/useTrip';
 import { useUpdates } from '@/hooks/useUpdates';
 
 import { HeadcountUpdate } from '../updates/HeadcountUpdate';
+import { LostEdit } from './LostEdit';
 
 /** What cannot wait until the user opens Updates: open counts, urgent news and lost edits. */
 export function Spotlight(): ReactElement {
   const navigation = useNavigation();
-  const { tripId, records } = useTrip();
+  const { tripId } = useTrip();
   const { timeline, unread } = useUpdates();
   const urgent = unread
     .filter((update) => update.kind === 'announcement')
     .find((update) => update.urgent);
-  const overruled = unread
-    .filter((update) => update.kind === 'notice')
-    .find(({ topic }) => topic === 'overruled');
   const openUpdates = (): void => navigation.navigate('TripHome', { tripId, section: 'updates' });
 
   return (
@@ -35,9 +32,7 @@ export function Spotlight(): ReactElement {
           onPress={openUpdates}
         />
       )}
-      {overruled && (
-        <Callout tone="alarm" {...describeNotice(overruled, records)} onPress={openUpdates} />
-      )}
+      <LostEdit />
       {timeline.filter(isOpenCount).map((headcount) => (
         <HeadcountUpdate key={headcount.id} headcount={headcount} />
       ))}

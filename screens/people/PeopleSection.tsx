@@ -24,7 +24,7 @@ const MOST_WITHOUT_SEARCH = 8;
 
 export function PeopleSection(): ReactElement {
   const { navigate } = useNavigation();
-  const { tripId, records, me, amAdmin } = useTrip();
+  const { tripId, records, me, canEdit } = useTrip();
   const [query, setQuery] = useState('');
   const roster = useMemo(() => byName(Object.values(records.member)), [records.member]);
   const dietOf = ({ id }: Member): string => records.stay[id]?.dietary ?? '';
@@ -68,7 +68,7 @@ export function PeopleSection(): ReactElement {
               onChange={setQuery}
             />
           ) : (
-            amAdmin && (
+            canEdit && (
               <Callout
                 icon={UserPlus}
                 title="Bring in your group"

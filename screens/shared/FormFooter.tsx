@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { type Action, ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { Words } from '@/components/ui/Words';
 import type { FormStatus } from '@/hooks/useFields';
 
-export function FormFooter({ form, label }: { form: FormStatus; label: string }): ReactElement {
+type Props = { form: FormStatus; label: string; second?: Action };
+
+export function FormFooter({ form, label, second }: Props): ReactElement {
   return (
     <>
       {form.problem ? <Callout tone="alarm" title={form.problem} /> : null}
@@ -14,7 +17,10 @@ export function FormFooter({ form, label }: { form: FormStatus; label: string })
           Something above needs another look
         </Words>
       )}
-      <ActionButton label={label} busy={form.busy} onPress={form.submit} />
+      <SideBySide>
+        {second && <ActionButton variant="outline" {...second} />}
+        <ActionButton label={label} busy={form.busy} onPress={form.submit} />
+      </SideBySide>
     </>
   );
 }

@@ -2,16 +2,31 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import type { Action } from '@/components/ui/ActionButton';
 import type { HeadlineWords } from '@/components/ui/Headline';
 import type { FormStatus } from '@/hooks/useFields';
 
 import { FormFooter } from './FormFooter';
 import { PlainPage } from './PlainPage';
 
-type Props = HeadlineWords & { form: FormStatus; submitLabel: string; children: ReactNode };
+type Props = HeadlineWords & {
+  form: FormStatus;
+  submitLabel: string;
+  secondAction?: Action;
+  /** Stays in view beside the button, but does not stop it. */
+  warning?: ReactNode;
+  children: ReactNode;
+};
 
 /** A form with its button under the thumb, which asks before it lets go of what was typed. */
-export function FormPage({ form, submitLabel, children, ...words }: Props): ReactElement {
+export function FormPage({
+  form,
+  submitLabel,
+  secondAction,
+  warning,
+  children,
+  ...words
+}: Props): ReactElement {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction>();
 
@@ -25,7 +40,16 @@ export function FormPage({ form, submitLabel, children, ...words }: Props): Reac
   }
 
   return (
-    <PlainPage {...words} headerScrolls footer={<FormFooter form={form} label={submitLabel} />}>
+    <PlainPage
+      {...words}
+      headerScrolls
+      footer={
+        <>
+          {warning}
+          <FormFooter form={form} label={submitLabel} second={secondAction} />
+        </>
+      }
+    >
       {children}
       <ConfirmSheet
         visible={heldBack !== undefined}

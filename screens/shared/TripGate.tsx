@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { LoadFailed } from '@/components/ui/LoadFailed';
 import { LoadingRows } from '@/components/ui/LoadingRows';
-import { isAdmin } from '@/data/people/members';
 import { findTrip } from '@/data/trips/trip';
+import { useOpenTrip } from '@/hooks/useOpenTrip';
 import { useAppDispatch, useAppState } from '@/hooks/useStore';
-import { type OpenTrip, OpenTripContext } from '@/hooks/useTrip';
+import { OpenTripContext } from '@/hooks/useTrip';
 import { selectIsStuck, tryAgainNow } from '@/store/sync/connection';
 import { tripOpened } from '@/store/sync/syncSlice';
 import { selectRecords } from '@/store/tripView';
@@ -20,8 +20,8 @@ type Props = { tripId: string; adminsOnly?: boolean; children: ReactNode };
 export function TripGate({ tripId, adminsOnly, children }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const open = useOpenTrip(tripId);
   const records = useAppState((state) => selectRecords(state, tripId));
-  const memberId = useAppState(({ trips }) => trips[tripId]?.access?.memberId);
   const account = useAppState(({ session }) => session.account);
   const isStuck = useAppState((state) => selectIsStuck(state, tripId));
   const hasDeparted = account?.departures.some((departure) => departure.tripId === tripId);
@@ -31,18 +31,13 @@ export function TripGate({ tripId, adminsOnly, children }: Props): ReactElement 
     if (hasDeparted) navigation.navigate('Trips', undefined, { pop: true });
   }, [hasDeparted, navigation]);
 
-  const open = useMemo((): OpenTrip | undefined => {
-    const [trip, me] = records && memberId ? [findTrip(records), records.member[memberId]] : [];
-    return records && trip && me && { tripId, trip, records, me, amAdmin: isAdmin(me.role) };
-  }, [tripId, records, memberId]);
-
   if (open && adminsOnly && !open.amAdmin) {
     return (
       <DeadEnd title="For organisers only" detail="Ask an organiser if something needs changing." />
     );
   }
   if (open) return <OpenTripContext value={open}>{children}</OpenTripContext>;
-  if (!memberId && account?.hasListedTrips && !isStuck) {
+  if (!records && account?.hasListedTrips && !isStuck) {
     return (
       <DeadEnd title="You are not on this trip" detail="Ask its organiser for an invite code." />
     );

@@ -16,7 +16,7 @@ const replies: Reply[] = ['here', 'away'];
 
 /** Shows an answer as given only once the server has it. */
 export function AnswerButtons({ headcountId }: { headcountId: string }): ReactElement {
-  const { tripId, trip, me } = useTrip();
+  const { tripId, trip, me, isViewingAs } = useTrip();
   const watch = useCallback<Watch<Answer | null>>(
     (backend, listener) => backend.watchOwnAnswer({ tripId, headcountId }, me.uid ?? '', listener),
     [tripId, headcountId, me.uid],
@@ -43,7 +43,7 @@ export function AnswerButtons({ headcountId }: { headcountId: string }): ReactEl
             icon={reply === given?.answer ? Check : undefined}
             label={replyNames[reply]}
             busy={answering.busy && reply === tapped}
-            disabled={answering.busy && reply !== tapped}
+            disabled={isViewingAs || (answering.busy && reply !== tapped)}
             onPress={() => answer(reply)}
           />
         ))}

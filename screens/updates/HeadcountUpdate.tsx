@@ -16,9 +16,18 @@ import { useTrip } from '@/hooks/useTrip';
 import { AnswerButtons } from './AnswerButtons';
 import { useRoll } from './useRoll';
 
+type Props = {
+  headcount: Headcount;
+  /** A live tally reads every answer, which is too dear for the screen that the app opens on. */
+  withTally?: boolean;
+};
+
 /** A headcount's card: buttons for those it asks, and the live count for admins. */
-export function HeadcountUpdate({ headcount }: { headcount: Headcount }): ReactElement {
-  const { trip, me, amAdmin } = useTrip();
+export function HeadcountUpdate({ headcount, withTally }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { tripId, trip, me, amAdmin } = useTrip();
+  const openCount = (): void =>
+    navigation.navigate('Headcount', { tripId, headcountId: headcount.id });
   const isOpen = headcount.closedAt === null;
   return (
     <Panel>
@@ -26,17 +35,23 @@ export function HeadcountUpdate({ headcount }: { headcount: Headcount }): ReactE
         eyebrow={dotted('Headcount', clockAt(headcount.createdAt, trip.timeZone))}
         title={headcount.label}
       >
-        {isOpen ? amAdmin && <StateTag label="Open" tone="lime" /> : <StateTag label="Closed" />}
+        {!isOpen && <StateTag label="Closed" />}
+        {isOpen &&
+          amAdmin &&
+          (withTally ? (
+            <StateTag label="Open" tone="lime" />
+          ) : (
+            <ActionButton variant="outline" compact label="See answers" onPress={openCount} />
+          ))}
       </CardHead>
-      {amAdmin && <CountSoFar headcount={headcount} />}
+      {amAdmin && withTally && <CountSoFar headcount={headcount} onPress={openCount} />}
       {isAsked(headcount, me) && <AnswerButtons key={headcount.id} headcountId={headcount.id} />}
     </Panel>
   );
 }
 
-function CountSoFar({ headcount }: { headcount: Headcount }): ReactElement {
-  const navigation = useNavigation();
-  const { tripId, trip } = useTrip();
+function CountSoFar({ headcount, onPress }: Props & { onPress: () => void }): ReactElement {
+  const { trip } = useTrip();
   const { tally, staleSince, isUnavailable } = useRoll(headcount, { withNames: false });
   const waiting = isUnavailable ? 'Answers need a connection' : 'Counting…';
   return (
@@ -45,7 +60,7 @@ function CountSoFar({ headcount }: { headcount: Headcount }): ReactElement {
         title={tally ? describeTally(tally) : waiting}
         alert={tally && staleSince ? `As of ${clockAt(staleSince, trip.timeZone)}` : undefined}
         hairline={false}
-        onPress={() => navigation.navigate('Headcount', { tripId, headcountId: headcount.id })}
+        onPress={onPress}
       >
         {tally && <ProgressLine label="Here" value={tally.here} total={totalOf(tally)} />}
       </ListRow>

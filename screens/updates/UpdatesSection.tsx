@@ -22,7 +22,7 @@ import { HeadcountUpdate } from './HeadcountUpdate';
 import { useMarkRead } from './useMarkRead';
 
 export function UpdatesSection(): ReactElement {
-  const { trip, me, amAdmin } = useTrip();
+  const { trip, me, canEdit } = useTrip();
   const { timeline, seenUpTo } = useUpdates();
   // What was new on opening stays marked while the list is in view.
   const [seenOnOpening] = useState(seenUpTo);
@@ -53,7 +53,7 @@ export function UpdatesSection(): ReactElement {
           icon={Megaphone}
           title="No updates yet"
           detail={
-            amAdmin
+            canEdit
               ? 'Use Announce to tell everyone something, or Count to check that they are all here.'
               : 'Announcements and headcounts from your organisers will appear here.'
           }
@@ -76,7 +76,7 @@ function UpdateCard({ update, isNew }: { update: Update; isNew: boolean }): Reac
         />
       );
     case 'headcount':
-      return <HeadcountUpdate headcount={update} />;
+      return <HeadcountUpdate headcount={update} withTally />;
     case 'notice':
       return <NoticeCard {...shared} {...describeNotice(update, records)} />;
   }

@@ -14,8 +14,8 @@ function watchAppState(onChange: () => void): () => void {
 /** Marks updates as read only while someone can see them, and not from a phone in a pocket. */
 export function useMarkRead(upTo: number): void {
   const dispatch = useAppDispatch();
-  const { tripId } = useTrip();
-  const isFocused = useIsFocused();
+  const { tripId, isViewingAs } = useTrip();
+  const isFocused = useIsFocused() && !isViewingAs;
   const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
 
   useEffect(() => {

@@ -28,9 +28,9 @@ export function followTrips(phone: Phone, uid: string, sessionSignal: AbortSigna
     for (const tripId of running.keys()) if (!trips[tripId]) stop(tripId);
 
     for (const [tripId, held] of Object.entries(trips)) {
-      const { keys } = held.access;
+      const { keys, isTripOver } = held.access;
       const listens = needsListener(tripId, held);
-      const plan = JSON.stringify({ keys, listens });
+      const plan = JSON.stringify(listens ? { keys } : { keys, isTripOver });
       if (running.get(tripId)?.plan === plan) continue;
 
       stop(tripId);

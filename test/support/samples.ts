@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { operationIdFrom } from '@/data/frame/ids';
+import { usualFields } from '@/data/itinerary/fields';
 
 export const newId = () => operationIdFrom(randomUUID());
 
@@ -21,14 +22,11 @@ export const MONACO = {
 };
 
 export const RACE = {
+  ...usualFields,
   title: 'Race',
   type: 'event',
   startAt: at('2027-06-06T13:00Z'),
-  endAt: null,
-  venueName: '',
-  dressCode: '',
   notes: 'Gate A',
-  audience: ['all'],
 };
 
 export const userNamed = (name) => ({

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { editBetween } from '@/data/frame/edit';
-import { fieldsOf } from '@/data/itinerary/form';
+import { fieldsOf } from '@/data/itinerary/fields';
 import { queueCommand } from '@/store/outbox/queueCommand';
 import { startPhone } from '@/store/startPhone';
 import { createPhone } from '@/store/store';
@@ -23,6 +23,7 @@ export function testPhone(server, user) {
       backend: phone.backend,
       storage: phone.disk.open(),
       push: { address: async () => undefined, silence: async () => undefined },
+      setReminders: async (reminders) => void (phone.reminders = reminders),
       now: () => Date.now() + phone.clockError,
       randomUuid: randomUUID,
       watchNetwork: line.watchNetwork,
@@ -39,6 +40,7 @@ export function testPhone(server, user) {
     backend: memoryBackend(server, line, user),
     /** How many milliseconds its clock is ahead of the server's. */
     clockError: 0,
+    reminders: [],
 
     get state() {
       return phone.store.getState();

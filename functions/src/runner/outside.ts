@@ -7,6 +7,7 @@ import { paths } from '@/data/frame/paths';
 import type { Answer } from '@/data/updates/records';
 
 import type { Services } from '../services';
+import { eraseTrip } from '../trips/eraseTrip';
 import { reserveInviteCode } from '../trips/inviteCodes';
 
 export const outsideOf = (
@@ -21,6 +22,8 @@ export const outsideOf = (
   },
 
   unusedInviteCode: () => reserveInviteCode(services, tripId),
+
+  eraseTrip: () => eraseTrip(services.db, tripId),
 
   async answers(headcountId) {
     const { docs } = await services.db.collection(paths.answers(tripId, headcountId)).get();

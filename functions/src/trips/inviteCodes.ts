@@ -9,7 +9,7 @@ import type { Services } from '../services';
 import { unlessBeaten } from '../unlessBeaten';
 
 // These documents only lead from a code to a trip. The trip's own record says if it still holds.
-const INVITE_CODES = 'inviteCodes';
+export const INVITE_CODES = 'inviteCodes';
 
 const randomCode = (): string =>
   Array.from({ length: INVITE_CODE_LENGTH }, () =>

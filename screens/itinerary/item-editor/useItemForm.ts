@@ -1,33 +1,74 @@
+import { useRef, useState } from 'react';
+
 import type { OfflineCommandName, Order } from '@/data/frame/commands';
 import { editBetween } from '@/data/frame/edit';
-import {
-  blankItemForm,
-  fieldsOf,
-  type ItemForm,
-  itemFormOf,
-  itemFormSchema,
-  likelyDay,
-} from '@/data/itinerary/form';
-import type { Item, ItemFields } from '@/data/itinerary/records';
+import { fieldsOf } from '@/data/itinerary/fields';
+import { blankItemForm, type ItemForm, itemFormOf, itemFormSchema } from '@/data/itinerary/form';
+import type { ItemFields } from '@/data/itinerary/records';
+import { daySchema } from '@/data/time/day';
+import { dayAt } from '@/data/time/zoned';
+import { likelyDay } from '@/data/trips/status';
 import { type Fields, useFields } from '@/hooks/useFields';
 import { useNow } from '@/hooks/useNow';
+import { useToast } from '@/hooks/useToast';
 import { useTrip } from '@/hooks/useTrip';
+import type { ScreenProps } from '@/navigation/routes';
 import { queueCommand } from '@/store/outbox/queueCommand';
 
 import { useGoBack } from '../../shared/useGoBack';
 
-const orderFor = (fields: ItemFields, opened: Item | undefined): Order<OfflineCommandName> =>
-  opened
-    ? { name: 'item.edit', input: { itemId: opened.id, ...editBetween(fieldsOf(opened), fields) } }
-    : { name: 'item.add', input: fields };
+type ItemEditing = {
+  form: Fields<ItemForm>;
+  isGone: boolean;
+  /** The item as it would be saved, once its times are in order. */
+  foreseen: ItemFields | undefined;
+  saveAndAddAnother: () => void;
+};
 
-export function useItemForm(opened: Item | undefined): Fields<ItemForm> {
-  const { tripId, trip } = useTrip();
-  const now = useNow();
-  return useFields({
-    schema: itemFormSchema(trip, opened),
-    initial: opened ? itemFormOf(opened, trip.timeZone) : blankItemForm(likelyDay(trip, now)),
-    send: (fields) => queueCommand(tripId, orderFor(fields, opened)),
-    onDone: useGoBack(),
+export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): ItemEditing {
+  const { itemId, copyOf, day: askedDay } = route.params;
+  const { tripId, trip, records } = useTrip();
+  const [now, toast, goBack] = [useNow(), useToast(), useGoBack()];
+  const wantsAnother = useRef(false);
+
+  // An edit is measured from the item as it was when opened, whatever arrives in the meantime.
+  const [opened] = useState((): ItemFields | undefined => {
+    const item = records.item[itemId ?? copyOf ?? ''];
+    const fields = item && fieldsOf(item, records.supplier[item.id]);
+    return copyOf && fields?.state === 'cancelled' ? { ...fields, state: 'published' } : fields;
   });
+  const schema = itemFormSchema(trip, itemId ? opened : undefined);
+
+  const orderFor = (fields: ItemFields): Order<OfflineCommandName> =>
+    itemId && opened
+      ? { name: 'item.edit', input: { itemId, ...editBetween(opened, fields) } }
+      : { name: 'item.add', input: fields };
+
+  const form = useFields({
+    schema,
+    initial: opened
+      ? itemFormOf(opened, trip.timeZone)
+      : blankItemForm(daySchema('').safeParse(askedDay).data ?? likelyDay(trip, now)),
+    send: (fields) => queueCommand(tripId, orderFor(fields)),
+    onDone(_, { title, startAt }) {
+      if (itemId) return goBack();
+      const day = dayAt(startAt, trip.timeZone);
+      if (!wantsAnother.current)
+        return navigation.popTo('TripHome', { tripId, section: 'itinerary', day });
+      navigation.replace('ItemEditor', { tripId, day });
+      toast({ message: `Added ${title}` });
+    },
+  });
+
+  function save(another: boolean): void {
+    wantsAnother.current = another;
+    form.submit();
+  }
+
+  return {
+    form: { ...form, submit: () => save(false) },
+    isGone: (itemId ?? copyOf) !== undefined && !opened,
+    foreseen: schema.safeParse({ ...form.values, title: form.values.title || 'Untitled' }).data,
+    saveAndAddAnother: () => save(true),
+  };
 }

@@ -13,7 +13,7 @@ import { PersonFacts } from './PersonFacts';
 
 export function TravellerScreen({ route }: ScreenProps<'Traveller'>): ReactElement {
   const { memberId } = route.params;
-  const { records, me, amAdmin } = useTrip();
+  const { records, me, amAdmin, canEdit } = useTrip();
   const reach = useReach();
   const member = records.member[memberId];
   if (!member)
@@ -29,7 +29,7 @@ export function TravellerScreen({ route }: ScreenProps<'Traveller'>): ReactEleme
     <PlainPage
       eyebrow={dotted(roleNames[member.role], rsvpNames[member.rsvp], isMe && 'You')}
       title={member.name}
-      footer={amAdmin && !isMe && member.role !== 'owner' && <MemberActions member={member} />}
+      footer={canEdit && !isMe && member.role !== 'owner' && <MemberActions member={member} />}
     >
       <PersonFacts
         name={member.name}

@@ -6,11 +6,13 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 
 import { ActionBar } from '@/components/ui/ActionBar';
+import type { Day } from '@/data/time/day';
 import { useTrip } from '@/hooks/useTrip';
 
 import { StartCountSheet } from '../../updates/StartCountSheet';
 
-export function AdminBar(): ReactElement {
+/** `day` is the one in view, which a new item starts on. */
+export function AdminBar({ day }: { day?: Day }): ReactElement {
   const { navigate } = useNavigation();
   const { tripId } = useTrip();
   const [isStartingCount, setStartingCount] = useState(false);
@@ -21,7 +23,7 @@ export function AdminBar(): ReactElement {
           { icon: UserPlus, label: 'Invite', onPress: () => navigate('Invite', { tripId }) },
           { icon: ListChecks, label: 'Count', onPress: () => setStartingCount(true) },
           { icon: Megaphone, label: 'Announce', onPress: () => navigate('Announce', { tripId }) },
-          { icon: Plus, label: 'Add', onPress: () => navigate('ItemEditor', { tripId }) },
+          { icon: Plus, label: 'Add', onPress: () => navigate('ItemEditor', { tripId, day }) },
         ]}
       />
       {isStartingCount && <StartCountSheet onClose={() => setStartingCount(false)} />}

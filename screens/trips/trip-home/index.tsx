@@ -1,3 +1,4 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useEffect } from 'react';
 
 import { sportArt } from '@/components/art/sportArt';
@@ -8,17 +9,22 @@ import { dotted } from '@/data/text/join';
 import { clockAt } from '@/data/time/zoned';
 import { describeProgress, isOver } from '@/data/trips/status';
 import { useNow } from '@/hooks/useNow';
+import { useSheets } from '@/hooks/useSheets';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useTrip } from '@/hooks/useTrip';
 import { useUpdates } from '@/hooks/useUpdates';
 import type { ScreenProps } from '@/navigation/routes';
 import { registerForPushes } from '@/store/accountRequests';
+import { viewedAs } from '@/store/viewAsSlice';
 
 import { SyncLine } from '../../desk/SyncLine';
-import { ItinerarySection } from '../../itinerary/ItinerarySection';
+import { ItinerarySection } from '../../itinerary/day-list';
 import { PeopleSection } from '../../people/PeopleSection';
 import { UpdatesSection } from '../../updates/UpdatesSection';
 import { AdminBar } from './AdminBar';
+import { TripMenu } from './menu';
+import type { TripSheet } from './menu/sheets';
+import { ReadOnlyNote } from './ReadOnlyNote';
 
 const sections = [
   { value: 'itinerary', label: 'Itinerary', band: 'tall', Body: ItinerarySection },
@@ -29,12 +35,16 @@ const sections = [
 export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): ReactElement {
   const dispatch = useAppDispatch();
   const now = useNow();
-  const { tripId, trip, amAdmin } = useTrip();
+  const { tripId, trip, canEdit, isViewingAs } = useTrip();
   const { unread } = useUpdates();
   const section = sections.find(({ value }) => value === route.params.section) ?? sections[0];
 
+  const sheets = useSheets<TripSheet>();
+  const isReadOnly = isViewingAs || trip.status === 'archived';
+
   // Being on a trip is the first reason to want notifications.
   useEffect(() => void dispatch(registerForPushes()), [dispatch]);
+  useEffect(() => () => void dispatch(viewedAs(null)), [dispatch]);
 
   return (
     <Page
@@ -48,6 +58,7 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
           tag={describeProgress(trip, now)}
           tagTone={isOver(trip, now) ? 'white' : 'lime'}
           detail={dotted(trip.city, `${clockAt(now, trip.timeZone)} local`)}
+          action={{ icon: Ellipsis, label: 'Trip menu', onPress: () => sheets.open('menu') }}
           onBack={navigation.goBack}
         />
       }
@@ -65,9 +76,16 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
           <SyncLine tripId={tripId} />
         </>
       }
-      footer={amAdmin && <AdminBar />}
+      footer={
+        canEdit ? (
+          <AdminBar day={route.params.day} />
+        ) : (
+          isReadOnly && <ReadOnlyNote onRestore={() => sheets.open('restore')} />
+        )
+      }
     >
-      <section.Body />
+      <section.Body day={route.params.day} />
+      <TripMenu sheets={sheets} />
     </Page>
   );
 }

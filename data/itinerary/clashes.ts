@@ -1,0 +1,56 @@
+import { sortBy } from 'es-toolkit';
+
+import type { TripRecords } from '../frame/records';
+import { peopleIn } from '../people/audience';
+import { listedBriefly } from '../text/join';
+import { countOf } from '../text/plural';
+import { fold } from '../text/search';
+import { type Instant, MINUTE } from '../time/instant';
+import { formatMoment } from '../time/words';
+import type { Item, SharedFields } from './records';
+import { dueAt } from './schedule';
+
+export type Clash = { other: Item; people: number; from: Instant };
+
+/** Nobody has to be in their hotel or their free time. A draft counts, since it is meant to happen. */
+const takesUpTime = ({ type, state, timing }: SharedFields): boolean =>
+  type !== 'hotel' && type !== 'free' && state !== 'cancelled' && timing !== 'unknown';
+
+const overAt = ({ startAt, endAt }: SharedFields): Instant => endAt ?? startAt + MINUTE;
+
+/** A transfer leaves its venue, so sharing one with it is no help. */
+const isOnePlace = (one: SharedFields, other: SharedFields): boolean =>
+  one.venueName !== '' &&
+  fold(one.venueName) === fold(other.venueName) &&
+  ![one.type, other.type].includes('transfer');
+
+/** The items that would put some of this one's people in two places at once. */
+export function clashesOf(item: SharedFields & { id?: string }, records: TripRecords): Clash[] {
+  if (!takesUpTime(item)) return [];
+  const itsPeople = new Set(peopleIn(item.audience, records.member));
+  const clashes = Object.values(records.item)
+    .filter((other) => other.id !== item.id && takesUpTime(other) && !isOnePlace(item, other))
+    .filter((other) => dueAt(other) < overAt(item) && dueAt(item) < overAt(other))
+    .map((other) => ({
+      other,
+      people: peopleIn(other.audience, records.member).filter((one) => itsPeople.has(one)).length,
+      from: Math.max(dueAt(item), dueAt(other)),
+    }));
+  return sortBy(
+    clashes.filter(({ people }) => people > 0),
+    ['from'],
+  );
+}
+
+export function describeClashes(
+  clashes: Clash[],
+  zone: string,
+): { title: string; detail: string } | undefined {
+  const [first] = clashes;
+  return (
+    first && {
+      title: `Clashes with ${listedBriefly(clashes.map(({ other }) => other.title))}`,
+      detail: `${countOf(first.people, 'person is', 'people are')} due in two places on ${formatMoment(first.from, zone)}`,
+    }
+  );
+}

@@ -1,0 +1,53 @@
+import { sortBy } from 'es-toolkit';
+
+import type { Table } from '../frame/records';
+import type { Day } from '../time/day';
+import { DAY, MINUTE } from '../time/instant';
+import { dayAt, startOfDay } from '../time/zoned';
+import type { Item } from './records';
+
+export const inOrder = (items: Item[]): Item[] => sortBy(items, ['sortIndex', 'id']);
+
+export function itemsStartingOn(day: Day, items: Table<Item>, zone: string): Item[] {
+  const from = startOfDay(day, zone);
+  const near = Object.values(items).filter(
+    ({ startAt }) => startAt >= from && startAt < from + 2 * DAY,
+  );
+  return inOrder(near.filter(({ startAt }) => dayAt(startAt, zone) === day));
+}
+
+/** Where something at this time goes in a day: after the last thing that starts no later. */
+export const placeByTime = (day: { startAt: number }[], startAt: number): number =>
+  day.findLastIndex((other) => other.startAt <= startAt) + 1;
+
+/** Gives a day's items rising numbers, with room between them. */
+export function numbered<I extends Item>(items: I[]): I[] {
+  let last = -Infinity;
+  return items.map((item) => {
+    last = Math.max(item.startAt, last + MINUTE);
+    return { ...item, sortIndex: last };
+  });
+}
+
+/** Puts an item at a place among the rest of its day. They change only if there is no room. */
+export function placeAt(
+  place: number,
+  item: Item,
+  others: Item[],
+): { sortIndex: number; displaced: Item[] } {
+  const above = others[place - 1]?.sortIndex ?? -Infinity;
+  const below = others[place]?.sortIndex ?? Infinity;
+  const sortIndex = [
+    item.startAt,
+    Math.floor((above + below) / 2),
+    above + MINUTE,
+    below - MINUTE,
+  ].find((candidate) => above < candidate && candidate < below);
+  if (sortIndex !== undefined) return { sortIndex, displaced: [] };
+
+  const displaced = numbered(others);
+  return { sortIndex: placeAt(place, item, displaced).sortIndex, displaced };
+}
+
+export const isInTimeOrder = (items: Item[]): boolean =>
+  items.every((item, index) => item.startAt >= (items[index - 1]?.startAt ?? 0));

@@ -1,0 +1,38 @@
+import { sortBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { offlineCommand } from '../frame/command';
+import { recordIdSchema } from '../frame/ids';
+import { daySchema } from '../time/day';
+import { formatDay } from '../time/words';
+import { tripOf } from '../trips/trip';
+import { itemsStartingOn, numbered, placeAt } from './order';
+import { MAX_ITEMS, restOfItsDay, titleOf } from './saving';
+
+// It moves one item and names only those that it follows, so two admins' moves both stand.
+const place = offlineCommand({
+  input: z.object({ itemId: recordIdSchema, afterIds: z.array(recordIdSchema).max(MAX_ITEMS) }),
+  who: 'admin',
+  decide(records, { itemId, afterIds }) {
+    const item = records.item[itemId];
+    if (!item) return {};
+    const others = restOfItsDay(item, records);
+    const places = afterIds.map((id) => others.findIndex((other) => other.id === id) + 1);
+    const { sortIndex, displaced } = placeAt(places.findLast(Boolean) ?? 0, item, others);
+    return { put: [{ ...item, sortIndex }, ...displaced] };
+  },
+  describe: (records, { itemId }) => ({ title: `Reorder ${titleOf(records, itemId)}`, typed: [] }),
+});
+
+const sortDay = offlineCommand({
+  input: z.object({ day: daySchema('Choose a day') }),
+  who: 'admin',
+  decide: (records, { day }) => ({
+    put: numbered(
+      sortBy(itemsStartingOn(day, records.item, tripOf(records).timeZone), ['startAt']),
+    ),
+  }),
+  describe: (_records, { day }) => ({ title: `Sort ${formatDay(day)} by time`, typed: [] }),
+});
+
+export const orderCommands = { 'item.place': place, 'item.sortDay': sortDay };

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { serverCommand } from '../frame/command';
+import { recordIdSchema } from '../frame/ids';
+import { tripOf } from '../trips/trip';
+import { announce } from '../updates/announcementCommands';
+import { changeMessage } from './changes';
+import { itemGone } from './saving';
+
+/** Tells just an item's people what changed, once, however many admins ask. */
+export const tellOfChange = serverCommand({
+  input: z.object({ itemId: recordIdSchema }),
+  who: 'admin',
+  decide(records, { itemId }, context) {
+    const item = records.item[itemId];
+    if (!item) return itemGone;
+    const body = changeMessage(item, tripOf(records).timeZone);
+    if (!body || !item.change || item.change.isTold) return {};
+
+    const { put, alerts } = announce(
+      records,
+      { body, urgent: true, audience: item.audience },
+      context,
+    );
+    return { put: [...put, { ...item, change: { ...item.change, isTold: true } }], alerts };
+  },
+});

@@ -1,0 +1,13 @@
+import { opens } from '../frame/keys';
+import { readersOf } from '../frame/kinds';
+import { allRecords, applyChanges, noRecords, type TripRecords } from '../frame/records';
+import { keysOf } from './access';
+import type { Member } from './records';
+
+/** The part of an admin's records that reaches one member, by the very rules that the server uses. */
+export function recordsSeenBy(member: Member, records: TripRecords): TripRecords {
+  const keys = keysOf(member);
+  return applyChanges(noRecords, {
+    put: allRecords(records).filter((record) => opens(keys, readersOf(record, records))),
+  });
+}

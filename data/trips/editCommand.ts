@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { offlineCommand } from '../frame/command';
+import { mergeEdit } from '../frame/edit';
+import { mergeChanges } from '../frame/records';
+import { refusalFor } from '../frame/refusal';
+import { overruledNotices } from '../updates/overruled';
+import type { TripFields } from './records';
+import { itemFates, rescheduled } from './rescheduling';
+import { someTripFieldsSchema, tripFieldsSchema } from './schema';
+import { statusByClock } from './status';
+import { TRIP_REF, tripOf } from './trip';
+import { describeTripFields } from './words';
+
+export const editTrip = offlineCommand({
+  input: z.object({
+    from: someTripFieldsSchema,
+    to: someTripFieldsSchema,
+    items: z.enum(itemFates),
+  }),
+  who: 'admin',
+  decide(records, { items: fate, ...asked }, context) {
+    const trip = tripOf(records);
+    const merged = mergeEdit<TripFields>(trip, asked, { at: context.madeAt, by: context.actor.id });
+    const edited = { ...trip, ...merged.values, edits: merged.edits };
+    const { error } = tripFieldsSchema.safeParse(edited);
+    if (error) return refusalFor(error);
+
+    const moved = rescheduled(records.item, trip, edited, fate).filter(
+      (item) => item !== records.item[item.id],
+    );
+    return mergeChanges(
+      { put: [{ ...edited, status: statusByClock(edited, context.now) }, ...moved] },
+      overruledNotices(records, TRIP_REF, merged, context),
+    );
+  },
+  describe: (_records, { to }) => ({ title: 'Edit the trip', typed: describeTripFields(to) }),
+});

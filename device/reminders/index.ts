@@ -1,0 +1,41 @@
+import { difference, keyBy } from 'es-toolkit';
+import * as Notifications from 'expo-notifications';
+
+import { createQueue } from '@/data/frame/queue';
+
+import type { SetReminders } from './types';
+
+const CHANNEL = 'reminders';
+
+const replaceAll: SetReminders = async (reminders) => {
+  // Named by all that it says, so a reminder that changes is cancelled and set again.
+  const wanted = keyBy(reminders, ({ at, title, body }) => `${at} ${title} ${body}`);
+  const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+  const inPlace = scheduled.map(({ identifier }) => identifier);
+
+  for (const identifier of difference(inPlace, Object.keys(wanted))) {
+    await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  if (!(await Notifications.getPermissionsAsync()).granted) return;
+
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  for (const [identifier, { at, title, body }] of Object.entries(wanted)) {
+    if (inPlace.includes(identifier)) continue;
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title, body, sound: true },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: CHANNEL,
+      },
+    });
+  }
+};
+
+const inTurn = createQueue();
+
+export const setReminders: SetReminders = (reminders) => inTurn(() => replaceAll(reminders));

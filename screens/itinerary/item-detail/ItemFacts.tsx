@@ -1,0 +1,79 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Shirt from 'lucide-react-native/icons/shirt';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { SearchableList } from '@/components/sheets/SearchableList';
+import { Sheet } from '@/components/sheets/Sheet';
+import { FactRow } from '@/components/ui/FactRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { Monogram } from '@/components/ui/Monogram';
+import type { Table } from '@/data/frame/records';
+import type { Item } from '@/data/itinerary/records';
+import { describeLength, describeMeeting, describeSpan } from '@/data/itinerary/words';
+import { describeAudience, isForEveryone, peopleIn } from '@/data/people/audience';
+import { byName } from '@/data/people/members';
+import type { Member } from '@/data/people/records';
+import { dotted, listedBriefly } from '@/data/text/join';
+import { countOfPeople } from '@/data/text/plural';
+import { formatDuration } from '@/data/time/words';
+import type { Trip } from '@/data/trips/records';
+
+type Props = { item: Item; trip: Trip; members: Table<Member> };
+
+export function ItemFacts({ item, trip, members }: Props): ReactElement {
+  const [isListing, setListing] = useState(false);
+  const people = useMemo(() => byName(peopleIn(item.audience, members)), [item.audience, members]);
+  const meeting = describeMeeting(item, trip.timeZone);
+  const lead = item.startAt - (item.meetAt ?? item.startAt);
+
+  return (
+    <View>
+      <FactRow
+        icon={Clock}
+        title={describeSpan(item, trip.timeZone)}
+        struck={item.state === 'cancelled'}
+        detail={dotted(`${trip.city} time`, describeLength(item, trip.timeZone))}
+      />
+      {meeting !== '' && (
+        <FactRow
+          icon={Flag}
+          title={meeting}
+          detail={lead > 0 ? `${formatDuration(lead)} before it starts` : 'Meeting point'}
+        />
+      )}
+      {item.dressCode !== '' && <FactRow icon={Shirt} title={item.dressCode} detail="Dress code" />}
+      <FactRow
+        icon={Users}
+        title={describeAudience(item.audience, members)}
+        detail={
+          isForEveryone(item.audience)
+            ? countOfPeople(people.length)
+            : listedBriefly(people.map(({ name }) => name))
+        }
+        onPress={people.length > 0 ? () => setListing(true) : undefined}
+      />
+      {item.venueName !== '' && (
+        <FactRow icon={MapPin} title={item.venueName} detail="Venue" hairline={!item.place} />
+      )}
+
+      <Sheet
+        visible={isListing}
+        scroll={false}
+        eyebrow={item.title}
+        title="Who is going"
+        onClose={() => setListing(false)}
+      >
+        <SearchableList
+          entries={people}
+          keyOf={({ id }) => id}
+          textOf={({ name }) => name}
+          renderRow={({ name }) => <ListRow leading={<Monogram name={name} />} title={name} />}
+        />
+      </Sheet>
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Copy from 'lucide-react-native/icons/copy';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { fieldsOf } from '@/data/itinerary/fields';
+import { itemsStartingOn } from '@/data/itinerary/order';
+import type { Item } from '@/data/itinerary/records';
+import { countOf } from '@/data/text/plural';
+import { formatDay } from '@/data/time/words';
+import { dayAt } from '@/data/time/zoned';
+import { useQueue } from '@/hooks/useQueue';
+import type { Sheets } from '@/hooks/useSheets';
+import { useToast } from '@/hooks/useToast';
+import { useTrip } from '@/hooks/useTrip';
+
+import { useGoBack } from '../../shared/useGoBack';
+import { useReorder } from '../useReorder';
+import { type DaysChoice, OtherDaysSheet } from './OtherDaysSheet';
+import { useItemEdit } from './useItemEdit';
+
+export type ItemSheet = 'menu' | 'move' | 'repeat';
+
+export function ItemMenu({
+  item,
+  sheets,
+}: {
+  item: Item;
+  sheets: Sheets<ItemSheet>;
+}): ReactElement {
+  const { navigate } = useNavigation();
+  const { tripId, trip, records } = useTrip();
+  const [queue, toast, goBack, edit] = [useQueue(), useToast(), useGoBack(), useItemEdit(item)];
+  const { stepsFor } = useReorder(
+    itemsStartingOn(dayAt(item.startAt, trip.timeZone), records.item, trip.timeZone),
+  );
+  const { id: itemId, sortIndex, state } = item;
+
+  async function remove(): Promise<void> {
+    const fields = fieldsOf(item, records.supplier[itemId]);
+    goBack();
+    if (!(await queue({ name: 'item.delete', input: { itemId } }))) return;
+    toast({
+      message: `Deleted ${item.title}`,
+      onUndo: () => queue({ name: 'item.restore', input: { itemId, fields, sortIndex } }),
+    });
+  }
+
+  function move({ days: [day], times: [times] }: DaysChoice): void {
+    if (day && times) void edit(times, `Moved to ${formatDay(day)}`);
+  }
+
+  async function repeat({ days, pass }: DaysChoice): Promise<void> {
+    const isTaken = await queue({ name: 'item.repeat', input: { itemId, days, pass } });
+    if (isTaken) toast({ message: `Repeated on ${countOf(days.length, 'more day')}` });
+  }
+
+  return (
+    <>
+      <MenuSheet
+        {...sheets.props('menu')}
+        title={item.title}
+        actions={compact([
+          {
+            icon: Copy,
+            label: 'Duplicate',
+            onPress: () => navigate('ItemEditor', { tripId, copyOf: itemId }),
+          },
+          { icon: Repeat, label: 'Repeat on other days', onPress: () => sheets.open('repeat') },
+          { icon: CalendarClock, label: 'Move to another day', onPress: () => sheets.open('move') },
+          ...stepsFor(itemId, (message) => toast({ message })),
+          state === 'published' && {
+            icon: Ban,
+            label: 'Cancel item',
+            onPress: () => edit({ state: 'cancelled' }, 'Cancelled, and still shown'),
+          },
+          state === 'cancelled' && {
+            icon: Undo,
+            label: 'Put it back on',
+            onPress: () => edit({ state: 'published' }, 'Back on'),
+          },
+          { icon: Trash, label: 'Delete', danger: true, onPress: remove },
+        ])}
+      />
+      <OtherDaysSheet
+        {...sheets.props('move')}
+        item={item}
+        title="Move to another day"
+        confirmLabel="Move"
+        onConfirm={move}
+      />
+      <OtherDaysSheet
+        {...sheets.props('repeat')}
+        item={item}
+        title="Repeat on other days"
+        confirmLabel="Repeat"
+        many
+        onConfirm={repeat}
+      />
+    </>
+  );
+}

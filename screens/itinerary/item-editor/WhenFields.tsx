@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { MomentField } from '@/components/fields/MomentField';
+import { CheckRow } from '@/components/ui/CheckRow';
+import { endOf, type ItemForm, noEnd, noTime } from '@/data/itinerary/form';
+import { plannableDays } from '@/data/itinerary/times';
+import type { Trip } from '@/data/trips/records';
+import type { Fields } from '@/hooks/useFields';
+
+const usualLabels = {
+  start: { dayLabel: 'Day', timeLabel: 'Starts' },
+  end: { dayLabel: 'End day', timeLabel: 'Ends' },
+};
+const hotelLabels = {
+  start: { dayLabel: 'Arrive', timeLabel: 'Check-in' },
+  end: { dayLabel: 'Leave', timeLabel: 'Check-out' },
+};
+
+export function WhenFields({
+  form: { field, values },
+  trip,
+}: {
+  form: Fields<ItemForm>;
+  trip: Trip;
+}): ReactElement {
+  const labels = values.type === 'hotel' ? hotelLabels : usualLabels;
+  const shared = { zone: trip.timeZone, days: plannableDays(trip) };
+  const [start, end, toConfirm] = [field('startAt'), field('endAt'), field('isToConfirm')];
+  return (
+    <>
+      <MomentField
+        {...start}
+        {...shared}
+        {...labels.start}
+        onChange={(change) => start.onChange({ ...start.value, ...change })}
+        onClear={toConfirm.value ? () => start.onChange({ ...start.value, ...noTime }) : undefined}
+      />
+      <MomentField
+        {...end}
+        {...shared}
+        {...labels.end}
+        value={endOf(values)}
+        suggested={start.value.time || undefined}
+        onChange={(change) => end.onChange({ ...end.value, ...change })}
+        onClear={() => end.onChange(noEnd)}
+      />
+      <CheckRow
+        title="Time to be confirmed"
+        hairline={false}
+        checked={toConfirm.value}
+        onChange={toConfirm.onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+
+import { editBetween } from '@/data/frame/edit';
+import { isRescheduled, type ItemFate } from '@/data/trips/rescheduling';
+import { tripFieldsOf, tripFieldsSchema, type TripForm } from '@/data/trips/schema';
+import { useFields } from '@/hooks/useFields';
+import { useSheets } from '@/hooks/useSheets';
+import { useTrip } from '@/hooks/useTrip';
+import { queueCommand } from '@/store/outbox/queueCommand';
+
+import { FormPage } from '../../shared/FormPage';
+import { useGoBack } from '../../shared/useGoBack';
+import { RescheduleSheet } from './RescheduleSheet';
+import { TripFields } from './TripFields';
+
+export function EditTripScreen(): ReactElement {
+  const { tripId, trip, records } = useTrip();
+  const goBack = useGoBack();
+  const sheets = useSheets<'reschedule'>();
+  const preview = sheets.props('reschedule');
+  const [opened] = useState(() => tripFieldsOf(trip));
+  const [fate, setFate] = useState<ItemFate>('move');
+  const form = useFields({
+    schema: tripFieldsSchema,
+    initial: opened as TripForm,
+    send: (fields) =>
+      queueCommand(tripId, {
+        name: 'trip.edit',
+        input: { ...editBetween(opened, fields), items: fate },
+      }),
+    onDone: goBack,
+  });
+
+  const { data: typed } = tripFieldsSchema.safeParse(form.values);
+  const edited = { ...trip, ...(typed && editBetween(opened, typed).to) };
+  const needsPreview = isRescheduled(trip, edited) && Object.keys(records.item).length > 0;
+
+  function confirm(): void {
+    preview.onClose();
+    form.submit();
+  }
+
+  return (
+    <FormPage
+      title="Edit trip"
+      form={needsPreview ? { ...form, submit: () => sheets.open('reschedule') } : form}
+      submitLabel={needsPreview ? 'See what changes' : 'Save trip'}
+    >
+      <TripFields form={form} />
+      <RescheduleSheet
+        {...preview}
+        edited={edited}
+        fate={fate}
+        onChooseFate={setFate}
+        onConfirm={confirm}
+      />
+    </FormPage>
+  );
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useRef, useState } from 'react';
+
+import { type Option, OptionSheet } from '@/components/sheets/OptionSheet';
+import { countOf, countOfPeople } from '@/data/text/plural';
+import { useTrip } from '@/hooks/useTrip';
+
+import { ConfirmCommand } from '../../../shared/ConfirmCommand';
+import type { TripSheets } from './sheets';
+
+type Props = { sheets: TripSheets; heirs: Option[] };
+
+export function OwnerSheets({ sheets, heirs }: Props): ReactElement {
+  const { trip, records } = useTrip();
+  const [heirId, setHeirId] = useState('');
+  const hasJustChosen = useRef(false);
+  const heirName = records.member[heirId]?.name ?? 'them';
+  const people = countOfPeople(Object.keys(records.member).length);
+  const items = countOf(Object.keys(records.item).length, 'item');
+
+  function chooseHeir(memberId: string): void {
+    setHeirId(memberId);
+    hasJustChosen.current = true;
+  }
+
+  function askIfChosen(): void {
+    if (hasJustChosen.current) sheets.open('handOver');
+    hasJustChosen.current = false;
+  }
+
+  return (
+    <>
+      <OptionSheet
+        {...sheets.props('chooseHeir')}
+        title="Choose the new owner"
+        options={heirs}
+        onChoose={chooseHeir}
+        onGone={askIfChosen}
+      />
+      <ConfirmCommand
+        {...sheets.props('handOver')}
+        title={`Make ${heirName} the owner?`}
+        consequence="You become a co-admin. Only the owner can archive the trip, delete it or give it back to you."
+        confirmLabel="Transfer ownership"
+        order={{ name: 'trip.handOver', input: { memberId: heirId } }}
+      />
+      <ConfirmCommand
+        {...sheets.props('archive')}
+        variant="lime"
+        title="Archive this trip?"
+        consequence="Everyone can still read it, but nobody can change it or join. Open headcounts close. You can restore it at any time."
+        confirmLabel="Archive"
+        order={{ name: 'trip.archive', input: {} }}
+      />
+      <ConfirmCommand
+        {...sheets.props('restore')}
+        variant="lime"
+        title="Restore this trip?"
+        consequence="Organisers can change it again, and people can join."
+        confirmLabel="Restore"
+        order={{ name: 'trip.restore', input: {} }}
+      />
+      <ConfirmCommand
+        {...sheets.props('delete')}
+        title={`Delete ${trip.name}?`}
+        consequence={`Erases it for ${people}, with its ${items}, its announcements and its headcounts. This cannot be undone.`}
+        confirmLabel="Delete for everyone"
+        order={{ name: 'trip.delete', input: {} }}
+      />
+    </>
+  );
+}

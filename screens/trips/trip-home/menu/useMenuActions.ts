@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Crown from 'lucide-react-native/icons/crown';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Eye from 'lucide-react-native/icons/eye';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+
+import type { MenuAction } from '@/components/sheets/MenuSheet';
+import { useTrip } from '@/hooks/useTrip';
+
+import { useCalendarShare } from '../../../itinerary/useCalendarShare';
+import type { TripSheets } from './sheets';
+
+export function useMenuActions({ open }: TripSheets): MenuAction[] {
+  const navigation = useNavigation();
+  const { tripId, trip, records, me, amAdmin, canEdit, isViewingAs } = useTrip();
+  const shareCalendar = useCalendarShare();
+  const members = Object.values(records.member);
+  const amOwner = amAdmin && me.role === 'owner';
+  const isArchived = trip.status === 'archived';
+
+  return compact([
+    canEdit && {
+      icon: Pencil,
+      label: 'Edit trip',
+      onPress: () => navigation.navigate('EditTrip', { tripId }),
+    },
+    amAdmin &&
+      members.some(({ role }) => role === 'traveller') && {
+        icon: Eye,
+        label: 'View as',
+        detail: 'See what one traveller sees',
+        onPress: () => open('viewAs'),
+      },
+    { icon: CalendarPlus, label: 'Add to calendar', onPress: shareCalendar },
+    amOwner &&
+      members.length > 1 && {
+        icon: Crown,
+        label: 'Transfer ownership',
+        detail: 'Do this first if you want to leave',
+        onPress: () => open('chooseHeir'),
+      },
+    amOwner &&
+      !isArchived && { icon: Archive, label: 'Archive trip', onPress: () => open('archive') },
+    amOwner &&
+      isArchived && { icon: ArchiveRestore, label: 'Restore trip', onPress: () => open('restore') },
+    amOwner && { icon: Trash, label: 'Delete trip', danger: true, onPress: () => open('delete') },
+    !amOwner &&
+      !isViewingAs && {
+        icon: DoorOpen,
+        label: 'Leave trip',
+        danger: true,
+        onPress: () => open('leave'),
+      },
+  ]);
+}

@@ -1,0 +1,12 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+type ViewAs = { tripId: string; memberId: string } | null;
+
+/** Whose eyes an admin is looking through. */
+export const viewAsSlice = createSlice({
+  name: 'viewAs',
+  initialState: null as ViewAs,
+  reducers: { viewedAs: (_, { payload }: PayloadAction<ViewAs>) => payload },
+});
+
+export const { viewedAs } = viewAsSlice.actions;
