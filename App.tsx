@@ -3,7 +3,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { mapSettings } from '@/api/settings';
 import { PhoneColumn } from '@/components/ui/PhoneColumn';
+import { MapSettingsContext } from '@/components/venue-map/settings';
 import { Navigation } from '@/navigation/Navigation';
 import { phonePorts } from '@/store/phonePorts';
 import { startPhone } from '@/store/startPhone';
@@ -20,7 +22,9 @@ export function App(): ReactElement {
         <SafeAreaProvider>
           <Look>
             <PhoneColumn>
-              <Navigation />
+              <MapSettingsContext value={mapSettings}>
+                <Navigation />
+              </MapSettingsContext>
             </PhoneColumn>
           </Look>
         </SafeAreaProvider>

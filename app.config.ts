@@ -17,6 +17,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
+    // Without it, Android may hold a reminder back until after the meeting time.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
   plugins: [
@@ -27,6 +29,7 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: NAVY },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_ANDROID_MAP_KEY }],
   ],
 };
 

@@ -14,3 +14,9 @@ export const emulatorUrls = {
   firestore: process.env.EXPO_PUBLIC_FIRESTORE_EMULATOR,
   functions: process.env.EXPO_PUBLIC_FUNCTIONS_EMULATOR,
 };
+
+export const mapSettings = {
+  hasAndroidKey: Boolean(process.env.EXPO_PUBLIC_ANDROID_MAP_KEY),
+  tilesUrl: process.env.EXPO_PUBLIC_MAP_TILES,
+  tilesCredit: process.env.EXPO_PUBLIC_MAP_TILES_CREDIT,
+};

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { FullMap } from './FullMap';
+import { useCanDrawMap } from './settings';
+import { SmallMap } from './SmallMap';
 import type { VenueMapProps } from './types';
+import { VenueList } from './VenueList';
 
-export function VenueMap(_props: VenueMapProps): ReactElement {
-  return <View />;
+/** Shows venues, and with `onPick` picks one. */
+export function VenueMap(props: VenueMapProps): ReactElement {
+  if (!useCanDrawMap()) return <VenueList {...props} />;
+  return props.form === 'small' ? <SmallMap {...props} /> : <FullMap {...props} />;
 }

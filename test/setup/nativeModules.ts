@@ -15,3 +15,17 @@ jest.mock(
 // swaps the list for an export that is gone.
 require('@shopify/flash-list/jestSetup');
 jest.dontMock('@shopify/flash-list');
+
+// react-native-maps ships no mock. These views keep their props, for tests to read and fire.
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = require('react');
+  const { View } = require('react-native');
+  class MapView extends Component {
+    animateToRegion() {}
+    render() {
+      return createElement(View, this.props);
+    }
+  }
+  const Marker = (props) => createElement(View, props);
+  return { __esModule: true, default: MapView, Marker };
+});
