@@ -12,6 +12,12 @@ export type Edit<Fields> = { from: Partial<Fields>; to: Partial<Fields> };
 /** Values that a member typed, which another member's later edit replaced. */
 export type Loss<Fields> = { memberId: string; toMemberId: string; values: Partial<Fields> };
 
+export type Merged<Fields> = {
+  values: Partial<Fields>;
+  edits: EditMarks<Fields>;
+  losses: Loss<Fields>[];
+};
+
 const namesOf = <Fields extends object>(fields: Partial<Fields>): (keyof Fields)[] =>
   Object.keys(fields) as (keyof Fields)[];
 
@@ -25,17 +31,27 @@ export function editBetween<Fields extends object>(before: Fields, after: Fields
   return edit;
 }
 
-/** Lays an edit on a record that others may have edited since. On one field, the latest wins. */
+/**
+ * Lays an edit on a record that others may have edited since. On one field, the latest wins.
+ * An edit that loses one of the fields that go `together` loses them all, so no half of a move lands.
+ */
 export function mergeEdit<Fields extends object>(
   record: Fields & { edits: EditMarks<Fields> },
   { from, to }: Edit<Fields>,
   mark: EditMark,
-): { values: Partial<Fields>; edits: EditMarks<Fields>; losses: Loss<Fields>[] } {
+  together: readonly (keyof Fields)[],
+): Merged<Fields> {
   const values: Partial<Fields> = {};
   const edits = { ...record.edits };
   const losses: Record<string, Loss<Fields>> = {};
   const lossOf = (loser: EditMark, winner: EditMark): Partial<Fields> =>
     (losses[loser.by] ??= { memberId: loser.by, toMemberId: winner.by, values: {} }).values;
+  const rivalFor = (name: keyof Fields): EditMark | undefined =>
+    [from, to].some((side) => isEqual(record[name], side[name])) ? undefined : record.edits[name];
+  const rivalForAll = together
+    .filter((name) => name in to)
+    .map(rivalFor)
+    .find((rival) => rival && rival.at > mark.at);
 
   for (const name of namesOf(to)) {
     const [current, old, next] = [record[name], from[name], to[name]];
@@ -52,7 +68,7 @@ export function mergeEdit<Fields extends object>(
       continue;
     }
 
-    const rival = isEqual(current, old) ? undefined : edits[name];
+    const rival = rivalForAll && together.includes(name) ? rivalForAll : rivalFor(name);
     if (rival && rival.at > mark.at) {
       if (rival.by !== mark.by) lossOf(mark, rival)[name] = next;
       continue;

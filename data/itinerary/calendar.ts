@@ -8,6 +8,9 @@ import type { Trip } from '../trips/records';
 import type { Item } from './records';
 import { describeMeeting } from './words';
 
+// A line may have 75 bytes, and the library does not count the space that starts a folded one.
+ICAL.foldLength = 74;
+
 /** A property in jCal (RFC 7265), which the library turns into escaped and folded text. */
 type Property = [name: string, parameters: object, type: string, value: unknown];
 

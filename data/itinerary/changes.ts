@@ -2,12 +2,21 @@ import { compact, isEqual } from 'es-toolkit';
 
 import type { Table } from '../frame/records';
 import type { Member } from '../people/records';
+import type { Instant } from '../time/instant';
+import { momentChoiceAt } from '../time/momentChoice';
 import { formatDay } from '../time/words';
 import { clockAt, dayAt } from '../time/zoned';
 import { recipientsOf } from '../updates/recipients';
 import { arrangementOf } from './fields';
 import type { Arrangement, Item, SharedFields } from './records';
 import { describeSpan } from './words';
+
+/** Giving a venue its pin, or taking that away, sends nobody anywhere else. */
+const hasPinMoved = (was: Arrangement, now: Arrangement): boolean =>
+  was.place !== null && now.place !== null && !isEqual(was.place, now.place);
+
+const isNews = (was: Arrangement, now: Arrangement): boolean =>
+  hasPinMoved(was, now) || !isEqual({ ...was, place: now.place }, now);
 
 /** Changes that nobody has been told of add up to one, measured from before the first. */
 export function changeAfter(
@@ -17,13 +26,13 @@ export function changeAfter(
   members: Table<Member>,
 ): Item['change'] {
   const [before, after] = [arrangementOf(item), arrangementOf(edited)];
-  if (isEqual(before, after)) return item.change;
+  if (!isNews(before, after)) return item.change;
 
   const was = item.change && !item.change.isTold ? item.change.was : before;
   const concernsNobody =
     recipientsOf({ audience: edited.audience, createdBy: editorId }, members).length === 0;
   const isUnpublished = before.state === 'draft' || after.state === 'draft';
-  return isUnpublished || concernsNobody || isEqual(was, after) ? null : { was, isTold: false };
+  return isUnpublished || concernsNobody || !isNews(was, after) ? null : { was, isTold: false };
 }
 
 export type ChangeLine = { label: string; was: string; now: string };
@@ -43,15 +52,24 @@ export function changeLines(item: Item, zone: string): ChangeLine[] {
     return before === after ? undefined : { label, was: before || NOT_SET, now: after || NOT_SET };
   }
   const venue = line('Venue', ({ venueName }) => venueName);
-  const hasPinMoved = was.place !== null && item.place !== null && !isEqual(was.place, item.place);
+  // Without it, a move from the first 02:30 to the second would read as no change.
+  const whichPass = (instant: Instant): string =>
+    momentChoiceAt(instant, zone).pass === 'second' ? ' after the clocks go back' : '';
 
   return compact([
     line('Status', ({ state }) => (state === 'cancelled' ? 'cancelled' : 'going ahead')),
     line('Day', ({ startAt }) => formatDay(dayAt(startAt, zone))),
-    line('Time', (arrangement) => describeSpan(arrangement, zone)),
-    line('Meeting time', ({ meetAt }) => (meetAt === null ? '' : clockAt(meetAt, zone))),
+    line('Time', (arrangement) => describeSpan(arrangement, zone) + whichPass(arrangement.startAt)),
+    line('Meeting time', ({ meetAt }) =>
+      meetAt === null ? '' : clockAt(meetAt, zone) + whichPass(meetAt),
+    ),
     line('Meeting point', ({ meetPoint }) => meetPoint),
-    venue ?? (hasPinMoved && { label: 'Map pin', was: 'somewhere else', now: 'as the item shows' }),
+    venue ??
+      (hasPinMoved(was, item) && {
+        label: 'Map pin',
+        was: 'somewhere else',
+        now: 'as the item shows',
+      }),
   ]);
 }
 

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 
 import type { TripRecords } from '../frame/records';
 import { peopleIn } from '../people/audience';
@@ -49,7 +49,7 @@ export function describeClashes(
   const [first] = clashes;
   return (
     first && {
-      title: `Clashes with ${listedBriefly(clashes.map(({ other }) => other.title))}`,
+      title: `Clashes with ${listedBriefly(uniq(clashes.map(({ other }) => other.title)))}`,
       detail: `${countOf(first.people, 'person is', 'people are')} due in two places on ${formatMoment(first.from, zone)}`,
     }
   );

@@ -2,23 +2,21 @@ import { isEqual, omitBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { offlineCommand } from '../frame/command';
-import { mergeEdit } from '../frame/edit';
 import { recordIdSchema } from '../frame/ids';
 import { type Changes, mergeChanges } from '../frame/records';
-import { isRefusal, refuse } from '../frame/refusal';
+import { isRefusal } from '../frame/refusal';
 import { listed } from '../text/join';
 import { daySchema } from '../time/day';
 import { formatDay } from '../time/words';
-import { MAX_TRIP_DAYS } from '../trips/schema';
 import { tripOf } from '../trips/trip';
-import { OVERRULED, overruledNotices } from '../updates/overruled';
+import { blameFor, overruledNotices } from '../updates/overruled';
 import { changeAfter } from './changes';
 import { fieldsOf, usualFields } from './fields';
+import { mergeItemEdit } from './merging';
 import { timesOn } from './moving';
-import type { ItemFields } from './records';
 import { checkRoomFor, itemGone, newItem, saveByTime, saveInPlace, titleOf } from './saving';
-import { itemFieldsSchema } from './schema';
-import { checkTimes } from './times';
+import { arrangementSchema, itemFieldsSchema } from './schema';
+import { checkTimes, MAX_PLANNABLE_DAYS } from './times';
 import { describeItemFields } from './words';
 
 const add = offlineCommand({
@@ -43,18 +41,14 @@ const edit = offlineCommand({
   who: 'admin',
   decide(records, { itemId, ...asked }, context) {
     const { actor, madeAt } = context;
-    const item = records.item[itemId];
+    const [trip, item] = [tripOf(records), records.item[itemId]];
     if (!item) return itemGone;
 
     const whole = { ...item, ...fieldsOf(item, records.supplier[itemId]) };
-    const merged = mergeEdit<ItemFields>(whole, asked, { at: madeAt, by: actor.id });
+    const merged = mergeItemEdit(whole, asked, { at: madeAt, by: actor.id }, trip.timeZone);
     const edited = { ...whole, ...merged.values, edits: merged.edits };
-    const fault = checkTimes(tripOf(records), edited, item);
-    // The half of a move that won may make no sense beside the half that lost.
-    if (fault)
-      return merged.losses.some(({ memberId }) => memberId === actor.id)
-        ? refuse(OVERRULED)
-        : fault;
+    const fault = checkTimes(trip, edited, item);
+    if (fault) return blameFor(fault, merged);
 
     const change = changeAfter(item, edited, actor.id, records.member);
     const save = edited.startAt === item.startAt ? saveInPlace : saveByTime;
@@ -72,10 +66,7 @@ const edit = offlineCommand({
 const repeat = offlineCommand({
   input: z.object({
     itemId: recordIdSchema,
-    days: z
-      .array(daySchema('Choose a day'))
-      .min(1, 'Choose a day')
-      .max(MAX_TRIP_DAYS + 2),
+    days: z.array(daySchema('Choose a day')).min(1, 'Choose a day').max(MAX_PLANNABLE_DAYS),
     pass: z.enum(['first', 'second']).nullable(),
   }),
   who: 'admin',
@@ -83,12 +74,13 @@ const repeat = offlineCommand({
     const [trip, item] = [tripOf(records), records.item[itemId]];
     if (!item) return itemGone;
 
+    const state = item.state === 'cancelled' ? 'published' : item.state;
     const copies: Changes[] = [];
     for (const day of uniq(days)) {
       const times = timesOn(day, item, trip.timeZone, pass);
       const fault = isRefusal(times) ? times : checkTimes(trip, times);
       if (fault) return fault;
-      const fields = { ...fieldsOf(item, records.supplier[itemId]), ...times };
+      const fields = { ...fieldsOf(item, records.supplier[itemId]), ...times, state };
       copies.push(saveByTime(records, newItem(newId(), fields, madeAt)));
     }
     return checkRoomFor(copies.length, records) ?? mergeChanges(...copies);
@@ -113,14 +105,19 @@ const remove = offlineCommand({
 
 // Undo keeps the id, so that calendars and the edits waiting on other phones still find the item.
 const restore = offlineCommand({
-  input: z.object({ itemId: recordIdSchema, fields: itemFieldsSchema, sortIndex: z.int() }),
+  input: z.object({
+    itemId: recordIdSchema,
+    fields: itemFieldsSchema,
+    sortIndex: z.int(),
+    change: z.object({ was: arrangementSchema, isTold: z.boolean() }).nullish(),
+  }),
   who: 'admin',
-  decide(records, { itemId: id, fields, sortIndex }, { madeAt }) {
+  decide(records, { itemId: id, fields, sortIndex, change = null }, { madeAt }) {
     if (records.item[id]) return {};
     return (
       checkTimes(tripOf(records), fields, fields) ??
       checkRoomFor(1, records) ??
-      saveInPlace(records, { ...newItem(id, fields, madeAt), sortIndex })
+      saveInPlace(records, { ...newItem(id, fields, madeAt), sortIndex, change })
     );
   },
   describe: (records, { fields }) => add.describe(records, fields),

@@ -25,7 +25,9 @@ export type PlannedDay = { day: Day; entries: Entry[] };
 function entriesOf(item: Item, zone: string): Entry[] {
   const { startAt, endAt } = item;
   const day = dayAt(startAt, zone);
-  const nights = endAt === null ? 0 : daysBetween(day, dayAt(endAt, zone));
+  // To end at midnight is not to run past it, though a check-out then is on the new day.
+  const lastMoment = endAt === null ? startAt : endAt - (item.type === 'hotel' ? 0 : 1);
+  const nights = daysBetween(day, dayAt(lastMoment, zone));
   const entries: Entry[] = [{ item, day, part: 'start', startAt, night: 1, nights }];
   if (item.type !== 'hotel' || endAt === null) return entries;
 
@@ -57,7 +59,8 @@ function arrange(entries: Entry[]): Entry[] {
     entries.filter(({ part }) => part !== 'start'),
     ['startAt'],
   )) {
-    arranged.splice(placeByTime(arranged, entry.startAt), 0, entry);
+    // People check out before the coach that leaves in the same minute.
+    arranged.splice(placeByTime(arranged, entry.startAt - 1), 0, entry);
   }
   return arranged;
 }

@@ -1,4 +1,4 @@
-import { isEqual, omit, pick } from 'es-toolkit';
+import { compact, isEqual, omit, pick } from 'es-toolkit';
 
 import { EVERYONE } from '../frame/keys';
 import type { Changes } from '../frame/records';
@@ -34,11 +34,14 @@ export const fieldsOf = (item: Item, supplier: Supplier | undefined): ItemFields
 export const arrangementOf = (item: Arrangement): Arrangement => pick(item, arrangementNames);
 
 /** Parts a whole item into the record that its people get and the one that stays with admins. */
-export function storing(whole: Item & SupplierFields): Required<Changes> {
+export function storing(
+  whole: Item & SupplierFields,
+  stored: Supplier | undefined,
+): Required<Changes> {
   const item: Item = omit(whole, supplierNames);
   const details = pick(whole, supplierNames);
   const supplier: Supplier = { kind: 'supplier', id: item.id, ...details };
   return isEqual(details, noSupplier)
-    ? { put: [item], remove: [supplier] }
+    ? { put: [item], remove: compact([stored]) }
     : { put: [item, supplier], remove: [] };
 }

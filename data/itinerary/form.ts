@@ -4,13 +4,13 @@ import { z } from 'zod';
 import { type Refusal, refuse } from '../frame/refusal';
 import { displayPhone, phoneSchema } from '../people/phone';
 import { addDays, type Day } from '../time/day';
-import type { Instant } from '../time/instant';
+import { clockParts, type ClockTime, type Instant } from '../time/instant';
 import { type MomentChoice, momentChoiceAt, readMoment } from '../time/momentChoice';
 import type { Trip } from '../trips/records';
 import { usualFields } from './fields';
 import type { ItemFields, ItemTimes } from './records';
 import { itemFieldsSchema } from './schema';
-import { checkDay, checkEnd, checkMeeting, END_OF_DAY } from './times';
+import { checkDay, checkEnd, checkMeeting, lastMinuteOf } from './times';
 
 type FormTimes = {
   startAt: MomentChoice;
@@ -31,8 +31,15 @@ export function endOf({ startAt, endAt }: Pick<FormTimes, 'startAt' | 'endAt'>):
   return { ...endAt, day: endAt.day || addDays(startAt.day, passesMidnight ? 1 : 0) };
 }
 
+function minutesOf(time: ClockTime): number {
+  const { hours, minutes } = clockParts(time);
+  return hours * 60 + minutes;
+}
+
 export function meetingOf({ startAt, meetAt }: FormTimes): MomentChoice {
-  const isEveningBefore = meetAt.time > startAt.time && startAt.pass !== 'second';
+  const ahead = meetAt.time && startAt.time ? minutesOf(meetAt.time) - minutesOf(startAt.time) : 0;
+  // When the clocks go back, the first 02:45 comes before the second 02:30.
+  const isEveningBefore = startAt.pass === 'second' ? ahead >= 60 : ahead > 0;
   return { ...meetAt, day: addDays(startAt.day, isEveningBefore ? -1 : 0) };
 }
 
@@ -74,9 +81,11 @@ function readTimes(
   form: FormTimes,
   zone: string,
 ): { [Name in keyof ItemTimes]: ItemTimes[Name] | string } {
-  const lastThing: MomentChoice = { day: form.startAt.day, time: END_OF_DAY, pass: 'second' };
   return {
-    startAt: readMoment(timingOf(form) === 'unknown' ? lastThing : form.startAt, zone),
+    startAt:
+      timingOf(form) === 'unknown'
+        ? lastMinuteOf(form.startAt.day, zone)
+        : readMoment(form.startAt, zone),
     endAt: hasEnd(form) ? readMoment(endOf(form), zone) : null,
     meetAt: form.meetAt.time === '' ? null : readMoment(meetingOf(form), zone),
   };
@@ -96,7 +105,9 @@ function timeFaults(form: FormTimes, trip: Trip, before?: ItemTimes): Refusal[] 
     faultOf('startAt', (startAt) => checkDay(trip, 'startAt', startAt, before)),
     faultOf(
       'endAt',
-      (endAt) => checkDay(trip, 'endAt', endAt, before) ?? checkEnd(start ?? 0, endAt),
+      (endAt) =>
+        checkDay(trip, 'endAt', endAt, before) ??
+        (start === undefined ? undefined : checkEnd(start, endAt)),
     ),
     faultOf('meetAt', (meetAt) => (start === undefined ? undefined : checkMeeting(start, meetAt))),
   ]);

@@ -5,17 +5,23 @@ import { offlineCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
 import { daySchema } from '../time/day';
 import { formatDay } from '../time/words';
+import { dayAt } from '../time/zoned';
 import { tripOf } from '../trips/trip';
 import { itemsStartingOn, numbered, placeAt } from './order';
 import { MAX_ITEMS, restOfItsDay, titleOf } from './saving';
 
 // It moves one item and names only those that it follows, so two admins' moves both stand.
 const place = offlineCommand({
-  input: z.object({ itemId: recordIdSchema, afterIds: z.array(recordIdSchema).max(MAX_ITEMS) }),
+  input: z.object({
+    itemId: recordIdSchema,
+    afterIds: z.array(recordIdSchema).max(MAX_ITEMS),
+    /** The day that was reordered. It says nothing of an item that has since left that day. */
+    day: daySchema('Choose a day').optional(),
+  }),
   who: 'admin',
-  decide(records, { itemId, afterIds }) {
+  decide(records, { itemId, afterIds, day }) {
     const item = records.item[itemId];
-    if (!item) return {};
+    if (!item || (day && day !== dayAt(item.startAt, tripOf(records).timeZone))) return {};
     const others = restOfItsDay(item, records);
     const places = afterIds.map((id) => others.findIndex((other) => other.id === id) + 1);
     const { sortIndex, displaced } = placeAt(places.findLast(Boolean) ?? 0, item, others);

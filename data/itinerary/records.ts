@@ -12,6 +12,8 @@ export const timings = ['confirmed', 'pencilled', 'unknown'] as const;
 export type ItemType = (typeof itemTypes)[number];
 export type ItemState = (typeof itemStates)[number];
 
+export const timeNames = ['startAt', 'endAt', 'meetAt'] as const;
+
 export type ItemTimes = { startAt: Instant; endAt: Instant | null; meetAt: Instant | null };
 
 /** What people plan their day by, and so must hear about when it changes. */

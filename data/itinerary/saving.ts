@@ -41,7 +41,10 @@ export const newItem = (id: string, fields: ItemFields, updatedAt: Instant): Who
 });
 
 export const saveInPlace = (records: TripRecords, item: WholeItem): Changes =>
-  storing({ ...item, audience: currentAudience(item.audience, records.member) });
+  storing(
+    { ...item, audience: currentAudience(item.audience, records.member) },
+    records.supplier[item.id],
+  );
 
 /** For an item that is new or retimed. The rest of its day keeps its order. */
 export function saveByTime(records: TripRecords, item: WholeItem): Changes {

@@ -1,8 +1,10 @@
 import { minBy } from 'es-toolkit';
 
 import { type Key, opens } from '../frame/keys';
-import type { Table } from '../frame/records';
-import { type Instant, MINUTE } from '../time/instant';
+import type { Table, TripRecords } from '../frame/records';
+import { DAY, type Instant, MINUTE } from '../time/instant';
+import { isOver } from '../trips/status';
+import { findTrip } from '../trips/trip';
 import type { Arrangement, Item } from './records';
 
 /** How long an item with no end counts as being on. */
@@ -27,6 +29,15 @@ export const nextItem = (items: Table<Item>, now: Instant): Item | undefined =>
     Object.values(items).filter((item) => isScheduled(item) && item.startAt >= now),
     dueAt,
   );
+
+/** A finished trip still has its day for travelling home, and any items that its dates left behind. */
+export function hasMoreToCome(records: TripRecords, now: Instant): boolean {
+  const trip = findTrip(records);
+  if (!trip || trip.status === 'archived') return false;
+  return (
+    !isOver(trip, now - DAY) || Object.values(records.item).some(({ startAt }) => startAt > now)
+  );
+}
 
 /** A person's own itinerary. An admin holds other people's items too, and drafts. */
 export const ownItems = (items: Table<Item>, keys: Key[]): Item[] =>

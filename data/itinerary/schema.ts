@@ -1,12 +1,17 @@
 import { z } from 'zod';
 
-import { placeSchema } from '../map/place';
+import { type Place, placeSchema } from '../map/place';
 import { audienceSchema } from '../people/audience';
 import { optionalText, requiredText } from '../text/schemas';
 import { instantSchema } from '../time/instant';
 import { type ItemFields, itemStates, itemTypes, timings } from './records';
 
 export const MAX_NOTES_LENGTH = 2000;
+
+/** A form has one field for a pin, so the fault is not put down to its latitude or longitude. */
+const pinSchema = z
+  .custom<Place>((pin) => placeSchema.safeParse(pin).success, 'Put the pin on the map')
+  .pipe(placeSchema);
 
 export const arrangementSchema = z.object({
   startAt: instantSchema,
@@ -15,7 +20,7 @@ export const arrangementSchema = z.object({
   timing: z.enum(timings),
   state: z.enum(itemStates),
   venueName: optionalText(120),
-  place: placeSchema.nullable(),
+  place: pinSchema.nullable(),
   meetPoint: optionalText(120),
 });
 

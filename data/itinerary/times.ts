@@ -1,15 +1,22 @@
 import { type Refusal, refuse } from '../frame/refusal';
 import { addDays, type Day } from '../time/day';
-import { type ClockTime, HOUR, type Instant } from '../time/instant';
+import { DAY, HOUR, type Instant, MINUTE } from '../time/instant';
 import { formatDay } from '../time/words';
-import { dayAt } from '../time/zoned';
+import { dayAt, startOfDay } from '../time/zoned';
 import type { TripFields } from '../trips/records';
+import { MAX_TRIP_DAYS } from '../trips/schema';
 import type { ItemTimes } from './records';
 
-/** An item whose time is unknown is stored as starting now, which puts it last in its day. */
-export const END_OF_DAY: ClockTime = '23:59';
+export const MAX_PLANNABLE_DAYS = MAX_TRIP_DAYS + 2;
 
 const EARLIEST_MEETING = 12 * HOUR;
+
+/** The stored start of an item whose time is unknown. Some zones skip or repeat 23:59. */
+export const lastMinuteOf = (day: Day, zone: string): Instant =>
+  startOfDay(addDays(day, 1), zone) - MINUTE;
+
+export const hasClockTimes = ({ startAt, endAt, meetAt }: ItemTimes, zone: string): boolean =>
+  endAt !== null || meetAt !== null || startAt !== lastMinuteOf(dayAt(startAt, zone), zone);
 
 /** The trip's dates, and a day either side for travelling. */
 export const plannableDays = (trip: TripFields): { first: Day; last: Day } => ({
@@ -34,8 +41,14 @@ export function checkDay(
   return refuse(`Choose a day from ${formatDay(first)} to ${formatDay(last)}`, field);
 }
 
-export const checkEnd = (startAt: Instant, endAt: Instant | null): Refusal | undefined =>
-  endAt !== null && endAt <= startAt ? refuse('It must end after it starts', 'endAt') : undefined;
+export function checkEnd(startAt: Instant, endAt: Instant | null): Refusal | undefined {
+  if (endAt === null) return undefined;
+  if (endAt <= startAt) return refuse('It must end after it starts', 'endAt');
+  // The dates do not bound an item that they have left behind, and a stay has a row for each night.
+  return endAt - startAt > MAX_PLANNABLE_DAYS * DAY
+    ? refuse(`It can last at most ${MAX_PLANNABLE_DAYS} days`, 'endAt')
+    : undefined;
+}
 
 export const checkMeeting = (startAt: Instant, meetAt: Instant | null): Refusal | undefined =>
   meetAt !== null && (meetAt > startAt || meetAt < startAt - EARLIEST_MEETING)

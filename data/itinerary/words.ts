@@ -6,7 +6,7 @@ import { dotted } from '../text/join';
 import { countOf } from '../text/plural';
 import { daysBetween } from '../time/day';
 import type { Instant } from '../time/instant';
-import { formatDuration, formatMoment } from '../time/words';
+import { formatDay, formatDuration, formatMoment } from '../time/words';
 import { clockAt, dayAt, wallTimeAt } from '../time/zoned';
 import { tripOf } from '../trips/trip';
 import type { Arrangement, ItemFields, ItemState, ItemType, SharedFields } from './records';
@@ -31,7 +31,11 @@ export function describeItemFields(
   fields: Partial<ItemFields>,
   records: TripRecords,
 ): Description['typed'] {
-  const moment = (instant: Instant): string => formatMoment(instant, tripOf(records).timeZone);
+  const { timeZone } = tripOf(records);
+  const moment = (instant: Instant): string =>
+    fields.timing === 'unknown'
+      ? formatDay(dayAt(instant, timeZone))
+      : formatMoment(instant, timeZone);
   return typedLines<ItemFields>(fields, {
     title: ['Title'],
     type: ['Type', (type) => itemTypeNames[type]],

@@ -1,6 +1,6 @@
 import type { Day } from './day';
 import type { ClockTime, Instant } from './instant';
-import { clockAt, firstInstantAt, instantsAt, wallTimeAt } from './zoned';
+import { clockAt, firstInstantAt, instantsAt, type WallTime, wallTimeAt } from './zoned';
 
 /** A moment as a form holds it. `pass` says which is meant when the clocks show that time twice. */
 export type MomentChoice = { day: Day; time: ClockTime | ''; pass: 'first' | 'second' | null };
@@ -15,7 +15,7 @@ export function clockChangeAt({ day, time }: MomentChoice, zone: string): ClockC
   return { kind: 'skipped', instead: clockAt(firstInstantAt({ day, time }, zone), zone) };
 }
 
-export function momentChoiceAt(instant: Instant, zone: string): MomentChoice {
+export function momentChoiceAt(instant: Instant, zone: string): MomentChoice & WallTime {
   const wall = wallTimeAt(instant, zone);
   const [, second] = instantsAt(wall, zone);
   if (second === undefined) return { ...wall, pass: null };

@@ -1,10 +1,11 @@
+import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
 import { offlineCommand } from '../frame/command';
 import { mergeEdit } from '../frame/edit';
 import { mergeChanges } from '../frame/records';
 import { refusalFor } from '../frame/refusal';
-import { overruledNotices } from '../updates/overruled';
+import { blameFor, overruledNotices } from '../updates/overruled';
 import type { TripFields } from './records';
 import { itemFates, rescheduled } from './rescheduling';
 import { someTripFieldsSchema, tripFieldsSchema } from './schema';
@@ -21,14 +22,21 @@ export const editTrip = offlineCommand({
   who: 'admin',
   decide(records, { items: fate, ...asked }, context) {
     const trip = tripOf(records);
-    const merged = mergeEdit<TripFields>(trip, asked, { at: context.madeAt, by: context.actor.id });
+    const mark = { at: context.madeAt, by: context.actor.id };
+    const merged = mergeEdit<TripFields>(trip, asked, mark, ['startDate', 'endDate']);
     const edited = { ...trip, ...merged.values, edits: merged.edits };
     const { error } = tripFieldsSchema.safeParse(edited);
-    if (error) return refusalFor(error);
+    if (error) return blameFor(refusalFor(error), merged);
 
-    const moved = rescheduled(records.item, trip, edited, fate).filter(
-      (item) => item !== records.item[item.id],
-    );
+    // Marked as an edit of each item, so that a time typed for the old dates meets it as a conflict.
+    const marks = { startAt: mark, endAt: mark, meetAt: mark };
+    const moved = rescheduled(records.item, trip, edited, fate)
+      .map((item) =>
+        item.startAt === records.item[item.id]?.startAt
+          ? item
+          : { ...item, edits: { ...item.edits, ...marks } },
+      )
+      .filter((item) => !isEqual(item, records.item[item.id]));
     return mergeChanges(
       { put: [{ ...edited, status: statusByClock(edited, context.now) }, ...moved] },
       overruledNotices(records, TRIP_REF, merged, context),

@@ -1,6 +1,6 @@
 import type { Table } from '../frame/records';
 import { shifted } from '../itinerary/moving';
-import type { Item } from '../itinerary/records';
+import type { Arrangement, Item } from '../itinerary/records';
 import { daysBetween } from '../time/day';
 import { DAY } from '../time/instant';
 import type { TripFields } from './records';
@@ -27,10 +27,14 @@ export function rescheduled(
   const shift = { days, fromZone: before.timeZone, toZone: after.timeZone };
   if (days === 0 && before.timeZone === after.timeZone) return Object.values(items);
 
-  return Object.values(items).map((item) =>
-    // An item with no time has no moment to keep, only its day.
-    fate === 'move' || item.timing === 'unknown'
-      ? { ...item, ...shifted(item, shift), sortIndex: item.sortIndex + days * DAY, change: null }
-      : item,
-  );
+  // An item with no time has no moment to keep, only its day.
+  const follow = <A extends Arrangement>(old: A): A =>
+    fate === 'move' || old.timing === 'unknown' ? { ...old, ...shifted(old, shift) } : old;
+
+  return Object.values(items).map((item) => ({
+    ...follow(item),
+    sortIndex: item.sortIndex + days * DAY,
+    // Its own news, such as a cancellation, is still to be told.
+    change: item.change && { ...item.change, was: follow(item.change.was) },
+  }));
 }

@@ -3,9 +3,14 @@ import { omitBy } from 'es-toolkit';
 import type { Context } from '../frame/command';
 import type { Loss } from '../frame/edit';
 import { applyChanges, type Changes, type TripRecords } from '../frame/records';
+import { type Refusal, refuse } from '../frame/refusal';
 import type { EditedFields, Subject } from './records';
 
 export const OVERRULED = 'Updated by someone else';
+
+/** What was sound when typed may make no sense beside someone else's edit of the same fields. */
+export const blameFor = (fault: Refusal, { losses }: { losses: unknown[] }): Refusal =>
+  losses.length > 0 ? refuse(OVERRULED) : fault;
 
 /** Tells whoever lost a conflict, and keeps what they typed. Losses that land together share one. */
 export function overruledNotices(

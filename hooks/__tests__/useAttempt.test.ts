@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { fieldsOf } from '@/data/itinerary/fields';
 import { queueCommand } from '@/store/outbox/queueCommand';
 import { answerHeadcount, askServer } from '@/store/tripRequests';
 import { renderOn } from '@/test/support/renderOn';
@@ -42,7 +43,8 @@ test('a double tap adds one item, though the first is saved before the second co
   await tap({ ...RACE, title: 'Dinner' });
   await world.pass(150);
   await tap({ ...RACE, title: 'Dinner' });
-  expect(Object.values(niamh.shown(trip).item)).toMatchObject([RACE, { title: 'Dinner' }]);
+  const added = Object.values(niamh.shown(trip).item).map((item) => fieldsOf(item));
+  expect(added).toMatchObject([RACE, { title: 'Dinner' }]);
   expect(onDone).toHaveBeenCalledTimes(1);
 });
 

@@ -31,7 +31,7 @@ export function memoryLedger() {
     async lookUp(tripId, operationIds) {
       const { commits, receipts } = ledger.trip(tripId);
       const found = [...receipts].filter(([id]) => operationIds.includes(id));
-      return { seq: commits.length, receipts: new Map(found) };
+      return { seq: commits.length, createdAt: commits[0]?.at, receipts: new Map(found) };
     },
 
     documentsAfter: async (tripId, cursor) =>
@@ -58,6 +58,7 @@ export function memoryLedger() {
         ledger.tripIdsByCode.set(code, tripId);
         return code;
       },
+      eraseTrip: async () => void ledger.trip.cache.delete(tripId),
       answers: async (headcountId) => [...ledger.trip(tripId).answersTo(headcountId).values()],
     }),
   };

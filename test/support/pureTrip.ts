@@ -7,6 +7,7 @@ import { accessBetween, documentsBetween } from '@/data/frame/settle';
 import { keysOf } from '@/data/people/access';
 import { inviteOf } from '@/data/trips/trip';
 
+import { itemEdit, tripEdit } from './edits';
 import { MONACO, newId, PLANNING_TIME, profileNamed, RACE, userNamed } from './samples';
 
 export const personNamed = (name) => ({ ...userNamed(name), ...profileNamed(name) });
@@ -52,6 +53,10 @@ export function pureTrip(fields = {}) {
     },
 
     addItem: (item) => trip.run(trip.owner, 'item.add', { ...RACE, ...item }).id,
+    editItem: (itemId, changes) =>
+      trip.run(trip.owner, 'item.edit', itemEdit(copy.records, itemId, changes)),
+    editTrip: (changes, items) =>
+      trip.run(trip.owner, 'trip.edit', tripEdit(copy.records, changes, items)),
 
     /** Those of the records or documents that the rules would let a member read. */
     readableBy: ({ id }, stamped) =>

@@ -7,6 +7,9 @@ export const newId = () => operationIdFrom(randomUUID());
 
 export const at = Date.parse;
 
+/** A time on Monaco's clocks in the month of the sample trip. */
+export const june = (date, time) => at(`2027-06-${String(date).padStart(2, '0')}T${time}+02:00`);
+
 /** Two weeks before the sample trip. */
 export const PLANNING_TIME = at('2027-05-20T09:00Z');
 
@@ -27,6 +30,12 @@ export const RACE = {
   type: 'event',
   startAt: at('2027-06-06T13:00Z'),
   notes: 'Gate A',
+};
+
+export const SUPPLIER = {
+  supplierName: 'Riviera Coaches',
+  bookingReference: 'RC-4471',
+  supplierPhone: '+33612345678',
 };
 
 export const userNamed = (name) => ({

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { editBetween } from '@/data/frame/edit';
-import { fieldsOf } from '@/data/itinerary/fields';
 import { queueCommand } from '@/store/outbox/queueCommand';
 import { startPhone } from '@/store/startPhone';
 import { createPhone } from '@/store/store';
 import { askServer } from '@/store/tripRequests';
 import { selectRecords } from '@/store/tripView';
 
+import { itemEdit, tripEdit } from './edits';
 import { lineTo } from './line';
 import { memoryBackend } from './memoryBackend';
 import { memoryDisk } from './memoryDisk';
@@ -69,11 +68,10 @@ export function testPhone(server, user) {
       await phone.queue(tripId, 'item.add', { ...RACE, ...fields });
       return Object.keys(phone.shown(tripId).item).findLast((id) => !before[id]);
     },
-    editItem(tripId, itemId, changes) {
-      const before = fieldsOf(phone.shown(tripId).item[itemId]);
-      const edit = editBetween(before, { ...before, ...changes });
-      return phone.queue(tripId, 'item.edit', { itemId, ...edit });
-    },
+    editItem: (tripId, itemId, changes) =>
+      phone.queue(tripId, 'item.edit', itemEdit(phone.shown(tripId), itemId, changes)),
+    editTrip: (tripId, changes, items) =>
+      phone.queue(tripId, 'trip.edit', tripEdit(phone.shown(tripId), changes, items)),
   };
 
   launch();

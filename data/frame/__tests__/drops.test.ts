@@ -41,7 +41,10 @@ test('a drop reaches only those who could read the record', () => {
 
 test.each([
   ['shown again', () => [showTo(mira.key), showTo('all')]],
-  ['restored', () => [commit('item.delete'), commit('item.restore', { fields: RACE })]],
+  [
+    'restored',
+    () => [commit('item.delete'), commit('item.restore', { fields: RACE, sortIndex: 0 })],
+  ],
 ])('an old drop does not remove a record that was since %s', (_, makeCommits) => {
   const [gone, back] = makeCommits();
   expect(holders([...back, ...gone])).toEqual(['niamh', 'mira', 'tom']);

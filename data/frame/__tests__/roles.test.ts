@@ -19,20 +19,32 @@ trip.run(trip.owner, 'member.remove', { memberId: senders.removed.id });
 
 const id = newId();
 const ADMINS = ['owner', 'coadmin'];
+const OWNER = ['owner'];
 const NO_PHONE = [];
 
 const RIGHTS = [
   ['trip.create', Object.keys(senders), MONACO],
   ['trip.advance', NO_PHONE, {}],
+  ['trip.edit', ADMINS, { from: {}, to: {}, items: 'keep' }],
+  ['trip.archive', OWNER, {}],
+  ['trip.restore', OWNER, {}],
+  ['trip.handOver', OWNER, { memberId: id }],
+  ['trip.delete', OWNER, {}],
+  ['trip.erase', NO_PHONE, {}],
   ['invite.renew', ADMINS, {}],
   ['member.join', NO_PHONE, { code: 'ABC234' }],
   ['member.carryProfile', NO_PHONE, {}],
   ['member.setRole', ADMINS, { memberId: id, role: 'coadmin' }],
   ['member.remove', ADMINS, { memberId: id }],
+  ['member.leave', [...ADMINS, 'traveller'], {}],
   ['item.add', ADMINS, RACE],
   ['item.edit', ADMINS, { itemId: id, from: {}, to: {} }],
   ['item.delete', ADMINS, { itemId: id }],
-  ['item.restore', ADMINS, { itemId: id, fields: RACE }],
+  ['item.restore', ADMINS, { itemId: id, fields: RACE, sortIndex: 0 }],
+  ['item.repeat', ADMINS, { itemId: id, days: ['2027-06-04'], pass: null }],
+  ['item.place', ADMINS, { itemId: id, afterIds: [], day: '2027-06-04' }],
+  ['item.sortDay', ADMINS, { day: '2027-06-04' }],
+  ['item.tell', ADMINS, { itemId: id }],
   ['announcement.post', ADMINS, { body: 'Coach at 9', urgent: false }],
   ['headcount.open', ADMINS, { label: 'Coach' }],
   ['headcount.close', ADMINS, { headcountId: id }],
@@ -48,9 +60,38 @@ test.each(RIGHTS)('%s may be sent by %j', (name, allowed, input) => {
   expect(Object.keys(pickBy(senders, maySend))).toEqual(allowed);
 });
 
-test('only edits to the itinerary wait offline', () => {
+test('an archived trip refuses all but the commands on who holds it, and on their own details', () => {
+  const archived = pureTrip();
+  archived.run(archived.owner, 'trip.archive', {});
+  const sender = { uid: archived.owner.uid, isServer: true };
+  const taken = RIGHTS.filter(
+    ([name, , input]) =>
+      admit(archived.records, { id, name, input }, sender).refusal !== 'This trip is archived',
+  );
+  expect(taken.map(([name]) => name)).toEqual([
+    'trip.archive',
+    'trip.restore',
+    'trip.handOver',
+    'trip.delete',
+    'trip.erase',
+    'member.carryProfile',
+    'member.leave',
+    'headcount.storeResult',
+  ]);
+});
+
+test('only edits to the trip and its itinerary wait offline', () => {
   const offline = Object.keys(pickBy(commands, ({ waitsOffline }) => waitsOffline));
-  expect(offline).toEqual(['item.add', 'item.edit', 'item.delete', 'item.restore']);
+  expect(offline).toEqual([
+    'trip.edit',
+    'item.add',
+    'item.edit',
+    'item.repeat',
+    'item.delete',
+    'item.restore',
+    'item.place',
+    'item.sortDay',
+  ]);
 });
 
 test.each(['item.launch', 'constructor'])('%s is no command', (name) => {
