@@ -20,7 +20,8 @@ export function useOpenTrip(tripId: string): OpenTrip | undefined {
     const [trip, self] = records && ownId ? [findTrip(records), records.member[ownId]] : [];
     if (!records || !trip || !self) return undefined;
 
-    const viewed = viewedId && isAdmin(self.role) ? records.member[viewedId] : undefined;
+    const chosen = viewedId && isAdmin(self.role) ? records.member[viewedId] : undefined;
+    const viewed = chosen?.role === 'traveller' ? chosen : undefined;
     const amAdmin = !viewed && isAdmin(self.role);
     return {
       tripId,

@@ -1,5 +1,6 @@
 import { ADMINS, EVERYONE, type Key, memberKey } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
+import type { TripStatus } from '../trips/records';
 import { isEnd } from '../trips/status';
 import { isAdmin } from './members';
 import type { Member, Role } from './records';
@@ -10,8 +11,8 @@ export type Access = {
   role: Role;
   keys: Key[];
   sharesLocation: boolean;
-  /** Phones do not listen to a trip that is over, so this is how they hear that it is back. */
-  isTripOver: boolean;
+  /** Phones do not listen to a trip that is over, so they hear by this that it is archived or back. */
+  tripEnd: TripStatus | null;
 };
 
 export const keysOf = ({ id, role }: Member): Key[] =>
@@ -19,7 +20,7 @@ export const keysOf = ({ id, role }: Member): Key[] =>
 
 export function accessByUser(records: TripRecords): Map<string, Access> {
   const byUser = new Map<string, Access>();
-  const isTripOver = Object.values(records.trip).some(({ status }) => isEnd(status));
+  const tripEnd = Object.values(records.trip).find(({ status }) => isEnd(status))?.status ?? null;
   for (const member of Object.values(records.member)) {
     if (member.uid === null || member.rsvp !== 'joined') continue;
     byUser.set(member.uid, {
@@ -27,7 +28,7 @@ export function accessByUser(records: TripRecords): Map<string, Access> {
       role: member.role,
       keys: keysOf(member),
       sharesLocation: member.shareLocation,
-      isTripOver,
+      tripEnd,
     });
   }
   return byUser;

@@ -31,6 +31,8 @@ const join = serverCommand({
 const carryProfile = serverCommand({
   input: z.object({}),
   who: 'server',
+  // Or else a restored trip would hold an emergency contact that has since changed.
+  worksWhenArchived: true,
   gather: (outside) => outside.caller(),
   decide: (records, _input, { actor, facts: person }) =>
     actor && person ? { put: withProfile(records, actor, person) } : {},

@@ -22,18 +22,21 @@ const replaceAll: SetReminders = async (reminders) => {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
-  for (const [identifier, { at, title, body }] of Object.entries(wanted)) {
-    if (inPlace.includes(identifier)) continue;
-    await Notifications.scheduleNotificationAsync({
-      identifier,
-      content: { title, body, sound: true },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: at,
-        channelId: CHANNEL,
-      },
-    });
-  }
+  const missing = Object.entries(wanted).filter(([identifier]) => !inPlace.includes(identifier));
+  // All at once, so that one which the phone turns down holds up no other.
+  await Promise.all(
+    missing.map(([identifier, { at, title, body }]) =>
+      Notifications.scheduleNotificationAsync({
+        identifier,
+        content: { title, body, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: at,
+          channelId: CHANNEL,
+        },
+      }),
+    ),
+  );
 };
 
 const inTurn = createQueue();

@@ -58,3 +58,22 @@ test('joining again with a new code brings the trip back and ends the notice', a
   expect(mira.state.session.account.departures).toEqual([]);
   expect(Object.values(mira.shown(trip).item)).toMatchObject([{ title: 'Race', dressCode: '' }]);
 });
+
+test('a deleted trip leaves every phone, including one that was offline', async () => {
+  const { niamh, mira, tom, trip } = await world.party();
+  tom.line.set({ offline: true });
+  await niamh.ask(trip, 'trip.delete', {});
+  tom.line.set({ offline: false });
+  await world.pass();
+  for (const phone of [niamh, mira, tom]) {
+    expect([phone.state.trips, phone.disk.namesWith(trip)]).toEqual([{}, []]);
+  }
+});
+
+test('leaving takes the trip off that person’s phone, and them off everyone else’s', async () => {
+  const { mira, tom, trip } = await world.party();
+  await tom.ask(trip, 'member.leave', {});
+  await world.pass();
+  expect([tom.state.trips, tom.disk.namesWith(trip)]).toEqual([{}, []]);
+  expect(mira.disk.holds(tom.email)).toBe(false);
+});

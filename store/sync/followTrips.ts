@@ -1,5 +1,4 @@
-import { isOver } from '@/data/trips/status';
-import { findTrip } from '@/data/trips/trip';
+import { hasMoreToCome } from '@/data/itinerary/schedule';
 
 import type { HeldTrip } from '../state';
 import type { Phone } from '../store';
@@ -14,8 +13,7 @@ export function followTrips(phone: Phone, uid: string, sessionSignal: AbortSigna
   function needsListener(tripId: string, { copy }: HeldTrip): boolean {
     const { sync, outbox } = store.getState();
     if (sync.openedTrips[tripId] || outbox.some((entry) => entry.tripId === tripId)) return true;
-    const trip = findTrip(copy.records);
-    return trip !== undefined && !isOver(trip, now());
+    return hasMoreToCome(copy.records, now());
   }
 
   function stop(tripId: string): void {
@@ -28,9 +26,9 @@ export function followTrips(phone: Phone, uid: string, sessionSignal: AbortSigna
     for (const tripId of running.keys()) if (!trips[tripId]) stop(tripId);
 
     for (const [tripId, held] of Object.entries(trips)) {
-      const { keys, isTripOver } = held.access;
+      const { keys, tripEnd } = held.access;
       const listens = needsListener(tripId, held);
-      const plan = JSON.stringify(listens ? { keys } : { keys, isTripOver });
+      const plan = JSON.stringify(listens ? { keys } : { keys, tripEnd });
       if (running.get(tripId)?.plan === plan) continue;
 
       stop(tripId);

@@ -1,0 +1,28 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { shareFile } from '../sharing';
+
+// Files go to the file system in memory that expo-file-system ships for tests.
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const share = (text) => shareFile({ name: 'itinerary.ics', mimeType: 'text/calendar', text });
+
+test('the share sheet gets a file of that name and type, with only the latest text', async () => {
+  const shared = [];
+  jest.mocked(shareAsync).mockImplementation(async (uri, { mimeType }) => {
+    const file = new File(uri);
+    shared.push([file.name, mimeType, await file.text()]);
+  });
+  await share('Dîner at the Café de Paris');
+  await share('Race');
+  expect(shared).toEqual([
+    ['itinerary.ics', 'text/calendar', 'Dîner at the Café de Paris'],
+    ['itinerary.ics', 'text/calendar', 'Race'],
+  ]);
+});
+
+test('a failure to share reaches the caller', async () => {
+  jest.mocked(shareAsync).mockRejectedValue(new Error('No app can take this file'));
+  await expect(share('Race')).rejects.toThrow('No app can take this file');
+});
