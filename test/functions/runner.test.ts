@@ -85,7 +85,7 @@ test('malformed input is refused, and changes nothing', async () => {
     ['item.add', { ...RACE, startAt: '15:00' }],
     ['item.add', { ...RACE, audience: [['all']] }],
     ['item.delete', { itemId: '../trip' }],
-    ['item.restore', { itemId: '__proto__', fields: RACE }],
+    ['item.restore', { itemId: '__proto__', fields: RACE, sortIndex: 0 }],
     ['toString', {}],
   ]) {
     expect((await trip.send(name, input)).status).toBe('refused');

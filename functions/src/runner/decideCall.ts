@@ -89,8 +89,9 @@ export async function decideCall(operations: Operation[], setting: Setting): Pro
       ? { status: 'refused', ...refusal }
       : { status: 'done', visibleAt: seen?.seq ?? 0 };
     outcomes.push(verdict);
-    // An outsider who is refused leaves nothing behind in the trip.
-    if (uid !== undefined && !first && (member || !refusal)) receipts.set(id, { uid, verdict });
+    // An outsider who changes nothing leaves nothing behind, as the trip may have been erased.
+    const isKept = member || (change && !refusal);
+    if (uid !== undefined && !first && isKept) receipts.set(id, { uid, verdict });
   }
   return { outcomes, receipts, change };
 }

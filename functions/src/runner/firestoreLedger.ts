@@ -1,4 +1,4 @@
-import { type Firestore, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import type { RecordDocument } from '@/data/frame/copy';
@@ -13,7 +13,7 @@ import { outsideOf } from './outside';
 
 export const TRIPS = 'trips';
 
-type Head = { seq: number; dueAt: Instant | null };
+type Head = { seq: number; createdAt: Instant; dueAt: Instant | null };
 
 // The SDK's own checks throw errors that have no status.
 const isFaultOfTheData = (error: unknown): boolean =>
@@ -26,8 +26,8 @@ function addChange(db: Firestore, batch: WriteBatch, tripId: string, change: Cha
 
   // Only one call can create this entry, which orders commits without a transaction.
   batch.create(trip.collection('log').doc(String(seq)), { seq, at, operations: change.log });
-  if (seq === 1) batch.create(trip, { seq, dueAt } satisfies Head);
-  else batch.update(trip, { seq, dueAt } satisfies Head);
+  if (seq === 1) batch.create(trip, { seq, createdAt: at, dueAt } satisfies Head);
+  else batch.update(trip, { seq, dueAt } satisfies Partial<Head>);
 
   for (const document of change.documents) batch.set(records.doc(documentName(document)), document);
   for (const name of change.deleted) batch.delete(records.doc(name));
@@ -50,8 +50,10 @@ export function firestoreLedger(services: Pick<Services, 'db' | 'now'>): Ledger 
         ...operationIds.map((id) => db.doc(receiptPath(tripId, id))),
       );
       const found = receipts.filter(({ exists }) => exists);
+      const { seq = 0, createdAt }: Partial<Head> = head?.data() ?? {};
       return {
-        seq: (head?.data() as Head | undefined)?.seq ?? 0,
+        seq,
+        createdAt,
         receipts: new Map(found.map((receipt) => [receipt.id, receipt.data() as Receipt])),
       };
     },
@@ -65,6 +67,8 @@ export function firestoreLedger(services: Pick<Services, 'db' | 'now'>): Ledger 
       try {
         const batch = db.batch();
         if (change) addChange(db, batch, tripId, change);
+        // Fails if the trip has just been erased, so that no receipt outlives it.
+        else batch.update(db.doc(paths.trip(tripId)), { seq: FieldValue.increment(0) });
         for (const [id, receipt] of receipts) {
           batch.create(db.doc(receiptPath(tripId, id)), receipt);
         }

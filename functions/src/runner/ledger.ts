@@ -30,7 +30,7 @@ export interface Ledger {
   lookUp(
     tripId: string,
     operationIds: string[],
-  ): Promise<{ seq: number; receipts: Map<string, Receipt> }>;
+  ): Promise<{ seq: number; createdAt?: Instant; receipts: Map<string, Receipt> }>;
 
   documentsAfter(tripId: string, cursor: number): Promise<RecordDocument[]>;
 

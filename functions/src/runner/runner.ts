@@ -10,8 +10,10 @@ import { catchUp, type Copy, emptyCopy } from '@/data/frame/copy';
 import { operationIdFrom } from '@/data/frame/ids';
 import type { CommandCall, Operation, Outcome, Verdict } from '@/data/frame/protocol';
 import { createQueue, type Queue } from '@/data/frame/queue';
+import { noRecords } from '@/data/frame/records';
 import { timedWork } from '@/data/frame/timedWork';
 import type { Clock } from '@/data/time/instant';
+import { findTrip } from '@/data/trips/trip';
 
 import { decideCall } from './decideCall';
 import type { Ledger, Receipt } from './ledger';
@@ -48,10 +50,16 @@ export function createRunner(ledger: Ledger, now: Clock): Runner {
     trip: WarmTrip,
     operationIds: string[],
   ): Promise<Map<string, Receipt>> {
-    const { seq, receipts } = await ledger.lookUp(tripId, operationIds);
-    if (seq < trip.copy.cursor) trip.copy = emptyCopy;
+    const { seq, createdAt, receipts } = await ledger.lookUp(tripId, operationIds);
+    // An erased trip's id can come back, when its creation is sent once more.
+    const isSameTrip = createdAt === findTrip(trip.copy.records)?.createdAt;
+    if (!isSameTrip || seq < trip.copy.cursor) trip.copy = emptyCopy;
     if (seq > trip.copy.cursor) {
       trip.copy = catchUp(trip.copy, await ledger.documentsAfter(tripId, trip.copy.cursor));
+    }
+    // Erasing may already have taken the drops which say that everything else has gone.
+    if (findTrip(trip.copy.records)?.deletedAt) {
+      trip.copy = { ...trip.copy, records: { ...noRecords, trip: trip.copy.records.trip } };
     }
     return receipts;
   }
