@@ -1,16 +1,26 @@
 import { ADMINS, EVERYONE, type Key, memberKey } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
+import type { TripStatus } from '../trips/records';
+import { isEnd } from '../trips/status';
 import { isAdmin } from './members';
 import type { Member, Role } from './records';
 
 /** A user's way into one trip. The rules trust it, so only the server writes it. */
-export type Access = { memberId: string; role: Role; keys: Key[]; sharesLocation: boolean };
+export type Access = {
+  memberId: string;
+  role: Role;
+  keys: Key[];
+  sharesLocation: boolean;
+  /** Phones do not listen to a trip that is over, so they hear by this that it is archived or back. */
+  tripEnd: TripStatus | null;
+};
 
 export const keysOf = ({ id, role }: Member): Key[] =>
   isAdmin(role) ? [EVERYONE, memberKey(id), ADMINS] : [EVERYONE, memberKey(id)];
 
 export function accessByUser(records: TripRecords): Map<string, Access> {
   const byUser = new Map<string, Access>();
+  const tripEnd = Object.values(records.trip).find(({ status }) => isEnd(status))?.status ?? null;
   for (const member of Object.values(records.member)) {
     if (member.uid === null || member.rsvp !== 'joined') continue;
     byUser.set(member.uid, {
@@ -18,6 +28,7 @@ export function accessByUser(records: TripRecords): Map<string, Access> {
       role: member.role,
       keys: keysOf(member),
       sharesLocation: member.shareLocation,
+      tripEnd,
     });
   }
   return byUser;

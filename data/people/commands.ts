@@ -31,6 +31,8 @@ const join = serverCommand({
 const carryProfile = serverCommand({
   input: z.object({}),
   who: 'server',
+  // Or else a restored trip would hold an emergency contact that has since changed.
+  worksWhenArchived: true,
   gather: (outside) => outside.caller(),
   decide: (records, _input, { actor, facts: person }) =>
     actor && person ? { put: withProfile(records, actor, person) } : {},
@@ -69,9 +71,20 @@ const remove = serverCommand({
   },
 });
 
+const leave = serverCommand({
+  input: z.object({}),
+  who: 'member',
+  worksWhenArchived: true,
+  decide: (records, _input, { actor }) =>
+    actor.role === 'owner'
+      ? refuse('Transfer ownership before you leave')
+      : withoutMember(records, actor.id),
+});
+
 export const peopleCommands = {
   'member.join': join,
   'member.carryProfile': carryProfile,
   'member.setRole': setRole,
   'member.remove': remove,
+  'member.leave': leave,
 };
