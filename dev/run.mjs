@@ -12,6 +12,7 @@ const stale = Object.entries(packagesIn('package-lock.json')).some(
 );
 
 if (stale) {
+  console.error('Installing the packages, which takes a minute or two…');
   // `npm ci` would empty node_modules under a stack that is still running.
   const install = existsSync('node_modules') ? ['install', '--no-save'] : ['ci'];
   execFileSync(

@@ -10,7 +10,7 @@ import { useAppDispatch } from './useStore';
 /** A save to the outbox is over before the second tap of a pair comes down. */
 const DOUBLE_TAP_MS = 500;
 
-export type Problem = { message: string; field?: string };
+export type Problem = { message: string; field?: string; isRefusal?: true };
 
 export type Send<Input, Result> = (input: Input, operationId: string) => Thunk<Promise<Result>>;
 
@@ -35,7 +35,7 @@ type Try<Input> = {
 
 export const problemOf = (error: unknown): Problem =>
   error instanceof Refused
-    ? { message: error.message, field: error.field }
+    ? { message: error.message, field: error.field, isRefusal: true }
     : { message: 'This needs a connection. Check your signal and try again.' };
 
 /** Sends something once, however often it is tapped or tried again after a lost reply. */

@@ -4,7 +4,7 @@ import type { ArtName } from './drawings';
 
 export const sportArt: Record<Sport, ArtName> = {
   football: 'pitch',
-  rugby: 'pitch',
+  rugby: 'track',
   motor: 'circuit',
   tennis: 'court',
   golf: 'green',

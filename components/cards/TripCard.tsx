@@ -6,36 +6,37 @@ import { formatDay } from '@/data/time/words';
 import type { TripSummary } from '@/data/trips/summary';
 import { space } from '@/theme';
 
-import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { StateTag } from '../ui/StateTag';
 import { TimeTile } from '../ui/TimeTile';
+import { Words } from '../ui/Words';
 
 type Props = { summary: TripSummary; onPress: () => void };
 
 export function TripCard({ summary, onPress }: Props): ReactElement {
   const { trip, progress, dates, role, unread } = summary;
   return (
-    <Panel rows onPress={onPress}>
-      <ListRow
-        leading={
-          <TimeTile
-            top={formatDay(trip.startDate, 'date')}
-            bottom={formatDay(trip.startDate, 'month')}
-          />
-        }
-        title={trip.name}
-        detail={dotted(trip.eventName, dates, role)}
-        status={
-          <View style={styles.tags}>
-            <StateTag label={progress} />
-            {unread > 0 && <StateTag label={`${unread} unread`} tone="lime" />}
-          </View>
-        }
-        hairline={false}
+    <Panel onPress={onPress} style={styles.card}>
+      <TimeTile
+        top={formatDay(trip.startDate, 'date')}
+        bottom={formatDay(trip.startDate, 'month')}
       />
+      <View style={styles.words}>
+        <Words variant="rowTitle" numberOfLines={3}>
+          {trip.name}
+        </Words>
+        <Words variant="quiet">{dotted(trip.eventName, dates, role)}</Words>
+        <View style={styles.tags}>
+          <StateTag label={progress} />
+          {unread > 0 && <StateTag label={`${unread} unread`} tone="lime" />}
+        </View>
+      </View>
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ tags: { alignItems: 'flex-end', gap: space.xs } });
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  words: { flex: 1, gap: 2 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: space.xs },
+});

@@ -43,7 +43,10 @@ export function CodeField({
   const activeBox = focused ? Math.min(value.length, length - 1) : undefined;
 
   function accept(text: string): void {
-    const typed = text.toUpperCase().replace(unwanted, '');
+    // Chat and mail apps copy a whole message, in which the code stands as a word of its own.
+    const added = text.startsWith(value) ? text.slice(value.length) : text;
+    const standalone = added.match(new RegExp(`\\b[A-Z\\d]{${length}}\\b`, 'g'))?.at(-1);
+    const typed = (standalone ?? text).toUpperCase().replace(unwanted, '');
     // The caret is unseen, so a whole code pasted after an earlier try replaces it.
     const followsOldCode = typed.startsWith(value) && typed.length === value.length + length;
     const code = followsOldCode ? typed.slice(-length) : typed.slice(0, length);

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
@@ -18,6 +18,9 @@ type Props<Row> = Pick<FlashListProps<Row>, 'scrollEnabled' | 'onScroll'> & {
 
 // Left on, a row added at the top would arrive out of sight.
 const SHOW_NEW_ROWS = { disabled: true };
+
+// A browser would count as a drag the scroll that a shrinking list makes by itself.
+const DISMISSING = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 /** A page's body that draws only the rows in view, so 500 cost what 50 do. */
 export function LongList<Row>({
@@ -44,6 +47,7 @@ export function LongList<Row>({
       }
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      keyboardDismissMode={DISMISSING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

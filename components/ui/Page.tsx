@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { space, Surface, themedStyles, usePalette } from '@/theme';
@@ -13,6 +13,8 @@ type Props = {
   header?: ReactNode;
   /** Lets a tall header scroll away, so that a form keeps room above the keyboard. */
   headerScrolls?: boolean;
+  /** What lies behind the status bar once the header has scrolled from there. */
+  statusBarSurface?: 'page' | 'band';
   /** Stays in view between the header and the body, as a SegmentBar should. */
   pinned?: ReactNode;
   /** Turn off for a body that is its own list. It then fills the page, with no gutters. */
@@ -30,18 +32,25 @@ export function Page({
   scroll = true,
   footer,
   surface = 'page',
+  statusBarSurface = surface,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
   const { isDark } = usePalette(surface);
+  const [isScrolled, setScrolled] = useState(false);
+  // A list's search needs all the room above the keyboard, so its footer stays down.
+  const Frame = scroll ? KeyboardClear : View;
   return (
     <Surface name={surface} style={styles.fill}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <KeyboardClear>
+      <Frame style={styles.fill}>
         {!(scroll && headerScrolls) && header}
         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         {scroll ? (
-          <RevealingScroll bounces={!headerScrolls}>
+          <RevealingScroll
+            bounces={!headerScrolls}
+            onScrolled={headerScrolls ? setScrolled : undefined}
+          >
             {headerScrolls && header}
             <View style={styles.body}>{children}</View>
           </RevealingScroll>
@@ -50,7 +59,12 @@ export function Page({
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
         <EdgeSpace edge="bottom" />
-      </KeyboardClear>
+      </Frame>
+      {isScrolled && (
+        <Surface name={statusBarSurface} style={styles.statusBar}>
+          <EdgeSpace edge="top" />
+        </Surface>
+      )}
     </Surface>
   );
 }
@@ -59,6 +73,7 @@ const block = { gap: space.md, paddingHorizontal: space.gutter, paddingTop: spac
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
+  statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
   pinned: block,
   body: { ...block, flexGrow: 1, paddingBottom: space.lg },
   footer: {

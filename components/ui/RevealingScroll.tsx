@@ -10,11 +10,12 @@ export const RevealContext = createContext<(view: View) => void>(noop);
 /** Long enough for every field that failed together to have been measured. */
 const GATHERING_MS = 50;
 
+type Props = Pick<ScrollViewProps, 'children' | 'bounces'> & {
+  onScrolled?: (isScrolled: boolean) => void;
+};
+
 /** A scrolling body. Of the views that ask together to be revealed, it shows the first. */
-export function RevealingScroll({
-  children,
-  bounces,
-}: Pick<ScrollViewProps, 'children' | 'bounces'>): ReactElement {
+export function RevealingScroll({ children, bounces, onScrolled }: Props): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const inSight = useRef({ top: 0, height: 0 });
@@ -41,10 +42,13 @@ export function RevealingScroll({
       ref={scroll}
       bounces={bounces}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
+      scrollEventThrottle={16}
       contentContainerStyle={styles.grow}
       onLayout={({ nativeEvent }) => (inSight.current.height = nativeEvent.layout.height)}
-      onScroll={({ nativeEvent }) => (inSight.current.top = nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => {
+        inSight.current.top = nativeEvent.contentOffset.y;
+        onScrolled?.(nativeEvent.contentOffset.y > 0);
+      }}
     >
       <View ref={content} collapsable={false} style={styles.grow}>
         <RevealContext value={reveal}>{children}</RevealContext>

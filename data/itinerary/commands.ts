@@ -109,10 +109,10 @@ const restore = offlineCommand({
     itemId: recordIdSchema,
     fields: itemFieldsSchema,
     sortIndex: z.int(),
-    change: z.object({ was: arrangementSchema, isTold: z.boolean() }).nullish(),
+    change: z.object({ was: arrangementSchema, isTold: z.boolean() }).nullable().default(null),
   }),
   who: 'admin',
-  decide(records, { itemId: id, fields, sortIndex, change = null }, { madeAt }) {
+  decide(records, { itemId: id, fields, sortIndex, change }, { madeAt }) {
     if (records.item[id]) return {};
     return (
       checkTimes(tripOf(records), fields, fields) ??

@@ -3,45 +3,20 @@ import { z } from 'zod';
 
 import { type Refusal, refuse } from '../frame/refusal';
 import { displayPhone, phoneSchema } from '../people/phone';
-import { addDays, type Day } from '../time/day';
-import { clockParts, type ClockTime, type Instant } from '../time/instant';
-import { type MomentChoice, momentChoiceAt, readMoment } from '../time/momentChoice';
+import type { Day } from '../time/day';
+import type { Instant } from '../time/instant';
+import { momentChoiceAt, readMoment } from '../time/momentChoice';
 import type { Trip } from '../trips/records';
 import { usualFields } from './fields';
+import { endAsTyped, endOf, type FormTimes, meetingOf } from './formTimes';
 import type { ItemFields, ItemTimes } from './records';
 import { itemFieldsSchema } from './schema';
 import { checkDay, checkEnd, checkMeeting, lastMinuteOf } from './times';
-
-type FormTimes = {
-  startAt: MomentChoice;
-  /** With no day of its own, the end is the first such time after the start. */
-  endAt: Omit<MomentChoice, 'day'> & { day: Day | '' };
-  /** The last such time before the start. */
-  meetAt: Omit<MomentChoice, 'day'>;
-  isToConfirm: boolean;
-};
 
 export type ItemForm = Omit<ItemFields, keyof ItemTimes | 'timing'> & FormTimes;
 
 export const noTime: ItemForm['meetAt'] = { time: '', pass: null };
 export const noEnd: ItemForm['endAt'] = { day: '', ...noTime };
-
-export function endOf({ startAt, endAt }: Pick<FormTimes, 'startAt' | 'endAt'>): MomentChoice {
-  const passesMidnight = endAt.time !== '' && endAt.time < startAt.time;
-  return { ...endAt, day: endAt.day || addDays(startAt.day, passesMidnight ? 1 : 0) };
-}
-
-function minutesOf(time: ClockTime): number {
-  const { hours, minutes } = clockParts(time);
-  return hours * 60 + minutes;
-}
-
-export function meetingOf({ startAt, meetAt }: FormTimes): MomentChoice {
-  const ahead = meetAt.time && startAt.time ? minutesOf(meetAt.time) - minutesOf(startAt.time) : 0;
-  // When the clocks go back, the first 02:45 comes before the second 02:30.
-  const isEveningBefore = startAt.pass === 'second' ? ahead >= 60 : ahead > 0;
-  return { ...meetAt, day: addDays(startAt.day, isEveningBefore ? -1 : 0) };
-}
 
 export const blankItemForm = (day: Day): ItemForm => ({
   ...omit(usualFields, ['timing']),
@@ -53,13 +28,11 @@ export const blankItemForm = (day: Day): ItemForm => ({
 
 export function itemFormOf({ timing, ...item }: ItemFields, zone: string): ItemForm {
   const start = momentChoiceAt(item.startAt, zone);
-  const end = item.endAt === null ? noEnd : momentChoiceAt(item.endAt, zone);
-  // An end day that goes without saying is left blank, so that it follows the start.
-  const following = { ...end, day: '' } as const;
   return {
     ...item,
     startAt: timing === 'unknown' ? { ...start, ...noTime } : start,
-    endAt: endOf({ startAt: start, endAt: following }).day === end.day ? following : end,
+    endAt:
+      item.endAt === null ? noEnd : endAsTyped(item.type, start, momentChoiceAt(item.endAt, zone)),
     meetAt: item.meetAt === null ? noTime : omit(momentChoiceAt(item.meetAt, zone), ['day']),
     isToConfirm: timing !== 'confirmed',
     supplierPhone: displayPhone(item.supplierPhone),

@@ -16,12 +16,12 @@ const place = offlineCommand({
     itemId: recordIdSchema,
     afterIds: z.array(recordIdSchema).max(MAX_ITEMS),
     /** The day that was reordered. It says nothing of an item that has since left that day. */
-    day: daySchema('Choose a day').optional(),
+    day: daySchema('Choose a day'),
   }),
   who: 'admin',
   decide(records, { itemId, afterIds, day }) {
     const item = records.item[itemId];
-    if (!item || (day && day !== dayAt(item.startAt, tripOf(records).timeZone))) return {};
+    if (!item || day !== dayAt(item.startAt, tripOf(records).timeZone)) return {};
     const others = restOfItsDay(item, records);
     const places = afterIds.map((id) => others.findIndex((other) => other.id === id) + 1);
     const { sortIndex, displaced } = placeAt(places.findLast(Boolean) ?? 0, item, others);

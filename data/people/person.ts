@@ -16,6 +16,7 @@ export const newMember = (id: string, person: Person, role: Role): Member => ({
 export function withProfile(records: TripRecords, member: Member, person: Person): TripRecord[] {
   const { id } = member;
   const [contact, stay, emergency] = [records.contact[id], records.stay[id], records.emergency[id]];
+  const { emergencyName: name, emergencyPhoneE164: phoneE164 } = person;
   return [
     { ...member, name: person.displayName },
     {
@@ -25,11 +26,7 @@ export function withProfile(records: TripRecords, member: Member, person: Person
       phoneE164: person.phoneE164 || (contact?.phoneE164 ?? ''),
     },
     { kind: 'stay', id, dietary: person.dietary || (stay?.dietary ?? '') },
-    {
-      kind: 'emergency',
-      id,
-      name: person.emergencyName || (emergency?.name ?? ''),
-      phoneE164: person.emergencyPhoneE164 || (emergency?.phoneE164 ?? ''),
-    },
+    // Replaced as a pair, or one person's name could end up beside another's number.
+    emergency && name + phoneE164 === '' ? emergency : { kind: 'emergency', id, name, phoneE164 },
   ];
 }

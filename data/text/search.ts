@@ -1,14 +1,26 @@
-import { deburr } from 'es-toolkit';
+import { deburr, sortBy } from 'es-toolkit';
 
 /** Text as search and sorting see it: blind to case and accents. */
 export const fold = (text: string): string => deburr(text).toLowerCase();
 
-/** Keeps the entries whose text holds every word of the query, in any order. */
+/** The query is a whole name in the text, or starts the text, or starts a word, or none of these. */
+const distance = (text: string, query: string): number =>
+  [
+    text.split(/ · |, /).includes(query),
+    text.startsWith(query),
+    text.includes(` ${query}`),
+    true,
+  ].indexOf(true);
+
+/** Keeps the entries whose text holds every word of the query, in any order, closest first. */
 export function searchBy<T>(entries: T[], query: string, textOf: (entry: T) => string): T[] {
   const words = fold(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return entries;
-  return entries.filter((entry) => {
+  const matches = entries.flatMap((entry) => {
     const text = fold(textOf(entry));
-    return words.every((word) => text.includes(word));
+    return words.every((word) => text.includes(word))
+      ? { entry, distance: distance(text, words.join(' ')) }
+      : [];
   });
+  return sortBy(matches, ['distance']).map(({ entry }) => entry);
 }

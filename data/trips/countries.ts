@@ -1,14 +1,17 @@
-import { getAllCountries } from 'countries-and-timezones';
-import { once, sortBy } from 'es-toolkit';
+import { rawTimeZones } from '@vvo/tzdb';
+import { once, sortBy, uniqBy } from 'es-toolkit';
 
 import { fold } from '../text/search';
 
 export type Country = { code: string; name: string };
 
 export const allCountries = once((): Country[] => {
-  const inhabited = Object.values(getAllCountries()).filter(({ timezones }) => timezones.length);
+  const countries = rawTimeZones.map((zone) => ({
+    code: zone.countryCode,
+    name: zone.countryName.replace(/^The /, ''),
+  }));
   return sortBy(
-    inhabited.map(({ id, name }) => ({ code: id, name })),
+    uniqBy(countries, ({ code }) => code),
     [({ name }) => fold(name)],
   );
 });
@@ -18,12 +21,12 @@ export const countryName = (code: string): string | undefined =>
 
 export const isCountryCode = (code: string): boolean => countryName(code) !== undefined;
 
-/** What supporters type when they look for a country whose official name is something else. */
+/** What supporters type when they look for a country that is listed as something else. */
 export const otherCountryNames: Record<string, string> = {
   AE: 'UAE, Dubai, Abu Dhabi',
   CZ: 'Czech Republic',
   GB: 'UK, England, Scotland, Wales, Northern Ireland',
   NL: 'Holland',
-  TR: 'Turkey',
-  US: 'USA',
+  TR: 'Türkiye',
+  US: 'US, USA, America',
 };

@@ -4,7 +4,7 @@ import { formatDay } from '../time/words';
 import { countryName } from './countries';
 import type { TripFields } from './records';
 import { sportNames } from './sports';
-import { cityOf } from './zones';
+import { zoneName } from './zones';
 
 /** Whichever of a trip's fields are given, in words. */
 export const describeTripFields = (fields: Partial<TripFields>): Description['typed'] =>
@@ -14,7 +14,7 @@ export const describeTripFields = (fields: Partial<TripFields>): Description['ty
     eventName: ['Event'],
     city: ['City'],
     countryCode: ['Country', (code) => countryName(code) ?? ''],
-    timeZone: ['Time zone', (zone) => `${cityOf(zone)} time`],
+    timeZone: ['Time zone', zoneName],
     startDate: ['Start date', formatDay],
     endDate: ['End date', formatDay],
   });

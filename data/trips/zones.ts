@@ -1,52 +1,50 @@
-import { getTimezonesForCountry } from 'countries-and-timezones';
-import { sortBy } from 'es-toolkit';
+import { type RawTimeZone, rawTimeZones } from '@vvo/tzdb';
 
 import { fold } from '../text/search';
-import { countryName } from './countries';
 
 export type ZoneChoice = { value: string; label: string };
 
-/** Where a country has several zones, the one that most trips go to. */
-const mainZones: Record<string, string> = {
-  AU: 'Australia/Sydney',
-  BR: 'America/Sao_Paulo',
-  CA: 'America/Toronto',
-  CL: 'America/Santiago',
-  CY: 'Asia/Nicosia',
-  ES: 'Europe/Madrid',
-  GL: 'America/Nuuk',
-  KI: 'Pacific/Tarawa',
-  MN: 'Asia/Ulaanbaatar',
-  MX: 'America/Mexico_City',
-  PF: 'Pacific/Tahiti',
-  PG: 'Pacific/Port_Moresby',
-  PT: 'Europe/Lisbon',
-  RU: 'Europe/Moscow',
-  US: 'America/New_York',
-  UZ: 'Asia/Tashkent',
+/** Countries whose other zones are on far islands or borders. */
+const mainlandZones = [
+  'America/Guayaquil',
+  'America/Santiago',
+  'Asia/Shanghai',
+  'Europe/Kyiv',
+  'Europe/Lisbon',
+  'Europe/Madrid',
+  'Pacific/Auckland',
+  'Pacific/Port_Moresby',
+  'Pacific/Tahiti',
+];
+
+/** Sporting cities that are not among their zone's four largest. */
+const hostCities: Record<string, string[]> = {
+  'America/Los_Angeles': ['Las Vegas', 'Seattle', 'Indian Wells', 'Pebble Beach'],
+  'America/Chicago': ['Austin', 'Nashville', 'New Orleans', 'Kansas City'],
+  'America/New_York': ['New York', 'Miami', 'Boston', 'Atlanta', 'Augusta', 'Orlando'],
 };
 
-export const cityOf = (zone: string): string =>
-  zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+const zonesOf = (country: string): RawTimeZone[] =>
+  rawTimeZones.filter(({ countryCode }) => countryCode === country);
 
-/** A neighbour's zone is offered only where the country has none of its own. */
-function zonesOf(countryCode: string): string[] {
-  const zones = getTimezonesForCountry(countryCode) ?? [];
-  const own = zones.filter(({ countries }) => countries[0] === countryCode);
-  return (own.length > 0 ? own : zones).map(({ name }) => name);
+/** "Pacific Time (Los Angeles)". */
+export function zoneName(zone: string): string {
+  const known =
+    rawTimeZones.find(({ name }) => name === zone) ??
+    rawTimeZones.find(({ group }) => group.includes(zone));
+  return known ? `${known.alternativeName} (${known.mainCities[0]})` : 'Local time';
 }
 
-export function zoneChoices(countryCode: string): ZoneChoice[] {
-  const zones = zonesOf(countryCode);
-  const choices = zones.map((zone) => ({
-    value: zone,
-    label: `${zones.length === 1 ? countryName(countryCode) : cityOf(zone)} time`,
-  }));
-  return sortBy(choices, ['label']);
-}
+export const zoneChoices = (countryCode: string): ZoneChoice[] =>
+  zonesOf(countryCode).map(({ name }) => ({ value: name, label: zoneName(name) }));
 
+/** Gives nothing in a wide country for a city it does not know, since a guess can be hours out. */
 export function suggestZone(countryCode: string, city: string): string | undefined {
   const zones = zonesOf(countryCode);
-  const ofThatCity = zones.find((zone) => fold(cityOf(zone)) === fold(city.trim()));
-  return ofThatCity ?? mainZones[countryCode] ?? zones[0];
+  const hasCity = ({ name, mainCities }: RawTimeZone): boolean =>
+    [...mainCities, ...(hostCities[name] ?? [])].some((each) => fold(each) === fold(city.trim()));
+  return (
+    zones.find(hasCity) ??
+    zones.find(({ name }) => zones.length === 1 || mainlandZones.includes(name))
+  )?.name;
 }

@@ -1,5 +1,6 @@
 import { takeWhile, without } from 'es-toolkit';
 import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 
 import { Problem } from '../process/problem';
 import { run } from '../process/programs';
@@ -12,11 +13,12 @@ import { CHECKS } from './checks';
 const SPEC = '.spec.ts';
 const NO_BUILD = '--no-build';
 
+/** An area's journeys are one file, or a folder of them. */
 function specOf(area: string): string {
-  const areas = readdirSync(fromRoot('test/e2e'))
-    .filter((file) => file.endsWith(SPEC))
-    .map((file) => file.slice(0, -SPEC.length));
-  if (areas.includes(area)) return `test/e2e/${area}${SPEC}`;
+  const entries = without(readdirSync(fromRoot('test/e2e')), 'support');
+  const entry = entries.find((name) => basename(name, SPEC) === area);
+  if (entry) return `test/e2e/${entry}`;
+  const areas = entries.map((name) => basename(name, SPEC));
   throw new Problem(`There are no journeys for "${area}". The areas are: ${areas.join(', ')}.`);
 }
 

@@ -1,5 +1,7 @@
+import { nextThursday } from 'date-fns/nextThursday';
+
 import type { Person } from '@/data/account/profile';
-import { addDays } from '@/data/time/day';
+import { addDays, dayFromLocalDate, dayToLocalDate } from '@/data/time/day';
 import { DAY } from '@/data/time/instant';
 import { dayAt } from '@/data/time/zoned';
 import type { TripFields } from '@/data/trips/records';
@@ -26,19 +28,20 @@ const plan: Planned[] = [
   [5, '11:30', '12:15', 'transfer', 'Cars to Nice Airport', { ...hotel, meet: '11:20', meetPoint: 'hotel entrance' }],
 ];
 
-/** A private party of 8, three months off. */
+/** A private party of 8, three months off, with the race on a Sunday. */
 export async function stageGrandPrix(
   services: Services,
   { owner, friend }: Record<'owner' | 'friend', Person>,
 ): Promise<void> {
-  const startDate = addDays(dayAt(services.now(), 'Europe/Paris'), 89);
+  const inTwelveWeeks = addDays(dayAt(services.now(), 'Europe/Monaco'), 84);
+  const startDate = dayFromLocalDate(nextThursday(dayToLocalDate(inTwelveWeeks)));
   const trip: TripFields = {
     name: 'Monaco from the Harbour',
     sport: 'motor',
     eventName: 'Grand Prix',
     city: 'Monaco',
     countryCode: 'MC',
-    timeZone: 'Europe/Paris',
+    timeZone: 'Europe/Monaco',
     startDate,
     endDate: addDays(startDate, 4),
   };

@@ -35,11 +35,15 @@ export const chiara: Newcomer = {
   emergencyPhoneE164: londonNumber(906),
 };
 
-const firstNames =
-  `Aisha Ben Bronwen Dev Eilidh Felix Fraser Grace Hamish Hana Isla Ivan Jonah Kirsty
-  Leila Liam Mateo Mina Mira Niamh Ola Priya Rory Sam Sofia Tom Una Victor Yusuf Zoë Alasdair`.split(
-    /\s+/,
-  );
+const firstNames = `Aisha Alasdair Anders Angus Anya Arjun Beatriz Ben Bilal Bronwen Cameron Carys
+  Catriona Chidi Clara Connor Dafydd Daniela Dev Dmitri Duncan Eilidh Elena Emeka Erin Euan Fatima
+  Felix Finlay Fiona Gareth Gemma Giulia Grace Gregor Hamish Hana Hassan Heather Hugo Imogen Ingrid
+  Isla Ivan Jamal Jenny Joanna Jonah Julien Karim Katya Keir Kenji Kirsty Kwame Lachlan Laura Leila
+  Liam Lorna Lucas Magnus Mairi Marcus Mateo Mei Mina Mira Murray Nadia Naveen Niamh Nico Noor Ola
+  Oliver Omar Orla Paolo Patrick Petra Priya Rachel Rafael Rhona Rory Ruth Sam Sanjay Shona Sofia
+  Stefan Tamsin Tariq Theo Tom Una Uma Valentina Victor Wei Will Xavier Yasmin Yusuf Zain Zoë`.split(
+  /\s+/,
+);
 
 const lastNames = `Abara Ångström Baird Brandt Chen Costa Dalgleish Farouk Fraser Haddad Holt Iyer
   Kowalski Lennox Malhotra Muñoz Munro Nakamura Okafor O’Neill Petrov Quinn Reyne Sato Sinclair Taylor

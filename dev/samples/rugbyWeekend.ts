@@ -68,13 +68,13 @@ export async function stageRugbyWeekend(
     ),
   ]);
 
-  const yesterday = earlier(services, 20 * HOUR);
-  const [arrivals = ''] = await runAs(yesterday, tripId, owner, [
-    { name: 'headcount.open', input: { label: 'Coaches from the airport' } },
+  const aWhileAgo = earlier(services, 2 * HOUR);
+  const [briefing = ''] = await runAs(aWhileAgo, tripId, owner, [
+    { name: 'headcount.open', input: { label: 'Match-day briefing' } },
   ]);
-  await answerAs(yesterday, { tripId, headcountId: arrivals }, group, 'here');
-  await runAs(yesterday, tripId, owner, [
-    { name: 'headcount.close', input: { headcountId: arrivals } },
+  await answerAs(aWhileAgo, { tripId, headcountId: briefing }, group, 'here');
+  await runAs(aWhileAgo, tripId, owner, [
+    { name: 'headcount.close', input: { headcountId: briefing } },
   ]);
 
   await runAs(earlier(services, 90 * MINUTE), tripId, coadmin, [

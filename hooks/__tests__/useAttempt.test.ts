@@ -74,7 +74,10 @@ test.each([
 test('a try after a refusal is decided afresh', async () => {
   const { result, tap } = buttonOn(tom);
   await tap('Coach at 9');
-  expect(result.current.problem).toEqual({ message: 'Only organisers can do that' });
+  expect(result.current.problem).toEqual({
+    message: 'Only organisers can do that',
+    isRefusal: true,
+  });
 
   await niamh.ask(trip, 'member.setRole', { memberId: tom.memberId(trip), role: 'coadmin' });
   await tap('Coach at 9');

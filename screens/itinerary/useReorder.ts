@@ -4,6 +4,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 
 import type { MenuAction } from '@/components/sheets/MenuSheet';
 import type { Item } from '@/data/itinerary/records';
+import type { Day } from '@/data/time/day';
 import { useQueue } from '@/hooks/useQueue';
 
 type Reorder = {
@@ -12,14 +13,14 @@ type Reorder = {
   stepsFor(itemId: string, onMoved?: (message: string) => void): MenuAction[];
 };
 
-export function useReorder(itemsOfDay: Item[]): Reorder {
+export function useReorder(day: Day, itemsOfDay: Item[]): Reorder {
   const queue = useQueue();
   const ids = itemsOfDay.map(({ id }) => id);
 
   const moveTo: Reorder['moveTo'] = (itemId, place) =>
     queue({
       name: 'item.place',
-      input: { itemId, afterIds: ids.filter((id) => id !== itemId).slice(0, place) },
+      input: { itemId, day, afterIds: ids.filter((id) => id !== itemId).slice(0, place) },
     });
 
   const stepsFor: Reorder['stepsFor'] = (itemId, onMoved) =>

@@ -55,7 +55,7 @@ export function InviteScreen(): ReactElement {
         isExpired ? (
           <ActionButton
             icon={RefreshCw}
-            label="Get a new code"
+            label="Make a new code"
             onPress={() => sheets.open('renew')}
           />
         ) : (
@@ -68,23 +68,27 @@ export function InviteScreen(): ReactElement {
     >
       <InviteCard trip={trip} invite={invite} isExpired={isExpired} />
       <View>
-        <FactRow
-          icon={KeyRound}
-          title="Anyone with the code can join"
-          detail="They sign in to Awayside and choose “Join with code”."
-        />
+        {!isExpired && (
+          <FactRow
+            icon={KeyRound}
+            title="Anyone with the code can join"
+            detail="They sign in to Awayside and choose “Join with code”."
+          />
+        )}
         <FactRow
           icon={Users}
           title={`${countOfPeople(Object.keys(records.member).length)} so far`}
           detail={`A trip takes up to ${MAX_MEMBERS}.`}
         />
-        <FactRow
-          icon={RefreshCw}
-          title="Make a new code"
-          detail="For when this one has reached the wrong people."
-          hairline={false}
-          onPress={() => sheets.open('renew')}
-        />
+        {!isExpired && (
+          <FactRow
+            icon={RefreshCw}
+            title="Make a new code"
+            detail="If this one has reached the wrong people."
+            hairline={false}
+            onPress={() => sheets.open('renew')}
+          />
+        )}
       </View>
       <ConfirmCommand
         {...sheets.props('renew')}

@@ -1,7 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Words } from '@/components/ui/Words';
 import { clockAt } from '@/data/time/zoned';
@@ -14,14 +15,14 @@ import { answerHeadcount } from '@/store/tripRequests';
 
 const replies: Reply[] = ['here', 'away'];
 
-/** Shows an answer as given only once the server has it. */
+/** Shows an answer as given only once the server has it, and then offers just the other one. */
 export function AnswerButtons({ headcountId }: { headcountId: string }): ReactElement {
   const { tripId, trip, me, isViewingAs } = useTrip();
   const watch = useCallback<Watch<Answer | null>>(
     (backend, listener) => backend.watchOwnAnswer({ tripId, headcountId }, me.uid ?? '', listener),
     [tripId, headcountId, me.uid],
   );
-  const stored = useLive(watch).value;
+  const { value: stored, isUnavailable } = useLive(me.uid ? watch : undefined);
   // Someone who was removed and has come back is a new member, who has not answered.
   const given = stored?.memberId === me.id ? stored : undefined;
   const [tapped, setTapped] = useState<Reply>();
@@ -34,30 +35,38 @@ export function AnswerButtons({ headcountId }: { headcountId: string }): ReactEl
 
   return (
     <>
+      {given && (
+        <Callout
+          icon={CircleCheck}
+          title={`You said “${replyNames[given.answer]}”`}
+          detail={`Sent at ${clockAt(given.at, trip.timeZone)}. If that changes, say so below.`}
+        />
+      )}
       <SideBySide>
-        {replies.map((reply) => (
-          <ActionButton
-            key={reply}
-            compact
-            variant={reply === (given?.answer ?? 'here') ? 'lime' : 'outline'}
-            icon={reply === given?.answer ? Check : undefined}
-            label={replyNames[reply]}
-            busy={answering.busy && reply === tapped}
-            disabled={isViewingAs || (answering.busy && reply !== tapped)}
-            onPress={() => answer(reply)}
-          />
-        ))}
+        {replies
+          .filter((reply) => reply !== given?.answer)
+          .map((reply) => (
+            <ActionButton
+              key={reply}
+              compact
+              variant={reply === 'here' && !isUnavailable ? 'lime' : 'outline'}
+              label={replyNames[reply]}
+              busy={answering.busy && reply === tapped}
+              disabled={isViewingAs || (answering.busy && reply !== tapped)}
+              onPress={() => answer(reply)}
+            />
+          ))}
       </SideBySide>
-      {answering.problem && (
+      {answering.problem ? (
         <Words role="alert" variant="label" tone="alarm">
           Your answer was not sent. {answering.problem.message}
         </Words>
-      )}
-      {given && (
-        <Words role="status" variant="quiet">
-          You said “{replyNames[given.answer]}” at {clockAt(given.at, trip.timeZone)}. You can
-          change it while the count is open.
-        </Words>
+      ) : (
+        isUnavailable && (
+          <Words variant="quiet">
+            Answering needs a connection. Any answer that you gave still stands.
+          </Words>
+        )
       )}
     </>
   );

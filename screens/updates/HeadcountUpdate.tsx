@@ -2,15 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { CardHead } from '@/components/cards/CardHead';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
 import { ProgressLine } from '@/components/ui/ProgressLine';
 import { StateTag } from '@/components/ui/StateTag';
 import { dotted } from '@/data/text/join';
+import { formatMomentFrom } from '@/data/time/words';
 import { clockAt } from '@/data/time/zoned';
 import { isAsked } from '@/data/updates/recipients';
 import type { Headcount } from '@/data/updates/records';
 import { describeTally, totalOf } from '@/data/updates/roll';
+import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 
 import { AnswerButtons } from './AnswerButtons';
@@ -28,11 +31,12 @@ export function HeadcountUpdate({ headcount, withTally }: Props): ReactElement {
   const { tripId, trip, me, amAdmin } = useTrip();
   const openCount = (): void =>
     navigation.navigate('Headcount', { tripId, headcountId: headcount.id });
+  const now = useNow();
   const isOpen = headcount.closedAt === null;
   return (
     <Panel>
       <CardHead
-        eyebrow={dotted('Headcount', clockAt(headcount.createdAt, trip.timeZone))}
+        eyebrow={dotted('Headcount', formatMomentFrom(now, headcount.createdAt, trip.timeZone))}
         title={headcount.label}
       >
         {!isOpen && <StateTag label="Closed" />}

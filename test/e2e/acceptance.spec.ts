@@ -1,12 +1,15 @@
 import {
+  addItem,
   button,
   dayFromNow,
+  drag,
   expect,
   fillTripForm,
   finishSheet,
   joinWith,
   newAddress,
   openSection,
+  rows,
   savedOn,
   setScene,
   shareCode,
@@ -84,6 +87,21 @@ test('4. a code that has been regenerated is refused', async ({
   await signIn(guest.page, (await someone(services, 'Tom Reyne')).email);
   await joinWith(guest.page, oldCode);
   await expect(shown(guest.page, 'Code invalid or expired')).toBeVisible();
+});
+
+test('5. an item dragged above another stays there', async ({ openTrip, services }) => {
+  const { owner, travellers } = await setScene(services, { travellers: ['Mira Holt'] });
+  const { page } = await openTrip(owner);
+  await addItem(page, 'Brunch', '10:00');
+  await addItem(page, 'Pit walk', '11:00');
+  await expect(rows(page)).toHaveText([/Brunch/, /Pit walk/]);
+
+  await drag(page, 'Pit walk', 'Brunch');
+  await expect(rows(page)).toHaveText([/^11:00Pit walk/, /^10:00Brunch/]);
+
+  await page.reload();
+  await expect(rows(page)).toHaveText([/Pit walk/, /Brunch/]);
+  await expect(rows((await openTrip(travellers[0]!)).page)).toHaveText([/Pit walk/, /Brunch/]);
 });
 
 test('7. two of three travellers tap "I\'m here"', async ({ openTrip, services }) => {

@@ -20,10 +20,11 @@ test('the organiser of a large trip', async ({ openPhone }) => {
   await takePicture(page, 'trips');
 
   await tap(page, /Rome Rugby Weekend/);
-  await expect(button(page, /\d+ here/)).toBeVisible();
+  await expect(button(page, 'See answers')).toBeVisible();
   await takePicture(page, 'itinerary');
 
-  await tap(page, /\d+ here/);
+  await tap(page, 'See answers');
+  await expect(page.getByRole('tab', { name: 'Missing' })).toBeVisible();
   await takePicture(page, 'headcount');
   await tap(page, 'Close count');
   await takePicture(page, 'headcount-closing');
@@ -59,7 +60,6 @@ test('the organiser of a large trip', async ({ openPhone }) => {
   await takePicture(page, 'item-detail');
   await tap(page, 'Edit');
   await takePicture(page, 'item-editor');
-  await tap(page, /^More/);
   await page.getByRole('radio', { name: 'Chosen people' }).click();
   await takePicture(page, 'people-picker');
   await finishSheet(page, 'Close');

@@ -11,6 +11,7 @@ const MOVES = {
   '+30 min': 30 * MINUTE,
   '+3 hours': 3 * HOUR,
   '+1 day': DAY,
+  '+1 week': 7 * DAY,
   'Run timed jobs': 0,
 };
 

@@ -5,11 +5,14 @@ import { TextField } from '@/components/fields/TextField';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Headline } from '@/components/ui/Headline';
 import { Words } from '@/components/ui/Words';
-import type { CodeRequest } from '@/data/account/signIn';
+import { type CodeRequest, emailSchema } from '@/data/account/signIn';
 import type { Fields } from '@/hooks/useFields';
 
-export function AddressStep({ form }: { form: Fields<CodeRequest> }): ReactElement {
+type Props = { form: Fields<CodeRequest>; onHaveCode: (email: string) => void };
+
+export function AddressStep({ form, onHaveCode }: Props): ReactElement {
   const email = form.field('email');
+  const { data: address } = emailSchema.safeParse(email.value);
   return (
     <>
       <Headline variant="heading" title="Sign in" />
@@ -30,6 +33,14 @@ export function AddressStep({ form }: { form: Fields<CodeRequest> }): ReactEleme
       <Words variant="quiet" centred>
         No password. Use the address on your booking.
       </Words>
+      {address && (
+        <ActionButton
+          variant="quiet"
+          compact
+          label="I already have a code"
+          onPress={() => onHaveCode(address)}
+        />
+      )}
     </>
   );
 }

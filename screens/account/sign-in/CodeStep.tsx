@@ -14,7 +14,9 @@ type Props = { email: string; onChangeAddress: () => void };
 export function CodeStep({ email, onChangeAddress }: Props): ReactElement {
   const toast = useToast();
   const [code, setCode] = useState('');
-  const signingIn = useAttempt((typed: string) => signIn({ email, code: typed }));
+  const signingIn = useAttempt((typed: string) => signIn({ email, code: typed }), {
+    onProblem: ({ isRefusal }) => setCode((typed) => (isRefusal ? '' : typed)),
+  });
   const resending = useAttempt(() => requestSignInCode({ email }), {
     onDone: () => toast({ message: 'A new code is on its way' }),
   });

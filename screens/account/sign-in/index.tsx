@@ -23,6 +23,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Page
       headerScrolls
+      statusBarSurface="band"
       header={
         <HeaderBand
           form="poster"
@@ -34,7 +35,7 @@ export function SignInScreen(): ReactElement {
     >
       <View style={styles.step}>
         {sentTo === undefined ? (
-          <AddressStep form={form} />
+          <AddressStep form={form} onHaveCode={setSentTo} />
         ) : (
           <CodeStep email={sentTo} onChangeAddress={() => setSentTo(undefined)} />
         )}

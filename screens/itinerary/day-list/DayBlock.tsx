@@ -35,7 +35,7 @@ export const DayBlock = memo(function DayBlock({
   const { tripId, trip, records, canEdit } = useTrip();
   const [now, queue, sheets] = [useNow(), useQueue(), useSheets<'steps'>()];
   const items = startingItems(entries);
-  const { moveTo, stepsFor } = useReorder(items);
+  const { moveTo, stepsFor } = useReorder(day, items);
   const [held, setHeld] = useState<Item>();
 
   const renderRow = (entry: Entry, handle?: ReactNode): ReactElement => (

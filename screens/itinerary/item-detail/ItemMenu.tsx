@@ -37,10 +37,9 @@ export function ItemMenu({
   const { navigate } = useNavigation();
   const { tripId, trip, records } = useTrip();
   const [queue, toast, goBack, edit] = [useQueue(), useToast(), useGoBack(), useItemEdit(item)];
-  const { stepsFor } = useReorder(
-    itemsStartingOn(dayAt(item.startAt, trip.timeZone), records.item, trip.timeZone),
-  );
-  const { id: itemId, sortIndex, state } = item;
+  const day = dayAt(item.startAt, trip.timeZone);
+  const { stepsFor } = useReorder(day, itemsStartingOn(day, records.item, trip.timeZone));
+  const { id: itemId, sortIndex, state, change } = item;
 
   async function remove(): Promise<void> {
     const fields = fieldsOf(item, records.supplier[itemId]);
@@ -48,7 +47,7 @@ export function ItemMenu({
     if (!(await queue({ name: 'item.delete', input: { itemId } }))) return;
     toast({
       message: `Deleted ${item.title}`,
-      onUndo: () => queue({ name: 'item.restore', input: { itemId, fields, sortIndex } }),
+      onUndo: () => queue({ name: 'item.restore', input: { itemId, fields, sortIndex, change } }),
     });
   }
 

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 
 import { MomentField } from '@/components/fields/MomentField';
 import { CheckRow } from '@/components/ui/CheckRow';
-import { endOf, type ItemForm, noEnd, noTime } from '@/data/itinerary/form';
+import { type ItemForm, noEnd, noTime } from '@/data/itinerary/form';
+import { endOf, followingStart } from '@/data/itinerary/formTimes';
 import { plannableDays } from '@/data/itinerary/times';
+import type { MomentChoice } from '@/data/time/momentChoice';
 import type { Trip } from '@/data/trips/records';
 import type { Fields } from '@/hooks/useFields';
 
@@ -26,13 +28,21 @@ export function WhenFields({
   const labels = values.type === 'hotel' ? hotelLabels : usualLabels;
   const shared = { zone: trip.timeZone, days: plannableDays(trip) };
   const [start, end, toConfirm] = [field('startAt'), field('endAt'), field('isToConfirm')];
+  function moveStart(change: Partial<MomentChoice>): void {
+    const startAt = { ...start.value, ...change };
+    const { endAt, meetAt } = followingStart(values, startAt);
+    start.onChange(startAt);
+    end.onChange(endAt);
+    field('meetAt').onChange(meetAt);
+  }
+
   return (
     <>
       <MomentField
         {...start}
         {...shared}
         {...labels.start}
-        onChange={(change) => start.onChange({ ...start.value, ...change })}
+        onChange={moveStart}
         onClear={toConfirm.value ? () => start.onChange({ ...start.value, ...noTime }) : undefined}
       />
       <MomentField

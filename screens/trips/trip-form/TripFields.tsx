@@ -29,6 +29,13 @@ export function TripFields({ form: { field, values } }: { form: Fields<TripForm>
     field('timeZone').onChange(suggestZone(countryCode, values.city) ?? '');
   }
 
+  function typeCity(city: string): void {
+    field('city').onChange(city);
+    // A zone that was chosen by hand stays.
+    if (values.timeZone === (suggestZone(values.countryCode, values.city) ?? ''))
+      field('timeZone').onChange(suggestZone(values.countryCode, city) ?? '');
+  }
+
   return (
     <>
       <TextField
@@ -43,7 +50,13 @@ export function TripFields({ form: { field, values } }: { form: Fields<TripForm>
         label="Event"
         placeholder="The match, race or tournament"
       />
-      <TextField {...field('city')} label="City" icon={MapPin} autoCapitalize="words" />
+      <TextField
+        {...field('city')}
+        label="City"
+        icon={MapPin}
+        onChange={typeCity}
+        autoCapitalize="words"
+      />
       <SelectField
         {...field('countryCode')}
         label="Country"

@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { sportArt } from '@/components/art/sportArt';
 import { HeaderBand } from '@/components/ui/HeaderBand';
@@ -32,6 +33,8 @@ const sections = [
   { value: 'updates', label: 'Updates', band: 'compact', Body: UpdatesSection },
 ] as const;
 
+const HEIGHT_FOR_TALL_BAND = 640;
+
 export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): ReactElement {
   const dispatch = useAppDispatch();
   const now = useNow();
@@ -39,6 +42,8 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
   const { unread } = useUpdates();
   const section = sections.find(({ value }) => value === route.params.section) ?? sections[0];
 
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoom = height / fontScale >= HEIGHT_FOR_TALL_BAND;
   const sheets = useSheets<TripSheet>();
   const isReadOnly = isViewingAs || trip.status === 'archived';
 
@@ -51,7 +56,7 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
       scroll={false}
       header={
         <HeaderBand
-          form={section.band}
+          form={hasRoom ? section.band : 'compact'}
           art={sportArt[trip.sport]}
           eyebrow={trip.eventName}
           title={trip.name}

@@ -6,3 +6,5 @@ export type { Phone, PhoneOptions } from './phone';
 export { takePicture } from './picture';
 export * from './gestures';
 export * from './scene';
+export * from './itinerary';
+export * from './map';

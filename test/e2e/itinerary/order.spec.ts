@@ -1,0 +1,83 @@
+import type { Planned } from '@/dev/samples/plan';
+
+import {
+  addItem,
+  button,
+  drag,
+  expect,
+  finishSheet,
+  row,
+  rows,
+  setScene,
+  sheet,
+  swipe,
+  tap,
+  test,
+} from '../support';
+
+const hourly = (day: number, titles: string[]) =>
+  titles.map((title, index): Planned => [day, `${10 + index}:00`, null, 'experience', title]);
+
+test('an order made by hand outlasts new items, until the day is sorted', async ({
+  openTrip,
+  services,
+}) => {
+  const { owner } = await setScene(services, { plan: hourly(1, ['Brunch', 'Pit walk']) });
+  const { page } = await openTrip(owner);
+  await button(page, 'Reorder Pit walk').tap();
+  await expect(button(sheet(page), 'Move down')).toBeHidden();
+  await finishSheet(page, 'Move up');
+  await addItem(page, 'Dinner', '20:00');
+  await expect(rows(page)).toHaveText([/Pit walk/, /Brunch/, /Dinner/]);
+
+  await button(page, 'Reorder Brunch').press('Enter');
+  await finishSheet(page, 'Move down');
+  await expect(rows(page)).toHaveText([/Pit walk/, /Dinner/, /Brunch/]);
+
+  await tap(page, 'Sort by time');
+  await expect(rows(page)).toHaveText([/Brunch/, /Pit walk/, /Dinner/]);
+  await expect(button(page, 'Sort by time')).toBeHidden();
+});
+
+test('two admins who reorder at once both have their way', async ({ openTrip, services }) => {
+  const { owner, coadmins } = await setScene(services, {
+    coadmins: ['Callum Reid'],
+    plan: hourly(1, ['Brunch', 'Pit walk', 'Lunch', 'Laps']),
+  });
+  const [amara, callum] = [await openTrip(owner), await openTrip(coadmins[0]!)];
+
+  amara.cutOff();
+  await drag(amara.page, 'Laps', 'Brunch');
+  await expect(rows(amara.page)).toHaveText([/Laps/, /Brunch/, /Pit walk/, /Lunch/]);
+  await drag(callum.page, 'Brunch', 'Lunch');
+  await expect(rows(callum.page)).toHaveText([/Pit walk/, /Lunch/, /Brunch/, /Laps/]);
+  amara.reconnect();
+
+  for (const { page } of [amara, callum]) {
+    await expect(rows(page)).toHaveText([/Laps/, /Pit walk/, /Lunch/, /Brunch/]);
+  }
+});
+
+test('a swipe on the rows scrolls, and dragging works further down', async ({
+  openTrip,
+  services,
+}) => {
+  const { owner } = await setScene(services, {
+    plan: [
+      ...hourly(
+        1,
+        [...'ABCDEFGH'].map((letter) => `Visit ${letter}`),
+      ),
+      ...hourly(2, ['Late brunch', 'Late lunch']),
+    ],
+  });
+  const { page } = await openTrip(owner);
+  await expect(row(page, 'Visit A')).toBeInViewport();
+  await swipe(page, { x: 180, y: 730 }, 290);
+  await expect(row(page, 'Late lunch')).toBeInViewport();
+
+  await drag(page, 'Late lunch', 'Late brunch');
+  await expect(row(page, 'Late')).toHaveText([/Late lunch/, /Late brunch/]);
+  await drag(page, 'Late lunch', 'Late brunch');
+  await expect(row(page, 'Late')).toHaveText([/Late brunch/, /Late lunch/]);
+});
