@@ -26,9 +26,6 @@ const DRAG_STARTS_AFTER = 16;
 // A browser passes swipes on only from a list that could scroll, and a phone only from one that cannot.
 const SCROLLS = Platform.OS === 'web';
 
-// A browser reports these as the start of a press too, and no release would follow to end a drag.
-const ALREADY_OVER = ['keydown', 'keyup', 'touchend', 'mouseup'];
-
 /** A short list, shown whole within a scrolling page, whose rows are dragged by a handle. */
 export function DragList<Row>({
   rows,
@@ -44,6 +41,7 @@ export function DragList<Row>({
   const [dropped, setDropped] = useState<Row[]>();
   const [resets, setResets] = useState(0);
   const isDragging = useRef(false);
+  const grabbedAt = useRef(0);
 
   function setDragging(isNow: boolean): void {
     isDragging.current = isNow;
@@ -77,12 +75,27 @@ export function DragList<Row>({
 
   function handleFor(row: Row, drag: () => void): ReactNode {
     const label = handleLabelOf(row);
-    function grab({ type }: GestureResponderEvent): void {
-      if (!ALREADY_OVER.includes(type)) drag();
+    function grab({ type, nativeEvent }: GestureResponderEvent): void {
+      grabbedAt.current = nativeEvent.pageY;
+      if (type !== 'keydown') drag();
+    }
+    // A lifted row takes no clicks in a browser, so a tap is told by where it ends.
+    function letGo(event: GestureResponderEvent): void {
+      if (!isDragging.current) return;
+      if (Math.abs(event.nativeEvent.pageY - grabbedAt.current) > DRAG_STARTS_AFTER / 2) return;
+      // The click that follows would land on whatever the tap opens.
+      event.preventDefault();
+      tap(row);
     }
     return (
       label && (
-        <Tappable label={label} onPressIn={grab} onPress={() => tap(row)} style={styles.handle}>
+        <Tappable
+          label={label}
+          onPressIn={grab}
+          onPressOut={letGo}
+          onPress={() => tap(row)}
+          style={styles.handle}
+        >
           <Glyph icon={GripVertical} tone="quiet" size="medium" />
         </Tappable>
       )

@@ -1,6 +1,7 @@
+import { inRange } from 'es-toolkit';
 import { z } from 'zod';
 
-import { instantSchema } from '../time/instant';
+import { type Instant, instantSchema, SECOND } from '../time/instant';
 import { operationIdSchema } from './ids';
 import type { Refusal } from './refusal';
 
@@ -33,3 +34,9 @@ export type Verdict = { status: 'done'; visibleAt: number } | ({ status: 'refuse
 
 /** In the order sent. The list ends at an operation that crashed, so that order is kept. */
 export type Outcome = Verdict | { status: 'crashed' };
+
+const LONGEST_JOURNEY = 30 * SECOND;
+
+/** How fast a phone's clock is. A call that is a little late has only been slow to arrive. */
+export const clockError = (sentAt: Instant, receivedAt: Instant): number =>
+  inRange(receivedAt - sentAt, LONGEST_JOURNEY) ? 0 : sentAt - receivedAt;

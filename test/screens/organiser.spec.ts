@@ -5,6 +5,7 @@ import {
   expect,
   finishSheet,
   openSection,
+  row,
   shown,
   signIn,
   takePicture,
@@ -56,7 +57,7 @@ test('the organiser of a large trip', async ({ openPhone }) => {
   await takePicture(page, 'updates');
 
   await openSection(page, 'Itinerary');
-  await tap(page, /Italy v Scotland/);
+  await row(page, 'Italy v Scotland').click();
   await takePicture(page, 'item-detail');
   await tap(page, 'Edit');
   await takePicture(page, 'item-editor');

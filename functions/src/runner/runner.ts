@@ -8,7 +8,13 @@ import type { SignedInUser } from '@/data/account/signIn';
 import type { Order } from '@/data/frame/commands';
 import { catchUp, type Copy, emptyCopy } from '@/data/frame/copy';
 import { operationIdFrom } from '@/data/frame/ids';
-import type { CommandCall, Operation, Outcome, Verdict } from '@/data/frame/protocol';
+import {
+  clockError,
+  type CommandCall,
+  type Operation,
+  type Outcome,
+  type Verdict,
+} from '@/data/frame/protocol';
 import { createQueue, type Queue } from '@/data/frame/queue';
 import { noRecords } from '@/data/frame/records';
 import { timedWork } from '@/data/frame/timedWork';
@@ -105,10 +111,10 @@ export function createRunner(ledger: Ledger, now: Clock): Runner {
     issue,
 
     async runCall({ tripId, sentAt, operations }, user) {
-      const receivedAt = now();
+      const error = clockError(sentAt, now());
       const onServerClock = operations.map((operation) => ({
         ...operation,
-        madeAt: receivedAt - Math.max(0, sentAt - operation.madeAt),
+        madeAt: Math.min(operation.madeAt, sentAt) - error,
       }));
       const outcomes = await run(tripId, onServerClock, { user, isServer: false });
       // Work that the call made due need not wait for the tick, which is there if this fails.
