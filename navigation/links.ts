@@ -1,9 +1,10 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { mapValues } from 'es-toolkit';
 import { createURL } from 'expo-linking';
 
 import { recordIdSchema } from '@/data/frame/ids';
 
-import type { Routes } from './routes';
+import { type Routes, screens } from './routes';
 
 const isSound = ([name, value]: [string, unknown]): boolean =>
   !/(Id|Of)$/.test(name) || recordIdSchema.optional().safeParse(value).success;
@@ -12,23 +13,7 @@ export const links: LinkingOptions<Routes> = {
   prefixes: [createURL('/')],
   config: {
     initialRouteName: 'Trips',
-    screens: {
-      SignIn: 'sign-in',
-      ProfileSetup: 'welcome',
-      Trips: '',
-      EditProfile: 'profile',
-      CreateTrip: 'new-trip',
-      JoinTrip: 'join',
-      TripHome: 'trips/:tripId',
-      EditTrip: 'trips/:tripId/edit',
-      UnsentChanges: 'trips/:tripId/unsent',
-      ItemDetail: 'trips/:tripId/items/:itemId',
-      ItemEditor: 'trips/:tripId/edit-item/:itemId?',
-      Traveller: 'trips/:tripId/people/:memberId',
-      Invite: 'trips/:tripId/invite',
-      Announce: 'trips/:tripId/announce',
-      Headcount: 'trips/:tripId/headcounts/:headcountId',
-    },
+    screens: mapValues(screens, ([, , path]) => path),
   },
 
   /** Puts Trips and the trip's home beneath a linked screen, so that Back leads through them. */

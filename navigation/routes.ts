@@ -1,27 +1,28 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Day } from '@/data/time/day';
+import { type AccountRoutes, accountScreens } from './areas/account';
+import { type DeskRoutes, deskScreens } from './areas/desk';
+import { type ItineraryRoutes, itineraryScreens } from './areas/itinerary';
+import { type PeopleRoutes, peopleScreens } from './areas/people';
+import { type TripsRoutes, tripsScreens } from './areas/trips';
+import { type UpdatesRoutes, updatesScreens } from './areas/updates';
+import type { ScreenTable } from './screenTable';
 
-export type TripSection = 'itinerary' | 'people' | 'updates';
+export type Routes = TripsRoutes &
+  AccountRoutes &
+  ItineraryRoutes &
+  PeopleRoutes &
+  UpdatesRoutes &
+  DeskRoutes;
 
-type InTrip<Params = unknown> = { tripId: string } & Params;
-
-export type Routes = {
-  SignIn: undefined;
-  ProfileSetup: undefined;
-  Trips: undefined;
-  EditProfile: undefined;
-  CreateTrip: undefined;
-  JoinTrip: undefined;
-  UnsentChanges: InTrip;
-  TripHome: InTrip<{ section?: TripSection; day?: Day }>;
-  EditTrip: InTrip;
-  ItemDetail: InTrip<{ itemId: string }>;
-  ItemEditor: InTrip<{ itemId?: string; copyOf?: string; day?: Day }>;
-  Traveller: InTrip<{ memberId: string }>;
-  Invite: InTrip;
-  Announce: InTrip;
-  Headcount: InTrip<{ headcountId: string }>;
+/** A stack opens on its first screen, so Trips comes first. */
+export const screens: ScreenTable<Routes> = {
+  ...tripsScreens,
+  ...accountScreens,
+  ...itineraryScreens,
+  ...peopleScreens,
+  ...updatesScreens,
+  ...deskScreens,
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

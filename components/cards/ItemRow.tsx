@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { Table } from '@/data/frame/records';
 import type { Entry } from '@/data/itinerary/days';
 import { describeEntry, type Standing, standingOf, tileOf } from '@/data/itinerary/entryWords';
-import type { Member } from '@/data/people/records';
+import type { Roster } from '@/data/people/access';
 import type { Instant } from '@/data/time/instant';
 
 import { ListRow, type ListRowProps } from '../ui/ListRow';
@@ -19,12 +18,12 @@ const standingTones: Record<Standing, TagTone> = {
 
 type Props = Pick<ListRowProps, 'trailing' | 'hairline' | 'onPress'> & {
   entry: Entry;
-  members: Table<Member>;
+  roster: Roster;
   zone: string;
   now: Instant;
 };
 
-export function ItemRow({ entry, members, zone, now, ...row }: Props): ReactElement {
+export function ItemRow({ entry, roster, zone, now, ...row }: Props): ReactElement {
   const { item, part } = entry;
   // The later rows of a stay repeat its tag only to say that it is not going ahead.
   const standing =
@@ -36,7 +35,7 @@ export function ItemRow({ entry, members, zone, now, ...row }: Props): ReactElem
       title={item.title}
       tone={isCancelled ? 'quiet' : 'text'}
       struck={isCancelled}
-      detail={describeEntry(entry, zone, members)}
+      detail={describeEntry(entry, zone, roster)}
       status={standing && <StateTag label={standing} tone={standingTones[standing]} />}
       {...row}
     />

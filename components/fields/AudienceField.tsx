@@ -1,11 +1,9 @@
 import Users from 'lucide-react-native/icons/users';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { EVERYONE, type Key, memberKey } from '@/data/frame/keys';
-import type { Table } from '@/data/frame/records';
-import { isForEveryone, namesIn, peopleIn } from '@/data/people/audience';
-import { byName } from '@/data/people/members';
-import type { Member } from '@/data/people/records';
+import { EVERYONE, type Key } from '@/data/frame/keys';
+import type { Roster } from '@/data/people/access';
+import { isForEveryone, namesIn } from '@/data/people/audience';
 
 import { PeoplePickerSheet } from '../sheets/PeoplePickerSheet';
 import { ChoiceChips } from './ChoiceChips';
@@ -13,7 +11,7 @@ import type { FieldWords } from './FieldFrame';
 import { PickerField } from './PickerField';
 
 type Props = FieldWords & {
-  members: Table<Member>;
+  roster: Roster;
   value: Key[];
   onChange: (audience: Key[]) => void;
 };
@@ -23,9 +21,8 @@ const reaches = [
   { value: 'chosen', label: 'Chosen people' },
 ] as const;
 
-export function AudienceField({ members, value, onChange, ...words }: Props): ReactElement {
+export function AudienceField({ roster, value, onChange, ...words }: Props): ReactElement {
   const [isPicking, setPicking] = useState(false);
-  const people = useMemo(() => byName(peopleIn([EVERYONE], members)), [members]);
   const isEveryone = isForEveryone(value);
 
   return (
@@ -42,16 +39,16 @@ export function AudienceField({ members, value, onChange, ...words }: Props): Re
           icon={Users}
           placeholder="Nobody yet"
           hint="Only they and the organisers see it."
-          value={namesIn(value, members)}
+          value={namesIn(value, roster)}
           onPress={() => setPicking(true)}
         />
       )}
       <PeoplePickerSheet
         visible={isPicking}
         title={words.label}
-        people={people}
-        value={isEveryone ? [] : peopleIn(value, members).map(({ id }) => id)}
-        onChange={(ids) => onChange(ids.map(memberKey))}
+        roster={roster}
+        value={isEveryone ? [] : value}
+        onChange={(audience) => onChange(audience)}
         onClose={() => setPicking(false)}
       />
     </>

@@ -1,11 +1,17 @@
-import { difference, union } from 'es-toolkit';
-import { type ReactElement, useState } from 'react';
+import { xor } from 'es-toolkit';
+import { type ReactElement, useMemo, useState } from 'react';
 
+import { EVERYONE, type Key } from '@/data/frame/keys';
+import type { Roster } from '@/data/people/access';
+import { namedSets, peopleIn, withoutPeople, withPeople } from '@/data/people/audience';
+import { byName } from '@/data/people/members';
 import { dotted } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
 
 import { ActionButton } from '../ui/ActionButton';
 import { CheckRow } from '../ui/CheckRow';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 import { Monogram } from '../ui/Monogram';
 import { SearchableList } from './SearchableList';
 import { Sheet, type SheetBasics } from './Sheet';
@@ -13,11 +19,13 @@ import { Sheet, type SheetBasics } from './Sheet';
 export type PickablePerson = { id: string; name: string; detail?: string };
 
 type Props = SheetBasics & {
-  people: readonly PickablePerson[];
-  /** The ids that are ticked when the sheet opens. */
-  value: readonly string[];
-  /** Called by Done. Closing the sheet any other way changes nothing. */
-  onChange: (ids: string[]) => void;
+  roster: Roster;
+  /** Who is offered, if not everyone who is coming. */
+  people?: readonly PickablePerson[];
+  /** What is ticked when the sheet opens. */
+  value: Key[];
+  /** Done gives the choice as a live audience, and as its people now. Closing changes nothing. */
+  onChange: (audience: Key[], memberIds: string[]) => void;
 };
 
 const idOf = (person: PickablePerson): string => person.id;
@@ -25,18 +33,22 @@ const idOf = (person: PickablePerson): string => person.id;
 const textOf = ({ name, detail }: PickablePerson): string => dotted(name, detail);
 
 export function PeoplePickerSheet({
+  roster,
   people,
   value,
   onChange,
   onClose,
   ...sheet
 }: Props): ReactElement {
-  const [draft, setDraft] = useState<readonly string[]>();
-  const ticked = new Set(draft ?? value);
-  const chosenIds = people.map(idOf).filter((id) => ticked.has(id));
+  const [draft, setDraft] = useState<Key[]>();
+  const offered = useMemo(() => people ?? byName(peopleIn([EVERYONE], roster)), [people, roster]);
+  const sets = namedSets(roster);
+  const audience = draft ?? value;
+  const ticked = new Set(peopleIn(audience, roster).map(idOf));
+  const chosenIds = offered.map(idOf).filter((id) => ticked.has(id));
 
   const tick = (ids: string[], on: boolean): void =>
-    setDraft((before = value) => (on ? union(before, ids) : difference(before, ids)));
+    setDraft((before = value) => (on ? withPeople : withoutPeople)(before, ids, roster));
 
   function close(): void {
     setDraft(undefined);
@@ -44,7 +56,7 @@ export function PeoplePickerSheet({
   }
 
   function finish(): void {
-    onChange(chosenIds);
+    onChange(audience, chosenIds);
     close();
   }
 
@@ -57,19 +69,34 @@ export function PeoplePickerSheet({
         <ActionButton label={dotted('Done', countOfPeople(chosenIds.length))} onPress={finish} />
       }
     >
-      <SearchableList
-        entries={people}
+      <SearchableList<PickablePerson>
+        entries={offered}
         keyOf={idOf}
         textOf={textOf}
-        renderSummary={(matches) =>
-          matches.length > 0 && (
-            <CheckRow
-              title={`Select all ${matches.length}`}
-              checked={matches.every(({ id }) => ticked.has(id))}
-              onChange={(on) => tick(matches.map(idOf), on)}
-            />
-          )
-        }
+        renderSummary={(matches) => (
+          <>
+            {sets.length > 0 && (
+              <ChipRow label="Groups">
+                {sets.map(({ key, name }) => (
+                  <Chip
+                    key={key}
+                    role="checkbox"
+                    label={name}
+                    selected={audience.includes(key)}
+                    onPress={() => setDraft(xor(audience, [key]))}
+                  />
+                ))}
+              </ChipRow>
+            )}
+            {matches.length > 0 && (
+              <CheckRow
+                title={`Select all ${matches.length}`}
+                checked={matches.every(({ id }) => ticked.has(id))}
+                onChange={(on) => tick(matches.map(idOf), on)}
+              />
+            )}
+          </>
+        )}
         renderRow={({ id, name, detail }) => (
           <CheckRow
             leading={<Monogram name={name} />}

@@ -29,7 +29,7 @@ export function SearchableList<T>({
   const matches = useMemo(() => searchBy([...entries], query, textOf), [entries, query, textOf]);
   return (
     <>
-      <View style={styles.gutters}>
+      <View style={[styles.gutters, styles.head]}>
         <SearchField value={query} onChange={setQuery} />
         {renderSummary?.(matches)}
       </View>
@@ -57,4 +57,5 @@ export function SearchableList<T>({
 
 const styles = StyleSheet.create({
   gutters: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  head: { gap: space.md },
 });

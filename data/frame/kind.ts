@@ -1,9 +1,12 @@
 import type { Key } from './keys';
+import type { Mention, Tie } from './mentions';
 import type { TripRecords } from './records';
 
 /** What the frame needs to know about one kind of record. */
 export type KindRules<R> = {
   readers(record: R, records: TripRecords): Key[];
-  /** The record once a member has gone: itself if it never named them, or null if it was theirs. */
-  without?(record: R, memberId: string): R | null;
+  /** For a kind that has a member's id and is theirs. Without `join`, an heir's blanks are filled. */
+  own?: { tie: Tie; join?(heirs: R, leavers: R): R };
+  /** Wherever else it refers to people. */
+  mentions?: Mention<R>[];
 };

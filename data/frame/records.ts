@@ -1,22 +1,11 @@
-import type { Item, Supplier } from '../itinerary/records';
-import type { Contact, Emergency, Member, Stay } from '../people/records';
-import type { Invite, Trip } from '../trips/records';
-import type { Announcement, Headcount, HeadcountResult, Notice } from '../updates/records';
+import { type GroupRecord, noGroupRecords } from '../groups/records';
+import { type ItineraryRecord, noItineraryRecords } from '../itinerary/records';
+import { noPeopleRecords, type PeopleRecord } from '../people/records';
+import { noTripsRecords, type TripsRecord } from '../trips/records';
+import { noUpdatesRecords, type UpdatesRecord } from '../updates/records';
 import type { Key } from './keys';
 
-export type TripRecord =
-  | Trip
-  | Invite
-  | Member
-  | Contact
-  | Stay
-  | Emergency
-  | Item
-  | Supplier
-  | Announcement
-  | Headcount
-  | HeadcountResult
-  | Notice;
+export type TripRecord = TripsRecord | PeopleRecord | GroupRecord | ItineraryRecord | UpdatesRecord;
 
 export type Kind = TripRecord['kind'];
 export type RecordOf<K extends Kind> = Extract<TripRecord, { kind: K }>;
@@ -38,18 +27,11 @@ export const mergeChanges = (...all: Changes[]): Required<Changes> => ({
 });
 
 export const noRecords: TripRecords = {
-  trip: {},
-  invite: {},
-  member: {},
-  contact: {},
-  stay: {},
-  emergency: {},
-  item: {},
-  supplier: {},
-  announcement: {},
-  headcount: {},
-  headcountResult: {},
-  notice: {},
+  ...noTripsRecords,
+  ...noPeopleRecords,
+  ...noGroupRecords,
+  ...noItineraryRecords,
+  ...noUpdatesRecords,
 };
 
 export const allRecords = (records: TripRecords): Table[string][] =>

@@ -1,7 +1,6 @@
 import { compact, isEqual } from 'es-toolkit';
 
-import type { Table } from '../frame/records';
-import type { Member } from '../people/records';
+import type { Roster } from '../people/access';
 import type { Instant } from '../time/instant';
 import { momentChoiceAt } from '../time/momentChoice';
 import { formatDay } from '../time/words';
@@ -23,14 +22,14 @@ export function changeAfter(
   item: Item,
   edited: SharedFields,
   editorId: string,
-  members: Table<Member>,
+  roster: Roster,
 ): Item['change'] {
   const [before, after] = [arrangementOf(item), arrangementOf(edited)];
   if (!isNews(before, after)) return item.change;
 
   const was = item.change && !item.change.isTold ? item.change.was : before;
   const concernsNobody =
-    recipientsOf({ audience: edited.audience, createdBy: editorId }, members).length === 0;
+    recipientsOf({ audience: edited.audience, createdBy: editorId }, roster).length === 0;
   const isUnpublished = before.state === 'draft' || after.state === 'draft';
   return isUnpublished || concernsNobody || !isNews(was, after) ? null : { was, isTold: false };
 }

@@ -27,13 +27,13 @@ const isOnePlace = (one: SharedFields, other: SharedFields): boolean =>
 /** The items that would put some of this one's people in two places at once. */
 export function clashesOf(item: SharedFields & { id?: string }, records: TripRecords): Clash[] {
   if (!takesUpTime(item)) return [];
-  const itsPeople = new Set(peopleIn(item.audience, records.member));
+  const itsPeople = new Set(peopleIn(item.audience, records));
   const clashes = Object.values(records.item)
     .filter((other) => other.id !== item.id && takesUpTime(other) && !isOnePlace(item, other))
     .filter((other) => dueAt(other) < overAt(item) && dueAt(item) < overAt(other))
     .map((other) => ({
       other,
-      people: peopleIn(other.audience, records.member).filter((one) => itsPeople.has(one)).length,
+      people: peopleIn(other.audience, records).filter((one) => itsPeople.has(one)).length,
       from: Math.max(dueAt(item), dueAt(other)),
     }));
   return sortBy(

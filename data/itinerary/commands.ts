@@ -50,7 +50,7 @@ const edit = offlineCommand({
     const fault = checkTimes(trip, edited, item);
     if (fault) return blameFor(fault, merged);
 
-    const change = changeAfter(item, edited, actor.id, records.member);
+    const change = changeAfter(item, edited, actor.id, records);
     const save = edited.startAt === item.startAt ? saveInPlace : saveByTime;
     return mergeChanges(
       save(records, { ...edited, change, updatedAt: Math.max(item.updatedAt, madeAt) }),

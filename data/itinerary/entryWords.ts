@@ -1,6 +1,5 @@
-import type { Table } from '../frame/records';
+import type { Roster } from '../people/access';
 import { describeAudience, isForEveryone } from '../people/audience';
-import type { Member } from '../people/records';
 import { dotted } from '../text/join';
 import { countOf } from '../text/plural';
 import { addDays } from '../time/day';
@@ -45,12 +44,12 @@ function describePart({ item, day, part, night, nights }: Entry): string {
   return nights === 1 ? 'Runs past midnight' : `Runs until ${formatDay(addDays(day, nights))}`;
 }
 
-export function describeEntry(entry: Entry, zone: string, members: Table<Member>): string {
+export function describeEntry(entry: Entry, zone: string, roster: Roster): string {
   const { item, part } = entry;
   const where = part === 'start' && (describeMeeting(item, zone) || item.venueName);
   if (item.state === 'draft') return dotted(describePart(entry), 'Only organisers see this yet');
   return dotted(
     dotted(describePart(entry), where) || itemTypeNames[item.type],
-    !isForEveryone(item.audience) && describeAudience(item.audience, members),
+    !isForEveryone(item.audience) && describeAudience(item.audience, roster),
   );
 }

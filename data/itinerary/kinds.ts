@@ -1,14 +1,12 @@
 import { ADMINS } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
-import { audienceRules } from '../people/audience';
+import { inAudience } from '../frame/mentions';
+import { audienceAndAdmins } from '../people/audience';
 import type { Item, Supplier } from './records';
 
-const forItsAudience = audienceRules<Item>();
-
 const item: KindRules<Item> = {
-  ...forItsAudience,
-  readers: (record, records) =>
-    record.state === 'draft' ? [ADMINS] : forItsAudience.readers(record, records),
+  readers: (record) => (record.state === 'draft' ? [ADMINS] : audienceAndAdmins(record)),
+  mentions: [inAudience('audience', 'place')],
 };
 
 const supplier: KindRules<Supplier> = { readers: () => [ADMINS] };

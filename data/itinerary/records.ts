@@ -55,3 +55,7 @@ export type Item = SharedFields & {
 
 /** Has its item's id, and exists only if something in it is filled in. */
 export type Supplier = SupplierFields & { kind: 'supplier'; id: string };
+
+export type ItineraryRecord = Item | Supplier;
+
+export const noItineraryRecords = { item: {}, supplier: {} };

@@ -42,7 +42,7 @@ export const newItem = (id: string, fields: ItemFields, updatedAt: Instant): Who
 
 export const saveInPlace = (records: TripRecords, item: WholeItem): Changes =>
   storing(
-    { ...item, audience: currentAudience(item.audience, records.member) },
+    { ...item, audience: currentAudience(item.audience, records) },
     records.supplier[item.id],
   );
 

@@ -49,7 +49,7 @@ export function describeItemFields(
     place: ['Map', () => 'A pin'],
     dressCode: ['Dress code'],
     notes: ['Notes'],
-    audience: ['For', (audience) => describeAudience(audience, records.member)],
+    audience: ['For', (audience) => describeAudience(audience, records)],
     supplierName: ['Supplier'],
     bookingReference: ['Booking reference'],
     supplierPhone: ['Supplier’s number'],

@@ -1,4 +1,4 @@
-import { ADMINS, EVERYONE, type Key, memberKey } from '../frame/keys';
+import { ADMINS, EVERYONE, groupKey, type Key, memberKey } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
 import type { TripStatus } from '../trips/records';
 import { isEnd } from '../trips/status';
@@ -15,8 +15,15 @@ export type Access = {
   tripEnd: TripStatus | null;
 };
 
-export const keysOf = ({ id, role }: Member): Key[] =>
-  isAdmin(role) ? [EVERYONE, memberKey(id), ADMINS] : [EVERYONE, memberKey(id)];
+/** The tables that say who holds which keys. */
+export type Roster = Pick<TripRecords, 'member' | 'group' | 'placing'>;
+
+export const keysOf = ({ id, role }: Member, { placing }: Roster): Key[] => [
+  EVERYONE,
+  memberKey(id),
+  ...(isAdmin(role) ? [ADMINS] : []),
+  ...(placing[id]?.groupIds ?? []).map(groupKey),
+];
 
 export function accessByUser(records: TripRecords): Map<string, Access> {
   const byUser = new Map<string, Access>();
@@ -26,7 +33,7 @@ export function accessByUser(records: TripRecords): Map<string, Access> {
     byUser.set(member.uid, {
       memberId: member.id,
       role: member.role,
-      keys: keysOf(member),
+      keys: keysOf(member, records),
       sharesLocation: member.shareLocation,
       tripEnd,
     });

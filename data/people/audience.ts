@@ -1,12 +1,10 @@
-import { uniq, without } from 'es-toolkit';
+import { difference, partition, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
-import { ADMINS, EVERYONE, type Key, keySchema, memberKey } from '../frame/keys';
-import type { KindRules } from '../frame/kind';
-import type { Table } from '../frame/records';
-import { listedBriefly } from '../text/join';
-import { countOfPeople } from '../text/plural';
-import { keysOf } from './access';
+import { ADMINS, EVERYONE, groupKey, type Key, keySchema, memberKey } from '../frame/keys';
+import { listed, listedBriefly } from '../text/join';
+import { countOf, countOfPeople } from '../text/plural';
+import { keysOf, type Roster } from './access';
 import { byName, MAX_MEMBERS } from './members';
 import type { Member } from './records';
 
@@ -16,31 +14,73 @@ export const audienceSchema = z.array(keySchema).max(MAX_MEMBERS);
 
 export const isForEveryone = (audience: Key[]): boolean => audience.includes(EVERYONE);
 
-export function peopleIn(audience: Key[], members: Table<Member>): Member[] {
+export function peopleIn(audience: readonly Key[], roster: Roster): Member[] {
   const wanted = new Set(audience);
-  return Object.values(members).filter(
-    (member) => member.rsvp !== 'declined' && keysOf(member).some((key) => wanted.has(key)),
+  return Object.values(roster.member).filter(
+    (member) => member.rsvp !== 'declined' && keysOf(member, roster).some((key) => wanted.has(key)),
   );
 }
 
-export const describeAudience = (audience: Key[], members: Table<Member>): string =>
-  isForEveryone(audience) ? 'Everyone' : countOfPeople(peopleIn(audience, members).length);
+/** People who can be chosen by one name, such as a group. */
+export type NamedSet = { key: Key; name: string };
 
-export const namesIn = (audience: Key[], members: Table<Member>): string =>
-  listedBriefly(byName(peopleIn(audience, members)).map(({ name }) => name));
+export const namedSets = ({ group }: Roster): NamedSet[] =>
+  byName(Object.values(group)).map(({ id, name }) => ({ key: groupKey(id), name }));
 
-/** Leaves out whoever has gone since the audience was chosen. */
-export function currentAudience(audience: Key[], members: Table<Member>): Key[] {
-  if (isForEveryone(audience)) return [EVERYONE];
-  const held = new Set(Object.values(members).flatMap(keysOf));
-  return uniq(audience).filter((key) => held.has(key));
+/** The names of an audience's sets, and the people who are in none of them. */
+function partsOf(audience: Key[], roster: Roster): [setNames: string[], others: Member[]] {
+  const sets = namedSets(roster).filter(({ key }) => audience.includes(key));
+  const inSets = peopleIn(
+    sets.map(({ key }) => key),
+    roster,
+  );
+  return [sets.map(({ name }) => name), difference(peopleIn(audience, roster), inSets)];
 }
 
-/** The rules for a kind of record that reaches its audience and the admins. */
-export const audienceRules = <R extends { audience: Key[] }>(): Required<KindRules<R>> => ({
-  readers: ({ audience }) => (isForEveryone(audience) ? [EVERYONE] : uniq([ADMINS, ...audience])),
-  without: (record, memberId) =>
-    record.audience.includes(memberKey(memberId))
-      ? { ...record, audience: without(record.audience, memberKey(memberId)) }
-      : record,
-});
+/** "Everyone", "12 people" or "Coach A and 2 others". */
+export function describeAudience(audience: Key[], roster: Roster): string {
+  if (isForEveryone(audience)) return 'Everyone';
+  const [setNames, { length: others }] = partsOf(audience, roster);
+  if (setNames.length === 0) return countOfPeople(others);
+  return listed(others === 0 ? setNames : [...setNames, countOf(others, 'other')]);
+}
+
+export function namesIn(audience: Key[], roster: Roster): string {
+  const [setNames, others] = partsOf(audience, roster);
+  return listedBriefly([...setNames, ...byName(others).map(({ name }) => name)]);
+}
+
+/** Leaves out whoever has gone since the audience was chosen. A set stays while it is empty. */
+export function currentAudience(audience: Key[], roster: Roster): Key[] {
+  if (isForEveryone(audience)) return [EVERYONE];
+  const known = new Set([
+    ...peopleIn([EVERYONE], roster).flatMap((member) => keysOf(member, roster)),
+    ...namedSets(roster).map(({ key }) => key),
+  ]);
+  return uniq(audience).filter((key) => known.has(key));
+}
+
+export function withPeople(audience: Key[], memberIds: string[], roster: Roster): Key[] {
+  const already = peopleIn(audience, roster).map(({ id }) => id);
+  return [...audience, ...difference(memberIds, already).map(memberKey)];
+}
+
+/** A set that holds any of them gives way to the rest of its people. */
+export function withoutPeople(audience: Key[], memberIds: string[], roster: Roster): Key[] {
+  const [going, staying] = partition(peopleIn(audience, roster), ({ id }) =>
+    memberIds.includes(id),
+  );
+  const kept = difference(
+    audience,
+    going.flatMap((member) => keysOf(member, roster)),
+  );
+  return withPeople(
+    kept,
+    staying.map(({ id }) => id),
+    roster,
+  );
+}
+
+/** The readers of a record that reaches its audience and the admins. */
+export const audienceAndAdmins = ({ audience }: { audience: Key[] }): Key[] =>
+  isForEveryone(audience) ? [EVERYONE] : uniq([ADMINS, ...audience]);

@@ -2,8 +2,8 @@ import { compact, union } from 'es-toolkit';
 import { z } from 'zod';
 
 import { serverCommand } from '../frame/command';
+import { removing } from '../frame/handOver';
 import { recordIdSchema } from '../frame/ids';
-import { withoutMember } from '../frame/kinds';
 import { refuse } from '../frame/refusal';
 import { CODE_REFUSED, inviteAdmits } from '../trips/invite';
 import { inviteOf } from '../trips/trip';
@@ -62,7 +62,7 @@ const remove = serverCommand({
     const member = records.member[memberId];
     if (!member) return {};
     if (member.role === 'owner') return refuse('The owner cannot be removed');
-    const changes = withoutMember(records, memberId);
+    const changes = removing(records, [memberId]);
     const barred = Object.values(records.invite).map((invite) => ({
       ...invite,
       barredUids: union(invite.barredUids, compact([member.uid])),
@@ -78,7 +78,7 @@ const leave = serverCommand({
   decide: (records, _input, { actor }) =>
     actor.role === 'owner'
       ? refuse('Transfer ownership before you leave')
-      : withoutMember(records, actor.id),
+      : removing(records, [actor.id]),
 });
 
 export const peopleCommands = {

@@ -3,17 +3,25 @@ import type { KindRules } from '../frame/kind';
 import type { TripRecords } from '../frame/records';
 import type { Contact, Emergency, Member, Stay } from './records';
 
-const personal = <R extends { id: string }>(readers: KindRules<R>['readers']): KindRules<R> => ({
-  readers,
-  without: (record, memberId) => (record.id === memberId ? null : record),
-});
-
-const everyoneOnceJoined = ({ id }: { id: string }, records: TripRecords): Key[] =>
+export const everyoneOnceJoined = ({ id }: { id: string }, records: TripRecords): Key[] =>
   records.member[id]?.rsvp === 'joined' ? [EVERYONE] : [ADMINS];
 
-export const peopleKinds = {
-  member: personal<Member>(() => [EVERYONE]),
-  contact: personal<Contact>(everyoneOnceJoined),
-  stay: personal<Stay>(everyoneOnceJoined),
-  emergency: personal<Emergency>(() => [ADMINS]),
+const member: KindRules<Member> = {
+  readers: () => [EVERYONE],
+  // So that neither a role nor an account ever passes on.
+  own: { tie: 'detail', join: (heirs) => heirs },
 };
+
+const contact: KindRules<Contact> = { readers: everyoneOnceJoined, own: { tie: 'detail' } };
+
+const stay: KindRules<Stay> = { readers: everyoneOnceJoined, own: { tie: 'detail' } };
+
+const emergency: KindRules<Emergency> = {
+  readers: () => [ADMINS],
+  own: {
+    tie: 'detail',
+    join: (heirs, leavers) => (heirs.name || heirs.phoneE164 ? heirs : leavers),
+  },
+};
+
+export const peopleKinds = { member, contact, stay, emergency };

@@ -25,10 +25,13 @@ export const memberWithAccount = (records: TripRecords, uid: string): Member | u
 export const authorName = (members: Table<Member>, memberId: string): string =>
   members[memberId]?.name ?? 'A former organiser';
 
-export function byName(members: Member[]): Member[] {
+/** Puts Table 2 before Table 10. */
+export function byName<Named extends { id: string; name: string }>(all: Named[]): Named[] {
   // Folded once each: a collator on every comparison is slow on phones.
-  return members
-    .map((member) => ({ member, order: `${fold(member.name)} ${member.id}` }))
+  const orderOf = ({ id, name }: Named): string =>
+    `${fold(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'))}\t${id}`;
+  return all
+    .map((named) => ({ named, order: orderOf(named) }))
     .sort((a, b) => (a.order < b.order ? -1 : 1))
-    .map(({ member }) => member);
+    .map(({ named }) => named);
 }

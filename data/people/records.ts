@@ -19,3 +19,7 @@ export type Contact = { kind: 'contact'; id: string; email: string; phoneE164: s
 export type Stay = { kind: 'stay'; id: string; dietary: string };
 
 export type Emergency = { kind: 'emergency'; id: string; name: string; phoneE164: string };
+
+export type PeopleRecord = Member | Contact | Stay | Emergency;
+
+export const noPeopleRecords = { member: {}, contact: {}, stay: {}, emergency: {} };

@@ -6,7 +6,7 @@ import type { Member } from './records';
 
 /** The part of an admin's records that reaches one member, by the very rules that the server uses. */
 export function recordsSeenBy(member: Member, records: TripRecords): TripRecords {
-  const keys = keysOf(member);
+  const keys = keysOf(member, records);
   return applyChanges(noRecords, {
     put: allRecords(records).filter((record) => opens(keys, readersOf(record, records))),
   });

@@ -34,3 +34,7 @@ export type Invite = {
   /** Users removed while this code stood, whom it does not let back in. */
   barredUids: string[];
 };
+
+export type TripsRecord = Trip | Invite;
+
+export const noTripsRecords = { trip: {}, invite: {} };

@@ -23,7 +23,7 @@ export function announce(
 ): { put: Announcement[]; alerts: Alert[] } {
   const { body, urgent } = message;
   const announcement: Announcement = { kind: 'announcement', ...postedBy(context), ...message };
-  const memberIds = recipientsOf(announcement, records.member).map(({ id }) => id);
+  const memberIds = recipientsOf(announcement, records).map(({ id }) => id);
   const alert = { memberIds, title: `Urgent: ${tripOf(records).name}`, body, urgent };
   return { put: [announcement], alerts: urgent ? [alert] : [] };
 }

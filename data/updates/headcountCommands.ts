@@ -26,7 +26,7 @@ const open = serverCommand({
       label,
       closedAt: null,
     };
-    const memberIds = recipientsOf(headcount, records.member).map(({ id }) => id);
+    const memberIds = recipientsOf(headcount, records).map(({ id }) => id);
     if (memberIds.length === 0) return refuse('There is nobody to count yet');
     const title = `Headcount: ${tripOf(records).name}`;
     const alert = { memberIds, title, body: `Are you with the group? ${label}`, urgent: false };
@@ -53,7 +53,7 @@ const storeResult = serverCommand({
   decide(records, { headcountId: id }, { facts: answers }) {
     const headcount = records.headcount[id];
     if (!headcount || records.headcountResult[id]) return {};
-    const roll = rollOf(recipientsOf(headcount, records.member), answers);
+    const roll = rollOf(recipientsOf(headcount, records), answers);
     const silentIds = roll.filter(({ answer }) => !answer).map(({ member }) => member.id);
     return { put: [{ kind: 'headcountResult', id, tally: tallyOf(roll), silentIds }] };
   },

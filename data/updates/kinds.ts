@@ -1,26 +1,27 @@
-import { without } from 'es-toolkit';
-
 import { ADMINS, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
-import { audienceRules } from '../people/audience';
+import { belongsTo, inAudience, inList } from '../frame/mentions';
+import { audienceAndAdmins } from '../people/audience';
 import type { Announcement, Headcount, HeadcountResult, Notice } from './records';
+
+const announcement: KindRules<Announcement> = {
+  readers: audienceAndAdmins,
+  mentions: [inAudience('audience', 'detail')],
+};
+
+const headcount: KindRules<Headcount> = {
+  readers: audienceAndAdmins,
+  mentions: [inAudience('audience', 'booking')],
+};
 
 const headcountResult: KindRules<HeadcountResult> = {
   readers: () => [ADMINS],
-  without: (result, memberId) =>
-    result.silentIds.includes(memberId)
-      ? { ...result, silentIds: without(result.silentIds, memberId) }
-      : result,
+  mentions: [inList('silentIds', 'detail')],
 };
 
 const notice: KindRules<Notice> = {
   readers: ({ memberId }) => [memberKey(memberId)],
-  without: (record, memberId) => (record.memberId === memberId ? null : record),
+  mentions: [belongsTo('memberId', 'detail')],
 };
 
-export const updateKinds = {
-  announcement: audienceRules<Announcement>(),
-  headcount: audienceRules<Headcount>(),
-  headcountResult,
-  notice,
-};
+export const updateKinds = { announcement, headcount, headcountResult, notice };

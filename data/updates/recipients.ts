@@ -1,6 +1,5 @@
 import { type Key, opens } from '../frame/keys';
-import type { Table } from '../frame/records';
-import { keysOf } from '../people/access';
+import { keysOf, type Roster } from '../people/access';
 import { peopleIn } from '../people/audience';
 import type { Member } from '../people/records';
 import type { Headcount } from './records';
@@ -8,9 +7,13 @@ import type { Headcount } from './records';
 /** Those whom an announcement tells or a headcount asks: its audience, less its author. */
 export const recipientsOf = (
   { audience, createdBy }: { audience: Key[]; createdBy: string },
-  members: Table<Member>,
-): Member[] => peopleIn(audience, members).filter(({ id }) => id !== createdBy);
+  roster: Roster,
+): Member[] => peopleIn(audience, roster).filter(({ id }) => id !== createdBy);
 
 /** The rules let a member answer on the same terms. */
-export const isAsked = ({ audience, createdBy, closedAt }: Headcount, member: Member): boolean =>
-  closedAt === null && createdBy !== member.id && opens(keysOf(member), audience);
+export const isAsked = (
+  { audience, createdBy, closedAt }: Headcount,
+  member: Member,
+  roster: Roster,
+): boolean =>
+  closedAt === null && createdBy !== member.id && opens(keysOf(member, roster), audience);

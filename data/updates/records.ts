@@ -52,3 +52,12 @@ export type Notice = Posted & { kind: 'notice'; memberId: string } & (
   );
 
 export type Update = Announcement | Headcount | Notice;
+
+export type UpdatesRecord = Update | HeadcountResult;
+
+export const noUpdatesRecords = {
+  announcement: {},
+  headcount: {},
+  headcountResult: {},
+  notice: {},
+};

@@ -20,7 +20,7 @@ import { FormPage } from '../shared/FormPage';
 export function AnnounceScreen({ navigation }: ScreenProps<'Announce'>): ReactElement {
   const { tripId, trip, records, me } = useTrip();
   const isOnline = useAppState(selectIsOnline);
-  const reach = recipientsOf({ audience: [EVERYONE], createdBy: me.id }, records.member).length;
+  const reach = recipientsOf({ audience: [EVERYONE], createdBy: me.id }, records).length;
   const form = useFields({
     schema: announcementSchema,
     initial: { body: '', urgent: false },

@@ -28,7 +28,7 @@ type Props = {
 /** A headcount's card: buttons for those it asks, and the live count for admins. */
 export function HeadcountUpdate({ headcount, withTally }: Props): ReactElement {
   const navigation = useNavigation();
-  const { tripId, trip, me, amAdmin } = useTrip();
+  const { tripId, trip, records, me, amAdmin } = useTrip();
   const openCount = (): void =>
     navigation.navigate('Headcount', { tripId, headcountId: headcount.id });
   const now = useNow();
@@ -49,7 +49,9 @@ export function HeadcountUpdate({ headcount, withTally }: Props): ReactElement {
           ))}
       </CardHead>
       {amAdmin && withTally && <CountSoFar headcount={headcount} onPress={openCount} />}
-      {isAsked(headcount, me) && <AnswerButtons key={headcount.id} headcountId={headcount.id} />}
+      {isAsked(headcount, me, records) && (
+        <AnswerButtons key={headcount.id} headcountId={headcount.id} />
+      )}
     </Panel>
   );
 }

@@ -20,7 +20,7 @@ import { FormFooter } from '../shared/FormFooter';
 export function StartCountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const navigation = useNavigation();
   const { tripId, records, me } = useTrip();
-  const asked = recipientsOf({ audience: [EVERYONE], createdBy: me.id }, records.member).length;
+  const asked = recipientsOf({ audience: [EVERYONE], createdBy: me.id }, records).length;
   const form = useFields({
     schema: headcountSchema,
     initial: { label: nextItem(records.item, useNow())?.title ?? 'Is everyone here?' },

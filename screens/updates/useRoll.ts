@@ -21,10 +21,7 @@ export function useRoll(headcount: Headcount, { withNames }: { withNames: boolea
   );
   const { value: answers, ...live } = useLive(withNames || !result ? watch : undefined);
 
-  const asked = useMemo(
-    () => byName(recipientsOf(headcount, records.member)),
-    [headcount, records.member],
-  );
+  const asked = useMemo(() => byName(recipientsOf(headcount, records)), [headcount, records]);
   const roll = useMemo(
     () =>
       answers &&

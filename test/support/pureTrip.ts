@@ -61,7 +61,7 @@ export function pureTrip(fields = {}) {
     /** Those of the records or documents that the rules would let a member read. */
     readableBy: ({ id }, stamped) =>
       Object.values(stamped).filter(({ readers }) =>
-        opens(keysOf(copy.records.member[id]), readers),
+        opens(keysOf(copy.records.member[id], copy.records), readers),
       ),
   };
 

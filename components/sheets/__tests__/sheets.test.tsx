@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { keyBy } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
 import { Modal, Platform } from 'react-native';
 
@@ -59,8 +60,21 @@ describe('the people picker', () => {
     detail: n < 498 ? 'Gold' : 'Platinum',
   }));
 
+  const roster = {
+    member: keyBy(people, ({ id }) => id),
+    group: { a: { id: 'a', name: 'Coach A' } },
+    placing: { m7: { groupIds: ['a'] }, m8: { groupIds: ['a'] } },
+  };
+
   beforeEach(() => {
-    render(<PeoplePickerSheet {...sheet} people={people} value={['m1', 'gone']} onChange={act} />);
+    const value = ['member:m1', 'member:gone'];
+    render(<PeoplePickerSheet {...sheet} {...{ roster, people, value }} onChange={act} />);
+  });
+
+  test('keeps a chosen group as a group', () => {
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Coach A' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Done · 3 people' }));
+    expect(act).toHaveBeenCalledWith(expect.arrayContaining(['group:a']), ['m1', 'm7', 'm8']);
   });
 
   test('draws only the first rows of a long list', () => {
@@ -71,7 +85,7 @@ describe('the people picker', () => {
     fireEvent.changeText(screen.getByLabelText('Search'), 'platinum');
     fireEvent.press(screen.getByRole('checkbox', { name: 'Select all 2' }));
     fireEvent.press(screen.getByRole('button', { name: 'Done · 3 people' }));
-    expect(act).toHaveBeenCalledWith(['m1', 'm498', 'm499']);
+    expect(act).toHaveBeenCalledWith(expect.any(Array), ['m1', 'm498', 'm499']);
   });
 
   test('forgets its ticks when closed without Done', () => {

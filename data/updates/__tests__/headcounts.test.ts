@@ -14,7 +14,7 @@ function countOf(size) {
   const opened = run('headcount.open', { label: 'Coach' });
   const headcount = () => trip.records.headcount[opened.id];
   const tally = (answers) =>
-    describeTally(tallyOf(rollOf(recipientsOf(headcount(), trip.records.member), answers)));
+    describeTally(tallyOf(rollOf(recipientsOf(headcount(), trip.records), answers)));
   return { trip, guests, run, opened, headcount, tally };
 }
 
@@ -23,7 +23,9 @@ const say = (answer, ...members) => members.map(({ id }) => ({ memberId: id, ans
 test('a count alerts and asks everyone but its author', () => {
   const { trip, guests, opened, headcount } = countOf(2);
   expect(opened.alerts).toMatchObject([{ memberIds: guests.map(({ id }) => id), urgent: false }]);
-  const asked = Object.values(trip.records.member).map((member) => isAsked(headcount(), member));
+  const asked = Object.values(trip.records.member).map((member) =>
+    isAsked(headcount(), member, trip.records),
+  );
   expect(asked).toEqual([false, true, true]);
 });
 

@@ -70,7 +70,9 @@ export async function decideCall(operations: Operation[], setting: Setting): Pro
   }
 
   const member = uid === undefined ? undefined : memberWithAccount(draft.records, uid);
-  const seen = member && change?.documents.find(({ readers }) => opens(keysOf(member), readers));
+  const seen =
+    member &&
+    change?.documents.find(({ readers }) => opens(keysOf(member, draft.records), readers));
 
   const outcomes: Outcome[] = [];
   const receipts = new Map<string, Receipt>();

@@ -41,7 +41,7 @@ export const DayBlock = memo(function DayBlock({
   const renderRow = (entry: Entry, handle?: ReactNode): ReactElement => (
     <ItemRow
       entry={entry}
-      members={records.member}
+      roster={records}
       zone={trip.timeZone}
       now={now}
       trailing={handle}

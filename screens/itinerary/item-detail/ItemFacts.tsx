@@ -11,22 +11,21 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { FactRow } from '@/components/ui/FactRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Monogram } from '@/components/ui/Monogram';
-import type { Table } from '@/data/frame/records';
 import type { Item } from '@/data/itinerary/records';
 import { describeLength, describeMeeting, describeSpan } from '@/data/itinerary/words';
+import type { Roster } from '@/data/people/access';
 import { describeAudience, isForEveryone, peopleIn } from '@/data/people/audience';
 import { byName } from '@/data/people/members';
-import type { Member } from '@/data/people/records';
 import { dotted, listedBriefly } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
 import { formatDuration } from '@/data/time/words';
 import type { Trip } from '@/data/trips/records';
 
-type Props = { item: Item; trip: Trip; members: Table<Member> };
+type Props = { item: Item; trip: Trip; roster: Roster };
 
-export function ItemFacts({ item, trip, members }: Props): ReactElement {
+export function ItemFacts({ item, trip, roster }: Props): ReactElement {
   const [isListing, setListing] = useState(false);
-  const people = useMemo(() => byName(peopleIn(item.audience, members)), [item.audience, members]);
+  const people = useMemo(() => byName(peopleIn(item.audience, roster)), [item.audience, roster]);
   const meeting = describeMeeting(item, trip.timeZone);
   const lead = item.startAt - (item.meetAt ?? item.startAt);
 
@@ -48,7 +47,7 @@ export function ItemFacts({ item, trip, members }: Props): ReactElement {
       {item.dressCode !== '' && <FactRow icon={Shirt} title={item.dressCode} detail="Dress code" />}
       <FactRow
         icon={Users}
-        title={describeAudience(item.audience, members)}
+        title={describeAudience(item.audience, roster)}
         detail={
           isForEveryone(item.audience)
             ? countOfPeople(people.length)

@@ -79,7 +79,7 @@ export function ItemPage({ item }: { item: Item }): ReactElement {
     >
       <SyncLine tripId={tripId} />
       <ItemNews item={item} />
-      <ItemFacts item={item} trip={trip} members={records.member} />
+      <ItemFacts item={item} trip={trip} roster={records} />
       {item.place && (
         <VenueMap form="small" countryCode={trip.countryCode} venues={[venue]} chosen={venue} />
       )}

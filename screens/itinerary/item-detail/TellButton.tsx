@@ -13,7 +13,7 @@ import { askAfterOutbox } from '@/store/tripRequests';
 
 export function TellButton({ item }: { item: Item }): ReactElement | null {
   const { tripId, trip, records, me } = useTrip();
-  const people = recipientsOf({ audience: item.audience, createdBy: me.id }, records.member).length;
+  const people = recipientsOf({ audience: item.audience, createdBy: me.id }, records).length;
   const message = item.change?.isTold ? undefined : changeMessage(item, trip.timeZone);
   // Given the message, so that a try after a further change is not taken for a repeat.
   const telling = useAttempt((_message: string, id) =>

@@ -9,16 +9,15 @@ import { MoreFields } from '@/components/fields/MoreFields';
 import { TextField } from '@/components/fields/TextField';
 import { TimeField } from '@/components/fields/TimeField';
 import { ToggleRow } from '@/components/fields/ToggleRow';
-import type { Table } from '@/data/frame/records';
 import { type ItemForm, noTime } from '@/data/itinerary/form';
 import { meetingOf } from '@/data/itinerary/formTimes';
 import { MAX_NOTES_LENGTH } from '@/data/itinerary/schema';
+import type { Roster } from '@/data/people/access';
 import { phoneHint } from '@/data/people/phone';
-import type { Member } from '@/data/people/records';
 import type { Trip } from '@/data/trips/records';
 import type { Fields } from '@/hooks/useFields';
 
-type Props = { form: Fields<ItemForm>; trip: Trip; members: Table<Member>; startsOpen: boolean };
+type Props = { form: Fields<ItemForm>; trip: Trip; roster: Roster; startsOpen: boolean };
 
 const names = [
   'meetAt',
@@ -34,7 +33,7 @@ const names = [
 export function OtherFields({
   form: { field, values },
   trip,
-  members,
+  roster,
   startsOpen,
 }: Props): ReactElement {
   const meeting = field('meetAt');
@@ -57,7 +56,7 @@ export function OtherFields({
         onChange={(change) => meeting.onChange({ ...meeting.value, ...change })}
       />
       <TextField {...field('meetPoint')} label="Meeting point" icon={Flag} />
-      <AudienceField {...field('audience')} label="Who it is for" members={members} />
+      <AudienceField {...field('audience')} label="Who it is for" roster={roster} />
       <TextField {...field('dressCode')} label="Dress code" icon={Shirt} />
       <TextField {...field('notes')} label="Notes" multiline limit={MAX_NOTES_LENGTH} />
       <TextField

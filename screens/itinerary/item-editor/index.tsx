@@ -57,12 +57,7 @@ export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElemen
         error={field('venueName').error}
         onChange={chooseVenue}
       />
-      <OtherFields
-        form={form}
-        trip={trip}
-        members={records.member}
-        startsOpen={itemId !== undefined}
-      />
+      <OtherFields form={form} trip={trip} roster={records} startsOpen={itemId !== undefined} />
     </FormPage>
   );
 }

@@ -1,0 +1,49 @@
+import { isEqual, uniq } from 'es-toolkit';
+
+import { memberKey } from './keys';
+import type { TripRecords } from './records';
+
+/**
+ * What something is to a person, which decides where it goes when they do. A detail is about them,
+ * a booking is in their name, and a place could be taken by someone else.
+ */
+export type Tie = 'detail' | 'booking' | 'place';
+
+/** For each member who is going, who takes over from them, if anyone does. */
+export type Heirs = ReadonlyMap<string, string | null>;
+
+/** One spot where a kind of record refers to people. */
+export type Mention<R> = {
+  tie: Tie;
+  /** Gives the very same record if it names nobody who is going, and null if it goes with them. */
+  pass(record: R, heirs: Heirs, records: TripRecords): R | null;
+};
+
+type FieldHolding<R, Value> = { [Name in keyof R]: R[Name] extends Value ? Name : never }[keyof R];
+
+/** A set of member ids, each written after `prefix`. */
+export const inList = <R>(field: FieldHolding<R, string[]>, tie: Tie, prefix = ''): Mention<R> => ({
+  tie,
+  pass(record, heirs) {
+    const before = record[field] as string[];
+    const after = before.flatMap((entry) => {
+      const heir = entry.startsWith(prefix) ? heirs.get(entry.slice(prefix.length)) : undefined;
+      if (heir === undefined) return entry;
+      return heir === null ? [] : prefix + heir;
+    });
+    return isEqual(before, after) ? record : { ...record, [field]: uniq(after) };
+  },
+});
+
+export const inAudience = <R>(field: FieldHolding<R, string[]>, tie: Tie): Mention<R> =>
+  inList(field, tie, memberKey(''));
+
+/** The id of the member whom the whole record is for. */
+export const belongsTo = <R>(field: FieldHolding<R, string>, tie: Tie): Mention<R> => ({
+  tie,
+  pass(record, heirs) {
+    const heir = heirs.get(record[field] as string);
+    if (heir === undefined) return record;
+    return heir === null ? null : { ...record, [field]: heir };
+  },
+});
