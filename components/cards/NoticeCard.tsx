@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { NoticeWords } from '@/data/updates/noticeWords';
+import type { NoticeWords } from '@/data/notices/wording';
 
 import { Panel } from '../ui/Panel';
 import { StateTag } from '../ui/StateTag';

@@ -5,7 +5,7 @@ import { offlineCommand } from '../frame/command';
 import { mergeEdit } from '../frame/edit';
 import { mergeChanges } from '../frame/records';
 import { refusalFor } from '../frame/refusal';
-import { blameFor, overruledNotices } from '../updates/overruled';
+import { blameFor, overruledNotices } from '../notices/overruled';
 import type { TripFields } from './records';
 import { itemFates, rescheduled } from './rescheduling';
 import { someTripFieldsSchema, tripFieldsSchema } from './schema';

@@ -1,8 +1,9 @@
 import { ADMINS, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, inAudience, inList } from '../frame/mentions';
+import type { Notice } from '../notices/records';
 import { audienceAndAdmins } from '../people/audience';
-import type { Announcement, Headcount, HeadcountResult, Notice } from './records';
+import type { Announcement, Headcount, HeadcountResult } from './records';
 
 const announcement: KindRules<Announcement> = {
   readers: audienceAndAdmins,

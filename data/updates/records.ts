@@ -1,8 +1,6 @@
 import type { Key } from '../frame/keys';
-import type { ItemFields } from '../itinerary/records';
-import type { Role } from '../people/records';
+import type { Notice } from '../notices/records';
 import type { Instant } from '../time/instant';
-import type { TripFields } from '../trips/records';
 
 export type Posted = {
   id: string;
@@ -40,16 +38,6 @@ export type Reply = 'here' | 'away';
 
 /** Not a record: each traveller writes their own. */
 export type Answer = { memberId: string; answer: Reply; at: Instant };
-
-/** The records that two admins can edit at once, and all their fields. */
-export type Subject = { kind: 'item' | 'trip'; id: string };
-export type EditedFields = ItemFields & TripFields;
-
-/** Something that one member should know. It holds ids, and is put into words when shown. */
-export type Notice = Posted & { kind: 'notice'; memberId: string } & (
-    | { topic: 'role'; role: Role }
-    | { topic: 'overruled'; subject: Subject; lost: Partial<EditedFields> }
-  );
 
 export type Update = Announcement | Headcount | Notice;
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
-import { describeNotice } from '@/data/updates/noticeWords';
+import { describeNotice } from '@/data/notices/describe';
 import { useTrip } from '@/hooks/useTrip';
 import { useUpdates } from '@/hooks/useUpdates';
 

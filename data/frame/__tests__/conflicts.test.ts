@@ -1,8 +1,9 @@
 import { editBetween } from '@/data/frame/edit';
 import { MINUTE } from '@/data/time/instant';
-import { describeNotice } from '@/data/updates/noticeWords';
 import { pureTrip } from '@/test/support/pureTrip';
 import { RACE } from '@/test/support/samples';
+
+import { describeNotice } from '../../notices/describe';
 
 let trip, niamh, mira, itemId;
 beforeEach(() => {

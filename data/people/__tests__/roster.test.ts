@@ -1,7 +1,7 @@
 import { allRecords } from '@/data/frame/records';
-import { describeNotice } from '@/data/updates/noticeWords';
 import { pureTrip } from '@/test/support/pureTrip';
 
+import { describeNotice } from '../../notices/describe';
 import { byName } from '../members';
 import { describeRemoval } from '../removal';
 

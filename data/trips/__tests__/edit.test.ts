@@ -1,10 +1,10 @@
 import { nextDueAt } from '@/data/frame/timedWork';
-import { describeNotice } from '@/data/updates/noticeWords';
 import { tripEdit } from '@/test/support/edits';
 import { pureTrip } from '@/test/support/pureTrip';
 import { inEitherOrder } from '@/test/support/rivals';
 import { june } from '@/test/support/samples';
 
+import { describeNotice } from '../../notices/describe';
 import { tripOf } from '../trip';
 
 const A_WEEK_ON = { startDate: '2027-06-10', endDate: '2027-06-14' };

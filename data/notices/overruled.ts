@@ -4,19 +4,32 @@ import type { Context } from '../frame/command';
 import type { Loss } from '../frame/edit';
 import { applyChanges, type Changes, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import type { EditedFields, Subject } from './records';
+import { type Subject, subjects, type SubjectWording } from './subjects';
+import type { NoticeSetting, NoticeWords } from './wording';
 
-export const OVERRULED = 'Updated by someone else';
+const OVERRULED = 'Updated by someone else';
+
+export function describeOverruled(
+  { subject, lost }: { subject: Subject; lost: object },
+  { records, author }: NoticeSetting,
+): NoticeWords {
+  const { name, typed }: SubjectWording = subjects[subject.kind];
+  return {
+    title: OVERRULED,
+    detail: `${author} edited ${name(records, subject.id)} after you did, so their version stands.`,
+    typed: typed(lost, records),
+  };
+}
 
 /** What was sound when typed may make no sense beside someone else's edit of the same fields. */
 export const blameFor = (fault: Refusal, { losses }: { losses: unknown[] }): Refusal =>
   losses.length > 0 ? refuse(OVERRULED) : fault;
 
 /** Tells whoever lost a conflict, and keeps what they typed. Losses that land together share one. */
-export function overruledNotices(
+export function overruledNotices<Fields>(
   records: TripRecords,
   subject: Subject,
-  { values, losses }: { values: Partial<EditedFields>; losses: Loss<EditedFields>[] },
+  { values, losses }: { values: Partial<Fields>; losses: Loss<Fields>[] },
   { actor, now, seq }: Context,
 ): Required<Changes> {
   const changes: Required<Changes> = { put: [], remove: [] };
