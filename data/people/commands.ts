@@ -8,8 +8,9 @@ import { refuse } from '../frame/refusal';
 import { CODE_REFUSED, inviteAdmits } from '../trips/invite';
 import { inviteOf } from '../trips/trip';
 import { postedBy } from '../updates/posted';
-import { MAX_MEMBERS } from './members';
+import { checkRoomFor, memberIdsSchema, membersAmong, NOT_ON_TRIP } from './members';
 import { newMember, withProfile } from './person';
+import { rosterCommands } from './rosterCommands';
 
 // The server's own, so that nobody can try codes except through the callable that limits guesses.
 const join = serverCommand({
@@ -21,10 +22,11 @@ const join = serverCommand({
     if (!inviteAdmits(inviteOf(records), { code, uid: person.uid, now }))
       return refuse(CODE_REFUSED);
     if (actor) return {};
-    if (Object.keys(records.member).length >= MAX_MEMBERS) {
-      return refuse(`This trip is full: it already has ${MAX_MEMBERS} people`);
-    }
-    return { put: withProfile(records, newMember(newId(), person, 'traveller'), person) };
+    return (
+      checkRoomFor(records, 1) ?? {
+        put: withProfile(records, newMember(newId(), person, 'traveller'), person),
+      }
+    );
   },
 });
 
@@ -43,9 +45,10 @@ const setRole = serverCommand({
   who: 'admin',
   decide(records, { memberId, role }, context) {
     const member = records.member[memberId];
-    if (!member) return refuse('That person is no longer on this trip');
+    if (!member) return refuse(NOT_ON_TRIP);
     if (member.role === 'owner') return refuse('The owner’s role cannot be changed');
     if (member.role === role) return {};
+    if (member.rsvp !== 'joined') return refuse('Only someone who has joined can be a co-admin');
     return {
       put: [
         { ...member, role },
@@ -56,16 +59,15 @@ const setRole = serverCommand({
 });
 
 const remove = serverCommand({
-  input: z.object({ memberId: recordIdSchema }),
+  input: z.object({ memberIds: memberIdsSchema }),
   who: 'admin',
-  decide(records, { memberId }) {
-    const member = records.member[memberId];
-    if (!member) return {};
-    if (member.role === 'owner') return refuse('The owner cannot be removed');
-    const changes = removing(records, [memberId]);
+  decide(records, { memberIds }) {
+    const members = membersAmong(records, memberIds);
+    if (members.some(({ role }) => role === 'owner')) return refuse('The owner cannot be removed');
+    const changes = removing(records, memberIds);
     const barred = Object.values(records.invite).map((invite) => ({
       ...invite,
-      barredUids: union(invite.barredUids, compact([member.uid])),
+      barredUids: union(invite.barredUids, compact(members.map(({ uid }) => uid))),
     }));
     return { ...changes, put: [...changes.put, ...barred] };
   },
@@ -82,6 +84,7 @@ const leave = serverCommand({
 });
 
 export const peopleCommands = {
+  ...rosterCommands,
   'member.join': join,
   'member.carryProfile': carryProfile,
   'member.setRole': setRole,

@@ -1,7 +1,9 @@
+import { compact, uniq } from 'es-toolkit';
+
 import { ADMINS, EVERYONE, type Key } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import type { TripRecords } from '../frame/records';
-import type { Contact, Emergency, Member, Stay } from './records';
+import type { Contact, Emergency, Member, Memo, Stay } from './records';
 
 export const everyoneOnceJoined = ({ id }: { id: string }, records: TripRecords): Key[] =>
   records.member[id]?.rsvp === 'joined' ? [EVERYONE] : [ADMINS];
@@ -24,4 +26,15 @@ const emergency: KindRules<Emergency> = {
   },
 };
 
-export const peopleKinds = { member, contact, stay, emergency };
+const memo: KindRules<Memo> = {
+  readers: () => [ADMINS],
+  own: {
+    tie: 'detail',
+    join: (heirs, leavers) => ({
+      ...heirs,
+      notes: uniq(compact([heirs.notes, leavers.notes])).join('\n'),
+    }),
+  },
+};
+
+export const peopleKinds = { member, contact, stay, emergency, memo };

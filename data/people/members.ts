@@ -1,4 +1,10 @@
+import { compact, uniq } from 'es-toolkit';
+import { z } from 'zod';
+
+import { recordIdSchema } from '../frame/ids';
 import type { Table, TripRecords } from '../frame/records';
+import { type Refusal, refuse } from '../frame/refusal';
+import { countOfPeople } from '../text/plural';
 import { fold } from '../text/search';
 import type { Member, Role, Rsvp } from './records';
 
@@ -34,4 +40,22 @@ export function byName<Named extends { id: string; name: string }>(all: Named[])
     .map((named) => ({ named, order: orderOf(named) }))
     .sort((a, b) => (a.order < b.order ? -1 : 1))
     .map(({ named }) => named);
+}
+
+export const NOT_ON_TRIP = 'That person is no longer on this trip';
+
+export const membersAmong = ({ member }: Pick<TripRecords, 'member'>, ids: string[]): Member[] =>
+  compact(uniq(ids).map((id) => member[id]));
+
+export const memberIdsSchema = z.array(recordIdSchema).min(1).max(MAX_MEMBERS);
+
+/** Says why the roster cannot take this many more, if it cannot. */
+export function checkRoomFor(records: TripRecords, newcomers: number): Refusal | undefined {
+  const free = MAX_MEMBERS - Object.keys(records.member).length;
+  if (newcomers <= free) return undefined;
+  return refuse(
+    free <= 0
+      ? `This trip is full: it already has ${MAX_MEMBERS} people`
+      : `That is ${countOfPeople(newcomers - free)} too many: a trip takes ${MAX_MEMBERS}`,
+  );
 }

@@ -1,3 +1,6 @@
+import type { EditMarks } from '../frame/edit';
+import type { PersonDetails } from './details';
+
 export type Role = 'owner' | 'coadmin' | 'traveller';
 export type Rsvp = 'invited' | 'joined' | 'declined';
 
@@ -20,6 +23,9 @@ export type Stay = { kind: 'stay'; id: string; dietary: string };
 
 export type Emergency = { kind: 'emergency'; id: string; name: string; phoneE164: string };
 
-export type PeopleRecord = Member | Contact | Stay | Emergency;
+/** What only admins keep on a person. The marks cover all of the person's details. */
+export type Memo = { kind: 'memo'; id: string; notes: string; edits: EditMarks<PersonDetails> };
 
-export const noPeopleRecords = { member: {}, contact: {}, stay: {}, emergency: {} };
+export type PeopleRecord = Member | Contact | Stay | Emergency | Memo;
+
+export const noPeopleRecords = { member: {}, contact: {}, stay: {}, emergency: {}, memo: {} };

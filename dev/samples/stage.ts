@@ -1,13 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import { chunk } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 
 import type { Person, Profile } from '@/data/account/profile';
 import type { Order } from '@/data/frame/commands';
-import { operationIdFrom } from '@/data/frame/ids';
+import { idsFrom, operationIdFrom } from '@/data/frame/ids';
 import { paths } from '@/data/frame/paths';
 import { MAX_OPERATIONS_PER_CALL } from '@/data/frame/protocol';
+import { noDetails, type PersonDetails } from '@/data/people/details';
 import type { TripFields } from '@/data/trips/records';
 import type { Reply } from '@/data/updates/records';
 import { runnerFor } from '@/functions/src/runner/runnerFor';
@@ -81,6 +81,17 @@ export async function bringIn(
       return { ...person, memberId };
     }),
   );
+}
+
+/** Puts people who have no account on the roster, and gives their member ids. */
+export async function addPeople(
+  services: Services,
+  { tripId, owner }: StagedTrip,
+  people: (Pick<PersonDetails, 'name'> & Partial<PersonDetails>)[],
+): Promise<string[]> {
+  const input = { people: people.map((given) => ({ ...noDetails, ...given })) };
+  const [operationId = ''] = await runAs(services, tripId, owner, [{ name: 'member.add', input }]);
+  return people.map(idsFrom(operationId));
 }
 
 /** Writes what each of their phones would. */

@@ -38,7 +38,7 @@ test('viewing as a traveller shows exactly what their own phone does', async () 
 });
 
 test.each([
-  ['the traveller is removed', 'member.remove', () => ({ memberId: tom.memberId(trip) })],
+  ['the traveller is removed', 'member.remove', () => ({ memberIds: [tom.memberId(trip)] })],
   [
     'the traveller is promoted',
     'member.setRole',

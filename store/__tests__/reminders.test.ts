@@ -70,7 +70,10 @@ test.each([
   ['they leave its audience', () => edit({ audience: [`member:${tom.memberId(trip)}`] })],
   ['the trip is archived', () => niamh.ask(trip, 'trip.archive', {})],
   ['the trip is deleted', () => niamh.ask(trip, 'trip.delete', {})],
-  ['they are removed', () => niamh.ask(trip, 'member.remove', { memberId: mira.memberId(trip) })],
+  [
+    'they are removed',
+    () => niamh.ask(trip, 'member.remove', { memberIds: [mira.memberId(trip)] }),
+  ],
   ['they leave', () => mira.ask(trip, 'member.leave', {})],
   ['they sign out', () => mira.dispatch(signOut())],
 ])('even an admin’s reminder goes when %s', async (_, happen) => {

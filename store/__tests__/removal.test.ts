@@ -12,7 +12,7 @@ async function removeMiraWithAnEditUnsent() {
   const { niamh, mira, trip, race } = await world.party();
   mira.line.set({ offline: true });
   await mira.editItem(trip, race, { dressCode: 'Jackets' });
-  await niamh.ask(trip, 'member.remove', { memberId: mira.memberId(trip) });
+  await niamh.ask(trip, 'member.remove', { memberIds: [mira.memberId(trip)] });
   await world.pass();
   return { niamh, mira, trip };
 }

@@ -92,7 +92,7 @@ describe('a damaged copy', () => {
     const { niamh, tom, trip } = await world.party();
     tom.kill();
     tom.disk.rows.set(tom.disk.namesWith(`/trips/${trip}`)[0], '{"acc');
-    await niamh.ask(trip, 'member.remove', { memberId: tom.memberId(trip) });
+    await niamh.ask(trip, 'member.remove', { memberIds: [tom.memberId(trip)] });
     tom.restart();
     await world.pass();
     expect(tom.disk.namesWith(trip)).toEqual([]);

@@ -86,7 +86,7 @@ test('a removed co-admin needs a new code, and comes back as a traveller', async
   const memberId = newId();
   await join(tom, code, memberId);
   await trip.send('member.setRole', { memberId, role: 'coadmin' });
-  await trip.send('member.remove', { memberId });
+  await trip.send('member.remove', { memberIds: [memberId] });
   await expect(join(tom)).rejects.toMatchObject(INVALID);
   await join(tom, code, memberId);
   expect(await roster()).toEqual(['Niamh, owner']);

@@ -33,7 +33,7 @@ test('an instance obeys at once a removal that another made', async () => {
   expect(await documentsIn(server, `users/${uid}/trips`)).toMatchObject([{ role: 'coadmin' }]);
   expect((await trip.send('item.add', RACE, fromMira)).status).toBe('done');
 
-  await trip.send('member.remove', { memberId });
+  await trip.send('member.remove', { memberIds: [memberId] });
   expect((await trip.send('item.add', RACE, fromMira)).refusal).toBe('You are not on this trip');
   expect(await documentsIn(server, `users/${uid}/trips`)).toEqual([]);
 });

@@ -5,6 +5,7 @@ import { applyChanges } from '@/data/frame/records';
 import { isRefusal } from '@/data/frame/refusal';
 import { accessBetween, documentsBetween } from '@/data/frame/settle';
 import { keysOf } from '@/data/people/access';
+import { noDetails } from '@/data/people/details';
 import { inviteOf } from '@/data/trips/trip';
 
 import { itemEdit, tripEdit } from './edits';
@@ -51,6 +52,18 @@ export function pureTrip(fields = {}) {
       trip.run(trip.owner, 'member.setRole', { memberId: id, role });
       return asMember(personNamed(name), id);
     },
+
+    /** Someone who has no account. */
+    add(name, details) {
+      const { id } = trip.run(trip.owner, 'member.add', {
+        people: [{ ...noDetails, name, ...details }],
+      });
+      return asMember({ name, ...details }, id);
+    },
+    /** For someone who was added and has not joined. */
+    decline: ({ id }) => trip.run(trip.owner, 'member.setRsvp', { memberId: id, rsvp: 'declined' }),
+    remove: (...people) =>
+      trip.run(trip.owner, 'member.remove', { memberIds: people.map(({ id }) => id) }),
 
     addItem: (item) => trip.run(trip.owner, 'item.add', { ...RACE, ...item }).id,
     editItem: (itemId, changes) =>

@@ -82,7 +82,7 @@ test('two sound edits cannot together make an item end before it starts', () => 
 
 test('no notice is left for a loser who has been removed', () => {
   edit(mira, 1, { notes: 'Gate B' });
-  trip.run(niamh, 'member.remove', { memberId: mira.id });
+  trip.run(niamh, 'member.remove', { memberIds: [mira.id] });
   edit(niamh, 2, { notes: 'Gate D' });
   expect([item().notes, losses()]).toEqual(['Gate D', []]);
 });

@@ -17,7 +17,7 @@ const senders = {
   removed: trip.join('Zoe', 'coadmin'),
   stranger: personNamed('Ola'),
 };
-trip.run(trip.owner, 'member.remove', { memberId: senders.removed.id });
+trip.run(trip.owner, 'member.remove', { memberIds: [senders.removed.id] });
 
 const id = newId();
 /** Each area's rows: the command, who may send it, an input, and whether it works offline or archived. */

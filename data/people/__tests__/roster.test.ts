@@ -12,7 +12,7 @@ beforeEach(() => {
 });
 
 const setRole = ({ id }, role) => trip.run(mira, 'member.setRole', { memberId: id, role });
-const remove = ({ id }) => trip.run(mira, 'member.remove', { memberId: id });
+const remove = ({ id }) => trip.run(mira, 'member.remove', { memberIds: [id] });
 
 test('someone promoted twice is told once', () => {
   setRole(tom, 'coadmin');

@@ -55,7 +55,7 @@ export function MemberActions({ member }: { member: Member }): ReactElement {
         title={`Remove ${name}?`}
         consequence={describeRemoval(records, member)}
         confirmLabel="Remove"
-        order={{ name: 'member.remove', input: { memberId } }}
+        order={{ name: 'member.remove', input: { memberIds: [memberId] } }}
         onDone={() => {
           goBack();
           toast({ message: `Removed ${name}` });
