@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import type { Person } from '../account/profile';
+import type { AlertTopic } from '../account/topics';
 import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
 import type { Answer } from '../updates/records';
@@ -30,8 +31,14 @@ export type Context<Actor = Member, Facts = unknown> = {
   newId: () => string;
 };
 
-/** Reaches members by push, and by e-mail too when it is urgent. */
-export type Alert = { memberIds: string[]; title: string; body: string; urgent: boolean };
+/** Reaches members by push, unless they have turned its topic off, and by e-mail when it is urgent. */
+export type Alert = {
+  topic: AlertTopic;
+  memberIds: string[];
+  title: string;
+  body: string;
+  urgent: boolean;
+};
 
 export type Decision = Changes & { alerts?: Alert[] };
 

@@ -1,11 +1,13 @@
 import { compact, uniq } from 'es-toolkit';
 
+import type { AlertTopic } from '../account/topics';
 import type { Alert } from './command';
 import type { TripRecords } from './records';
 
 /** A message that must leave the app: a push to user ids, or an e-mail to addresses. */
 export type Delivery = {
   channel: 'push' | 'mail';
+  topic: AlertTopic;
   recipients: string[];
   title: string;
   body: string;

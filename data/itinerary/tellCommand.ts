@@ -21,6 +21,7 @@ export const tellOfChange = serverCommand({
       records,
       { body, urgent: true, audience: item.audience },
       context,
+      'plan',
     );
     return { put: [...put, { ...item, change: { ...item.change, isTold: true } }], alerts };
   },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { AlertTopic } from '../account/topics';
 import { type Alert, type Context, serverCommand } from '../frame/command';
 import { EVERYONE } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
@@ -20,11 +21,12 @@ export function announce(
   records: TripRecords,
   message: Pick<Announcement, 'body' | 'urgent' | 'audience'>,
   context: Context,
+  topic: AlertTopic = 'announcements',
 ): { put: Announcement[]; alerts: Alert[] } {
   const { body, urgent } = message;
   const announcement: Announcement = { kind: 'announcement', ...postedBy(context), ...message };
   const memberIds = recipientsOf(announcement, records).map(({ id }) => id);
-  const alert = { memberIds, title: `Urgent: ${tripOf(records).name}`, body, urgent };
+  const alert = { topic, memberIds, title: `Urgent: ${tripOf(records).name}`, body, urgent };
   return { put: [announcement], alerts: urgent ? [alert] : [] };
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { serverCommand } from '../frame/command';
+import { type Alert, serverCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
 import { EVERYONE } from '../frame/keys';
 import { refuse } from '../frame/refusal';
@@ -29,7 +29,8 @@ const open = serverCommand({
     const memberIds = recipientsOf(headcount, records).map(({ id }) => id);
     if (memberIds.length === 0) return refuse('There is nobody to count yet');
     const title = `Headcount: ${tripOf(records).name}`;
-    const alert = { memberIds, title, body: `Are you with the group? ${label}`, urgent: false };
+    const body = `Are you with the group? ${label}`;
+    const alert: Alert = { topic: 'headcounts', memberIds, title, body, urgent: false };
     return { put: [headcount], alerts: [alert] };
   },
 });

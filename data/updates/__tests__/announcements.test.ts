@@ -13,7 +13,13 @@ const post = (body, urgent = false) => trip.run(trip.owner, 'announcement.post',
 test('only an urgent announcement alerts, and never its author', () => {
   expect(post('Dinner at 8').alerts).toEqual([]);
   expect(post('Coach moved', true).alerts).toEqual([
-    { memberIds: [tom.id], title: 'Urgent: Monaco weekend', body: 'Coach moved', urgent: true },
+    {
+      topic: 'announcements',
+      memberIds: [tom.id],
+      title: 'Urgent: Monaco weekend',
+      body: 'Coach moved',
+      urgent: true,
+    },
   ]);
 });
 
