@@ -1,9 +1,11 @@
 import type { z } from 'zod';
 
+import { groupCommands } from '../groups/commands';
 import { itemCommands } from '../itinerary/commands';
 import { orderCommands } from '../itinerary/orderCommands';
 import { tellOfChange } from '../itinerary/tellCommand';
 import { peopleCommands } from '../people/commands';
+import { roomCommands } from '../rooms/commands';
 import { tripCommands } from '../trips/commands';
 import { editTrip } from '../trips/editCommand';
 import { ownerCommands } from '../trips/ownerCommands';
@@ -16,6 +18,8 @@ export const commands = {
   'trip.edit': editTrip,
   ...ownerCommands,
   ...peopleCommands,
+  ...groupCommands,
+  ...roomCommands,
   ...itemCommands,
   ...orderCommands,
   'item.tell': tellOfChange,

@@ -44,7 +44,7 @@ function passOwnRecords(records: TripRecords, estate: Estate): Required<Changes>
     if (heir === null) continue;
     const passed = { ...record, id: heir } as TripRecord;
     const held = recordAt(records, passed);
-    changes.put.push(held ? (own.join ?? fillBlanks)(held, passed) : passed);
+    changes.put.push(held ? (own.join ?? fillBlanks)(held, passed, records) : passed);
   }
   return changes;
 }

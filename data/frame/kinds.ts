@@ -1,6 +1,7 @@
 import { groupKinds } from '../groups/kinds';
 import { itineraryKinds } from '../itinerary/kinds';
 import { peopleKinds } from '../people/kinds';
+import { roomKinds } from '../rooms/kinds';
 import { tripKinds } from '../trips/kinds';
 import { updateKinds } from '../updates/kinds';
 import type { Key } from './keys';
@@ -11,6 +12,7 @@ const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
   ...tripKinds,
   ...peopleKinds,
   ...groupKinds,
+  ...roomKinds,
   ...itineraryKinds,
   ...updateKinds,
 };

@@ -1,6 +1,6 @@
 import { isEqual, uniq } from 'es-toolkit';
 
-import { memberKey } from './keys';
+import { type Key, memberKey } from './keys';
 import type { TripRecords } from './records';
 
 /**
@@ -17,6 +17,8 @@ export type Mention<R> = {
   tie: Tie;
   /** Gives the very same record if it names nobody who is going, and null if it goes with them. */
   pass(record: R, heirs: Heirs, records: TripRecords): R | null;
+  /** For an audience, which can also name a group. Gives the very same record if nothing changes. */
+  withAudience?(record: R, change: (audience: Key[]) => Key[]): R;
 };
 
 type FieldHolding<R, Value> = { [Name in keyof R]: R[Name] extends Value ? Name : never }[keyof R];
@@ -35,8 +37,13 @@ export const inList = <R>(field: FieldHolding<R, string[]>, tie: Tie, prefix = '
   },
 });
 
-export const inAudience = <R>(field: FieldHolding<R, string[]>, tie: Tie): Mention<R> =>
-  inList(field, tie, memberKey(''));
+export const inAudience = <R>(field: FieldHolding<R, string[]>, tie: Tie): Mention<R> => ({
+  ...inList(field, tie, memberKey('')),
+  withAudience(record, change) {
+    const audience = change(record[field] as Key[]);
+    return audience === record[field] ? record : { ...record, [field]: audience };
+  },
+});
 
 /** The id of the member whom the whole record is for. */
 export const belongsTo = <R>(field: FieldHolding<R, string>, tie: Tie): Mention<R> => ({

@@ -1,11 +1,13 @@
 import { type GroupRecord, noGroupRecords } from '../groups/records';
 import { type ItineraryRecord, noItineraryRecords } from '../itinerary/records';
 import { noPeopleRecords, type PeopleRecord } from '../people/records';
+import { noRoomsRecords, type RoomsRecord } from '../rooms/records';
 import { noTripsRecords, type TripsRecord } from '../trips/records';
 import { noUpdatesRecords, type UpdatesRecord } from '../updates/records';
 import type { Key } from './keys';
 
-export type TripRecord = TripsRecord | PeopleRecord | GroupRecord | ItineraryRecord | UpdatesRecord;
+export type TripRecord =
+  TripsRecord | PeopleRecord | GroupRecord | RoomsRecord | ItineraryRecord | UpdatesRecord;
 
 export type Kind = TripRecord['kind'];
 export type RecordOf<K extends Kind> = Extract<TripRecord, { kind: K }>;
@@ -30,6 +32,7 @@ export const noRecords: TripRecords = {
   ...noTripsRecords,
   ...noPeopleRecords,
   ...noGroupRecords,
+  ...noRoomsRecords,
   ...noItineraryRecords,
   ...noUpdatesRecords,
 };

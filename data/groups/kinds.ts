@@ -1,9 +1,8 @@
-import { union } from 'es-toolkit';
-
 import { ADMINS, groupKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { everyoneOnceJoined } from '../people/kinds';
 import { type Group, MAX_GROUPS_EACH, type Placing } from './records';
+import { withGroups } from './series';
 
 const group: KindRules<Group> = { readers: ({ id }) => [ADMINS, groupKey(id)] };
 
@@ -11,9 +10,12 @@ const placing: KindRules<Placing> = {
   readers: everyoneOnceJoined,
   own: {
     tie: 'place',
-    join: (heirs, leavers) => ({
+    join: (heirs, leavers, records) => ({
       ...heirs,
-      groupIds: union(heirs.groupIds, leavers.groupIds).slice(0, MAX_GROUPS_EACH),
+      groupIds: withGroups(heirs.groupIds, leavers.groupIds, records.group).slice(
+        0,
+        MAX_GROUPS_EACH,
+      ),
     }),
   },
 };

@@ -7,7 +7,7 @@ import { type Refusal, refuse } from '../frame/refusal';
 import { type Subject, subjects, type SubjectWording } from './subjects';
 import type { NoticeSetting, NoticeWords } from './wording';
 
-const OVERRULED = 'Updated by someone else';
+export const OVERRULED = 'Updated by someone else';
 
 export function describeOverruled(
   { subject, lost }: { subject: Subject; lost: object },

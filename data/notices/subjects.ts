@@ -1,7 +1,16 @@
 import type { Description } from '../frame/command';
 import type { TripRecords } from '../frame/records';
+import { describeGroupFields, groupName } from '../groups/words';
 import { titleOf } from '../itinerary/saving';
 import { describeItemFields } from '../itinerary/words';
+import {
+  describeHotelFields,
+  describeRoomFields,
+  describeRoomNeeds,
+  hotelName,
+  needsName,
+  roomNameOf,
+} from '../rooms/words';
 import { describeTripFields } from '../trips/words';
 
 export type SubjectWording = {
@@ -13,6 +22,10 @@ export type SubjectWording = {
 export const subjects = {
   item: { name: titleOf, typed: describeItemFields },
   trip: { name: () => 'the trip', typed: describeTripFields },
+  group: { name: groupName, typed: describeGroupFields },
+  hotel: { name: hotelName, typed: describeHotelFields },
+  room: { name: roomNameOf, typed: describeRoomFields },
+  roomNeeds: { name: needsName, typed: describeRoomNeeds },
 };
 
 export type Subject = { kind: keyof typeof subjects; id: string };

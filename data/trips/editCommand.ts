@@ -6,6 +6,8 @@ import { mergeEdit } from '../frame/edit';
 import { mergeChanges } from '../frame/records';
 import { refusalFor } from '../frame/refusal';
 import { blameFor, overruledNotices } from '../notices/overruled';
+import { nightsMovedBy } from '../rooms/nights';
+import { daysBetween } from '../time/day';
 import type { TripFields } from './records';
 import { itemFates, rescheduled } from './rescheduling';
 import { someTripFieldsSchema, tripFieldsSchema } from './schema';
@@ -37,8 +39,10 @@ export const editTrip = offlineCommand({
           : { ...item, edits: { ...item.edits, ...marks } },
       )
       .filter((item) => !isEqual(item, records.item[item.id]));
+    const days = fate === 'move' ? daysBetween(trip.startDate, edited.startDate) : 0;
     return mergeChanges(
       { put: [{ ...edited, status: statusByClock(edited, context.now) }, ...moved] },
+      { put: nightsMovedBy(records, days) },
       overruledNotices(records, TRIP_REF, merged, context),
     );
   },

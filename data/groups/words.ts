@@ -1,0 +1,30 @@
+import type { Description } from '../frame/command';
+import type { TripRecords } from '../frame/records';
+import { typedLines } from '../frame/typedLines';
+import { countOf, countOfPeople } from '../text/plural';
+import type { GroupFields } from './records';
+
+export const groupName = (records: TripRecords, groupId: string): string =>
+  records.group[groupId]?.name ?? 'a group';
+
+export const namesOfPeople = (
+  { member }: Pick<TripRecords, 'member'>,
+  memberIds: string[],
+): string[] => memberIds.flatMap((id) => member[id]?.name ?? []);
+
+/** "Mira Holt" or "3 people". */
+export function nameOrCount(records: TripRecords, memberIds: string[]): string {
+  const [only, ...others] = namesOfPeople(records, memberIds);
+  return only && others.length === 0 ? only : countOfPeople(memberIds.length);
+}
+
+/** "12 people" or "47 of 49 places". */
+export const describeSize = (size: number, capacity: number | null): string =>
+  capacity === null ? countOfPeople(size) : `${size} of ${countOf(capacity, 'place')}`;
+
+export const describeGroupFields = (fields: Partial<GroupFields>): Description['typed'] =>
+  typedLines(fields, {
+    name: ['Name'],
+    capacity: ['Places'],
+    standsAlone: ['One of its kind each', (alone) => (alone ? 'No' : 'Yes')],
+  });

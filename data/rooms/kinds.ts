@@ -1,0 +1,50 @@
+import { union, without } from 'es-toolkit';
+
+import { ADMINS, EVERYONE, memberKey } from '../frame/keys';
+import type { KindRules } from '../frame/kind';
+import { belongsTo, type Heirs, inList, type Mention } from '../frame/mentions';
+import { everyoneOnceJoined } from '../people/kinds';
+import { roomListOf } from './beds';
+import { bedsOnNightsOf } from './nights';
+import type { Bed, Hotel, Room, RoomNeeds } from './records';
+
+const hotel: KindRules<Hotel> = { readers: () => [EVERYONE] };
+
+const room: KindRules<Room> = { readers: () => [EVERYONE] };
+
+/** An heir gives up a bed of their own for one that they take over on the same nights. */
+const makingWay: Mention<Bed> = {
+  tie: 'place',
+  pass(bed, heirs, records) {
+    const isOusted = [...heirs].some(
+      ([leaverId, heirId]) =>
+        heirId === bed.memberId && bedsOnNightsOf(records, leaverId, bed.hotelId).length > 0,
+    );
+    return isOusted ? null : bed;
+  },
+};
+
+const bed: KindRules<Bed> = {
+  readers({ memberId, roomId }, records) {
+    const readers = everyoneOnceJoined({ id: memberId }, records);
+    if (readers.includes(EVERYONE)) return readers;
+    // Whatever else is hidden, people know who they share with.
+    return union(readers, roomListOf(records, roomId)?.people.map(({ id }) => memberKey(id)) ?? []);
+  },
+  mentions: [makingWay, belongsTo('memberId', 'place')],
+};
+
+const withoutSelf = (needs: RoomNeeds, heirs: Heirs): RoomNeeds => {
+  const heirId = heirs.get(needs.id) ?? needs.id;
+  return needs.shareWith.includes(heirId)
+    ? { ...needs, shareWith: without(needs.shareWith, heirId) }
+    : needs;
+};
+
+const roomNeeds: KindRules<RoomNeeds> = {
+  readers: ({ id }) => [ADMINS, memberKey(id)],
+  own: { tie: 'detail' },
+  mentions: [inList('shareWith', 'booking'), { tie: 'booking', pass: withoutSelf }],
+};
+
+export const roomKinds = { hotel, room, bed, roomNeeds };

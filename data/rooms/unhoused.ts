@@ -1,0 +1,45 @@
+import { mapValues } from 'es-toolkit';
+
+import { byTables } from '../frame/byTables';
+import { peopleComing } from '../groups/groups';
+import type { Member } from '../people/records';
+import {
+  bedsOf,
+  bedsOnNightsOf,
+  hotelNights,
+  type Lodgings,
+  lodgingTables,
+  needsOf,
+  nightsBetween,
+  nightsOf,
+  shareANight,
+} from './nights';
+
+function lacksBed(records: Lodgings, memberId: string, hotelId: string): boolean {
+  const { staysElsewhere, arrival, departure } = needsOf(records, memberId);
+  if (staysElsewhere || bedsOnNightsOf(records, memberId, hotelId).length > 0) return false;
+  const { from, to } = nightsOf(records, memberId, hotelId);
+  const isThereThen = shareANight(
+    hotelNights(records, hotelId),
+    nightsBetween(records, arrival, departure),
+  );
+  // An airport hotel on the eve of the trip is not for everyone.
+  return from < to && (isThereThen || bedsOf(records, memberId).length === 0);
+}
+
+const waitingByHotel = byTables(lodgingTables, (records) =>
+  mapValues(records.hotel, (hotel) =>
+    peopleComing(records).filter(({ id }) => lacksBed(records, id, hotel.id)),
+  ),
+);
+
+/** Those with no bed, here or in another hotel, on this hotel's nights. */
+export const waitingFor = (records: Lodgings, hotelId: string): Member[] =>
+  waitingByHotel(records)[hotelId] ?? [];
+
+/** Nobody until the trip has a hotel. It is true only of an admin's records, which hold every bed. */
+export const withoutRoom = byTables(
+  lodgingTables,
+  (records): ReadonlySet<string> =>
+    new Set(Object.values(waitingByHotel(records)).flatMap((people) => people.map(({ id }) => id))),
+);
