@@ -1,4 +1,4 @@
-import { isEqual, omitBy, uniq } from 'es-toolkit';
+import { isEqual, omit, omitBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { offlineCommand } from '../frame/command';
@@ -14,20 +14,33 @@ import { changeAfter } from './changes';
 import { fieldsOf, usualFields } from './fields';
 import { mergeItemEdit } from './merging';
 import { timesOn } from './moving';
+import {
+  dayMovedAlong,
+  editMovedAlong,
+  movedAlong,
+  moveSince,
+  planSeenSchema,
+  timesMovedAlong,
+} from './planMoves';
 import { checkRoomFor, itemGone, newItem, saveByTime, saveInPlace, titleOf } from './saving';
 import { arrangementSchema, itemFieldsSchema } from './schema';
 import { checkTimes, MAX_PLANNABLE_DAYS } from './times';
 import { describeItemFields } from './words';
 
 const add = offlineCommand({
-  input: itemFieldsSchema,
+  input: itemFieldsSchema.extend({ seen: planSeenSchema }),
   who: 'admin',
-  decide: (records, fields, { madeAt, newId }) =>
-    checkTimes(tripOf(records), fields) ??
-    checkRoomFor(1, records) ??
-    saveByTime(records, newItem(newId(), fields, madeAt)),
+  decide(records, { seen, ...typed }, { madeAt, newId }) {
+    const trip = tripOf(records);
+    const fields = timesMovedAlong(typed, moveSince(trip, seen));
+    return (
+      checkTimes(trip, fields) ??
+      checkRoomFor(1, records) ??
+      saveByTime(records, newItem(newId(), fields, madeAt))
+    );
+  },
   describe(records, { title, startAt, ...rest }) {
-    const chosen = omitBy(rest, (value, name) => isEqual(value, usualFields[name]));
+    const chosen = omitBy(omit(rest, ['seen']), (value, name) => isEqual(value, usualFields[name]));
     return { title: `Add ${title}`, typed: describeItemFields({ startAt, ...chosen }, records) };
   },
 });
@@ -37,14 +50,16 @@ const edit = offlineCommand({
     itemId: recordIdSchema,
     from: itemFieldsSchema.partial(),
     to: itemFieldsSchema.partial(),
+    seen: planSeenSchema,
   }),
   who: 'admin',
-  decide(records, { itemId, ...asked }, context) {
+  decide(records, { itemId, seen, ...typed }, context) {
     const { actor, madeAt } = context;
     const [trip, item] = [tripOf(records), records.item[itemId]];
     if (!item) return itemGone;
 
     const whole = { ...item, ...fieldsOf(item, records.supplier[itemId]) };
+    const asked = editMovedAlong(typed, item, moveSince(trip, seen));
     const merged = mergeItemEdit(whole, asked, { at: madeAt, by: actor.id }, trip.timeZone);
     const edited = { ...whole, ...merged.values, edits: merged.edits };
     const fault = checkTimes(trip, edited, item);
@@ -68,16 +83,17 @@ const repeat = offlineCommand({
     itemId: recordIdSchema,
     days: z.array(daySchema('Choose a day')).min(1, 'Choose a day').max(MAX_PLANNABLE_DAYS),
     pass: z.enum(['first', 'second']).nullable(),
+    seen: planSeenSchema,
   }),
   who: 'admin',
-  decide(records, { itemId, days, pass }, { madeAt, newId }) {
+  decide(records, { itemId, days, pass, seen }, { madeAt, newId }) {
     const [trip, item] = [tripOf(records), records.item[itemId]];
     if (!item) return itemGone;
 
     const state = item.state === 'cancelled' ? 'published' : item.state;
     const copies: Changes[] = [];
     for (const day of uniq(days)) {
-      const times = timesOn(day, item, trip.timeZone, pass);
+      const times = timesOn(dayMovedAlong(day, trip, seen), item, trip.timeZone, pass);
       const fault = isRefusal(times) ? times : checkTimes(trip, times);
       if (fault) return fault;
       const fields = { ...fieldsOf(item, records.supplier[itemId]), ...times, state };
@@ -110,15 +126,17 @@ const restore = offlineCommand({
     fields: itemFieldsSchema,
     sortIndex: z.int(),
     change: z.object({ was: arrangementSchema, isTold: z.boolean() }).nullable().default(null),
+    seen: planSeenSchema,
   }),
   who: 'admin',
-  decide(records, { itemId: id, fields, sortIndex, change }, { madeAt }) {
+  decide(records, { itemId: id, fields, sortIndex, change, seen }, { madeAt }) {
     if (records.item[id]) return {};
-    return (
-      checkTimes(tripOf(records), fields, fields) ??
-      checkRoomFor(1, records) ??
-      saveInPlace(records, { ...newItem(id, fields, madeAt), sortIndex, change })
+    const trip = tripOf(records);
+    const item = movedAlong(
+      { ...newItem(id, fields, madeAt), sortIndex, change },
+      moveSince(trip, seen),
     );
+    return checkTimes(trip, item, item) ?? checkRoomFor(1, records) ?? saveInPlace(records, item);
   },
   describe: (records, { fields }) => add.describe(records, fields),
 });

@@ -11,7 +11,7 @@ import { checkEnd, checkMeeting, lastMinuteOf } from './times';
 
 export type Shift = { days: number; fromZone: string; toZone: string };
 
-type Timed = ItemTimes & Pick<Arrangement, 'timing'>;
+export type Timed = ItemTimes & Pick<Arrangement, 'timing'>;
 
 function choiceAfter(instant: Instant, { days, fromZone }: Shift): MomentChoice & WallTime {
   const choice = momentChoiceAt(instant, fromZone);

@@ -49,5 +49,13 @@ export function placeAt(
   return { sortIndex: placeAt(place, item, displaced).sortIndex, displaced };
 }
 
+const hasTime = ({ timing }: Item): boolean => timing !== 'unknown';
+
+/** An item with no time yet stays where it was put, as a lunch to be confirmed does before dinner. */
+export function inTimeOrder(items: Item[]): Item[] {
+  const timed = sortBy(items.filter(hasTime), ['startAt']);
+  return items.map((item) => (hasTime(item) && timed.shift()) || item);
+}
+
 export const isInTimeOrder = (items: Item[]): boolean =>
-  items.every((item, index) => item.startAt >= (items[index - 1]?.startAt ?? 0));
+  inTimeOrder(items).every((item, index) => item === items[index]);

@@ -23,6 +23,8 @@ const create = serverCommand({
           status: statusByClock(fields, now),
           createdAt: now,
           deletedAt: null,
+          daysMoved: 0,
+          zoneFate: 'move',
           edits: {},
         },
         newInvite(code, now),

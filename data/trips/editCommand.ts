@@ -3,13 +3,15 @@ import { z } from 'zod';
 
 import { offlineCommand } from '../frame/command';
 import { mergeEdit } from '../frame/edit';
+import { EVERYONE } from '../frame/keys';
 import { mergeChanges } from '../frame/records';
 import { refusalFor } from '../frame/refusal';
+import { itemFates } from '../itinerary/planMoves';
 import { blameFor, overruledNotices } from '../notices/overruled';
 import { nightsMovedBy } from '../rooms/nights';
-import { daysBetween } from '../time/day';
-import type { TripFields } from './records';
-import { itemFates, rescheduled } from './rescheduling';
+import { announce } from '../updates/announcementCommands';
+import type { Trip, TripFields } from './records';
+import { isRescheduled, moveBetween, rescheduled, rescheduleMessage } from './rescheduling';
 import { someTripFieldsSchema, tripFieldsSchema } from './schema';
 import { statusByClock } from './status';
 import { TRIP_REF, tripOf } from './trip';
@@ -20,9 +22,11 @@ export const editTrip = offlineCommand({
     from: someTripFieldsSchema,
     to: someTripFieldsSchema,
     items: z.enum(itemFates),
+    /** Announces new dates or a new zone in the same commit, so only a change that stands is told. */
+    tell: z.boolean().default(false),
   }),
   who: 'admin',
-  decide(records, { items: fate, ...asked }, context) {
+  decide(records, { items: fate, tell, ...asked }, context) {
     const trip = tripOf(records);
     const mark = { at: context.madeAt, by: context.actor.id };
     const merged = mergeEdit<TripFields>(trip, asked, mark, ['startDate', 'endDate']);
@@ -39,12 +43,25 @@ export const editTrip = offlineCommand({
           : { ...item, edits: { ...item.edits, ...marks } },
       )
       .filter((item) => !isEqual(item, records.item[item.id]));
-    const days = fate === 'move' ? daysBetween(trip.startDate, edited.startDate) : 0;
-    return mergeChanges(
-      { put: [{ ...edited, status: statusByClock(edited, context.now) }, ...moved] },
+    const { days } = moveBetween(trip, edited, fate);
+    const saved: Trip = {
+      ...edited,
+      status: statusByClock(edited, context.now),
+      daysMoved: trip.daysMoved + days,
+      zoneFate: edited.timeZone === trip.timeZone ? trip.zoneFate : fate,
+    };
+    const body = rescheduleMessage(trip, edited, fate === 'move' && moved.length > 0);
+    const { put: news = [], alerts } =
+      tell && isRescheduled(trip, edited)
+        ? announce(records, { body, urgent: true, audience: [EVERYONE] }, context)
+        : {};
+
+    const changes = mergeChanges(
+      { put: [saved, ...moved, ...news] },
       { put: nightsMovedBy(records, days) },
       overruledNotices(records, TRIP_REF, merged, context),
     );
+    return { ...changes, alerts };
   },
   describe: (_records, { to }) => ({ title: 'Edit the trip', typed: describeTripFields(to) }),
 });

@@ -1,4 +1,5 @@
 import type { EditMarks } from '../frame/edit';
+import type { ItemFate } from '../itinerary/planMoves';
 import type { Day } from '../time/day';
 import type { Instant } from '../time/instant';
 import type { Sport } from './sports';
@@ -23,6 +24,9 @@ export type Trip = TripFields & {
   createdAt: Instant;
   /** Set for the moment between its deletion and its erasure. */
   deletedAt: Instant | null;
+  /** How far the plan has been moved along in all, and what the last new zone did to it. */
+  daysMoved: number;
+  zoneFate: ItemFate;
   edits: EditMarks<TripFields>;
 };
 

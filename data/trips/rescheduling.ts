@@ -1,20 +1,25 @@
+import { compact, uniq } from 'es-toolkit';
+
 import type { Table } from '../frame/records';
-import { shifted } from '../itinerary/moving';
-import type { Arrangement, Item } from '../itinerary/records';
+import { type ItemFate, movedAlong, type PlanMove } from '../itinerary/planMoves';
+import type { Item } from '../itinerary/records';
 import { daysBetween } from '../time/day';
-import { DAY } from '../time/instant';
+import { formatDay } from '../time/words';
 import type { TripFields } from './records';
-
-/** Items either keep their day of the trip and their clock time, or keep their very moment. */
-export const itemFates = ['move', 'keep'] as const;
-
-export type ItemFate = (typeof itemFates)[number];
+import { zoneName } from './zones';
 
 export const fateMatters = (before: TripFields, after: TripFields): boolean =>
   before.startDate !== after.startDate || before.timeZone !== after.timeZone;
 
 export const isRescheduled = (before: TripFields, after: TripFields): boolean =>
   fateMatters(before, after) || before.endDate !== after.endDate;
+
+export const moveBetween = (before: TripFields, after: TripFields, fate: ItemFate): PlanMove => ({
+  days: fate === 'move' ? daysBetween(before.startDate, after.startDate) : 0,
+  fromZone: before.timeZone,
+  toZone: after.timeZone,
+  fate,
+});
 
 /** Every item as it stands once the trip has changed. None is dropped, wherever it then falls. */
 export function rescheduled(
@@ -23,18 +28,29 @@ export function rescheduled(
   after: TripFields,
   fate: ItemFate,
 ): Item[] {
-  const days = fate === 'move' ? daysBetween(before.startDate, after.startDate) : 0;
-  const shift = { days, fromZone: before.timeZone, toZone: after.timeZone };
-  if (days === 0 && before.timeZone === after.timeZone) return Object.values(items);
+  const move = moveBetween(before, after, fate);
+  return Object.values(items).map((item) => movedAlong(item, move));
+}
 
-  // An item with no time has no moment to keep, only its day.
-  const follow = <A extends Arrangement>(old: A): A =>
-    fate === 'move' || old.timing === 'unknown' ? { ...old, ...shifted(old, shift) } : old;
+/** The announcement of new dates or a new zone, with old and new written out. */
+export function rescheduleMessage(
+  before: TripFields,
+  after: TripFields,
+  haveItemsMoved: boolean,
+): string {
+  const line = (label: string, describe: (trip: TripFields) => string): string | false =>
+    describe(before) !== describe(after) &&
+    `${label}: now ${describe(after)}, was ${describe(before)}.`;
+  const isSameYear = before.startDate.slice(0, 4) === after.startDate.slice(0, 4);
+  const dates = ({ startDate, endDate }: TripFields): string =>
+    uniq([startDate, endDate])
+      .map((day) => formatDay(day, isSameYear ? 'weekday' : 'weekdayAndYear'))
+      .join(' to ');
 
-  return Object.values(items).map((item) => ({
-    ...follow(item),
-    sortIndex: item.sortIndex + days * DAY,
-    // Its own news, such as a cancellation, is still to be told.
-    change: item.change && { ...item.change, was: follow(item.change.was) },
-  }));
+  return compact([
+    `${after.name} has changed.`,
+    line('Dates', dates),
+    line('Time zone', ({ timeZone }) => zoneName(timeZone)),
+    haveItemsMoved && 'The itinerary has moved with it.',
+  ]).join('\n');
 }

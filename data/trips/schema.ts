@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import { requiredText } from '../text/schemas';
-import { daySchema } from '../time/day';
+import { addDays, type Day, daySchema } from '../time/day';
 import { isTimeZone } from '../time/zoned';
 import { isCountryCode } from './countries';
 import type { TripFields } from './records';
@@ -45,6 +45,14 @@ export const tripFieldsSchema = eachFieldSchema
   });
 
 export type TripForm = z.input<typeof tripFieldsSchema>;
+
+/** A trip that is put off until after its own last day keeps its length. */
+export function endFollowing(form: TripForm, startDate: Day): TripForm['endDate'] {
+  const { data: dates } = datesSchema.safeParse(form);
+  return dates && startDate > dates.endDate
+    ? addDays(startDate, Math.max(0, lengthInDays(dates) - 1))
+    : form.endDate;
+}
 
 export const tripFieldsOf = (trip: TripFields): TripFields =>
   pick(trip, eachFieldSchema.keyof().options);

@@ -3,9 +3,11 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 
 import type { MenuAction } from '@/components/sheets/MenuSheet';
+import { planSeenIn } from '@/data/itinerary/planMoves';
 import type { Item } from '@/data/itinerary/records';
 import type { Day } from '@/data/time/day';
 import { useQueue } from '@/hooks/useQueue';
+import { useTrip } from '@/hooks/useTrip';
 
 type Reorder = {
   moveTo(itemId: string, place: number): Promise<boolean>;
@@ -15,12 +17,13 @@ type Reorder = {
 
 export function useReorder(day: Day, itemsOfDay: Item[]): Reorder {
   const queue = useQueue();
+  const seen = planSeenIn(useTrip().trip);
   const ids = itemsOfDay.map(({ id }) => id);
 
   const moveTo: Reorder['moveTo'] = (itemId, place) =>
     queue({
       name: 'item.place',
-      input: { itemId, day, afterIds: ids.filter((id) => id !== itemId).slice(0, place) },
+      input: { itemId, day, seen, afterIds: ids.filter((id) => id !== itemId).slice(0, place) },
     });
 
   const stepsFor: Reorder['stepsFor'] = (itemId, onMoved) =>

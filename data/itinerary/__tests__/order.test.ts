@@ -5,6 +5,7 @@ import { pureTrip } from '@/test/support/pureTrip';
 import { june } from '@/test/support/samples';
 
 import { fieldsOf } from '../fields';
+import { inOrder, isInTimeOrder } from '../order';
 
 const day = '2027-06-05';
 
@@ -99,4 +100,15 @@ test('undoing a deletion puts the item back where it had been dragged', () => {
   run('item.delete', { itemId: dinner });
   run('item.restore', { itemId: dinner, fields: fieldsOf(item), sortIndex: item.sortIndex });
   expect(order()).toBe('Brunch Dinner Walk Lunch');
+});
+
+test('an item with no time is never out of order, and a sort leaves it where it was put', () => {
+  const isSorted = () => isInTimeOrder(inOrder(Object.values(trip.records.item)));
+  place(trip.addItem({ title: 'Laps', timing: 'unknown', startAt: june(5, '23:59') }), lunch);
+  expect(isSorted()).toBe(true);
+
+  place(walk);
+  expect(isSorted()).toBe(false);
+  run('item.sortDay', { day });
+  expect(order()).toBe('Brunch Walk Lunch Laps Dinner');
 });

@@ -5,6 +5,7 @@ import { inEitherOrder } from '@/test/support/rivals';
 import { june } from '@/test/support/samples';
 
 import { describeNotice } from '../../notices/describe';
+import { endFollowing } from '../schema';
 import { tripOf } from '../trip';
 
 const A_WEEK_ON = { startDate: '2027-06-10', endDate: '2027-06-14' };
@@ -83,5 +84,53 @@ inEitherOrder((contest, first) => {
             { to: 'Mira', lost: A_WEEK_ON },
           ],
     );
+  });
+});
+
+test.each([
+  ['2027-06-10', '2027-06-07', '2027-06-14'],
+  ['2027-06-07', '2027-06-07', '2027-06-07'],
+  ['2027-06-10', '', ''],
+])('a start moved to %s takes the end from "%s" to "%s"', (startDate, endDate, followed) => {
+  expect(endFollowing({ startDate: '2027-06-03', endDate }, startDate)).toBe(followed);
+});
+
+describe('telling everyone', () => {
+  const telling = (changes, fate) => ({ ...tripEdit(trip.records, changes, fate), tell: true });
+  const alertsOf = (input) => trip.run(trip.owner, 'trip.edit', input).alerts;
+
+  test.each([
+    [
+      A_WEEK_ON,
+      'move',
+      'Dates: now Thu 10 Jun to Mon 14 Jun, was Thu 3 Jun to Mon 7 Jun.\nThe itinerary has moved with it.',
+    ],
+    [
+      { endDate: '2027-06-08' },
+      'move',
+      'Dates: now Thu 3 Jun to Tue 8 Jun, was Thu 3 Jun to Mon 7 Jun.',
+    ],
+    [
+      { startDate: '2028-06-03', endDate: '2028-06-03' },
+      'keep',
+      'Dates: now Sat 3 Jun 2028, was Thu 3 Jun 2027 to Mon 7 Jun 2027.',
+    ],
+    [
+      { timeZone: 'Asia/Tokyo' },
+      'keep',
+      'Time zone: now Japan Time (Tokyo), was Central European Time (Monaco).',
+    ],
+  ])('writes out old and new for %j', (changes, fate, lines) => {
+    const mira = trip.join('Mira');
+    const body = `Monaco weekend has changed.\n${lines}`;
+    expect(alertsOf(telling(changes, fate))).toMatchObject([{ memberIds: [mira.id], body }]);
+    expect(Object.values(trip.records.announcement)).toMatchObject([{ body, urgent: true }]);
+  });
+
+  test('happens only when asked for, and once for the same move made twice', () => {
+    trip.join('Mira');
+    expect(trip.editTrip(A_WEEK_ON).alerts).toEqual([]);
+    const input = telling(TWO_WEEKS_ON);
+    expect([alertsOf(input).length, alertsOf(input).length]).toEqual([1, 0]);
   });
 });

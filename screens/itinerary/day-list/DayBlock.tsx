@@ -11,6 +11,7 @@ import { DragList } from '@/components/ui/DragList';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { type Entry, type PlannedDay, startingItems } from '@/data/itinerary/days';
 import { isInTimeOrder } from '@/data/itinerary/order';
+import { planSeenIn } from '@/data/itinerary/planMoves';
 import type { Item } from '@/data/itinerary/records';
 import { formatDay, formatDayFrom } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
@@ -100,7 +101,7 @@ export const DayBlock = memo(function DayBlock({
           title="Out of time order"
           action={{
             label: 'Sort by time',
-            onPress: () => queue({ name: 'item.sortDay', input: { day } }),
+            onPress: () => queue({ name: 'item.sortDay', input: { day, seen: planSeenIn(trip) } }),
           }}
         />
       )}

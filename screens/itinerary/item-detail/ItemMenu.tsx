@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { fieldsOf } from '@/data/itinerary/fields';
 import { itemsStartingOn } from '@/data/itinerary/order';
+import { planSeenIn } from '@/data/itinerary/planMoves';
 import type { Item } from '@/data/itinerary/records';
 import { countOf } from '@/data/text/plural';
 import { formatDay } from '@/data/time/words';
@@ -40,6 +41,7 @@ export function ItemMenu({
   const day = dayAt(item.startAt, trip.timeZone);
   const { stepsFor } = useReorder(day, itemsStartingOn(day, records.item, trip.timeZone));
   const { id: itemId, sortIndex, state, change } = item;
+  const seen = planSeenIn(trip);
 
   async function remove(): Promise<void> {
     const fields = fieldsOf(item, records.supplier[itemId]);
@@ -47,7 +49,8 @@ export function ItemMenu({
     if (!(await queue({ name: 'item.delete', input: { itemId } }))) return;
     toast({
       message: `Deleted ${item.title}`,
-      onUndo: () => queue({ name: 'item.restore', input: { itemId, fields, sortIndex, change } }),
+      onUndo: () =>
+        queue({ name: 'item.restore', input: { itemId, fields, sortIndex, change, seen } }),
     });
   }
 
@@ -56,7 +59,7 @@ export function ItemMenu({
   }
 
   async function repeat({ days, pass }: DaysChoice): Promise<void> {
-    const isTaken = await queue({ name: 'item.repeat', input: { itemId, days, pass } });
+    const isTaken = await queue({ name: 'item.repeat', input: { itemId, days, pass, seen } });
     if (isTaken) toast({ message: `Repeated on ${countOf(days.length, 'more day')}` });
   }
 

@@ -4,6 +4,7 @@ import type { OfflineCommandName, Order } from '@/data/frame/commands';
 import { editBetween } from '@/data/frame/edit';
 import { fieldsOf } from '@/data/itinerary/fields';
 import { blankItemForm, type ItemForm, itemFormOf, itemFormSchema } from '@/data/itinerary/form';
+import { planSeenIn } from '@/data/itinerary/planMoves';
 import type { ItemFields } from '@/data/itinerary/records';
 import { daySchema } from '@/data/time/day';
 import { dayAt } from '@/data/time/zoned';
@@ -39,10 +40,11 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
   });
   const schema = itemFormSchema(trip, itemId ? opened : undefined);
 
+  const seen = planSeenIn(trip);
   const orderFor = (fields: ItemFields): Order<OfflineCommandName> =>
     itemId && opened
-      ? { name: 'item.edit', input: { itemId, ...editBetween(opened, fields) } }
-      : { name: 'item.add', input: fields };
+      ? { name: 'item.edit', input: { itemId, seen, ...editBetween(opened, fields) } }
+      : { name: 'item.add', input: { ...fields, seen } };
 
   const form = useFields({
     schema,

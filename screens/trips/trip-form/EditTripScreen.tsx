@@ -1,8 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { editBetween } from '@/data/frame/edit';
-import { isRescheduled, type ItemFate } from '@/data/trips/rescheduling';
+import { EVERYONE } from '@/data/frame/keys';
+import type { ItemFate } from '@/data/itinerary/planMoves';
+import { isRescheduled } from '@/data/trips/rescheduling';
 import { tripFieldsOf, tripFieldsSchema, type TripForm } from '@/data/trips/schema';
+import { recipientsOf } from '@/data/updates/recipients';
 import { useFields } from '@/hooks/useFields';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
@@ -14,28 +17,32 @@ import { RescheduleSheet } from './RescheduleSheet';
 import { TripFields } from './TripFields';
 
 export function EditTripScreen(): ReactElement {
-  const { tripId, trip, records } = useTrip();
+  const { tripId, trip, records, me } = useTrip();
   const goBack = useGoBack();
   const sheets = useSheets<'reschedule'>();
   const preview = sheets.props('reschedule');
   const [opened] = useState(() => tripFieldsOf(trip));
   const [fate, setFate] = useState<ItemFate>('move');
+  const wantsToTell = useRef(false);
   const form = useFields({
     schema: tripFieldsSchema,
     initial: opened as TripForm,
     send: (fields) =>
       queueCommand(tripId, {
         name: 'trip.edit',
-        input: { ...editBetween(opened, fields), items: fate },
+        input: { ...editBetween(opened, fields), items: fate, tell: wantsToTell.current },
       }),
     onDone: goBack,
   });
 
   const { data: typed } = tripFieldsSchema.safeParse(form.values);
   const edited = { ...trip, ...(typed && editBetween(opened, typed).to) };
-  const needsPreview = isRescheduled(trip, edited) && Object.keys(records.item).length > 0;
+  const people = recipientsOf({ audience: [EVERYONE], createdBy: me.id }, records).length;
+  const needsPreview =
+    isRescheduled(trip, edited) && (people > 0 || Object.keys(records.item).length > 0);
 
-  function confirm(): void {
+  function confirm(tell: boolean): void {
+    wantsToTell.current = tell;
     preview.onClose();
     form.submit();
   }
@@ -50,6 +57,7 @@ export function EditTripScreen(): ReactElement {
       <RescheduleSheet
         {...preview}
         edited={edited}
+        people={people}
         fate={fate}
         onChooseFate={setFate}
         onConfirm={confirm}

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/sheets/Sheet';
@@ -9,20 +10,23 @@ import { LongList } from '@/components/ui/LongList';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { TimeTile } from '@/components/ui/TimeTile';
 import { Words } from '@/components/ui/Words';
+import type { ItemFate } from '@/data/itinerary/planMoves';
 import type { Item } from '@/data/itinerary/records';
 import { isOutsideDates } from '@/data/itinerary/times';
 import { dotted } from '@/data/text/join';
-import { countOf } from '@/data/text/plural';
+import { countOf, countOfPeople } from '@/data/text/plural';
 import { formatDay, formatDayRange } from '@/data/time/words';
 import { dayAt, wallTimeAt } from '@/data/time/zoned';
 import type { TripFields } from '@/data/trips/records';
-import { fateMatters, type ItemFate, rescheduled } from '@/data/trips/rescheduling';
+import { fateMatters, rescheduled } from '@/data/trips/rescheduling';
 import { dayNumberOf } from '@/data/trips/status';
 import { useNow } from '@/hooks/useNow';
 import type { SheetState } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
 type PreviewProps = { edited: TripFields; fate: ItemFate; onChooseFate: (fate: ItemFate) => void };
+
+type Props = SheetState & PreviewProps & { people: number; onConfirm: (tell: boolean) => void };
 
 const fates = [
   { value: 'move', label: 'Move items along' },
@@ -38,9 +42,10 @@ const meanings: Record<ItemFate, string> = {
 export function RescheduleSheet({
   visible,
   onClose,
+  people,
   onConfirm,
   ...preview
-}: SheetState & PreviewProps & { onConfirm: () => void }): ReactElement {
+}: Props): ReactElement {
   const { trip } = useTrip();
   const today = dayAt(useNow(), trip.timeZone);
   const [before, after] = [trip, preview.edited].map(({ startDate, endDate }) =>
@@ -52,7 +57,22 @@ export function RescheduleSheet({
       scroll={false}
       eyebrow="What happens to the itinerary"
       title={before === after ? 'A new time zone' : `${before} → ${after}`}
-      footer={<ActionButton label="Save trip" onPress={onConfirm} />}
+      footer={
+        <>
+          {people > 0 && (
+            <ActionButton
+              icon={Megaphone}
+              label={`Save and tell ${countOfPeople(people)}`}
+              onPress={() => onConfirm(true)}
+            />
+          )}
+          <ActionButton
+            variant={people > 0 ? 'outline' : 'lime'}
+            label={people > 0 ? 'Save without telling' : 'Save trip'}
+            onPress={() => onConfirm(false)}
+          />
+        </>
+      }
       onClose={onClose}
     >
       <Preview {...preview} />
@@ -94,6 +114,7 @@ function Preview({ edited, fate, onChooseFate }: PreviewProps): ReactElement {
       rows={items}
       keyOf={({ id }) => id}
       renderRow={renderRow}
+      empty={<Callout title="Nothing is planned yet" />}
       header={
         <>
           {fateMatters(trip, edited) && (

@@ -8,8 +8,9 @@ import { SelectField } from '@/components/fields/SelectField';
 import { TextField } from '@/components/fields/TextField';
 import { ZoneField } from '@/components/fields/ZoneField';
 import { SideBySide } from '@/components/ui/SideBySide';
+import type { Day } from '@/data/time/day';
 import { allCountries, otherCountryNames } from '@/data/trips/countries';
-import type { TripForm } from '@/data/trips/schema';
+import { endFollowing, type TripForm } from '@/data/trips/schema';
 import { sportNames, sports } from '@/data/trips/sports';
 import { suggestZone, zoneChoices } from '@/data/trips/zones';
 import type { Fields } from '@/hooks/useFields';
@@ -27,6 +28,11 @@ export function TripFields({ form: { field, values } }: { form: Fields<TripForm>
     if (countryCode === values.countryCode) return;
     field('countryCode').onChange(countryCode);
     field('timeZone').onChange(suggestZone(countryCode, values.city) ?? '');
+  }
+
+  function chooseStart(startDate: Day): void {
+    field('startDate').onChange(startDate);
+    field('endDate').onChange(endFollowing(values, startDate));
   }
 
   function typeCity(city: string): void {
@@ -74,7 +80,7 @@ export function TripFields({ form: { field, values } }: { form: Fields<TripForm>
         />
       )}
       <SideBySide>
-        <DayField {...field('startDate')} label="Start date" />
+        <DayField {...field('startDate')} label="Start date" onChange={chooseStart} />
         <DayField {...field('endDate')} label="End date" opensOn={values.startDate || undefined} />
       </SideBySide>
     </>

@@ -14,30 +14,41 @@ import {
   tap,
   test,
 } from '../support';
+import { addItem, rows } from '../support/itinerary';
 
-test('new dates first show what happens, and the plan moves along by the clock', async ({
+test('new dates show what happens, tell everyone, and move along what was added offline', async ({
   openTrip,
   services,
 }) => {
-  const { owner, travellers } = await setScene(services, {
+  const { owner, coadmins, travellers } = await setScene(services, {
+    coadmins: ['Callum Reid'],
     travellers: ['Mira Holt'],
     startDate: '2027-03-19',
     endDate: '2027-03-21',
     plan: [[2, '15:00', null, 'event', 'The match']],
   });
+  const callum = await openTrip(coadmins[0]!);
+  await expect(row(callum.page, 'The match')).toBeVisible();
+  callum.cutOff();
+  await addItem(callum.page, 'Welcome drinks', '19:00');
+
   const { page } = await openTrip(owner);
   await choose(page, 'Trip menu', 'Edit trip');
   await pickDay(page, 'Start date', '2027-04-02');
-  await pickDay(page, 'End date', '2027-04-04');
   await tap(page, 'See what changes');
   await expect(sheet(page)).toContainText('Sat 20 Mar → Sat 3 Apr · Day 2 of 3');
 
   await sheet(page).getByRole('tab', { name: 'Keep them' }).click();
   await expect(sheet(page)).toContainText('1 item falls outside the dates');
   await sheet(page).getByRole('tab', { name: 'Move items along' }).click();
-  await finishSheet(page, 'Save trip');
+  await finishSheet(page, 'Save and tell 2 people');
 
   const mira = (await openTrip(travellers[0]!)).page;
+  await expect(
+    button(mira, /^Urgent update.*now Fri 2 Apr to Sun 4 Apr, was Fri 19 Mar/),
+  ).toBeVisible();
+  callum.reconnect();
+  await expect(rows(mira)).toHaveText([/^19:00Welcome drinks/, /The match/]);
   await tap(mira, /^15:00 The match/);
   await expect(shown(mira, 'Match or event · Sat 3 Apr')).toBeVisible();
 });
