@@ -1,6 +1,7 @@
 import type { Device } from '@/data/account/device';
 import type { Profile } from '@/data/account/profile';
 import type { CodeAttempt, CodeRequest } from '@/data/account/signIn';
+import type { CheckTimes, RefreshCall } from '@/data/flights/watch';
 import type { RecordDocument } from '@/data/frame/copy';
 import type { Key } from '@/data/frame/keys';
 import type { CommandCall, Outcome } from '@/data/frame/protocol';
@@ -42,6 +43,7 @@ export type TripsBackend = {
   ): Stop;
   runCommands(call: CommandCall): Promise<Outcome[]>;
   joinTrip(call: JoinCall): Promise<Joined>;
+  refreshFlights(call: RefreshCall): Promise<CheckTimes>;
   /** Cuts short Firestore's own wait, of up to a minute, before it next tries to connect. */
   reconnect(): Promise<void>;
 };

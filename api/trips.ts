@@ -58,6 +58,7 @@ export function tripsBackend(firebase: Firebase): TripsBackend {
 
     runCommands: (commands) => call(firebase, 'runCommands', commands),
     joinTrip: (join) => call(firebase, 'joinTrip', join),
+    refreshFlights: (legs) => call(firebase, 'refreshFlights', legs),
     reconnect: () => reconnect(db),
   };
 }

@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import { legCommands } from '../flights/legCommands';
+import { transferCommands } from '../flights/transferCommands';
 import { groupCommands } from '../groups/commands';
 import { itemCommands } from '../itinerary/commands';
 import { orderCommands } from '../itinerary/orderCommands';
@@ -23,6 +25,8 @@ export const commands = {
   ...itemCommands,
   ...orderCommands,
   'item.tell': tellOfChange,
+  ...legCommands,
+  ...transferCommands,
   ...announcementCommands,
   ...headcountCommands,
 };

@@ -1,3 +1,4 @@
+import { flightKinds } from '../flights/kinds';
 import { groupKinds } from '../groups/kinds';
 import { itineraryKinds } from '../itinerary/kinds';
 import { peopleKinds } from '../people/kinds';
@@ -14,6 +15,7 @@ const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
   ...groupKinds,
   ...roomKinds,
   ...itineraryKinds,
+  ...flightKinds,
   ...updateKinds,
 };
 

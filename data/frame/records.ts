@@ -1,3 +1,4 @@
+import { type FlightsRecord, noFlightsRecords } from '../flights/records';
 import { type GroupRecord, noGroupRecords } from '../groups/records';
 import { type ItineraryRecord, noItineraryRecords } from '../itinerary/records';
 import { noPeopleRecords, type PeopleRecord } from '../people/records';
@@ -7,7 +8,13 @@ import { noUpdatesRecords, type UpdatesRecord } from '../updates/records';
 import type { Key } from './keys';
 
 export type TripRecord =
-  TripsRecord | PeopleRecord | GroupRecord | RoomsRecord | ItineraryRecord | UpdatesRecord;
+  | TripsRecord
+  | PeopleRecord
+  | GroupRecord
+  | RoomsRecord
+  | ItineraryRecord
+  | FlightsRecord
+  | UpdatesRecord;
 
 export type Kind = TripRecord['kind'];
 export type RecordOf<K extends Kind> = Extract<TripRecord, { kind: K }>;
@@ -34,6 +41,7 @@ export const noRecords: TripRecords = {
   ...noGroupRecords,
   ...noRoomsRecords,
   ...noItineraryRecords,
+  ...noFlightsRecords,
   ...noUpdatesRecords,
 };
 

@@ -17,7 +17,7 @@ export function describeOverruled(
   return {
     title: OVERRULED,
     detail: `${author} edited ${name(records, subject.id)} after you did, so their version stands.`,
-    typed: typed(lost, records),
+    typed: typed(lost, records, subject.id),
   };
 }
 

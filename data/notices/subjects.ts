@@ -1,3 +1,4 @@
+import { describeLegFields, legName } from '../flights/words';
 import type { Description } from '../frame/command';
 import type { TripRecords } from '../frame/records';
 import { describeGroupFields, groupName } from '../groups/words';
@@ -15,13 +16,17 @@ import { describeTripFields } from '../trips/words';
 
 export type SubjectWording = {
   name(records: TripRecords, id: string): string;
-  typed(lost: object, records: TripRecords): Description['typed'];
+  typed(lost: object, records: TripRecords, id: string): Description['typed'];
 };
 
 /** One line for each kind of record that two admins can edit at once. */
 export const subjects = {
   item: { name: titleOf, typed: describeItemFields },
   trip: { name: () => 'the trip', typed: describeTripFields },
+  leg: {
+    name: ({ leg }: TripRecords, id: string) => legName(leg[id]),
+    typed: (lost: object, { leg }: TripRecords, id: string) => describeLegFields(lost, leg[id]),
+  },
   group: { name: groupName, typed: describeGroupFields },
   hotel: { name: hotelName, typed: describeHotelFields },
   room: { name: roomNameOf, typed: describeRoomFields },

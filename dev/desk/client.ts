@@ -1,4 +1,11 @@
-import type { DeskMail, DeskPush, DeskStatus, SentPush } from './types';
+import type { DeskMail, DeskPush, DeskSource, DeskStatus, SentPush, SourceChange } from './types';
+
+type SourceClient<Answer> = {
+  read: () => Promise<DeskSource<Answer>>;
+  change: (change: SourceChange<Answer>) => Promise<void>;
+  /** As the source itself would be asked, so it may be slow or fail. */
+  ask: (key: string, signal?: AbortSignal) => Promise<Answer | null>;
+};
 
 export type DeskClient = {
   status: () => Promise<DeskStatus>;
@@ -8,6 +15,7 @@ export type DeskClient = {
   addPush: (push: SentPush) => Promise<void>;
   /** Moves the clock on by so many milliseconds, then runs the timed jobs. */
   moveClock: (by: number) => Promise<void>;
+  source: <Answer>(name: string) => SourceClient<Answer>;
 };
 
 export function deskClient(deskUrl: string): DeskClient {
@@ -33,5 +41,11 @@ export function deskClient(deskUrl: string): DeskClient {
     pushes: (to) => get('pushes', to),
     addPush: (push) => post('pushes', push),
     moveClock: (by) => post('clock', { by }),
+    source: (name) => ({
+      read: () => get(`sources/${name}`),
+      change: (change) => post(`sources/${name}`, change),
+      ask: async (key, signal) =>
+        (await request(`sources/${name}/${encodeURIComponent(key)}`, { signal })).json(),
+    }),
   };
 }

@@ -13,6 +13,7 @@ import { stackServices } from '../stack/services';
 import { clockFile } from '../stack/settings';
 import { startSmtp } from '../stack/smtp';
 import { describeRecipients } from './recipients';
+import { sourceRoutes } from './sources';
 import type { Arrival, DeskContents, DeskStatus, SampleLogin } from './types';
 
 type DeskOptions = {
@@ -51,7 +52,7 @@ export async function startDesk(
   stack: Stack,
   { saved, sampleLogins = [], runTick }: DeskOptions = {},
 ): Promise<{ contents: () => DeskContents }> {
-  const { mail = [], pushes = [], clockLead = 0 } = saved ?? {};
+  const { mail = [], pushes = [], sources = {}, clockLead = 0 } = saved ?? {};
   const { db } = stackServices(stack);
   const clock = sharedClock(clockFile(stack));
   clock.setLead(clockLead);
@@ -88,11 +89,12 @@ export async function startDesk(
     await runTick();
     return response.sendStatus(204);
   });
+  app.use('/api/sources', sourceRoutes(sources));
   app.use(explainFailure);
 
   await startSmtp(stack.ports.smtp, (message) => {
     mail.unshift({ ...message, ...arrival(), signInCode: SIGN_IN_CODE.exec(message.subject)?.[0] });
   });
   await listen(app, stack.ports.desk);
-  return { contents: () => ({ mail, pushes, clockLead: clock.lead() }) };
+  return { contents: () => ({ mail, pushes, sources, clockLead: clock.lead() }) };
 }

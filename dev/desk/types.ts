@@ -13,8 +13,24 @@ type PushText = { title: string; body: string; urgent: boolean };
 export type SentPush = PushText & { userIds: string[] };
 export type DeskPush = PushText & Arrival & { recipients: Recipient[] };
 
+export const sourceHealths = ['working', 'slow', 'dead'] as const;
+
+/** What a stand-in source answers, by key, and how well. */
+export type DeskSource<Answer = unknown> = {
+  health: (typeof sourceHealths)[number];
+  answers: Record<string, Answer>;
+};
+
+/** Answers that it leaves out stay, and null takes one away. */
+export type SourceChange<Answer> = Partial<DeskSource<Answer | null>>;
+
 /** What the desk keeps across a restart. The lists have the newest first. */
-export type DeskContents = { mail: DeskMail[]; pushes: DeskPush[]; clockLead: number };
+export type DeskContents = {
+  mail: DeskMail[];
+  pushes: DeskPush[];
+  sources: Record<string, DeskSource>;
+  clockLead: number;
+};
 
 export type DeskStatus = {
   folder: string;

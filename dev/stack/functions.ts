@@ -15,7 +15,11 @@ const dotenv = (settings: Record<string, string>): string =>
 
 const withStandIns = (stack: Stack, entry: string): BuildOptions =>
   serverBundle(
-    { index: entry, push: fromRoot('dev/stand-ins/push.ts') },
+    {
+      index: entry,
+      push: fromRoot('dev/stand-ins/push.ts'),
+      flights: fromRoot('dev/stand-ins/flights.ts'),
+    },
     stack.file('functions/lib'),
   );
 
@@ -47,6 +51,7 @@ export async function packageFunctions(stack: Stack, entry: string): Promise<voi
       MAIL_FROM,
       MAIL_MODULE: '',
       PUSH_MODULE: stack.file('functions/lib/push.js'),
+      FLIGHTS_MODULE: stack.file('functions/lib/flights.js'),
       DESK_URL: stack.url('desk'),
       DESK_CLOCK_FILE: clockFile(stack),
     }),

@@ -5,22 +5,17 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { Clock } from '@/data/time/instant';
 
-import { loadSender } from './providers/loadSender';
+import type { FlightSource } from './providers/flights';
+import { loadProvider } from './providers/loadProvider';
 import type { MailSender } from './providers/mail';
 import type { PushSender } from './providers/push';
 import { createSmtpSender } from './providers/smtp';
 import type { Services } from './services';
-import { mailFrom, mailModule, pushModule, signInSecret, smtpUrl } from './settings';
+import { flightsModule, mailFrom, mailModule, pushModule, signInSecret, smtpUrl } from './settings';
 
-async function chosenMailSender(): Promise<MailSender> {
-  const name = mailModule.value();
-  return name ? loadSender<MailSender>(name) : createSmtpSender(smtpUrl.value(), mailFrom.value());
-}
-
-async function chosenPushSender(): Promise<PushSender | undefined> {
-  const name = pushModule.value();
-  return name ? loadSender<PushSender>(name) : undefined;
-}
+const chosenMailSender = async (): Promise<MailSender> =>
+  (await loadProvider<MailSender>(mailModule.value(), 'sender')) ??
+  createSmtpSender(smtpUrl.value(), mailFrom.value());
 
 function requiredSignInSecret(): string {
   const secret = signInSecret.value();
@@ -37,6 +32,7 @@ export function createServices(now: Clock): Services {
     now,
     signInSecret: requiredSignInSecret,
     mail: once(chosenMailSender),
-    push: once(chosenPushSender),
+    push: once(() => loadProvider<PushSender>(pushModule.value(), 'sender')),
+    flights: once(() => loadProvider<FlightSource>(flightsModule.value(), 'source')),
   };
 }

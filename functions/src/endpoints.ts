@@ -2,22 +2,25 @@ import { setGlobalOptions } from 'firebase-functions/options';
 
 import { deviceSchema } from '@/data/account/device';
 import { codeAttemptSchema, codeRequestSchema } from '@/data/account/signIn';
+import { type CheckTimes, refreshCallSchema } from '@/data/flights/watch';
 import type { Clock } from '@/data/time/instant';
 
 import { type Callable, publicCallable, signedInCallable } from './callable';
 import { createServices } from './createServices';
-import { type DeliveryTrigger, deliveryTrigger } from './deliveries/trigger';
+import { deliveryTrigger, type DeliveryTrigger } from './deliveries/trigger';
 import { registerDevice, unregisterDevice } from './devices/registration';
+import { refreshOnOpening } from './flights/refresh';
 import { functionsLocation, signInSecret, smtpUrl } from './settings';
 import { requestCode } from './sign-in/requestCode';
 import { verifyCode } from './sign-in/verifyCode';
-import { type TripEndpoints, tripEndpoints } from './trips/endpoints';
+import { tripEndpoints, type TripEndpoints } from './trips/endpoints';
 
 type Endpoints = TripEndpoints & {
   requestSignInCode: Callable<null>;
   verifySignInCode: Callable<{ token: string }>;
   registerDevice: Callable<null>;
   unregisterDevice: Callable<null>;
+  refreshFlights: Callable<CheckTimes>;
   sendDelivery: DeliveryTrigger;
 };
 
@@ -34,6 +37,9 @@ export function createEndpoints(now: Clock): Endpoints {
     ),
     unregisterDevice: signedInCallable(services, deviceSchema, (device, { uid }) =>
       unregisterDevice(services, device, uid),
+    ),
+    refreshFlights: signedInCallable(services, refreshCallSchema, (call, user) =>
+      refreshOnOpening(services, call, user),
     ),
     sendDelivery: deliveryTrigger(services),
     ...tripEndpoints(services),

@@ -8,6 +8,7 @@ export const {
   sendDelivery,
   runCommands,
   joinTrip,
+  refreshFlights,
   carryProfile,
   tickEachMinute,
 } = createEndpoints(Date.now);

@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Clock } from '@/data/time/instant';
 
+import type { FlightSource } from './providers/flights';
 import type { MailSender } from './providers/mail';
 import type { PushSender } from './providers/push';
 
@@ -15,4 +16,5 @@ export type Services = {
   mail: () => Promise<MailSender>;
   /** Gives nothing where settings name no push provider. */
   push: () => Promise<PushSender | undefined>;
+  flights: () => Promise<FlightSource | undefined>;
 };

@@ -19,6 +19,11 @@ export const pushModule = defineString('PUSH_MODULE', {
   default: '',
 });
 
+export const flightsModule = defineString('FLIGHTS_MODULE', {
+  description: 'A module that exports a FlightSource as `source`. Leave blank for no live status.',
+  default: '',
+});
+
 /** Such as smtps://user:password@smtp.example.com:465. */
 export const smtpUrl = defineSecret('SMTP_URL');
 

@@ -2,6 +2,7 @@ import { forEachAsync } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
 import { retryDeliveries } from './deliveries/retryDeliveries';
+import { watchFlights } from './flights/refresh';
 import { TRIPS } from './runner/firestoreLedger';
 import { runnerFor } from './runner/runnerFor';
 import type { Services } from './services';
@@ -27,5 +28,5 @@ async function runDueTrips(services: Services): Promise<void> {
 
 /** All timed work, as of `services.now()`. It reads only the trips that have some due. */
 export async function tick(services: Services): Promise<void> {
-  await Promise.all([runDueTrips(services), retryDeliveries(services)]);
+  await Promise.all([runDueTrips(services), watchFlights(services), retryDeliveries(services)]);
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ClockPanel } from './ClockPanel';
 import { CopyButton } from './CopyButton';
+import { FlightsPanel } from './FlightsPanel';
 import { MailCard, PushCard } from './MessageCards';
 import { Tray } from './Tray';
 import { useDesk } from './useDesk';
@@ -66,6 +67,7 @@ export function Desk(): ReactElement {
             ))}
           </Tray>
         </div>
+        <FlightsPanel />
       </main>
     </>
   );

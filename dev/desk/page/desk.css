@@ -100,6 +100,7 @@ article {
 }
 
 button,
+select,
 input {
   min-height: 44px;
   padding: 8px 14px;
@@ -176,4 +177,33 @@ button:disabled {
   border-radius: 6px;
   background: var(--alarm-wash);
   color: var(--alarm);
+}
+
+.line {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+  margin-top: 24px;
+}
+
+[aria-pressed='true'] {
+  background: var(--text);
+  color: var(--page);
+}
+
+.fields {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+
+  details {
+    grid-column: 1 / -1;
+  }
+
+  select,
+  input {
+    width: 100%;
+    color: var(--text);
+  }
 }

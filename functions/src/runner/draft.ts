@@ -1,3 +1,4 @@
+import { nextCheckAt } from '@/data/flights/watch';
 import type { Decision } from '@/data/frame/command';
 import type { Copy } from '@/data/frame/copy';
 import { deliveriesFor, type Delivery } from '@/data/frame/delivery';
@@ -62,5 +63,6 @@ export function changeFrom(stored: Copy, draft: Draft, at: Instant): Change | un
     access: accessBetween(stored.records, records),
     deliveries,
     dueAt: nextDueAt(records),
+    flightsDueAt: nextCheckAt(records, at),
   };
 }

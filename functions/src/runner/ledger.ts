@@ -22,6 +22,7 @@ export type Change = {
   access: AccessChange[];
   deliveries: Delivery[];
   dueAt: Instant | null;
+  flightsDueAt: Instant | null;
 };
 
 /** Where the runner keeps trips. */

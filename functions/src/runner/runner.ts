@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { delay, random } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { LRUCache } from 'lru-cache';
+import { randomUUID } from 'node:crypto';
 
 import type { SignedInUser } from '@/data/account/signIn';
 import type { Order } from '@/data/frame/commands';
@@ -16,7 +15,7 @@ import {
   type Verdict,
 } from '@/data/frame/protocol';
 import { createQueue, type Queue } from '@/data/frame/queue';
-import { noRecords } from '@/data/frame/records';
+import { noRecords, type TripRecords } from '@/data/frame/records';
 import { timedWork } from '@/data/frame/timedWork';
 import type { Clock } from '@/data/time/instant';
 import { findTrip } from '@/data/trips/trip';
@@ -33,6 +32,8 @@ export type Runner = {
   runCall(call: CommandCall, user: SignedInUser): Promise<Outcome[]>;
   /** Runs a command on the server's own authority, for a user if one is given. */
   issue(tripId: string, order: Order, as?: { user: SignedInUser; id?: string }): Promise<Verdict>;
+  /** A trip's records as they stand, of which there are none if there is no such trip. */
+  read(tripId: string): Promise<TripRecords>;
   runTimedWork(tripId: string): Promise<void>;
 };
 
@@ -101,7 +102,10 @@ export function createRunner(ledger: Ledger, now: Clock): Runner {
     return outcome;
   };
 
-  async function runDue(tripId: string, { records }: Copy): Promise<void> {
+  const read: Runner['read'] = (tripId) =>
+    inTurn(tripId, (trip) => refresh(tripId, trip, []).then(() => trip.copy.records));
+
+  async function runDue(tripId: string, records: TripRecords): Promise<void> {
     for (const order of timedWork(records)) {
       if (order.dueAt <= now()) await issue(tripId, order);
     }
@@ -109,6 +113,7 @@ export function createRunner(ledger: Ledger, now: Clock): Runner {
 
   return {
     issue,
+    read,
 
     async runCall({ tripId, sentAt, operations }, user) {
       const error = clockError(sentAt, now());
@@ -118,13 +123,12 @@ export function createRunner(ledger: Ledger, now: Clock): Runner {
       }));
       const outcomes = await run(tripId, onServerClock, { user, isServer: false });
       // Work that the call made due need not wait for the tick, which is there if this fails.
-      await runDue(tripId, warmTrips.memo(tripId).copy).catch(logger.error);
+      await runDue(tripId, warmTrips.memo(tripId).copy.records).catch(logger.error);
       return outcomes;
     },
 
     async runTimedWork(tripId) {
-      const copy = await inTurn(tripId, (trip) => refresh(tripId, trip, []).then(() => trip.copy));
-      await runDue(tripId, copy);
+      await runDue(tripId, await read(tripId));
     },
   };
 }

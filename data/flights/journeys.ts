@@ -1,0 +1,85 @@
+import { sortBy } from 'es-toolkit';
+
+import { byTables } from '../frame/byTables';
+import { EVERYONE } from '../frame/keys';
+import type { TripRecords } from '../frame/records';
+import { peopleIn } from '../people/audience';
+import { byName } from '../people/members';
+import type { Member } from '../people/records';
+import { daysBetween } from '../time/day';
+import { DAY, type Instant } from '../time/instant';
+import { endOf, factsOf } from './facts';
+import { type Leg, type Way, ways } from './records';
+
+/** One person's legs that connect, in the order flown. */
+export type Journey = [Leg, ...Leg[]];
+
+export type LegTable = Pick<TripRecords, 'leg'>;
+
+export const lastLegOf = (journey: Journey): Leg => journey.at(-1) ?? journey[0];
+
+/** By the timetable, so that a delay never swaps two legs. One with no time ends its day. */
+function timetabledAt(leg: Leg): Instant {
+  const { schedDep, schedArr } = factsOf(leg);
+  return schedDep ?? schedArr ?? Date.parse(leg.date) + DAY;
+}
+
+export const legsInOrder = byTables(['leg'], ({ leg }) =>
+  sortBy<Leg>(Object.values(leg), [timetabledAt, 'id']),
+);
+
+function connects(first: Leg, next: Leg): boolean {
+  const [{ destination, schedArr }, { origin, schedDep }] = [factsOf(first), factsOf(next)];
+  const isSamePlace = !destination || !origin || destination.city === origin.city;
+  const isReturn =
+    first.direction === 'during' && factsOf(first).origin?.city === factsOf(next).destination?.city;
+  const isSoon =
+    schedArr && schedDep ? schedDep - schedArr < DAY : daysBetween(first.date, next.date) <= 1;
+  return first.direction === next.direction && isSamePlace && isSoon && !isReturn;
+}
+
+const journeysByMember = byTables(['leg'], (legs) => {
+  const byMember: Record<string, Journey[]> = {};
+  for (const leg of legsInOrder(legs)) {
+    for (const memberId of leg.travellerIds) {
+      const journeys = (byMember[memberId] ??= []);
+      const latest = journeys.at(-1);
+      if (latest && connects(lastLegOf(latest), leg)) latest.push(leg);
+      else journeys.push([leg]);
+    }
+  }
+  return byMember;
+});
+
+export const journeysOf = (legs: LegTable, memberId: string): Journey[] =>
+  journeysByMember(legs)[memberId] ?? [];
+
+/** The legs that one person flies before and after this one, on the same journey. */
+export function connectionsOf(
+  legs: LegTable,
+  leg: Leg,
+  memberId: string,
+): { before: Leg[]; after: Leg[] } {
+  for (const journey of journeysOf(legs, memberId)) {
+    const place = journey.findIndex(({ id }) => id === leg.id);
+    if (place >= 0) return { before: journey.slice(0, place), after: journey.slice(place + 1) };
+  }
+  return { before: [], after: [] };
+}
+
+/** The time between two legs as things stand, which is negative if the second leaves first. */
+export function timeToConnect(first: Leg, next: Leg): number | null {
+  const [landsAt, leavesAt] = [endOf(first, 'arrival').at, endOf(next, 'departure').at];
+  return landsAt && leavesAt && leavesAt - landsAt;
+}
+
+export type Flightless = { member: Member; missing: Way[] };
+
+/** Whoever is coming and lacks a flight in or a flight home, unless they make their own way. */
+export const withNoFlight = (records: TripRecords): Flightless[] =>
+  byName(peopleIn([EVERYONE], records)).flatMap((member) => {
+    const flown = journeysOf(records, member.id).map(([{ direction }]) => direction);
+    const settled = [...flown, ...(records.ownWay[member.id]?.ways ?? [])];
+    const missing = ways.filter((way) => !settled.includes(way));
+    return missing.length > 0 ? { member, missing } : [];
+  });

@@ -1,0 +1,92 @@
+import { compact, union, uniq } from 'es-toolkit';
+
+import type { Merged } from '../frame/edit';
+import type { Table, TripRecords } from '../frame/records';
+import { type Refusal, refuse } from '../frame/refusal';
+import { countOf } from '../text/plural';
+import { type Day, daysBetween } from '../time/day';
+import type { Instant } from '../time/instant';
+import type { TripFields } from '../trips/records';
+import { factsOf, knownNames, noFacts } from './facts';
+import { flightNumberWords } from './number';
+import type { Leg, LegFields, Way } from './records';
+import { MAX_LEGS, type NewLeg } from './schema';
+
+export const legGone: Refusal = refuse('This flight is no longer on the trip');
+
+export const likelyDirection = (date: Day, { startDate, endDate }: TripFields): Way =>
+  daysBetween(startDate, date) <= daysBetween(date, endDate) ? 'in' : 'home';
+
+const inHex = (text: string): string =>
+  [...text].map((letter) => letter.charCodeAt(0).toString(16)).join('');
+
+/** Made from the flight, so two admins who add it offline go on to speak of the same leg. */
+function unusedLegId(legs: Table<Leg>, { number, date, typed }: NewLeg): string {
+  let id = `${date}-${inHex(number)}`;
+  while (legs[id]) id += `-${inHex(typed.origin?.code ?? '')}`;
+  return id;
+}
+
+/** The leg that this flight already has, or else a new one with nothing on it. */
+export function legFor(legs: Table<Leg>, asked: NewLeg, addedAt: Instant): Leg | Refusal {
+  const { number, date, direction, typed } = asked;
+  const mayBeSameSector = (leg: Leg): boolean =>
+    (['origin', 'destination'] as const).every((end) => {
+      const known = compact([leg.typed[end], factsOf(leg)[end]]);
+      return (
+        !typed[end] || known.length === 0 || known.some(({ code }) => code === typed[end]?.code)
+      );
+    });
+  const all = Object.values(legs);
+  const [same, another] = all.filter(
+    (leg) => leg.number === number && leg.date === date && mayBeSameSector(leg),
+  );
+  if (another) {
+    return refuse(
+      `${flightNumberWords(number)} flies twice that day. Choose where it leaves from`,
+      'origin',
+    );
+  }
+  if (same) return same;
+  if (all.length >= MAX_LEGS) return refuse(`A trip holds at most ${countOf(MAX_LEGS, 'flight')}`);
+  return {
+    kind: 'leg',
+    id: unusedLegId(legs, asked),
+    number,
+    date,
+    direction,
+    travellerIds: [],
+    addedAt,
+    typed: noFacts,
+    edits: {},
+    report: null,
+    overrides: [],
+    told: { state: 'flying', lateBy: 0 },
+    transfers: [],
+  };
+}
+
+/** Leaves out whoever has gone or declined since they were chosen. */
+export const stillComing = (
+  memberIds: string[],
+  { member }: Pick<TripRecords, 'member'>,
+): string[] => uniq(memberIds).filter((id) => member[id] && member[id].rsvp !== 'declined');
+
+export const withTravellers = (leg: Leg, memberIds: string[], records: TripRecords): Leg => ({
+  ...leg,
+  travellerIds: union(leg.travellerIds, stillComing(memberIds, records)),
+});
+
+export function withTyping(leg: Leg, { values, edits }: Merged<LegFields>): Leg {
+  const { direction = leg.direction, ...facts } = values;
+  const reportedOrigin = leg.report?.sector.origin;
+  const isOtherSector = facts.origin && reportedOrigin && facts.origin.code !== reportedOrigin.code;
+  return {
+    ...leg,
+    direction,
+    edits,
+    typed: { ...leg.typed, ...facts },
+    overrides: union(leg.overrides, knownNames(facts)),
+    report: isOtherSector ? null : leg.report,
+  };
+}

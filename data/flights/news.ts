@@ -1,0 +1,78 @@
+import { uniq } from 'es-toolkit';
+
+import type { Context, Decision } from '../frame/command';
+import { ADMINS } from '../frame/keys';
+import { mergeChanges, type TripRecords } from '../frame/records';
+import { peopleIn } from '../people/audience';
+import type { Member } from '../people/records';
+import { dotted } from '../text/join';
+import { MINUTE } from '../time/instant';
+import { formatDay, formatDuration } from '../time/words';
+import { tripOf } from '../trips/trip';
+import { hasLanded, LATE, outlookOf } from './facts';
+import type { Leg, Outlook } from './records';
+import { type FlightNews, legName, routeWords } from './words';
+
+/** Estimates drift by a few minutes at every check, which is no news. */
+const DELAY_WORTH_TELLING = 15 * MINUTE;
+
+type AnyContext = Context<Member | undefined>;
+
+/** An urgent alert, and a notice in Updates, for each of them but whoever caused it. */
+export function tellAboutFlight(
+  everyone: string[],
+  { title, detail }: FlightNews,
+  { actor, now, seq, newId }: AnyContext,
+): Decision {
+  const memberIds = uniq(everyone).filter((id) => id !== actor?.id);
+  const posted = { createdBy: actor?.id ?? '', createdAt: now, position: seq };
+  return {
+    put: memberIds.map((memberId) => ({
+      kind: 'notice',
+      id: newId(),
+      ...posted,
+      memberId,
+      topic: 'flight',
+      title,
+      detail,
+    })),
+    alerts: [{ topic: 'flights', memberIds, title, body: detail, urgent: true }],
+  };
+}
+
+export const mergeDecisions = (...all: Decision[]): Decision => ({
+  ...mergeChanges(...all),
+  alerts: all.flatMap(({ alerts = [] }) => alerts),
+});
+
+const isNews = (told: Outlook, now: Outlook): boolean =>
+  told.state !== now.state ||
+  (now.lateBy >= LATE && told.lateBy < LATE) ||
+  (told.lateBy >= LATE && Math.abs(now.lateBy - told.lateBy) >= DELAY_WORTH_TELLING);
+
+function headline(told: Outlook, now: Outlook): string {
+  if (now.state !== 'flying') return `is ${now.state}`;
+  if (now.lateBy >= LATE) return `is ${formatDuration(now.lateBy)} late`;
+  return told.state === 'flying' ? 'has made up time' : 'is going ahead';
+}
+
+/** Saves a leg, and tells its people and the admins if its outlook has changed since they last heard. */
+export function saveAndAlert(leg: Leg, records: TripRecords, context: AnyContext): Decision {
+  const outlook = outlookOf(leg);
+  if (hasLanded(leg) || !isNews(leg.told, outlook)) return { put: [leg] };
+
+  const adminIds = peopleIn([ADMINS], records).map(({ id }) => id);
+  const route = routeWords(leg);
+  const words = {
+    title: `${legName(leg)} ${headline(leg.told, outlook)}`,
+    detail: dotted(
+      tripOf(records).name,
+      formatDay(leg.date),
+      route && outlook.state === 'flying' ? `now ${route}` : route,
+    ),
+  };
+  return mergeDecisions(
+    { put: [{ ...leg, told: outlook }] },
+    tellAboutFlight([...leg.travellerIds, ...adminIds], words, context),
+  );
+}

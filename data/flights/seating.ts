@@ -1,0 +1,178 @@
+import { chunk, compact, difference, intersection, unionBy, uniq } from 'es-toolkit';
+
+import type { Context, Decision } from '../frame/command';
+import { editBetween } from '../frame/edit';
+import { memberKey } from '../frame/keys';
+import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
+import { isRefusal, type Refusal } from '../frame/refusal';
+import { itemCommands } from '../itinerary/commands';
+import { fieldsOf, usualFields } from '../itinerary/fields';
+import type { ItemFields } from '../itinerary/records';
+import { newItem, saveByTime } from '../itinerary/saving';
+import { isScheduled } from '../itinerary/schedule';
+import { checkTimes } from '../itinerary/times';
+import { peopleIn, withoutPeople, withPeople } from '../people/audience';
+import { checkRoomFor } from '../itinerary/saving';
+import { listed } from '../text/join';
+import type { Instant } from '../time/instant';
+import { tripOf } from '../trips/trip';
+import { endOf } from './facts';
+import { legGone } from './legs';
+import { mergeDecisions } from './news';
+import type { Leg, Side, TransferRules, TransferTie } from './records';
+import type { TransferOffer } from './transferOffer';
+import { type Ride, ridesOf } from './transfers';
+import { terminalWords } from './words';
+
+type Step = (records: TripRecords) => Decision | Refusal;
+
+/** Each step sees what those before it did, and a refusal undoes them all. */
+export function inSteps(records: TripRecords, steps: Step[]): Decision | Refusal {
+  const decisions: Decision[] = [];
+  let latest = records;
+  for (const step of steps) {
+    const decision = step(latest);
+    if (isRefusal(decision)) return decision;
+    decisions.push(decision);
+    latest = applyChanges(latest, decision);
+  }
+  return mergeDecisions(...decisions);
+}
+
+const tiedTo = (leg: Leg, tie: TransferTie): Leg => ({
+  ...leg,
+  transfers: unionBy(leg.transfers, [tie], ({ itemId }) => itemId),
+});
+
+function transferFields(side: Side, legs: Leg[]): Partial<ItemFields> {
+  const ends = legs.map((leg) => endOf(leg, side));
+  const airport = ends[0]?.airport;
+  const terminals = listed(
+    uniq(compact(ends.map(({ terminal }) => terminalWords(terminal)))).slice(0, 3),
+  );
+  const name = airport ? `${airport.city} airport (${airport.code})` : 'the airport';
+  return side === 'arrival'
+    ? {
+        title: 'Airport pick-up',
+        venueName: name,
+        place: airport?.place ?? null,
+        meetPoint: terminals && `${terminals} arrivals`,
+      }
+    : { title: 'Airport transfer', notes: `To ${compact([name, terminals]).join(', ')}.` };
+}
+
+type NewTransfer = {
+  side: Side;
+  rules: TransferRules;
+  startAt: Instant;
+  memberIds: string[];
+  legs: Leg[];
+};
+
+/** An itinerary item for just these people, tied to their legs. */
+export function addTransfer(
+  records: TripRecords,
+  { side, rules, startAt, memberIds, legs }: NewTransfer,
+  { madeAt, newId }: Context,
+): Changes | Refusal {
+  const fields: ItemFields = {
+    ...usualFields,
+    ...transferFields(side, legs),
+    type: 'transfer',
+    startAt,
+    audience: memberIds.map(memberKey),
+  };
+  const itemId = newId();
+  return (
+    checkTimes(tripOf(records), fields) ??
+    checkRoomFor(1, records) ??
+    mergeChanges(saveByTime(records, newItem(itemId, fields, madeAt)), {
+      put: legs.map((leg) => tiedTo(leg, { itemId, side, rules })),
+    })
+  );
+}
+
+/** A transfer left empty is cancelled and not deleted, since a vehicle may have been booked for it. */
+export const leaveRides = (records: TripRecords, rides: Ride[]): Changes => ({
+  put: rides.map(({ item, memberIds }) => {
+    const audience = withoutPeople(item.audience, memberIds, records);
+    return { ...item, audience, state: audience.length === 0 ? 'cancelled' : item.state };
+  }),
+});
+
+/** Takes people off a leg and its ticks, and off its transfers but for those that they keep. */
+export function leaveLeg(
+  records: TripRecords,
+  legId: string,
+  memberIds: string[],
+  keptItemIds: (string | null)[] = [],
+): Changes {
+  const [leg, met] = [records.leg[legId], records.met[legId]];
+  if (!leg) return {};
+  const rides = ridesOf(leg, records, intersection(memberIds, leg.travellerIds));
+  return mergeChanges(
+    leaveRides(
+      records,
+      rides.filter(({ itemId }) => !keptItemIds.includes(itemId)),
+    ),
+    {
+      put: compact([
+        { ...leg, travellerIds: difference(leg.travellerIds, memberIds) },
+        met && {
+          ...met,
+          arrival: difference(met.arrival, memberIds),
+          departure: difference(met.departure, memberIds),
+        },
+      ]),
+    },
+  );
+}
+
+/** An offer may have waited offline. If its transfer has since gone, moved or filled, they get a new one. */
+export function takeOffer(
+  records: TripRecords,
+  { legId, memberIds }: { legId: string; memberIds: string[] },
+  { how, itemId, ...offer }: TransferOffer,
+  context: Context,
+): Decision | Refusal {
+  const { side, rules, startAt } = offer;
+  const [leg, item] = [records.leg[legId], records.item[itemId ?? '']];
+  if (!leg) return legGone;
+
+  if (item && isScheduled(item)) {
+    const audience = withPeople(item.audience, memberIds, records);
+    const { length: aboard } = peopleIn(audience, records);
+    const shift = startAt - item.startAt;
+    if (how === 'join' ? shift === 0 && aboard <= rules.seats : aboard === memberIds.length) {
+      const times = {
+        startAt,
+        endAt: item.endAt && item.endAt + shift,
+        meetAt: item.meetAt && item.meetAt + shift,
+      };
+      const before = fieldsOf(item, records.supplier[item.id]);
+      const edit = { itemId: item.id, ...editBetween(before, { ...before, ...times, audience }) };
+      return inSteps(records, [
+        (latest) => itemCommands['item.edit'].decide(latest, edit, context),
+        // Whoever takes an offer is told of it, so the item need not ask for that again.
+        ({ item: { [item.id]: moved } }) => ({
+          put:
+            shift !== 0 && moved?.change
+              ? [{ ...moved, change: { ...moved.change, isTold: true } }]
+              : [],
+        }),
+        () => ({ put: [tiedTo(leg, { itemId: item.id, side, rules })] }),
+      ]);
+    }
+  }
+  return inSteps(
+    records,
+    chunk(memberIds, rules.seats).map(
+      (some) => (latest) =>
+        addTransfer(
+          latest,
+          { ...offer, memberIds: some, legs: compact([latest.leg[legId]]) },
+          context,
+        ),
+    ),
+  );
+}
