@@ -12,6 +12,11 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == uid;
     }
 
+    // A token outlives its account by up to an hour.
+    function isDeleted() {
+      return exists(/databases/$(database)/documents/deletedAccounts/$(request.auth.uid));
+    }
+
     function hasExactly(data, fields) {
       return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
     }
@@ -25,11 +30,6 @@ service cloud.firestore {
     }
 
     match /users/{uid} {
-      // A token outlives its account by up to an hour.
-      function isDeleted() {
-        return exists(/databases/$(database)/documents/deletedAccounts/$(uid));
-      }
-
       function isPhoneOrBlank(value) {
         return value is string && value.matches('([+][1-9][0-9]{1,14})?');
       }
@@ -46,6 +46,20 @@ service cloud.firestore {
 
       allow get: if isUser(uid) && !isDeleted();
       allow create, update: if isUser(uid) && isProfile(request.resource.data) && !isDeleted();
+
+      match /settings/notifications {
+        function isChoice(data) {
+          let kinds =
+            ['announcements', 'headcounts', 'plan', 'flights', 'personal', 'advice', 'reminders'];
+          return hasExactly(data, ['muted'])
+            && data.muted is list
+            && data.muted.hasOnly(kinds)
+            && data.muted.size() <= kinds.size();
+        }
+
+        allow get: if isUser(uid);
+        allow create, update: if isUser(uid) && isChoice(request.resource.data) && !isDeleted();
+      }
 
       match /trips/{tripId} {
         allow read: if isUser(uid);
@@ -124,7 +138,7 @@ service cloud.firestore {
 
         allow read: if isSharing();
         allow create, update: if writesAsSelf(uid) && isPing(request.resource.data) && isSharing();
-        allow delete: if isUser(uid);
+        allow delete: if isUser(uid) && !isDeleted();
       }
     }
   }

@@ -4,6 +4,7 @@ import { doc } from 'firebase/firestore';
 
 import type { Profile } from '@/data/account/profile';
 import { VERIFIED_EMAIL_CLAIM } from '@/data/account/signIn';
+import type { NotificationKind } from '@/data/account/topics';
 import { paths } from '@/data/frame/paths';
 
 import type { AccountBackend } from './backend';
@@ -40,6 +41,17 @@ export function accountBackend(firebase: Firebase): AccountBackend {
       ),
 
     saveProfile: (uid, profile) => writeNow(firebase, paths.profile(uid), profile),
+    watchMuted: (uid, listener) =>
+      listenToDocument(
+        doc(db, paths.notifications(uid)),
+        listener,
+        (choices) => (choices.get('muted') ?? []) as NotificationKind[],
+      ),
+    saveMuted: (uid, muted) => writeNow(firebase, paths.notifications(uid), { muted }),
+
+    exportAccount: () => call(firebase, 'exportAccount', null),
+    deleteAccount: () => call(firebase, 'deleteAccount', null),
+
     registerDevice: (device) => call(firebase, 'registerDevice', device),
     unregisterDevice: (device) => call(firebase, 'unregisterDevice', device),
   };

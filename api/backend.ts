@@ -1,10 +1,12 @@
 import type { Device } from '@/data/account/device';
 import type { Profile } from '@/data/account/profile';
 import type { CodeAttempt, CodeRequest } from '@/data/account/signIn';
+import type { NotificationKind } from '@/data/account/topics';
 import type { CheckTimes, RefreshCall } from '@/data/flights/watch';
 import type { RecordDocument } from '@/data/frame/copy';
 import type { Key } from '@/data/frame/keys';
 import type { CommandCall, Outcome } from '@/data/frame/protocol';
+import type { Ping } from '@/data/map/pings';
 import type { Access } from '@/data/people/access';
 import type { JoinCall, Joined } from '@/data/trips/invite';
 import type { Answer, Reply } from '@/data/updates/records';
@@ -26,8 +28,13 @@ export type AccountBackend = {
   signOut(): Promise<void>;
   watchProfile(uid: string, listener: Listener<Profile | null>): Stop;
   saveProfile(uid: string, profile: Profile): Promise<void>;
+  watchMuted(uid: string, listener: Listener<NotificationKind[]>): Stop;
+  saveMuted(uid: string, muted: NotificationKind[]): Promise<void>;
   registerDevice(device: Device): Promise<void>;
   unregisterDevice(device: Device): Promise<void>;
+  /** All that is held about the user, as JSON. */
+  exportAccount(): Promise<string>;
+  deleteAccount(): Promise<void>;
 };
 
 export type TripsBackend = {
@@ -62,5 +69,10 @@ export type UpdatesBackend = {
   ): Promise<void>;
 };
 
+export type MapBackend = {
+  watchPings(tripId: string, listener: Listener<Ping[]>): Stop;
+  savePing(tripId: string, uid: string, ping: Omit<Ping, 'at'>): Promise<void>;
+};
+
 /** All that the app asks of the server. */
-export type Backend = AccountBackend & TripsBackend & UpdatesBackend;
+export type Backend = AccountBackend & MapBackend & TripsBackend & UpdatesBackend;

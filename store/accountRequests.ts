@@ -6,7 +6,7 @@ import { SECOND } from '@/data/time/instant';
 
 import { request } from './request';
 import { accountLearned } from './sessionSlice';
-import type { Thunk, Tools } from './store';
+import type { Thunk } from './store';
 import { nudged } from './sync/syncSlice';
 
 const LONGEST_WAIT_TO_UNREGISTER = 3 * SECOND;
@@ -28,25 +28,37 @@ export const saveProfile =
 
 /** A failure needs no message: every alert is also in Updates, and the next call tries again. */
 export const registerForPushes =
-  (): Thunk<Promise<void>> =>
+  (options = { mayAsk: true }): Thunk<Promise<void>> =>
   (dispatch, _getState, { push, backend }) =>
     push
-      .address({ mayAsk: true })
+      .address(options)
       // Reminders wait for the same permission.
-      .finally(() => dispatch(nudged()))
-      .then((device) => device && backend.registerDevice(device))
+      .finally(() => options.mayAsk && dispatch(nudged()))
+      .then(async (device) => {
+        if (!device) return;
+        dispatch(accountLearned({ device }));
+        await backend.registerDevice(device);
+      })
       .catch(noop);
 
-async function stopPushes({ push, backend }: Tools): Promise<void> {
-  const device = await push.address({ mayAsk: false });
-  if (device) await Promise.all([push.silence(), backend.unregisterDevice(device)]);
-}
-
 /** Leaves nothing on the phone for whoever signs in next, unsent changes included. */
-export const signOut = (): Thunk<Promise<void>> => async (_dispatch, _getState, tools) => {
-  await Promise.race([stopPushes(tools).catch(noop), delay(LONGEST_WAIT_TO_UNREGISTER)]);
+const leavePhone = (): Thunk<Promise<void>> => async (_dispatch, _getState, tools) => {
   const session = tools.session.current;
   session?.end();
   await session?.shelf.erase();
   await tools.backend.signOut();
+};
+
+export const signOut = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const device = getState().session.account?.device;
+  if (device) {
+    const unregistered = dispatch(request((backend) => backend.unregisterDevice(device)));
+    await Promise.race([unregistered.catch(noop), delay(LONGEST_WAIT_TO_UNREGISTER)]);
+  }
+  await dispatch(leavePhone());
+};
+
+export const deleteOwnAccount = (): Thunk<Promise<void>> => async (dispatch) => {
+  await dispatch(request((backend) => backend.deleteAccount()));
+  await dispatch(leavePhone());
 };

@@ -5,6 +5,7 @@ import { type Instant, SECOND } from '@/data/time/instant';
 import { findTrip } from '@/data/trips/trip';
 
 import type { AppState, Phone } from './store';
+import { selectMuted } from './sync/followMuted';
 import { selectRecords } from './tripView';
 import { until } from './until';
 
@@ -12,6 +13,7 @@ import { until } from './until';
 export const MOST_REMINDERS = 60;
 
 function comingReminders(state: AppState, now: Instant): Reminder[] {
+  if (selectMuted(state)?.includes('reminders')) return [];
   const all = Object.entries(state.trips).flatMap(([tripId, { access }]) => {
     const records = selectRecords(state, tripId);
     const trip = records && findTrip(records);

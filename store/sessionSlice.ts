@@ -9,7 +9,7 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: { hasStarted: false } as SessionState,
   reducers: {
-    accountLearned({ account }, { payload }: PayloadAction<Pick<Account, 'email' | 'profile'>>) {
+    accountLearned({ account }, { payload }: PayloadAction<Omit<Partial<Account>, 'uid'>>) {
       if (account) Object.assign(account, payload);
     },
     departureSeen({ account }, { payload: seenId }: PayloadAction<string>) {

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import type { Stop } from '@/api/backend';
 import { createQueue } from '@/data/frame/queue';
 
+import { registerForPushes } from './accountRequests';
 import { keepReminders } from './keepReminders';
 import { sendOutbox } from './outbox/sendOutbox';
 import { keepSaved } from './saved/keepSaved';
@@ -12,7 +13,9 @@ import { sessionClosed, sessionOpened } from './state';
 import type { Phone } from './store';
 import { wakeListeners } from './sync/connection';
 import { followAccount } from './sync/followAccount';
+import { followMuted } from './sync/followMuted';
 import { followTrips } from './sync/followTrips';
+import { keepTrying } from './sync/keepTrying';
 import { networkChanged } from './sync/syncSlice';
 
 async function openSession(phone: Phone, uid: string, stopped: AbortSignal): Promise<void> {
@@ -28,7 +31,9 @@ async function openSession(phone: Phone, uid: string, stopped: AbortSignal): Pro
   void sendOutbox(phone, signal);
   void keepReminders(phone, signal);
   followAccount(phone, uid, signal);
+  followMuted(phone, uid, signal);
   followTrips(phone, uid, signal);
+  void phone.store.dispatch(registerForPushes({ mayAsk: false }));
 }
 
 /** A sign-in that merely lapses erases nothing, so its outbox is there when the user is back. */
@@ -44,6 +49,10 @@ async function switchUser(
   phone.store.dispatch(sessionClosed());
   await removeRows(phone.storage, [rowNames.lastUser]).catch(noop);
   await phone.setReminders([]).catch(noop);
+  // Android can give up its push address only with a signal, so this goes on trying.
+  void keepTrying(phone.store, { signal: stopped }, async () => {
+    if (!phone.session.current) await phone.push.silence();
+  });
 }
 
 /** Opens the last user's saved copy, and from then on follows whoever is signed in. */

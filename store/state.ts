@@ -1,6 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
 
+import type { AppearanceChoice } from '@/data/account/appearance';
+import type { Device } from '@/data/account/device';
 import type { Profile } from '@/data/account/profile';
+import type { NotificationKind } from '@/data/account/topics';
 import type { Description } from '@/data/frame/command';
 import type { Copy } from '@/data/frame/copy';
 import type { Key } from '@/data/frame/keys';
@@ -18,6 +21,13 @@ export type Account = {
   /** False until the server has listed the user's trips once, so none does not yet mean none. */
   hasListedTrips: boolean;
   departures: Departure[];
+  /** The kinds of notification that are off, as the server has them and as this phone has yet to say. */
+  muted?: NotificationKind[];
+  mutedToSend?: NotificationKind[];
+  /** This phone's own, as is `device`. */
+  appearance?: AppearanceChoice;
+  /** What was registered for pushes. Asking the phone again at sign-out would start them again. */
+  device?: Device;
 };
 
 export type HeldTrip = {

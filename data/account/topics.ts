@@ -9,3 +9,6 @@ export const ALERT_TOPICS = [
 ] as const;
 
 export type AlertTopic = (typeof ALERT_TOPICS)[number];
+
+/** What a user can turn off: the server's pushes by topic, and the phone's own reminders. */
+export type NotificationKind = AlertTopic | 'reminders';

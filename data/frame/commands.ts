@@ -6,6 +6,7 @@ import { groupCommands } from '../groups/commands';
 import { itemCommands } from '../itinerary/commands';
 import { orderCommands } from '../itinerary/orderCommands';
 import { tellOfChange } from '../itinerary/tellCommand';
+import { mapCommands } from '../map/commands';
 import { peopleCommands } from '../people/commands';
 import { roomCommands } from '../rooms/commands';
 import { tripCommands } from '../trips/commands';
@@ -19,6 +20,7 @@ export const commands = {
   ...tripCommands,
   'trip.edit': editTrip,
   ...ownerCommands,
+  ...mapCommands,
   ...peopleCommands,
   ...groupCommands,
   ...roomCommands,

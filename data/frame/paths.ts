@@ -5,6 +5,7 @@ export const documentName = ({ kind, id }: { kind: string; id: string }): string
 /** Where the documents that both phone and server know lie in Firestore. */
 export const paths = {
   profile: (uid: string): string => `users/${uid}`,
+  notifications: (uid: string): string => `users/${uid}/settings/notifications`,
   accessList: (uid: string): string => `users/${uid}/trips`,
   access: (uid: string, tripId: string): string => `users/${uid}/trips/${tripId}`,
   trip: (tripId: string): string => `trips/${tripId}`,
@@ -12,6 +13,7 @@ export const paths = {
   record: (tripId: string, ref: RecordRef): string =>
     `trips/${tripId}/records/${documentName(ref)}`,
   seen: (tripId: string, uid: string): string => `trips/${tripId}/seen/${uid}`,
+  pings: (tripId: string): string => `trips/${tripId}/pings`,
   answers: (tripId: string, headcountId: string): string =>
     `trips/${tripId}/headcounts/${headcountId}/answers`,
 };

@@ -34,7 +34,7 @@ export function accessByUser(records: TripRecords): Map<string, Access> {
       memberId: member.id,
       role: member.role,
       keys: keysOf(member, records),
-      sharesLocation: member.shareLocation,
+      sharesLocation: member.shareLocation && tripEnd === null,
       tripEnd,
     });
   }

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import type { Permission } from '../permission';
 import type { PushReceiver } from './types';
 
 /** A push provider names one of these on Android, by whether the message is urgent. */
@@ -18,14 +19,26 @@ Notifications.setNotificationHandler({
   }),
 });
 
-async function isAllowed(mayAsk: boolean): Promise<boolean> {
-  // Android 13 shows its question only once a channel exists.
+export const notificationPermission: Permission = {
+  check: async () => (await Notifications.getPermissionsAsync()).status,
+  async ask() {
+    // Android 13 shows its question only once a channel exists.
+    await openChannels();
+    return (await Notifications.requestPermissionsAsync()).status;
+  },
+};
+
+async function openChannels(): Promise<void> {
   for (const [id, channel] of Object.entries(channels)) {
     await Notifications.setNotificationChannelAsync(id, channel);
   }
+}
+
+async function isAllowed(mayAsk: boolean): Promise<boolean> {
+  await openChannels();
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted || !mayAsk || !canAskAgain) return granted;
-  return (await Notifications.requestPermissionsAsync()).granted;
+  return (await notificationPermission.ask()) === 'granted';
 }
 
 export const pushReceiver: PushReceiver = {

@@ -29,6 +29,12 @@ const NOBODY = {};
 const DOCUMENTS = [
   ['users/{me}', profile, { get: LIVE_ACCOUNTS, create: LIVE_ACCOUNTS, update: LIVE_ACCOUNTS }],
   ['users/other', profile, NOBODY],
+  [
+    'users/{me}/settings/notifications',
+    () => ({ muted: [] }),
+    { get: SIGNED_IN, create: LIVE_ACCOUNTS, update: LIVE_ACCOUNTS },
+  ],
+  ['users/other/settings/notifications', () => ({ muted: [] }), NOBODY],
   ['users/{me}/trips/paris', (me) => access(me, 'owner'), { get: SIGNED_IN, list: SIGNED_IN }],
   ['users/other/trips/dublin', () => access('other', 'traveller'), NOBODY],
   [TRIP, serverData, NOBODY],
@@ -46,7 +52,7 @@ const DOCUMENTS = [
   [
     `${TRIP}/pings/{me}`,
     ping,
-    { get: MEMBERS, list: MEMBERS, create: MEMBERS, update: MEMBERS, delete: SIGNED_IN },
+    { get: MEMBERS, list: MEMBERS, create: MEMBERS, update: MEMBERS, delete: LIVE_ACCOUNTS },
   ],
   [`${TRIP}/pings/other`, ping, { get: MEMBERS, list: MEMBERS }],
   [`${TRIP}/unknown/{me}`, serverData, NOBODY],

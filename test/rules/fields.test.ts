@@ -1,6 +1,8 @@
 import { omit } from 'es-toolkit';
 import { setDoc, Timestamp } from 'firebase/firestore';
 
+import { ALERT_TOPICS } from '@/data/account/topics';
+
 import { docAs, setUpRules, store, verdict } from './support/rules';
 import { answer, marker, memberIdOf, ping, profile, TRIP } from './support/world';
 
@@ -41,6 +43,16 @@ const DOCUMENTS = [
       },
       emergencyName: { allowed: ['', letters(80)], refused: [letters(81), {}, null] },
       emergencyPhoneE164: PHONES,
+    },
+  ],
+  [
+    'users/traveller/settings/notifications',
+    { muted: ['flights'] },
+    {
+      muted: {
+        allowed: [[], [...ALERT_TOPICS, 'reminders']],
+        refused: [['gossip'], Array(8).fill('plan'), 'plan', null],
+      },
     },
   ],
   [

@@ -50,6 +50,7 @@ export function memoryBackend({ ledger, runner }, line, signedInUser) {
   const backend = {
     /** How many documents of records this phone has been sent. */
     recordsRead: 0,
+    muted: [],
 
     watchUser(report) {
       onUser = report;
@@ -62,6 +63,8 @@ export function memoryBackend({ ledger, runner }, line, signedInUser) {
     signOut: async () => become(undefined),
     watchProfile: (uid, listener) => line.listen(listener, () => ledger.profiles.get(uid) ?? null),
     saveProfile: (uid, profile) => write(() => ledger.profiles.set(uid, profile)),
+    watchMuted: (_uid, listener) => line.listen(listener, () => backend.muted),
+    saveMuted: (_uid, muted) => write(() => (backend.muted = muted)),
     registerDevice: () => line.request(noop),
     unregisterDevice: () => line.request(noop),
 

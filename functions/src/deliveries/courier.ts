@@ -1,3 +1,4 @@
+import { mutedBy } from '../account/muted';
 import type { Services } from '../services';
 import type { Message } from './storedDelivery';
 
@@ -7,7 +8,7 @@ export type Courier = (recipient: string) => Promise<void>;
 /** Gives nothing where the message's channel has no provider. */
 export async function courierFor(
   services: Services,
-  { channel, title, body, urgent }: Message,
+  { channel, topic, title, body, urgent }: Message,
 ): Promise<Courier | undefined> {
   if (channel === 'mail') {
     const mail = await services.mail();
@@ -15,5 +16,8 @@ export async function courierFor(
   }
   const push = await services.push();
   if (!push) return undefined;
-  return (uid) => push.send([uid], title, body, urgent);
+  return async (uid) => {
+    const muted = await mutedBy(services.db, uid);
+    if (!muted.includes(topic)) await push.send([uid], title, body, urgent);
+  };
 }

@@ -35,6 +35,7 @@ function addChange(db: Firestore, batch: WriteBatch, tripId: string, change: Cha
     const ref = db.doc(paths.access(uid, tripId));
     if (access) batch.set(ref, access);
     else batch.delete(ref);
+    if (!access?.sharesLocation) batch.delete(db.collection(paths.pings(tripId)).doc(uid));
   }
   queueDeliveries(db, batch, tripId, change.deliveries, at);
 }

@@ -1,0 +1,1 @@
+export type AppearanceChoice = 'system' | 'light' | 'dark';
