@@ -4,6 +4,7 @@ import { type AccountRoutes, accountScreens } from './areas/account';
 import { type DeskRoutes, deskScreens } from './areas/desk';
 import { type ItineraryRoutes, itineraryScreens } from './areas/itinerary';
 import { type PeopleRoutes, peopleScreens } from './areas/people';
+import { type RoomsRoutes, roomsScreens } from './areas/rooms';
 import { type TripsRoutes, tripsScreens } from './areas/trips';
 import { type UpdatesRoutes, updatesScreens } from './areas/updates';
 import type { ScreenTable } from './screenTable';
@@ -12,6 +13,7 @@ export type Routes = TripsRoutes &
   AccountRoutes &
   ItineraryRoutes &
   PeopleRoutes &
+  RoomsRoutes &
   UpdatesRoutes &
   DeskRoutes;
 
@@ -21,6 +23,7 @@ export const screens: ScreenTable<Routes> = {
   ...accountScreens,
   ...itineraryScreens,
   ...peopleScreens,
+  ...roomsScreens,
   ...updatesScreens,
   ...deskScreens,
 };

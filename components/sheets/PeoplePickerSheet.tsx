@@ -1,19 +1,19 @@
-import { xor } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { EVERYONE, type Key } from '@/data/frame/keys';
-import type { Roster } from '@/data/people/access';
+import type { Key } from '@/data/frame/keys';
+import { describeGroups, peopleComing } from '@/data/groups/groups';
+import { keysOf, type Roster } from '@/data/people/access';
 import { namedSets, peopleIn, withoutPeople, withPeople } from '@/data/people/audience';
-import { byName } from '@/data/people/members';
 import { dotted } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
+import { searchBy } from '@/data/text/search';
 
 import { ActionButton } from '../ui/ActionButton';
 import { CheckRow } from '../ui/CheckRow';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
 import { Monogram } from '../ui/Monogram';
 import { SearchableList } from './SearchableList';
+import { SetChips } from './SetChips';
 import { Sheet, type SheetBasics } from './Sheet';
 
 export type PickablePerson = { id: string; name: string; detail?: string };
@@ -22,6 +22,8 @@ type Props = SheetBasics & {
   roster: Roster;
   /** Who is offered, if not everyone who is coming. */
   people?: readonly PickablePerson[];
+  /** How many can be chosen, if there is a limit. */
+  most?: number | null;
   /** What is ticked when the sheet opens. */
   value: Key[];
   /** Done gives the choice as a live audience, and as its people now. Closing changes nothing. */
@@ -35,18 +37,38 @@ const textOf = ({ name, detail }: PickablePerson): string => dotted(name, detail
 export function PeoplePickerSheet({
   roster,
   people,
+  most,
   value,
   onChange,
   onClose,
   ...sheet
 }: Props): ReactElement {
   const [draft, setDraft] = useState<Key[]>();
-  const offered = useMemo(() => people ?? byName(peopleIn([EVERYONE], roster)), [people, roster]);
-  const sets = namedSets(roster);
+  const offered = useMemo(
+    () =>
+      people ??
+      peopleComing(roster).map(({ id, name }) => ({
+        id,
+        name,
+        detail: describeGroups(roster, id),
+      })),
+    [people, roster],
+  );
+  const sets = useMemo(() => {
+    const members = offered.flatMap(({ id }) => roster.member[id] ?? []);
+    const sizes = countBy(
+      members.flatMap((member) => keysOf(member, roster)),
+      (key) => key,
+    );
+    return namedSets(roster)
+      .map((set) => ({ ...set, size: sizes[set.key] ?? 0 }))
+      .filter(({ size }) => size <= (most ?? Infinity));
+  }, [offered, roster, most]);
   const audience = draft ?? value;
   const ticked = new Set(peopleIn(audience, roster).map(idOf));
   const chosenIds = offered.map(idOf).filter((id) => ticked.has(id));
 
+  const excess = chosenIds.length - (most ?? Infinity);
   const tick = (ids: string[], on: boolean): void =>
     setDraft((before = value) => (on ? withPeople : withoutPeople)(before, ids, roster));
 
@@ -66,28 +88,26 @@ export function PeoplePickerSheet({
       scroll={false}
       onClose={close}
       footer={
-        <ActionButton label={dotted('Done', countOfPeople(chosenIds.length))} onPress={finish} />
+        <ActionButton
+          label={
+            excess > 0 ? `Choose ${excess} fewer` : dotted('Done', countOfPeople(chosenIds.length))
+          }
+          disabled={excess > 0}
+          onPress={finish}
+        />
       }
     >
       <SearchableList<PickablePerson>
         entries={offered}
         keyOf={idOf}
         textOf={textOf}
-        renderSummary={(matches) => (
+        renderSummary={(matches, query) => (
           <>
-            {sets.length > 0 && (
-              <ChipRow label="Groups">
-                {sets.map(({ key, name }) => (
-                  <Chip
-                    key={key}
-                    role="checkbox"
-                    label={name}
-                    selected={audience.includes(key)}
-                    onPress={() => setDraft(xor(audience, [key]))}
-                  />
-                ))}
-              </ChipRow>
-            )}
+            <SetChips
+              sets={searchBy(sets, query, ({ name }) => name)}
+              audience={audience}
+              onChange={setDraft}
+            />
             {matches.length > 0 && (
               <CheckRow
                 title={`Select all ${matches.length}`}

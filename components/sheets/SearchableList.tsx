@@ -14,7 +14,7 @@ type Props<T> = {
   textOf: (entry: T) => string;
   renderRow: (entry: T) => ReactElement;
   /** A line between the search box and the rows. */
-  renderSummary?: (matches: T[]) => ReactNode;
+  renderSummary?: (matches: T[], query: string) => ReactNode;
 };
 
 /** The body of a full-height sheet: a search box over a virtualised list. */
@@ -31,7 +31,7 @@ export function SearchableList<T>({
     <>
       <View style={[styles.gutters, styles.head]}>
         <SearchField value={query} onChange={setQuery} />
-        {renderSummary?.(matches)}
+        {renderSummary?.(matches, query)}
       </View>
       <FlatList
         data={matches}

@@ -4,8 +4,7 @@ import { groupKey, type Key } from '../frame/keys';
 import { rulesFor } from '../frame/kinds';
 import { allRecords, type TripRecord, type TripRecords } from '../frame/records';
 import { peopleIn, withPeople } from '../people/audience';
-import { countOf, countOfPeople } from '../text/plural';
-import type { GroupList } from './groups';
+import { countOf } from '../text/plural';
 
 /** Whatever is for a group, of any kind, with the group's people named in its place. */
 export function keptForItsPeople(records: TripRecords, groupId: string): TripRecord[] {
@@ -23,13 +22,10 @@ export function keptForItsPeople(records: TripRecords, groupId: string): TripRec
   });
 }
 
-export function describeDissolving(records: TripRecords, { group, people }: GroupList): string {
-  const items = keptForItsPeople(records, group.id).filter(({ kind }) => kind === 'item').length;
+export function describeDissolving(people: number, items: number): string {
   const itsItems = countOf(items, 'itinerary item');
-  if (people.length === 0) {
+  if (people === 0)
     return items === 0 ? 'Nobody is in it.' : `Nobody is in it. It comes off ${itsItems}.`;
-  }
-  const kept =
-    items === 0 ? 'whatever was sent to it' : `its ${itsItems}, and whatever was sent to it`;
-  return `It has ${countOfPeople(people.length)}. They stay on the trip, and keep ${kept}.`;
+  const kept = items === 0 ? '' : `its ${itsItems} and `;
+  return `Everyone in it stays on the trip, and keeps ${kept}whatever was sent to it.`;
 }

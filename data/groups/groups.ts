@@ -38,3 +38,6 @@ export const groupsOf = (roster: Roster, memberId: string): Group[] =>
 /** "Coach A · Table 4". */
 export const describeGroups = (roster: Roster, memberId: string): string =>
   dotted(...groupsOf(roster, memberId).map(({ name }) => name));
+
+export const freePlaces = ({ group, people }: GroupList): number =>
+  (group.capacity ?? Infinity) - people.length;

@@ -2,6 +2,7 @@ import { compact, difference, partition, uniq } from 'es-toolkit';
 
 import { applyChanges, type Changes, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
+import { NOT_ON_TRIP } from '../people/members';
 import { groupListOf } from './groups';
 import { MAX_GROUPS_EACH, type Placing } from './records';
 import { withGroups } from './series';
@@ -19,7 +20,7 @@ export const leaving = (groupId: string, memberIds: string[]): GroupMove[] =>
 
 export function checkIsComing({ member }: TripRecords, memberId: string): Refusal | undefined {
   const person = member[memberId];
-  if (!person) return refuse('That person is no longer on this trip');
+  if (!person) return refuse(NOT_ON_TRIP);
   return person.rsvp === 'declined' ? refuse(`${person.name} is not coming`) : undefined;
 }
 
@@ -68,3 +69,17 @@ export const groupMovesBack = (records: TripRecords, moves: GroupMove[]): GroupM
     const before = records.placing[id]?.groupIds ?? [];
     return { memberId: id, join: difference(before, after), leave: difference(after, before) };
   });
+
+export const thoseComing = (records: TripRecords, memberIds: string[]): string[] =>
+  memberIds.filter((id) => !checkIsComing(records, id));
+
+/** Someone in a full group gives up their place, and takes the one that the newcomer leaves. */
+export function changingPlaces(
+  records: TripRecords,
+  groupId: string,
+  newcomerIds: string[],
+  memberId: string,
+): GroupMove[] {
+  const moves = joining(groupId, newcomerIds);
+  return [...moves, ...groupMovesBack(records, moves).map((move) => ({ ...move, memberId }))];
+}

@@ -6,15 +6,13 @@ import type { GroupFields } from './records';
 
 export const MAX_GROUPS = 500;
 
-export const groupNameSchema = requiredText(60, 'Give it a name');
-
 const OUT_OF_RANGE = `Enter a number from 1 to ${MAX_MEMBERS}`;
 const placesSchema = z.int(OUT_OF_RANGE).min(1, OUT_OF_RANGE).max(MAX_MEMBERS, OUT_OF_RANGE);
 
 export const typedPlacesSchema = z.string().transform(Number).pipe(placesSchema);
 
 export const groupFieldsSchema = z.object({
-  name: groupNameSchema,
+  name: requiredText(60, 'Give it a name'),
   capacity: placesSchema.nullable(),
   standsAlone: z.boolean(),
 }) satisfies z.ZodType<GroupFields>;

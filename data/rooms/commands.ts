@@ -7,6 +7,7 @@ import { recordIdSchema } from '../frame/ids';
 import { applyChanges, mergeChanges, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
 import { nameOrCount, namesOfPeople } from '../groups/words';
+import { MAX_MEMBERS } from '../people/members';
 import { listed, listedBriefly } from '../text/join';
 import { countOf, countOfPeople } from '../text/plural';
 import { roomListOf, roomLists } from './beds';
@@ -87,11 +88,17 @@ const edit = offlineCommand({
 });
 
 const remove = offlineCommand({
-  input: z.object({ ids: z.array(recordIdSchema).max(MAX_ROOMS) }),
+  input: z.object({
+    ids: z.array(recordIdSchema).max(MAX_ROOMS),
+    /** Those whom the admin was told would lose their beds. */
+    sleeperIds: z.array(recordIdSchema).max(MAX_MEMBERS),
+  }),
   who: 'admin',
-  decide(records, { ids }) {
+  decide(records, { ids, sleeperIds }) {
     const going = new Set(ids);
     const beds = Object.values(records.bed).filter(({ roomId }) => going.has(roomId));
+    const unseen = beds.find(({ memberId }) => !sleeperIds.includes(memberId));
+    if (unseen) return refuse(`Someone has since been given ${roomNameOf(records, unseen.roomId)}`);
     return { remove: [...ids.flatMap((id) => records.room[id] ?? []), ...beds] };
   },
   describe: (records, { ids }) => ({

@@ -1,14 +1,14 @@
-import { isEqual, omit } from 'es-toolkit';
+import { isEqual, omit, without } from 'es-toolkit';
 
 import { offlineCommand } from '../frame/command';
 import { decideEdit, editSchema } from '../frame/decideEdit';
 import { mergeChanges } from '../frame/records';
 import { refusalFor, refuse } from '../frame/refusal';
-import { checkIsComing } from '../groups/placing';
+import { checkIsComing, thoseComing } from '../groups/placing';
 import { isAdmin } from '../people/members';
-import { checkNights, needsOf, nightsBetween } from './nights';
+import { bedsOf, checkNights, needsOf, nightsBetween } from './nights';
 import { roomNeedsSchema } from './schema';
-import { describeRoomNeeds, needsName } from './words';
+import { describeRoom, describeRoomNeeds, needsName } from './words';
 
 /** A traveller says what they would like. Their nights change the booking, so admins set those. */
 export const setRoomNeeds = offlineCommand({
@@ -25,12 +25,14 @@ export const setRoomNeeds = offlineCommand({
       'arrival',
       'departure',
     ]);
-    const shareWith = edited.shareWith.filter(
-      (other) => other !== id && !checkIsComing(records, other),
-    );
+    const shareWith = thoseComing(records, without(edited.shareWith, id));
     const needs = { ...edited, shareWith };
     const { error } = roomNeedsSchema.safeParse(needs);
     if (error) return refusalFor(error);
+
+    if (asked.to.staysElsewhere && bedsOf(records, id).length > 0) {
+      return refuse(`Take them out of ${describeRoom(records, id)} first`, 'staysElsewhere');
+    }
 
     const nights = nightsBetween(records, needs.arrival, needs.departure);
     const hasNewNights = 'arrival' in asked.to || 'departure' in asked.to;

@@ -1,7 +1,9 @@
-import { groupBy, omit } from 'es-toolkit';
+import { groupBy, omit, sortBy } from 'es-toolkit';
 
 import type { Edit } from '../frame/edit';
 import { nameKey } from '../text/sameName';
+import { fold } from '../text/search';
+import type { RoomList } from './beds';
 import type { Room, RoomFields } from './records';
 
 export const numberTaken = (number: string): string => `There is already a room ${number}`;
@@ -37,3 +39,11 @@ export function sortNumbers(rooms: Room[], typed: Record<string, string>): Numbe
   const rest = sortNumbers(rooms, omit(typed, Object.keys(faults)));
   return { edits: rest.edits, faults: { ...faults, ...rest.faults } };
 }
+
+/** As a receptionist reads them out: those still to be numbered first, by their people's names. */
+export const deskOrder = (lists: RoomList[]): RoomList[] =>
+  sortBy(lists, [
+    ({ room }) => Number(room.number !== ''),
+    ({ people }) => Number(people.length === 0),
+    ({ people }) => fold(people[0]?.name ?? ''),
+  ]);

@@ -15,6 +15,7 @@ export const MAX_HOTELS = 50;
 export const MAX_ROOMS = 2000;
 export const MAX_ROOMS_AT_ONCE = 500;
 export const MAX_BEDS = 6;
+export const MAX_NUMBER_LENGTH = 20;
 
 export const TOO_MANY_AT_ONCE = `Add at most ${MAX_ROOMS_AT_ONCE} rooms at a time`;
 const OUT_OF_RANGE = `A room sleeps 1 to ${MAX_BEDS}`;
@@ -37,7 +38,7 @@ export const hotelFieldsSchema = z.object({
 }) satisfies z.ZodType<HotelFields>;
 
 export const roomFieldsSchema = z.object({
-  number: optionalText(20),
+  number: optionalText(MAX_NUMBER_LENGTH),
   type: z.enum(roomTypes, 'Choose a type'),
   capacity: z.int(OUT_OF_RANGE).min(1, OUT_OF_RANGE).max(MAX_BEDS, OUT_OF_RANGE),
 }) satisfies z.ZodType<RoomFields>;

@@ -7,6 +7,7 @@ import {
   bedsOf,
   bedsOnNightsOf,
   hotelNights,
+  hotelsOf,
   type Lodgings,
   lodgingTables,
   needsOf,
@@ -14,6 +15,7 @@ import {
   nightsOf,
   shareANight,
 } from './nights';
+import type { Hotel } from './records';
 
 function lacksBed(records: Lodgings, memberId: string, hotelId: string): boolean {
   const { staysElsewhere, arrival, departure } = needsOf(records, memberId);
@@ -43,3 +45,8 @@ export const withoutRoom = byTables(
   (records): ReadonlySet<string> =>
     new Set(Object.values(waitingByHotel(records)).flatMap((people) => people.map(({ id }) => id))),
 );
+
+export const hotelsAwaiting = (records: Lodgings, memberId: string): Hotel[] =>
+  withoutRoom(records).has(memberId)
+    ? hotelsOf(records).filter(({ id }) => lacksBed(records, memberId, id))
+    : [];

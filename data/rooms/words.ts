@@ -1,4 +1,4 @@
-import { capitalize, countBy } from 'es-toolkit';
+import { capitalize, countBy, intersection } from 'es-toolkit';
 
 import type { Description } from '../frame/command';
 import { typedLines } from '../frame/typedLines';
@@ -8,10 +8,12 @@ import { countOf } from '../text/plural';
 import type { Day } from '../time/day';
 import { formatDay, formatDayRange } from '../time/words';
 import { roomMates, roomsOf } from './beds';
-import { countNights, hotelsOf, type Lodgings, type Nights, nightsOf } from './nights';
+import { countNights, hotelsOf, type Lodgings, needsOf, type Nights, nightsOf } from './nights';
 import type { HotelFields, Room, RoomFields, RoomNeedsFields, RoomType } from './records';
 
 export const roomTypeName = (type: RoomType): string => capitalize(type);
+
+export const roomNoun = (type: string): string => (type === 'family' ? 'family room' : type);
 
 /** "Room 311", or "Twin #7" until it has a number. */
 export const roomName = ({ number, type, serial }: Room): string =>
@@ -60,7 +62,7 @@ export const describeNights = (nights: Nights): string =>
 export const describeRoomMix = (rooms: RoomFields[]): string =>
   listed(
     Object.entries(countBy(rooms, ({ type }) => type)).map(([type, count]) =>
-      countOf(count, type === 'family' ? 'family room' : type),
+      countOf(count, roomNoun(type)),
     ),
   );
 
@@ -93,3 +95,22 @@ export const describeRoomNeeds = (
 
 export const needsName = ({ member }: Lodgings, id: string): string =>
   `the nights and sharing of ${member[id]?.name ?? 'someone'}`;
+
+/** "Wants a twin with Hana Sato", or nothing for someone who has not said. */
+export function describeWish(records: Lodgings, memberId: string): string {
+  const { shareWith, wishedType } = needsOf(records, memberId);
+  const names = listed(namesOfPeople(records, shareWith));
+  if (!wishedType) return names && `Wants to share with ${names}`;
+  return `Wants a ${roomNoun(wishedType)}${names && ` with ${names}`}`;
+}
+
+/** Why some people are put in one room. */
+export function describeAskers(records: Lodgings, memberIds: string[]): string {
+  const askers = memberIds.filter(
+    (id) => intersection(needsOf(records, id).shareWith, memberIds).length > 0,
+  );
+  if (askers.length === 0) return 'Share at another hotel';
+  return askers.length === memberIds.length
+    ? 'Asked to share'
+    : `${listed(namesOfPeople(records, askers))} asked`;
+}

@@ -72,7 +72,7 @@ describe('the people picker', () => {
   });
 
   test('keeps a chosen group as a group', () => {
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Coach A' }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Coach A · 2' }));
     fireEvent.press(screen.getByRole('button', { name: 'Done · 3 people' }));
     expect(act).toHaveBeenCalledWith(expect.arrayContaining(['group:a']), ['m1', 'm7', 'm8']);
   });

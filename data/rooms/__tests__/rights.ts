@@ -9,7 +9,7 @@ export default [
   ['hotel.delete', ORGANISERS, { id: someId }, 'offline'],
   ['room.add', ORGANISERS, { hotelId: someId, rooms }, 'offline'],
   ['room.edit', ORGANISERS, { edits: [edit] }, 'offline'],
-  ['room.delete', ORGANISERS, { ids: [someId] }, 'offline'],
+  ['room.delete', ORGANISERS, { ids: [someId], sleeperIds: [] }, 'offline'],
   ['room.assign', ORGANISERS, { moves: [] }, 'offline'],
   ['room.setNeeds', MEMBERS, edit, 'offline'],
 ];

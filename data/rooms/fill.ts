@@ -1,0 +1,150 @@
+import {
+  compact,
+  difference,
+  intersection,
+  memoize,
+  minBy,
+  partition,
+  sortBy,
+  uniq,
+  xor,
+} from 'es-toolkit';
+
+import { hasSharingWish, setsWhoStayTogether } from '../groups/together';
+import { namesOfPeople } from '../groups/words';
+import { listed } from '../text/join';
+import { roomLists } from './beds';
+import type { BedMove } from './moves';
+import { type Lodgings, needsOf } from './nights';
+import type { Room, RoomType } from './records';
+import { MAX_BEDS } from './schema';
+import { waitingFor } from './unhoused';
+import { roomNoun } from './words';
+
+export type Filling = {
+  room: Room;
+  /** Who has it already. */
+  sleepers: string[];
+  newcomers: string[];
+  hasStrangers: boolean;
+};
+
+export type FillProposal = { fillings: Filling[]; leftOut: string[][] };
+
+type Options = { hotelId: string; pairsStrangers: boolean; only?: string[] };
+
+const hasOneBed = ({ type }: Room): boolean =>
+  type === 'single' || type === 'double' || type === 'suite';
+
+const everyoneIn = ({ sleepers, newcomers }: Filling): string[] => [...sleepers, ...newcomers];
+
+const spareIn = ({ room, sleepers, newcomers }: Filling): number =>
+  room.capacity - sleepers.length - newcomers.length;
+
+const typesWishedBy = (records: Lodgings, memberIds: string[]): RoomType[] =>
+  compact(memberIds.map((id) => needsOf(records, id).wishedType));
+
+/** The type that they asked for, then a bed each, then the snuggest, with suites kept till last. */
+function bestEmptyRoom(records: Lodgings, fillings: Filling[], set: string[]): Filling | undefined {
+  const wished = typesWishedBy(records, set);
+  const isOneBedForTwo = (room: Room): boolean => set.length > 1 && hasOneBed(room);
+  const fitting = fillings.filter(
+    (filling) =>
+      spareIn(filling) === filling.room.capacity &&
+      spareIn(filling) >= set.length &&
+      !(wished.includes('twin') && isOneBedForTwo(filling.room)),
+  );
+  return minBy(fitting, ({ room }) =>
+    [
+      !wished.includes(room.type),
+      room.type === 'suite',
+      isOneBedForTwo(room),
+      room.capacity,
+      !hasOneBed(room),
+    ].reduce<number>((rank, drawback) => rank * (MAX_BEDS + 1) + Number(drawback), 0),
+  );
+}
+
+/** Moves nobody who has a room. People who want to share get one together, or are left out together. */
+export function proposeFill(
+  records: Lodgings,
+  { hotelId, pairsStrangers, only }: Options,
+): FillProposal {
+  const fillings = roomLists(records, hotelId).map(({ room, people }): Filling => ({
+    room,
+    sleepers: people.map(({ id }) => id),
+    newcomers: [],
+    hasStrangers: false,
+  }));
+  const everyoneWaiting = waitingFor(records, hotelId).map(({ id }) => id);
+  const waiting = intersection(everyoneWaiting, only ?? everyoneWaiting);
+  const most = Math.max(
+    2,
+    ...fillings.filter((each) => spareIn(each) > 0).map(({ room }) => room.capacity),
+  );
+  const setsOf = (ids: string[]): string[][] =>
+    setsWhoStayTogether(records, ids, { within: 'room', most });
+
+  const homeOf = new Map(
+    fillings.flatMap((filling) => filling.sleepers.map((id) => [id, filling])),
+  );
+  for (const set of setsOf([...waiting, ...homeOf.keys()])) {
+    const [housed, newcomers] = partition(set, (id) => homeOf.has(id));
+    const home = homeOf.get(housed[0] ?? '');
+    const isTheirs = home && xor(home.sleepers, housed).length === 0;
+    if (isTheirs && spareIn(home) >= newcomers.length) home.newcomers = newcomers;
+  }
+
+  const isEasy = memoize((id: string): boolean => {
+    const needs = needsOf(records, id);
+    return !hasSharingWish(needs) && needs.wishedType !== 'double' && needs.wishedType !== 'suite';
+  });
+  const mayPair = (set: string[]): boolean =>
+    pairsStrangers && set.length === 1 && set.every(isEasy);
+  const takesAStranger = (filling: Filling): boolean =>
+    spareIn(filling) > 0 &&
+    spareIn(filling) < filling.room.capacity &&
+    !hasOneBed(filling.room) &&
+    everyoneIn(filling).every(isEasy);
+
+  const leftOut: string[][] = [];
+  const rest = setsOf(
+    difference(
+      waiting,
+      fillings.flatMap(({ newcomers }) => newcomers),
+    ),
+  );
+  for (const set of sortBy(rest, [
+    (ids) => -ids.length,
+    (ids) => -typesWishedBy(records, ids).length,
+    (ids) => Number(mayPair(ids)),
+  ])) {
+    const shared = mayPair(set) ? fillings.find(takesAStranger) : undefined;
+    const filling = shared ?? bestEmptyRoom(records, fillings, set);
+    if (shared) shared.hasStrangers = true;
+    if (filling) filling.newcomers.push(...set);
+    else leftOut.push(set);
+  }
+  return { fillings: fillings.filter(({ newcomers }) => newcomers.length > 0), leftOut };
+}
+
+/** What an organiser should look at before agreeing to a room. */
+export function doubtsAbout(records: Lodgings, filling: Filling): string[] {
+  const { room, newcomers } = filling;
+  const everyone = everyoneIn(filling);
+  const wished = typesWishedBy(records, everyone);
+  const missed = difference(
+    uniq(newcomers.flatMap((id) => needsOf(records, id).shareWith)),
+    everyone,
+  );
+  return compact([
+    missed.length > 0 && `Asked to share with ${listed(namesOfPeople(records, missed))}`,
+    wished[0] && !wished.includes(room.type) && `Asked for a ${roomNoun(wished[0])}`,
+    wished.length === 0 && everyone.length > 1 && hasOneBed(room) && 'One bed',
+  ]);
+}
+
+export const movesFor = (fillings: Filling[]): BedMove[] =>
+  fillings.flatMap(({ room, newcomers }) =>
+    newcomers.map((memberId) => ({ memberId, from: null, to: room.id })),
+  );

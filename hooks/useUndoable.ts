@@ -1,0 +1,20 @@
+import type { OfflineCommandName, Order } from '@/data/frame/commands';
+
+import { useQueue } from './useQueue';
+import { useToast } from './useToast';
+
+type Queued = Order<OfflineCommandName>;
+
+/** Queues a command and says so, with an Undo that queues another. Gives whether it was taken. */
+export function useUndoable(): (
+  order: Queued,
+  message: string,
+  undoing: Queued,
+) => Promise<boolean> {
+  const [queue, toast] = [useQueue(), useToast()];
+  return async (order, message, undoing) => {
+    const isTaken = await queue(order);
+    if (isTaken) toast({ message, onUndo: () => queue(undoing) });
+    return isTaken;
+  };
+}
