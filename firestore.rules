@@ -66,6 +66,11 @@ service cloud.firestore {
       }
     }
 
+    match /invitations/{invitationId} {
+      allow list: if isSignedIn() && resource.data.email == request.auth.token.verifiedEmail
+        && !isDeleted();
+    }
+
     match /trips/{tripId} {
       // Fails, and so refuses, for anyone who is not a member.
       function access() {

@@ -6,6 +6,8 @@ import type { CheckTimes, RefreshCall } from '@/data/flights/watch';
 import type { RecordDocument } from '@/data/frame/copy';
 import type { Key } from '@/data/frame/keys';
 import type { CommandCall, Outcome } from '@/data/frame/protocol';
+import type { StoredInvitation } from '@/data/joining/invitations';
+import type { InviteCall } from '@/data/joining/mails';
 import type { Ping } from '@/data/map/pings';
 import type { Access } from '@/data/people/access';
 import type { JoinCall, Joined } from '@/data/trips/invite';
@@ -50,6 +52,8 @@ export type TripsBackend = {
   ): Stop;
   runCommands(call: CommandCall): Promise<Outcome[]>;
   joinTrip(call: JoinCall): Promise<Joined>;
+  sendInvitations(call: InviteCall): Promise<{ visibleAt: number }>;
+  watchInvitations(email: string, listener: Listener<StoredInvitation[]>): Stop;
   refreshFlights(call: RefreshCall): Promise<CheckTimes>;
   /** Cuts short Firestore's own wait, of up to a minute, before it next tries to connect. */
   reconnect(): Promise<void>;

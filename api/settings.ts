@@ -20,3 +20,5 @@ export const mapSettings = {
   tilesUrl: process.env.EXPO_PUBLIC_MAP_TILES,
   tilesCredit: process.env.EXPO_PUBLIC_MAP_TILES_CREDIT,
 };
+
+export const appUrl = process.env.EXPO_PUBLIC_APP_URL;

@@ -12,6 +12,7 @@ import {
 import type { RecordDocument } from '@/data/frame/copy';
 import type { Key } from '@/data/frame/keys';
 import { paths } from '@/data/frame/paths';
+import type { StoredInvitation } from '@/data/joining/invitations';
 import type { Access } from '@/data/people/access';
 import { TRIP_REF } from '@/data/trips/trip';
 
@@ -59,6 +60,15 @@ export function tripsBackend(firebase: Firebase): TripsBackend {
     runCommands: (commands) => call(firebase, 'runCommands', commands),
     joinTrip: (join) => call(firebase, 'joinTrip', join),
     refreshFlights: (legs) => call(firebase, 'refreshFlights', legs),
+    sendInvitations: (invite) => call(firebase, 'sendInvitations', invite),
+
+    watchInvitations: (email, listener) =>
+      listenToQuery(
+        query(collection(db, paths.invitations), where('email', '==', email)),
+        listener,
+        ({ docs }) => docs.map((invitation) => invitation.data() as StoredInvitation),
+      ),
+
     reconnect: () => reconnect(db),
   };
 }

@@ -3,7 +3,9 @@ import { invariant } from 'es-toolkit';
 import type { CountRef } from '@/api/backend';
 import { Refused } from '@/api/failure';
 import type { Order, ServerCommandName } from '@/data/frame/commands';
+import type { InviteCall } from '@/data/joining/mails';
 import { SECOND } from '@/data/time/instant';
+import type { Joined } from '@/data/trips/invite';
 import type { TripFields } from '@/data/trips/records';
 import type { Reply } from '@/data/updates/records';
 
@@ -44,27 +46,39 @@ export const askServer =
     return id;
   };
 
-/** For a command that speaks of edits which may still be waiting, and must not overtake them. */
-export const askAfterOutbox: typeof askServer =
-  (tripId, order, id) =>
+const untilSent =
+  (tripId: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { waitFor }) => {
     const isClear = ({ outbox }: AppState): boolean =>
       !outbox.some((entry) => entry.tripId === tripId && entry.status === 'waiting');
     dispatch(tryAgainNow());
     await waitFor((state) => isClear(state) || !state.sync.hasNetwork, LONGEST_WAIT_FOR_OUTBOX);
     if (!isClear(getState())) throw new Error('Earlier changes have not been sent');
-    return dispatch(askServer(tripId, order, id));
   };
+
+/** For a command that speaks of edits which may still be waiting, and must not overtake them. */
+export const askAfterOutbox: typeof askServer = (tripId, order, id) => async (dispatch) => {
+  await dispatch(untilSent(tripId));
+  return dispatch(askServer(tripId, order, id));
+};
 
 export const createTrip = (input: TripFields, operationId: string): Thunk<Promise<string>> =>
   askServer(operationId, { name: 'trip.create', input }, operationId);
 
 export const joinTrip =
-  (code: string, operationId: string): Thunk<Promise<string>> =>
+  (code: string, operationId: string): Thunk<Promise<Joined>> =>
   async (dispatch) => {
     const joined = await dispatch(request((backend) => backend.joinTrip({ operationId, code })));
     await dispatch(untilVisible(joined.tripId, joined.visibleAt));
-    return joined.tripId;
+    return joined;
+  };
+
+export const sendInvitations =
+  (call: InviteCall): Thunk<Promise<void>> =>
+  async (dispatch) => {
+    await dispatch(untilSent(call.tripId));
+    const { visibleAt } = await dispatch(request((backend) => backend.sendInvitations(call)));
+    await dispatch(untilVisible(call.tripId, visibleAt));
   };
 
 export const answerHeadcount =

@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 
-import type { Person } from '../account/profile';
+import type { Person, Profile } from '../account/profile';
 import type { AlertTopic } from '../account/topics';
 import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
 import type { Answer } from '../updates/records';
+import type { Delivery } from './delivery';
 import type { Changes, TripRecords } from './records';
 import type { Refusal } from './refusal';
 
@@ -15,6 +16,7 @@ export type Who = 'owner' | 'admin' | 'member' | 'anyone' | 'server';
 export type Outside = {
   /** Nothing until the user has saved a profile. */
   caller(): Promise<Person | undefined>;
+  profile: (uid: string) => Promise<Profile | undefined>;
   unusedInviteCode(): Promise<string>;
   answers(headcountId: string): Promise<Answer[]>;
   eraseTrip(): Promise<void>;
@@ -40,7 +42,8 @@ export type Alert = {
   urgent: boolean;
 };
 
-export type Decision = Changes & { alerts?: Alert[] };
+/** Alerts are for members. Deliveries are for addresses, whose owners may not be on the trip. */
+export type Decision = Changes & { alerts?: Alert[]; deliveries?: Delivery[] };
 
 /** A waiting command as its author would recognise it, with what they typed. */
 export type Description = { title: string; typed: { label: string; text: string }[] };

@@ -1,6 +1,8 @@
 import { flightKinds } from '../flights/kinds';
 import { groupKinds } from '../groups/kinds';
 import { itineraryKinds } from '../itinerary/kinds';
+import { joiningKinds } from '../joining/kinds';
+import { noticeKinds } from '../notices/kinds';
 import { peopleKinds } from '../people/kinds';
 import { roomKinds } from '../rooms/kinds';
 import { tripKinds } from '../trips/kinds';
@@ -12,11 +14,13 @@ import type { Kind, RecordOf, TripRecord, TripRecords } from './records';
 const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
   ...tripKinds,
   ...peopleKinds,
+  ...joiningKinds,
   ...groupKinds,
   ...roomKinds,
   ...itineraryKinds,
   ...flightKinds,
   ...updateKinds,
+  ...noticeKinds,
 };
 
 export const rulesFor = (record: TripRecord): KindRules<TripRecord> => kinds[record.kind];

@@ -8,6 +8,7 @@ export const paths = {
   notifications: (uid: string): string => `users/${uid}/settings/notifications`,
   accessList: (uid: string): string => `users/${uid}/trips`,
   access: (uid: string, tripId: string): string => `users/${uid}/trips/${tripId}`,
+  invitations: 'invitations',
   trip: (tripId: string): string => `trips/${tripId}`,
   records: (tripId: string): string => `trips/${tripId}/records`,
   record: (tripId: string, ref: RecordRef): string =>

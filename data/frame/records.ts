@@ -1,6 +1,7 @@
 import { type FlightsRecord, noFlightsRecords } from '../flights/records';
 import { type GroupRecord, noGroupRecords } from '../groups/records';
 import { type ItineraryRecord, noItineraryRecords } from '../itinerary/records';
+import { type JoiningRecord, noJoiningRecords } from '../joining/records';
 import { noPeopleRecords, type PeopleRecord } from '../people/records';
 import { noRoomsRecords, type RoomsRecord } from '../rooms/records';
 import { noTripsRecords, type TripsRecord } from '../trips/records';
@@ -10,6 +11,7 @@ import type { Key } from './keys';
 export type TripRecord =
   | TripsRecord
   | PeopleRecord
+  | JoiningRecord
   | GroupRecord
   | RoomsRecord
   | ItineraryRecord
@@ -38,6 +40,7 @@ export const mergeChanges = (...all: Changes[]): Required<Changes> => ({
 export const noRecords: TripRecords = {
   ...noTripsRecords,
   ...noPeopleRecords,
+  ...noJoiningRecords,
   ...noGroupRecords,
   ...noRoomsRecords,
   ...noItineraryRecords,

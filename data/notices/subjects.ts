@@ -4,6 +4,8 @@ import type { TripRecords } from '../frame/records';
 import { describeGroupFields, groupName } from '../groups/words';
 import { titleOf } from '../itinerary/saving';
 import { describeItemFields } from '../itinerary/words';
+import { describeDetails } from '../people/details';
+import { nameOf } from '../people/members';
 import {
   describeHotelFields,
   describeRoomFields,
@@ -27,6 +29,7 @@ export const subjects = {
     name: ({ leg }: TripRecords, id: string) => legName(leg[id]),
     typed: (lost: object, { leg }: TripRecords, id: string) => describeLegFields(lost, leg[id]),
   },
+  member: { name: nameOf, typed: describeDetails },
   group: { name: groupName, typed: describeGroupFields },
   hotel: { name: hotelName, typed: describeHotelFields },
   room: { name: roomNameOf, typed: describeRoomFields },

@@ -2,11 +2,5 @@ import { freeing } from '../frame/handOver';
 import { type Changes, mergeChanges, type TripRecords } from '../frame/records';
 import type { Member } from './records';
 
-export const declining = (records: TripRecords, members: Member[]): Changes =>
-  mergeChanges(
-    freeing(
-      records,
-      members.map(({ id }) => id),
-    ),
-    { put: members.map((member) => ({ ...member, rsvp: 'declined' })) },
-  );
+export const declining = (records: TripRecords, member: Member): Changes =>
+  mergeChanges(freeing(records, [member.id]), { put: [{ ...member, rsvp: 'declined' }] });

@@ -57,3 +57,16 @@ export const describeDetails = (details: Partial<PersonDetails>): Description['t
     emergencyPhoneE164: ['Emergency number', displayPhone],
     notes: ['Notes'],
   });
+
+/** With the country in which its numbers are read. */
+export type PersonForm = PersonDetails & { country: string };
+
+export const personFormSchema: z.ZodType<PersonDetails, PersonForm> = z
+  .custom<PersonForm>()
+  .transform((form, context) => {
+    const { data, error } = detailsSchema(form.country).safeParse(form);
+    error?.issues.forEach(({ path, message }) =>
+      context.addIssue({ code: 'custom', path, message }),
+    );
+    return data ?? z.NEVER;
+  });

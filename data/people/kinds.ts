@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 
 import { ADMINS, EVERYONE, type Key } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
+import { inList } from '../frame/mentions';
 import type { TripRecords } from '../frame/records';
 import type { Contact, Emergency, Member, Memo, Stay } from './records';
 
@@ -35,6 +36,7 @@ const memo: KindRules<Memo> = {
       notes: uniq(compact([heirs.notes, leavers.notes])).join('\n'),
     }),
   },
+  mentions: [inList('distinctIds', 'detail')],
 };
 
 export const peopleKinds = { member, contact, stay, emergency, memo };

@@ -50,7 +50,7 @@ export const membersAmong = ({ member }: Pick<TripRecords, 'member'>, ids: strin
 export const memberIdsSchema = z.array(recordIdSchema).min(1).max(MAX_MEMBERS);
 
 /** Says why the roster cannot take this many more, if it cannot. */
-export function checkRoomFor(records: TripRecords, newcomers: number): Refusal | undefined {
+export function checkRosterTakes(records: TripRecords, newcomers: number): Refusal | undefined {
   const free = MAX_MEMBERS - Object.keys(records.member).length;
   if (newcomers <= free) return undefined;
   return refuse(
@@ -59,3 +59,6 @@ export function checkRoomFor(records: TripRecords, newcomers: number): Refusal |
       : `That is ${countOfPeople(newcomers - free)} too many: a trip takes ${MAX_MEMBERS}`,
   );
 }
+
+export const nameOf = ({ member }: TripRecords, id: string): string =>
+  member[id]?.name ?? 'someone who has left';

@@ -1,39 +1,11 @@
+import { compact } from 'es-toolkit';
+
 import type { Person } from '../account/profile';
-import type { EditMarks } from '../frame/edit';
-import type { TripRecord, TripRecords } from '../frame/records';
+import { noRecords, type Table, type TripRecord, type TripRecords } from '../frame/records';
 import type { PersonDetails } from './details';
-import type { Member, Role } from './records';
+import type { Member, Memo, Role } from './records';
 
-export const newMember = (id: string, person: Person, role: Role): Member => ({
-  kind: 'member',
-  id,
-  uid: person.uid,
-  name: person.displayName,
-  role,
-  rsvp: 'joined',
-  shareLocation: false,
-});
-
-/** A member's records with their profile laid on top. A blank in the profile erases nothing. */
-export function withProfile(records: TripRecords, member: Member, person: Person): TripRecord[] {
-  const { id } = member;
-  const [contact, stay, emergency] = [records.contact[id], records.stay[id], records.emergency[id]];
-  const { emergencyName: name, emergencyPhoneE164: phoneE164 } = person;
-  return [
-    { ...member, name: person.displayName },
-    {
-      kind: 'contact',
-      id,
-      email: person.email,
-      phoneE164: person.phoneE164 || (contact?.phoneE164 ?? ''),
-    },
-    { kind: 'stay', id, dietary: person.dietary || (stay?.dietary ?? '') },
-    // Replaced as a pair, or one person's name could end up beside another's number.
-    emergency && name + phoneE164 === '' ? emergency : { kind: 'emergency', id, name, phoneE164 },
-  ];
-}
-
-export const invitedMember = (id: string, name: string): Member => ({
+const invitedMember = (id: string, name: string): Member => ({
   kind: 'member',
   id,
   uid: null,
@@ -42,6 +14,16 @@ export const invitedMember = (id: string, name: string): Member => ({
   rsvp: 'invited',
   shareLocation: false,
 });
+
+export const newMember = (id: string, { uid, displayName }: Person, role: Role): Member => ({
+  ...invitedMember(id, displayName),
+  uid,
+  role,
+  rsvp: 'joined',
+});
+
+export const memoOf = ({ memo }: TripRecords, id: string): Memo =>
+  memo[id] ?? { kind: 'memo', id, notes: '', invitedAt: null, distinctIds: [], edits: {} };
 
 export function detailsOf(records: TripRecords, { id, name }: Member): PersonDetails {
   const [contact, emergency] = [records.contact[id], records.emergency[id]];
@@ -56,23 +38,66 @@ export function detailsOf(records: TripRecords, { id, name }: Member): PersonDet
   };
 }
 
-/** A member's records, split by who may read them. */
+/** The details that come from the person's own profile, which no admin can change. */
+export const ownFields = (
+  { contact, stay, emergency }: TripRecords,
+  { id, uid }: Member,
+): (keyof PersonDetails)[] =>
+  compact<(keyof PersonDetails)[] | false | undefined>([
+    uid !== null && ['name', 'email'],
+    contact[id]?.isOwn && ['phoneE164'],
+    stay[id]?.isOwn && ['dietary'],
+    emergency[id]?.isOwn && ['emergencyName', 'emergencyPhoneE164'],
+  ]).flat();
+
+/** A member's records with what an admin typed, split by who may read it. */
 export function withDetails(
+  records: TripRecords,
   member: Member,
-  { name, email, phoneE164, dietary, emergencyName, emergencyPhoneE164, notes }: PersonDetails,
-  edits: EditMarks<PersonDetails> = {},
+  details: PersonDetails,
 ): TripRecord[] {
+  const { name, email, phoneE164, dietary, emergencyName, emergencyPhoneE164, notes } = details;
   const { id } = member;
-  const needsMemo = notes !== '' || Object.keys(edits).length > 0;
+  const memo = memoOf(records, id);
+  const sourceIn = (table: Table<{ isOwn: boolean }>): { id: string; isOwn: boolean } => ({
+    id,
+    isOwn: table[id]?.isOwn ?? false,
+  });
   return [
     { ...member, name },
-    { kind: 'contact', id, email, phoneE164 },
-    { kind: 'stay', id, dietary },
-    { kind: 'emergency', id, name: emergencyName, phoneE164: emergencyPhoneE164 },
-    ...(needsMemo ? [{ kind: 'memo', id, notes, edits } as const] : []),
+    { kind: 'contact', ...sourceIn(records.contact), email, phoneE164 },
+    { kind: 'stay', ...sourceIn(records.stay), dietary },
+    {
+      kind: 'emergency',
+      ...sourceIn(records.emergency),
+      name: emergencyName,
+      phoneE164: emergencyPhoneE164,
+    },
+    ...(notes === memo.notes ? [] : [{ ...memo, notes }]),
   ];
 }
 
 /** The records of someone who is put on the roster and has no account yet. */
 export const newPerson = (id: string, details: PersonDetails): TripRecord[] =>
-  withDetails(invitedMember(id, details.name), details);
+  withDetails(noRecords, invitedMember(id, details.name), details);
+
+/** A member's records with their profile laid on top. A blank in the profile erases nothing. */
+export function withProfile(records: TripRecords, member: Member, person: Person): TripRecord[] {
+  const { id } = member;
+  const held = detailsOf(records, member);
+  const { email, phoneE164, dietary } = person;
+  // Replaced as a pair, or one person's name could end up beside another's number.
+  const kin = person.emergencyName || person.emergencyPhoneE164 ? person : held;
+  return [
+    { ...member, name: person.displayName },
+    { kind: 'contact', id, email, phoneE164: phoneE164 || held.phoneE164, isOwn: phoneE164 !== '' },
+    { kind: 'stay', id, dietary: dietary || held.dietary, isOwn: dietary !== '' },
+    {
+      kind: 'emergency',
+      id,
+      name: kin.emergencyName,
+      phoneE164: kin.emergencyPhoneE164,
+      isOwn: kin === person,
+    },
+  ];
+}

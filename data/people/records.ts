@@ -1,4 +1,5 @@
 import type { EditMarks } from '../frame/edit';
+import type { Instant } from '../time/instant';
 import type { PersonDetails } from './details';
 
 export type Role = 'owner' | 'coadmin' | 'traveller';
@@ -17,14 +18,27 @@ export type Member = {
   shareLocation: boolean;
 };
 
-export type Contact = { kind: 'contact'; id: string; email: string; phoneE164: string };
+/** Set while the person's own profile supplies the number, the diet or the emergency contact. */
+type Source = { isOwn: boolean };
 
-export type Stay = { kind: 'stay'; id: string; dietary: string };
+export type Contact = Source & { kind: 'contact'; id: string; email: string; phoneE164: string };
 
-export type Emergency = { kind: 'emergency'; id: string; name: string; phoneE164: string };
+export type Stay = Source & { kind: 'stay'; id: string; dietary: string };
 
-/** What only admins keep on a person. The marks cover all of the person's details. */
-export type Memo = { kind: 'memo'; id: string; notes: string; edits: EditMarks<PersonDetails> };
+export type Emergency = Source & { kind: 'emergency'; id: string; name: string; phoneE164: string };
+
+/** What only admins keep on a person, once there is something to keep. */
+export type Memo = {
+  kind: 'memo';
+  id: string;
+  notes: string;
+  /** When their present address was last sent an invitation. */
+  invitedAt: Instant | null;
+  /** Members who look like the same person, and are not. */
+  distinctIds: string[];
+  /** For all of the person's details, whichever record holds them. */
+  edits: EditMarks<PersonDetails>;
+};
 
 export type PeopleRecord = Member | Contact | Stay | Emergency | Memo;
 

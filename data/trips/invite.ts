@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
 import { operationIdSchema } from '../frame/ids';
+import type { TripRecords } from '../frame/records';
+import type { StoredInvitation } from '../joining/invitations';
 import { withoutSpaces } from '../text/spaces';
 import { DAY, type Instant } from '../time/instant';
 import type { Invite, Trip } from './records';
+import { inviteOf } from './trip';
 
 export const INVITE_CODE_LENGTH = 6;
 /** Without 0, O, 1, I and L, which people misread. */
@@ -21,22 +24,22 @@ export const inviteCodeSchema = z
 export const joinCallSchema = z.object({ operationId: operationIdSchema, code: inviteCodeSchema });
 
 export type JoinCall = z.infer<typeof joinCallSchema>;
-export type Joined = { tripId: string; visibleAt: number };
+/** With an invitation, they are not in yet: they wait for approval, or must say who they are. */
+export type Joined = { tripId: string; visibleAt: number; invitation?: StoredInvitation };
 
 export const newInvite = (code: string, now: Instant): Invite => ({
   kind: 'invite',
   id: 'invite',
   code,
   expiresAt: now + INVITE_LIFE,
-  barredUids: [],
 });
 
 export const hasExpired = (invite: Invite, now: Instant): boolean => now >= invite.expiresAt;
 
-export const inviteAdmits = (
-  invite: Invite | undefined,
-  { code, uid, now }: { code: string; uid: string; now: Instant },
-): boolean => invite?.code === code && !hasExpired(invite, now) && !invite.barredUids.includes(uid);
+export function liveCode(records: TripRecords, now: Instant): string | undefined {
+  const invite = inviteOf(records);
+  return invite && !hasExpired(invite, now) ? invite.code : undefined;
+}
 
-export const invitationText = (trip: Trip, { code }: Invite): string =>
-  `Join ${trip.name} on Awayside. Open the app, choose “Join with code” and enter ${code}`;
+export const invitationText = (trip: Trip, code: string, link: string): string =>
+  `Join ${trip.name} on Awayside: ${link}\nOr open the app, choose “Join with code” and enter ${code}`;

@@ -35,8 +35,6 @@ export type Invite = {
   id: 'invite';
   code: string;
   expiresAt: Instant;
-  /** Users removed while this code stood, whom it does not let back in. */
-  barredUids: string[];
 };
 
 export type TripsRecord = Trip | Invite;

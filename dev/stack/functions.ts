@@ -49,6 +49,7 @@ export async function packageFunctions(stack: Stack, entry: string): Promise<voi
     dotenv({
       FUNCTIONS_LOCATION: REGION,
       MAIL_FROM,
+      APP_URL: stack.url('app'),
       MAIL_MODULE: '',
       PUSH_MODULE: stack.file('functions/lib/push.js'),
       FLIGHTS_MODULE: stack.file('functions/lib/flights.js'),

@@ -8,6 +8,7 @@ export const {
   sendDelivery,
   runCommands,
   joinTrip,
+  sendInvitations,
   refreshFlights,
   carryProfile,
   tickEachMinute,

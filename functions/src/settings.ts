@@ -9,6 +9,11 @@ export const mailFrom = defineString('MAIL_FROM', {
   description: 'The sender of all mail, such as Awayside <trips@example.com>.',
 });
 
+export const appUrl = defineString('APP_URL', {
+  description: 'Where invitations send people: the web address of the app, if it has one.',
+  default: 'awayside://',
+});
+
 export const mailModule = defineString('MAIL_MODULE', {
   description: 'A module that exports a MailSender as `sender`. Leave blank to send by SMTP.',
   default: '',

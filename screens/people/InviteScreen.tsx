@@ -8,9 +8,9 @@ import { View } from 'react-native';
 
 import { InviteCard } from '@/components/cards/InviteCard';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { SideBySide } from '@/components/ui/SideBySide';
 import { FactRow } from '@/components/ui/FactRow';
 import { LoadingRows } from '@/components/ui/LoadingRows';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { MAX_MEMBERS } from '@/data/people/members';
 import { countOfPeople } from '@/data/text/plural';
 import { hasExpired, invitationText } from '@/data/trips/invite';
@@ -24,6 +24,7 @@ import { useTrip } from '@/hooks/useTrip';
 
 import { ConfirmCommand } from '../shared/ConfirmCommand';
 import { PlainPage } from '../shared/PlainPage';
+import { joinLink } from './invite/joinLink';
 
 export function InviteScreen(): ReactElement {
   const { trip, records } = useTrip();
@@ -44,7 +45,7 @@ export function InviteScreen(): ReactElement {
   const copy = (): Promise<void> =>
     copyText(invite.code).then(() => toast({ message: 'Code copied' }));
   const share = async (): Promise<void> => {
-    const outcome = await shareText(invitationText(trip, invite));
+    const outcome = await shareText(invitationText(trip, invite.code, joinLink(invite.code)));
     if (outcome === 'copied') toast({ message: 'Invitation copied, ready to paste' });
   };
 

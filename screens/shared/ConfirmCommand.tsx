@@ -4,7 +4,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import type { Order, ServerCommandName } from '@/data/frame/commands';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useTrip } from '@/hooks/useTrip';
-import { askServer } from '@/store/tripRequests';
+import { askAfterOutbox } from '@/store/tripRequests';
 
 type Props = Omit<ComponentProps<typeof ConfirmSheet>, 'onConfirm' | 'busy' | 'error'> & {
   order: Order<ServerCommandName>;
@@ -14,7 +14,7 @@ type Props = Omit<ComponentProps<typeof ConfirmSheet>, 'onConfirm' | 'busy' | 'e
 /** Names the consequence of a command, then waits in place for the server's word on it. */
 export function ConfirmCommand({ order, onDone, onClose, ...sheet }: Props): ReactElement {
   const { tripId } = useTrip();
-  const attempt = useAttempt((sent: Props['order'], id) => askServer(tripId, sent, id), {
+  const attempt = useAttempt((sent: Props['order'], id) => askAfterOutbox(tripId, sent, id), {
     onDone() {
       onClose();
       onDone?.();

@@ -14,7 +14,7 @@ import { PlainPage } from '../shared/PlainPage';
 export function JoinTripScreen({ navigation }: ScreenProps<'JoinTrip'>): ReactElement {
   const [code, setCode] = useState('');
   const joining = useAttempt(joinTrip, {
-    onDone: (tripId) => navigation.replace('TripHome', { tripId }),
+    onDone: ({ tripId }) => navigation.replace('TripHome', { tripId }),
   });
 
   function type(typed: string): void {

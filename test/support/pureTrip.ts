@@ -31,7 +31,13 @@ export function pureTrip(fields = {}) {
     const { documents } = documentsBetween(copy.records, decided, { seq, operationId: id });
     const access = accessBetween(copy.records, decided);
     copy = catchUp(copy, documents);
-    return { id, documents, access, alerts: decision.alerts ?? [] };
+    return {
+      id,
+      documents,
+      access,
+      alerts: decision.alerts ?? [],
+      deliveries: decision.deliveries,
+    };
   }
 
   const trip = {

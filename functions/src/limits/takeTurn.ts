@@ -12,7 +12,7 @@ export type Turn = { giveBack: () => Promise<void> };
 
 type Slot = { expiresAt: Timestamp };
 
-const slotsOf = (db: Firestore, name: string): CollectionReference =>
+export const slotsOf = (db: Firestore, name: string): CollectionReference =>
   db.collection('limits').doc(hashedId(name)).collection('turns');
 
 /**

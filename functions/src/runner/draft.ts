@@ -7,6 +7,7 @@ import type { Operation } from '@/data/frame/protocol';
 import { applyChanges, type TripRecords } from '@/data/frame/records';
 import { accessBetween, documentsBetween } from '@/data/frame/settle';
 import { nextDueAt } from '@/data/frame/timedWork';
+import { invitationsBetween } from '@/data/joining/invitations';
 import type { Member } from '@/data/people/records';
 import type { Instant } from '@/data/time/instant';
 
@@ -28,7 +29,7 @@ export function withDecision(
   draft: Draft,
   { id, name }: Operation,
   actor: Member | undefined,
-  { put = [], remove = [], alerts = [] }: Decision,
+  { put = [], remove = [], alerts = [], deliveries = [] }: Decision,
 ): Draft {
   const records = applyChanges(draft.records, { put, remove });
   const touched = [...put, ...remove];
@@ -41,7 +42,11 @@ export function withDecision(
   return {
     records,
     log: [...draft.log, line],
-    deliveries: [...draft.deliveries, ...alerts.flatMap((alert) => deliveriesFor(alert, records))],
+    deliveries: [
+      ...draft.deliveries,
+      ...deliveries,
+      ...alerts.flatMap((alert) => deliveriesFor(alert, records)),
+    ],
     lastOperationId: id,
   };
 }
@@ -61,6 +66,7 @@ export function changeFrom(stored: Copy, draft: Draft, at: Instant): Change | un
     documents,
     deleted: deleted.map(documentName),
     access: accessBetween(stored.records, records),
+    invitations: invitationsBetween(stored.records, records),
     deliveries,
     dueAt: nextDueAt(records),
     flightsDueAt: nextCheckAt(records, at),

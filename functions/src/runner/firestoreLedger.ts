@@ -3,10 +3,12 @@ import * as logger from 'firebase-functions/logger';
 
 import type { RecordDocument } from '@/data/frame/copy';
 import { documentName, paths } from '@/data/frame/paths';
+import type { StoredInvitation } from '@/data/joining/invitations';
 import type { Instant } from '@/data/time/instant';
 
 import { queueDeliveries } from '../deliveries/queueDeliveries';
 import type { Services } from '../services';
+import { invitationRef } from '../trips/invitationRef';
 import { unlessBeaten } from '../unlessBeaten';
 import type { Change, Ledger, Receipt } from './ledger';
 import { outsideOf } from './outside';
@@ -36,6 +38,11 @@ function addChange(db: Firestore, batch: WriteBatch, tripId: string, change: Cha
     if (access) batch.set(ref, access);
     else batch.delete(ref);
     if (!access?.sharesLocation) batch.delete(db.collection(paths.pings(tripId)).doc(uid));
+  }
+  for (const { email, invitation } of change.invitations) {
+    const ref = invitationRef(db, tripId, email);
+    if (invitation) batch.set(ref, { ...invitation, tripId } satisfies StoredInvitation);
+    else batch.delete(ref);
   }
   queueDeliveries(db, batch, tripId, change.deliveries, at);
 }

@@ -4,6 +4,7 @@ import type { RecordDocument } from '@/data/frame/copy';
 import type { Delivery } from '@/data/frame/delivery';
 import type { Verdict } from '@/data/frame/protocol';
 import type { AccessChange } from '@/data/frame/settle';
+import type { InvitationChange } from '@/data/joining/invitations';
 import type { Instant } from '@/data/time/instant';
 
 /** Kept as long as the trip, since an outbox can wait that long before it sends again. */
@@ -20,6 +21,7 @@ export type Change = {
   /** Names of the documents to delete. */
   deleted: string[];
   access: AccessChange[];
+  invitations: InvitationChange[];
   deliveries: Delivery[];
   dueAt: Instant | null;
   flightsDueAt: Instant | null;

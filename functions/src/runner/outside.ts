@@ -1,4 +1,4 @@
-import type { Timestamp } from 'firebase-admin/firestore';
+import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import type { Profile } from '@/data/account/profile';
 import type { SignedInUser } from '@/data/account/signIn';
@@ -10,6 +10,9 @@ import type { Services } from '../services';
 import { eraseTrip } from '../trips/eraseTrip';
 import { reserveInviteCode } from '../trips/inviteCodes';
 
+const profileOf = async (db: Firestore, uid: string): Promise<Profile | undefined> =>
+  (await db.doc(paths.profile(uid)).get()).data() as Profile | undefined;
+
 export const outsideOf = (
   services: Pick<Services, 'db' | 'now'>,
   tripId: string,
@@ -17,9 +20,11 @@ export const outsideOf = (
 ): Outside => ({
   async caller() {
     if (!user) return undefined;
-    const profile = await services.db.doc(paths.profile(user.uid)).get();
-    return profile.exists ? { ...(profile.data() as Profile), ...user } : undefined;
+    const profile = await profileOf(services.db, user.uid);
+    return profile && { ...profile, ...user };
   },
+
+  profile: (uid) => profileOf(services.db, uid),
 
   unusedInviteCode: () => reserveInviteCode(services, tripId),
 

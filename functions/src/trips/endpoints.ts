@@ -2,6 +2,7 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import { commandCallSchema, type Outcome } from '@/data/frame/protocol';
+import { inviteCallSchema } from '@/data/joining/mails';
 import { joinCallSchema, type Joined } from '@/data/trips/invite';
 
 import { type Callable, signedInCallable } from '../callable';
@@ -9,6 +10,7 @@ import { runnerFor } from '../runner/runnerFor';
 import type { Services } from '../services';
 import { tick } from '../tick';
 import { carryProfile } from './carryProfile';
+import { sendInvitations } from './invitations';
 import { joinTrip } from './joinTrip';
 
 const PROFILE = 'users/{uid}';
@@ -16,6 +18,7 @@ const PROFILE = 'users/{uid}';
 export type TripEndpoints = {
   runCommands: Callable<Outcome[]>;
   joinTrip: Callable<Joined>;
+  sendInvitations: Callable<{ visibleAt: number }>;
   carryProfile: ReturnType<typeof onDocumentUpdated<typeof PROFILE>>;
   tickEachMinute: ScheduleFunction;
 };
@@ -26,6 +29,9 @@ export const tripEndpoints = (services: Services): TripEndpoints => ({
   ),
   joinTrip: signedInCallable(services, joinCallSchema, (call, user) =>
     joinTrip(services, call, user),
+  ),
+  sendInvitations: signedInCallable(services, inviteCallSchema, (call, user) =>
+    sendInvitations(services, call, user),
   ),
   carryProfile: onDocumentUpdated<typeof PROFILE>(
     { document: PROFILE, retry: true },

@@ -1,4 +1,5 @@
 import type { SignedInUser } from '@/data/account/signIn';
+import type { StoredInvitation } from '@/data/joining/invitations';
 import { HOUR } from '@/data/time/instant';
 import { CODE_REFUSED, type JoinCall, type Joined } from '@/data/trips/invite';
 
@@ -6,6 +7,7 @@ import { takeTurn } from '../limits/takeTurn';
 import { refusal } from '../refusal';
 import { runnerFor } from '../runner/runnerFor';
 import type { Services } from '../services';
+import { invitationRef } from './invitationRef';
 import { tripIdOfCode } from './inviteCodes';
 
 export const WRONG_CODES_PER_HOUR = 10;
@@ -31,5 +33,10 @@ export async function joinTrip(
   if (!wasWrong) await guess.giveBack();
 
   if (verdict.status === 'refused') throw refusal('failed-precondition', verdict.refusal);
-  return { tripId, visibleAt: verdict.visibleAt };
+  const invitation = await invitationRef(services.db, tripId, user.email).get();
+  return {
+    tripId,
+    visibleAt: verdict.visibleAt,
+    ...(invitation.exists && { invitation: invitation.data() as StoredInvitation }),
+  };
 }
