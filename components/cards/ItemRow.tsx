@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Entry } from '@/data/itinerary/days';
 import { describeEntry, type Standing, standingOf, tileOf } from '@/data/itinerary/entryWords';
@@ -23,12 +24,18 @@ type Props = Pick<ListRowProps, 'trailing' | 'hairline' | 'onPress'> & {
   now: Instant;
 };
 
+const ROOMY_WIDTH = 375;
+const SHORT_TITLE = 32;
+
 export function ItemRow({ entry, roster, zone, now, ...row }: Props): ReactElement {
   const { item, part } = entry;
   // The later rows of a stay repeat its tag only to say that it is not going ahead.
   const standing =
     part === 'start' || item.state !== 'published' ? standingOf(item, zone, now) : undefined;
   const isCancelled = standing === 'Cancelled';
+  const tag = standing && <StateTag label={standing} tone={standingTones[standing]} />;
+  // Between the tile, a tag and the handle, a title would be left a word to a line.
+  const fitsBeside = useWindowDimensions().width >= ROOMY_WIDTH && item.title.length <= SHORT_TITLE;
   return (
     <ListRow
       leading={<TimeTile {...tileOf(entry, zone)} onNow={standing === 'On now'} />}
@@ -36,8 +43,12 @@ export function ItemRow({ entry, roster, zone, now, ...row }: Props): ReactEleme
       tone={isCancelled ? 'quiet' : 'text'}
       struck={isCancelled}
       detail={describeEntry(entry, zone, roster)}
-      status={standing && <StateTag label={standing} tone={standingTones[standing]} />}
+      status={fitsBeside && tag}
       {...row}
-    />
+    >
+      {tag && !fitsBeside && <View style={styles.tagBelow}>{tag}</View>}
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ tagBelow: { alignItems: 'flex-start' } });

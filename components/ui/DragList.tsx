@@ -1,12 +1,14 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, Platform, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type DraggableFlatListProps } from 'react-native-draggable-flatlist';
+import { State } from 'react-native-gesture-handler';
 
 import { corner, space, themedStyles } from '@/theme';
 
 import { Glyph } from './Glyph';
 import { Tappable } from './Tappable';
+import type { Drag, DragPage } from './useDragScroll';
 
 type Props<Row> = {
   rows: Row[];
@@ -14,8 +16,7 @@ type Props<Row> = {
   /** The handle's name for screen readers. A row without one stays where it is. */
   handleLabelOf: (row: Row) => string | undefined;
   renderRow: (row: Row, handle: ReactNode) => ReactElement;
-  /** The list around this one must hold still meanwhile. */
-  onDragging: (isDragging: boolean) => void;
+  page: DragPage;
   onDrop: (row: Row, reordered: Row[]) => Promise<unknown>;
   onTapHandle: (row: Row) => void;
 };
@@ -26,13 +27,22 @@ const DRAG_STARTS_AFTER = 16;
 // A browser passes swipes on only from a list that could scroll, and a phone only from one that cannot.
 const SCROLLS = Platform.OS === 'web';
 
+type Motion = Parameters<NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>>[0];
+
+function readDrag(motion: Motion | undefined, grabbedAt: number): ReturnType<Drag> {
+  if (motion?.panGestureState.value !== State.ACTIVE) return { fingerY: grabbedAt, direction: 0 };
+  const [moved, above] = [motion.touchTranslate.value, motion.hoverOffset.value];
+  const room = moved < 0 ? above : motion.containerSize.value - motion.activeCellSize.value - above;
+  return { fingerY: grabbedAt + moved, direction: room > 1 ? Math.sign(moved) : 0 };
+}
+
 /** A short list, shown whole within a scrolling page, whose rows are dragged by a handle. */
 export function DragList<Row>({
   rows,
   keyOf,
   handleLabelOf,
   renderRow,
-  onDragging,
+  page: { offset, onDrag },
   onDrop,
   onTapHandle,
 }: Props<Row>): ReactElement {
@@ -43,10 +53,20 @@ export function DragList<Row>({
   const isDragging = useRef(false);
   const grabbedAt = useRef(0);
 
-  function setDragging(isNow: boolean): void {
-    isDragging.current = isNow;
-    onDragging(isNow);
-  }
+  const motion = useRef<Motion>(undefined);
+
+  const setDragging = useCallback(
+    (isNow: boolean): void => {
+      if (isNow !== isDragging.current)
+        onDrag(isNow ? () => readDrag(motion.current, grabbedAt.current) : undefined);
+      isDragging.current = isNow;
+    },
+    [onDrag],
+  );
+
+  // Rows that someone else changes end a drag without a word, which would leave the page locked.
+  const keys = rows.map(keyOf).join();
+  useEffect(() => () => setDragging(false), [keys, setDragging]);
 
   async function finish({
     data,
@@ -81,8 +101,9 @@ export function DragList<Row>({
     }
     // A lifted row takes no clicks in a browser, so a tap is told by where it ends.
     function letGo(event: GestureResponderEvent): void {
-      if (!isDragging.current) return;
-      if (Math.abs(event.nativeEvent.pageY - grabbedAt.current) > DRAG_STARTS_AFTER / 2) return;
+      // A press that the page's scrolling ends has no position, and so is no tap.
+      const isTap = Math.abs(event.nativeEvent.pageY - grabbedAt.current) <= DRAG_STARTS_AFTER / 2;
+      if (!isDragging.current || !isTap) return;
       // The click that follows would land on whatever the tap opens.
       event.preventDefault();
       tap(row);
@@ -112,6 +133,8 @@ export function DragList<Row>({
       )}
       scrollEnabled={SCROLLS}
       activationDistance={DRAG_STARTS_AFTER}
+      outerScrollOffset={offset}
+      onAnimValInit={(values) => void (motion.current = values)}
       onDragBegin={() => setDragging(true)}
       onDragEnd={finish}
     />

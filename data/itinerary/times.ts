@@ -1,10 +1,11 @@
 import { type Refusal, refuse } from '../frame/refusal';
-import { addDays, type Day } from '../time/day';
+import { addDays, type Day, eachDay } from '../time/day';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/instant';
 import { formatDay } from '../time/words';
 import { dayAt, startOfDay } from '../time/zoned';
 import type { TripFields } from '../trips/records';
 import { MAX_TRIP_DAYS } from '../trips/schema';
+import { likelyDay } from '../trips/status';
 import type { ItemTimes } from './records';
 
 export const MAX_PLANNABLE_DAYS = MAX_TRIP_DAYS + 2;
@@ -23,6 +24,12 @@ export const plannableDays = (trip: TripFields): { first: Day; last: Day } => ({
   first: addDays(trip.startDate, -1),
   last: addDays(trip.endDate, 1),
 });
+
+/** Where a new item starts: on the day asked for, unless nothing can be planned on it. */
+export function dayToPlan(trip: TripFields, asked: string | undefined, now: Instant): Day {
+  const { first, last } = plannableDays(trip);
+  return eachDay(first, last).find((day) => day === asked) ?? likelyDay(trip, now);
+}
 
 /** A time may stay on a day that the trip's dates have left behind, so its item can be edited. */
 export function checkDay(

@@ -3,10 +3,11 @@ import { z } from 'zod';
 
 import { titlesByDay } from '@/test/support/itinerary';
 import { pureTrip } from '@/test/support/pureTrip';
-import { at, MONACO, RACE } from '@/test/support/samples';
+import { at, MONACO, PLANNING_TIME, RACE } from '@/test/support/samples';
 import { inEachPhoneZone } from '@/test/support/zones';
 
 import { blankItemForm, itemFormOf, itemFormSchema, noEnd } from '../form';
+import { dayToPlan } from '../times';
 import { describeLength, describeSpan } from '../words';
 
 const typed = (time, day = '') => ({ day, time, pass: null });
@@ -136,4 +137,12 @@ test('a supplier’s number is read as one of the trip’s country', () => {
   expect(faultsOf({ ...form, supplierPhone: '12' })).toEqual({
     supplierPhone: ['Check phone number'],
   });
+});
+
+test.each([
+  ['2027-06-08', '2027-06-08'],
+  ['2027-06-09', '2027-06-03'],
+  ['soon', '2027-06-03'],
+])('a new item asked for on %s starts on %s', (asked, day) => {
+  expect(dayToPlan(MONACO, asked, PLANNING_TIME)).toBe(day);
 });

@@ -9,6 +9,7 @@ import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { Callout } from '@/components/ui/Callout';
 import { DragList } from '@/components/ui/DragList';
 import { GroupLabel } from '@/components/ui/GroupLabel';
+import type { DragPage } from '@/components/ui/useDragScroll';
 import { type Entry, type PlannedDay, startingItems } from '@/data/itinerary/days';
 import { isInTimeOrder } from '@/data/itinerary/order';
 import { planSeenIn } from '@/data/itinerary/planMoves';
@@ -24,13 +25,13 @@ import { space } from '@/theme';
 
 import { useReorder } from '../useReorder';
 
-type Props = { planned: PlannedDay; onDragging: (isDragging: boolean) => void };
+type Props = { planned: PlannedDay; page: DragPage };
 
 const keyOf = ({ item, part }: Entry): string => `${item.id} ${part}`;
 
 export const DayBlock = memo(function DayBlock({
   planned: { day, entries },
-  onDragging,
+  page,
 }: Props): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, trip, records, canEdit } = useTrip();
@@ -70,7 +71,7 @@ export const DayBlock = memo(function DayBlock({
             part === 'start' ? `Reorder ${item.title}` : undefined
           }
           renderRow={renderRow}
-          onDragging={onDragging}
+          page={page}
           onDrop={({ item }, reordered) => moveTo(item.id, startingItems(reordered).indexOf(item))}
           onTapHandle={offerSteps}
         />

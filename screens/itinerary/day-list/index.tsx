@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DayStrip } from '@/components/cards/DayStrip';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
+import { useDragScroll } from '@/components/ui/useDragScroll';
 import type { PlannedDay } from '@/data/itinerary/days';
 import type { Day } from '@/data/time/day';
 import { useTrip } from '@/hooks/useTrip';
@@ -14,47 +16,61 @@ import { Spotlight } from '../../desk/Spotlight';
 import { DayBlock } from './DayBlock';
 import { useDayList } from './useDayList';
 
-export function ItinerarySection({ day }: { day?: Day }): ReactElement {
+type Props = { day?: Day; onDayInView: (day: Day) => void };
+
+export function ItinerarySection({ day, onDayInView }: Props): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, records, canEdit } = useTrip();
   const list = useRef<FlashListRef<PlannedDay>>(null);
   const { allDays, today, firstDay, shown, dayInView, jumpTo, onScroll } = useDayList(day, list);
-  const [isDragging, setDragging] = useState(false);
+  const frame = useRef<View>(null);
+  const { page, isDragging, noteScroll } = useDragScroll(list, frame);
   const hasItems = Object.keys(records.item).length > 0;
+
+  useEffect(() => onDayInView(dayInView), [dayInView, onDayInView]);
+  useEffect(() => noteScroll(0), [firstDay, noteScroll]);
 
   return (
     <>
       {hasItems && allDays.length > 1 && (
         <DayStrip days={allDays} today={today} value={dayInView} onChange={jumpTo} />
       )}
-      <LongList
-        key={firstDay}
-        ref={list}
-        rows={hasItems ? shown : []}
-        keyOf={(planned) => planned.day}
-        renderRow={(planned) => (
-          <DayBlock key={planned.day} planned={planned} onDragging={setDragging} />
-        )}
-        scrollEnabled={!isDragging}
-        onScroll={onScroll}
-        header={<Spotlight />}
-        empty={
-          <NothingYet
-            icon={CalendarDays}
-            title="Nothing planned yet"
-            detail={
-              canEdit
-                ? 'Start with the main event, then add the transfers and meals around it.'
-                : 'The plan will appear here as your organiser adds to it.'
-            }
-            action={
-              canEdit
-                ? { label: 'Add the first item', onPress: () => navigate('ItemEditor', { tripId }) }
-                : undefined
-            }
-          />
-        }
-      />
+      <View ref={frame} collapsable={false} style={styles.frame}>
+        <LongList
+          key={firstDay}
+          ref={list}
+          rows={hasItems ? shown : []}
+          keyOf={(planned) => planned.day}
+          renderRow={(planned) => <DayBlock key={planned.day} planned={planned} page={page} />}
+          scrollEnabled={!isDragging}
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            noteScroll(contentOffset.y);
+            onScroll(contentOffset.y);
+          }}
+          header={<Spotlight />}
+          empty={
+            <NothingYet
+              icon={CalendarDays}
+              title="Nothing planned yet"
+              detail={
+                canEdit
+                  ? 'Start with the main event, then add the transfers and meals around it.'
+                  : 'The plan will appear here as your organiser adds to it.'
+              }
+              action={
+                canEdit
+                  ? {
+                      label: 'Add the first item',
+                      onPress: () => navigate('ItemEditor', { tripId }),
+                    }
+                  : undefined
+              }
+            />
+          }
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

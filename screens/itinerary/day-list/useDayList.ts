@@ -19,8 +19,11 @@ type DayList = {
   shown: PlannedDay[];
   dayInView: Day;
   jumpTo: (day: Day) => void;
-  onScroll: () => void;
+  onScroll: (offset: number) => void;
 };
+
+/** A day of which only about one row still shows has given way to the next. */
+const LAST_GLIMPSE = 88;
 
 /** Today if it is there, though not while last night's party is still on, and else the first day. */
 function openingDay(days: PlannedDay[], today: Day, now: Instant): PlannedDay | undefined {
@@ -56,8 +59,11 @@ export function useDayList(
       setScrolled({ from: day, to: day });
       list.current?.scrollToOffset({ offset: 0, animated: false });
     },
-    onScroll() {
-      const to = shown[list.current?.getFirstVisibleIndex() ?? 0]?.day ?? firstDay;
+    onScroll(offset) {
+      const index = Math.max(0, list.current?.getFirstVisibleIndex() ?? 0);
+      const { y = 0, height = 0 } = list.current?.getLayout(index) ?? {};
+      const showing = (list.current?.getFirstItemOffset() ?? 0) + y + height - offset;
+      const to = ((showing < LAST_GLIMPSE && shown[index + 1]) || shown[index])?.day ?? firstDay;
       if (to !== dayInView) setScrolled({ from: firstDay, to });
     },
   };

@@ -6,9 +6,8 @@ import { fieldsOf } from '@/data/itinerary/fields';
 import { blankItemForm, type ItemForm, itemFormOf, itemFormSchema } from '@/data/itinerary/form';
 import { planSeenIn } from '@/data/itinerary/planMoves';
 import type { ItemFields } from '@/data/itinerary/records';
-import { daySchema } from '@/data/time/day';
+import { dayToPlan } from '@/data/itinerary/times';
 import { dayAt } from '@/data/time/zoned';
-import { likelyDay } from '@/data/trips/status';
 import { type Fields, useFields } from '@/hooks/useFields';
 import { useNow } from '@/hooks/useNow';
 import { useToast } from '@/hooks/useToast';
@@ -50,7 +49,7 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
     schema,
     initial: opened
       ? itemFormOf(opened, trip.timeZone)
-      : blankItemForm(daySchema('').safeParse(askedDay).data ?? likelyDay(trip, now)),
+      : blankItemForm(dayToPlan(trip, askedDay, now)),
     send: (fields) => queueCommand(tripId, orderFor(fields)),
     onDone(_, { title, startAt }) {
       if (itemId) return goBack();

@@ -3,9 +3,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
+import { opening } from '@/data/text/opening';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useTrip } from '@/hooks/useTrip';
 import { viewedAs } from '@/store/viewAsSlice';
+
+const LONGEST_NAME = 20;
 
 /** Stands where the admin's bar would, and says why nothing can be changed. */
 export function ReadOnlyNote({ onRestore }: { onRestore: () => void }): ReactElement {
@@ -14,7 +17,7 @@ export function ReadOnlyNote({ onRestore }: { onRestore: () => void }): ReactEle
   return isViewingAs ? (
     <Callout
       icon={Eye}
-      title={`Viewing as ${me.name}`}
+      title={`Viewing as ${opening(me.name, LONGEST_NAME)}`}
       action={{ label: 'Stop viewing', onPress: () => dispatch(viewedAs(null)) }}
     />
   ) : (

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { sportArt } from '@/components/art/sportArt';
@@ -7,6 +7,7 @@ import { HeaderBand } from '@/components/ui/HeaderBand';
 import { Page } from '@/components/ui/Page';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { dotted } from '@/data/text/join';
+import type { Day } from '@/data/time/day';
 import { clockAt } from '@/data/time/zoned';
 import { describeProgress, isOver } from '@/data/trips/status';
 import { useNow } from '@/hooks/useNow';
@@ -45,6 +46,7 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
   const { height, fontScale } = useWindowDimensions();
   const hasRoom = height / fontScale >= HEIGHT_FOR_TALL_BAND;
   const sheets = useSheets<TripSheet>();
+  const [dayInView, setDayInView] = useState<Day>();
   const isReadOnly = isViewingAs || trip.status === 'archived';
 
   // Being on a trip is the first reason to want notifications.
@@ -83,13 +85,13 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
       }
       footer={
         canEdit ? (
-          <AdminBar day={route.params.day} />
+          <AdminBar day={dayInView} />
         ) : (
           isReadOnly && <ReadOnlyNote onRestore={() => sheets.open('restore')} />
         )
       }
     >
-      <section.Body day={route.params.day} />
+      <section.Body day={route.params.day} onDayInView={setDayInView} />
       <TripMenu sheets={sheets} />
     </Page>
   );

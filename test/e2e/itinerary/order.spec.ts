@@ -1,4 +1,7 @@
-import type { Planned } from '@/dev/samples/plan';
+import { addDays } from '@/data/time/day';
+import { formatDay } from '@/data/time/words';
+import { ordersFor, type Planned } from '@/dev/samples/plan';
+import { runAs } from '@/dev/samples/stage';
 
 import {
   addItem,
@@ -14,6 +17,8 @@ import {
   tap,
   test,
 } from '../support';
+import { shown } from '../support/gestures';
+import { handleOf } from '../support/itinerary';
 
 const hourly = (day: number, titles: string[]) =>
   titles.map((title, index): Planned => [day, `${10 + index}:00`, null, 'experience', title]);
@@ -80,4 +85,39 @@ test('a swipe on the rows scrolls, and dragging works further down', async ({
   await expect(row(page, 'Late')).toHaveText([/Late lunch/, /Late brunch/]);
   await drag(page, 'Late lunch', 'Late brunch');
   await expect(row(page, 'Late')).toHaveText([/Late brunch/, /Late lunch/]);
+});
+
+test('a long day scrolls under a drag, and still scrolls after one is cut short', async ({
+  openTrip,
+  services,
+}) => {
+  const visits = [...'ABCDEFGHIJKL'].map((letter) => `Visit ${letter}`);
+  const { owner, trip, tripId } = await setScene(services, {
+    plan: [
+      ...hourly(1, visits),
+      ...hourly(2, ['Late brunch', 'Late lunch', 'Late tea', 'Late show']),
+    ],
+  });
+  const { page } = await openTrip(owner);
+
+  await swipe(page, await handleOf(page, 'Visit A'), 780, () =>
+    expect(row(page, 'Visit L')).toBeInViewport({ ratio: 1 }),
+  );
+  await expect(row(page, 'Visit').last()).toContainText('Visit A');
+  await swipe(page, await handleOf(page, 'Visit J'), 240, () =>
+    expect(row(page, 'Visit B')).toBeInViewport({ ratio: 1 }),
+  );
+  await expect(row(page, 'Visit').first()).toContainText('Visit J');
+
+  const held = await handleOf(page, 'Visit C');
+  await swipe(page, held, held.y + 60, async () => {
+    await runAs(services, tripId, owner, ordersFor(trip, [[1, '12:30', null, 'meal', 'Snack']]));
+    await expect(row(page, 'Snack')).toBeVisible();
+  });
+  await swipe(page, { x: 180, y: 750 }, 260);
+  await swipe(page, { x: 180, y: 750 }, 260);
+  await expect(shown(page, /^Day 2 of 4/)).toBeInViewport();
+
+  await tap(page, 'Add');
+  await expect(button(page, /^Day,/)).toContainText(formatDay(addDays(trip.startDate, 1)));
 });

@@ -27,7 +27,12 @@ export async function choose(page: Page, menu: 'Trip menu' | 'Actions', action: 
 type Point = { x: number; y: number };
 
 /** Playwright can only tap, so a moving finger goes through the browser's own touch input. */
-export async function swipe(page: Page, from: Point, toY: number) {
+export async function swipe(
+  page: Page,
+  from: Point,
+  toY: number,
+  whileHeld = (): Promise<unknown> => page.waitForTimeout(300),
+) {
   const browser = await page.context().newCDPSession(page);
   const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Point[]) =>
     browser.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -37,18 +42,19 @@ export async function swipe(page: Page, from: Point, toY: number) {
   for (let step = 1; step <= 20; step++) {
     await touch('touchMove', { x: from.x, y: from.y + ((toY - from.y) * step) / 20 });
   }
-  await page.waitForTimeout(300);
+  await whileHeld();
   await touch('touchEnd');
+}
+
+export async function handleOf(page: Page, title: string): Promise<Point> {
+  const handle = button(page, `Reorder ${title}`);
+  await handle.click({ trial: true });
+  const { x, y, width, height } = (await handle.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** Drags one item by its handle to just past another. */
 export async function drag(page: Page, title: string, pastTitle: string) {
-  async function centreOf(name: string) {
-    const handle = button(page, `Reorder ${name}`);
-    await handle.click({ trial: true });
-    const { x, y, width, height } = (await handle.boundingBox())!;
-    return { x: x + width / 2, y: y + height / 2 };
-  }
-  const [from, to] = [await centreOf(title), await centreOf(pastTitle)];
+  const [from, to] = [await handleOf(page, title), await handleOf(page, pastTitle)];
   await swipe(page, from, to.y + 20 * Math.sign(to.y - from.y));
 }
