@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import { type AccountRoutes, accountScreens } from './areas/account';
 import { type DeskRoutes, deskScreens } from './areas/desk';
+import { type FlightsRoutes, flightsScreens } from './areas/flights';
 import { type ItineraryRoutes, itineraryScreens } from './areas/itinerary';
 import { type PeopleRoutes, peopleScreens } from './areas/people';
 import { type RoomsRoutes, roomsScreens } from './areas/rooms';
@@ -14,6 +15,7 @@ export type Routes = TripsRoutes &
   ItineraryRoutes &
   PeopleRoutes &
   RoomsRoutes &
+  FlightsRoutes &
   UpdatesRoutes &
   DeskRoutes;
 
@@ -24,6 +26,7 @@ export const screens: ScreenTable<Routes> = {
   ...itineraryScreens,
   ...peopleScreens,
   ...roomsScreens,
+  ...flightsScreens,
   ...updatesScreens,
   ...deskScreens,
 };

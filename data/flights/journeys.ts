@@ -1,11 +1,8 @@
 import { sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
-import { EVERYONE } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
-import { peopleIn } from '../people/audience';
 import { byName } from '../people/members';
-import type { Member } from '../people/records';
 import { daysBetween } from '../time/day';
 import { DAY, type Instant } from '../time/instant';
 import { endOf, factsOf } from './facts';
@@ -73,13 +70,15 @@ export function timeToConnect(first: Leg, next: Leg): number | null {
   return landsAt && leavesAt && leavesAt - landsAt;
 }
 
-export type Flightless = { member: Member; missing: Way[] };
+/** The journeys for which someone has no flight, and is not making their own way. */
+export function missingWays(records: Pick<TripRecords, 'leg' | 'ownWay'>, memberId: string): Way[] {
+  const flown = journeysOf(records, memberId).map(([{ direction }]) => direction);
+  const settled = [...flown, ...(records.ownWay[memberId]?.ways ?? [])];
+  return ways.filter((way) => !settled.includes(way));
+}
 
-/** Whoever is coming and lacks a flight in or a flight home, unless they make their own way. */
-export const withNoFlight = (records: TripRecords): Flightless[] =>
-  byName(peopleIn([EVERYONE], records)).flatMap((member) => {
-    const flown = journeysOf(records, member.id).map(([{ direction }]) => direction);
-    const settled = [...flown, ...(records.ownWay[member.id]?.ways ?? [])];
-    const missing = ways.filter((way) => !settled.includes(way));
-    return missing.length > 0 ? { member, missing } : [];
-  });
+export const withNoFlight = byTables(['leg', 'ownWay', 'member'], (records) =>
+  byName(Object.values(records.member))
+    .map((member) => ({ member, missing: missingWays(records, member.id) }))
+    .filter(({ member, missing }) => member.rsvp !== 'declined' && missing.length > 0),
+);

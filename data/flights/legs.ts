@@ -90,3 +90,7 @@ export function withTyping(leg: Leg, { values, edits }: Merged<LegFields>): Leg 
     report: isOtherSector ? null : leg.report,
   };
 }
+
+/** For an id from a link, which may be anything. */
+export const legWithId = ({ leg }: TripRecords, id = ''): Leg | undefined =>
+  Object.hasOwn(leg, id) ? leg[id] : undefined;

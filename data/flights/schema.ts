@@ -20,7 +20,9 @@ const airportSchema = z.object({
   place: placeSchema,
 });
 
-export const terminalSchema = optionalText(20);
+export const MAX_TERMINAL_LENGTH = 20;
+
+const terminalSchema = optionalText(MAX_TERMINAL_LENGTH);
 
 export const flightFactsSchema = z.object({
   origin: airportSchema.nullable(),

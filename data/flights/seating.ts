@@ -7,12 +7,12 @@ import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../f
 import { isRefusal, type Refusal } from '../frame/refusal';
 import { itemCommands } from '../itinerary/commands';
 import { fieldsOf, usualFields } from '../itinerary/fields';
-import type { ItemFields } from '../itinerary/records';
-import { newItem, saveByTime } from '../itinerary/saving';
+import type { Item, ItemFields } from '../itinerary/records';
+import { checkRoomFor, newItem, saveByTime } from '../itinerary/saving';
 import { isScheduled } from '../itinerary/schedule';
 import { checkTimes } from '../itinerary/times';
+import type { Roster } from '../people/access';
 import { peopleIn, withoutPeople, withPeople } from '../people/audience';
-import { checkRoomFor } from '../itinerary/saving';
 import { listed } from '../text/join';
 import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
@@ -93,11 +93,16 @@ export function addTransfer(
 }
 
 /** A transfer left empty is cancelled and not deleted, since a vehicle may have been booked for it. */
-export const leaveRides = (records: TripRecords, rides: Ride[]): Changes => ({
-  put: rides.map(({ item, memberIds }) => {
-    const audience = withoutPeople(item.audience, memberIds, records);
-    return { ...item, audience, state: audience.length === 0 ? 'cancelled' : item.state };
-  }),
+export function afterLeaving(
+  roster: Roster,
+  { item, memberIds }: Ride,
+): Pick<Item, 'audience' | 'state'> {
+  const audience = withoutPeople(item.audience, memberIds, roster);
+  return { audience, state: audience.length === 0 ? 'cancelled' : item.state };
+}
+
+export const leaveRides = (roster: Roster, rides: Ride[]): Changes => ({
+  put: rides.map((ride) => ({ ...ride.item, ...afterLeaving(roster, ride) })),
 });
 
 /** Takes people off a leg and its ticks, and off its transfers but for those that they keep. */

@@ -22,6 +22,8 @@ import { legName, peopleLine, routeWords } from './words';
 const transferNews = ({ side, startAt }: TransferOffer, records: TripRecords): string =>
   `Your ${transferNames[side]} is on ${formatMoment(startAt, tripOf(records).timeZone)}.`;
 
+export const CHOOSE_NEW_FLIGHT = 'Choose their new flight';
+
 const nobodyLeft = refuse('They are no longer on that flight');
 
 const plan = offlineCommand({
@@ -99,7 +101,7 @@ const rebook = offlineCommand({
     fromLegId: recordIdSchema,
     /** Their connecting flights that the new one also replaces. */
     alsoLegIds: z.array(recordIdSchema).max(MAX_LEGS),
-    toLegId: recordIdSchema,
+    toLegId: z.string().min(1, CHOOSE_NEW_FLIGHT).pipe(recordIdSchema),
     memberIds: travellerIdsSchema.min(1, 'Choose who to rebook'),
     offers: z.array(transferOfferSchema).max(sides.length),
     tell: z.boolean(),

@@ -28,6 +28,7 @@ export function planTransfers(
   records: TripRecords,
   side: Side,
   rules: TransferRules,
+  onlyFor?: string[],
 ): TransferPlan {
   const runs: TransferRun[] = [];
   const leftOut: Passenger[] = [];
@@ -39,7 +40,9 @@ export function planTransfers(
 
   for (const movement of movements) {
     const { airport, at } = movement.end;
-    const waiting = withNoTransfer(movement, side, records);
+    const waiting = withNoTransfer(movement, side, records).filter(
+      ({ memberId }) => onlyFor?.includes(memberId) ?? true,
+    );
     const startAt = at && idealStart(at, side, rules);
     if (
       !airport ||

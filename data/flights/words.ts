@@ -5,12 +5,13 @@ import type { TripRecords } from '../frame/records';
 import { typedLines } from '../frame/typedLines';
 import type { NoticeWords } from '../notices/wording';
 import { byName, membersAmong } from '../people/members';
-import { dotted, listedBriefly } from '../text/join';
+import { dotted, listed, listedBriefly } from '../text/join';
 import { type Day, daysBetween } from '../time/day';
 import type { Instant } from '../time/instant';
 import { formatAge, formatDuration, formatMoment } from '../time/words';
 import { wallTimeAt } from '../time/zoned';
 import { endOf, factsOf, isBroken, isDisrupted, knownFacts, knownNames, lateBy } from './facts';
+import { type Journey, lastLegOf, timeToConnect } from './journeys';
 import { flightNumberWords } from './number';
 import {
   type Airport,
@@ -20,6 +21,7 @@ import {
   type Leg,
   type LegFields,
   sides,
+  type Way,
 } from './records';
 
 export const flightStatusNames: Record<FlightStatus, string> = {
@@ -136,3 +138,28 @@ export const describeFlightNews = ({ title, detail }: FlightNews): NoticeWords =
   detail,
   typed: [],
 });
+
+export function terminalsWords(leg: Leg): string {
+  const { depTerminal, arrTerminal } = factsOf(leg);
+  return dotted(
+    depTerminal && `From ${terminalWords(depTerminal)}`,
+    arrTerminal && `Lands at ${terminalWords(arrTerminal)}`,
+  );
+}
+
+/** "Edinburgh to Rome, via London". */
+export function journeyWords(journey: Journey): string {
+  const [from, ...via] = journey.map((leg) => factsOf(leg).origin?.city);
+  const to = factsOf(lastLegOf(journey)).destination?.city;
+  const stops = listed(compact(via));
+  return from && to ? `${from} to ${to}${stops && `, via ${stops}`}` : '';
+}
+
+export function changeWords(first: Leg, next: Leg): string {
+  const [city, gap] = [factsOf(next).origin?.city, timeToConnect(first, next)];
+  const time = gap !== null && (gap > 0 ? formatDuration(gap) : 'the next flight leaves first');
+  return dotted(city ? `Change in ${city}` : 'Change planes', time);
+}
+
+export const noFlightWords = (missing: Way[]): string =>
+  missing.length > 0 ? `No flight ${missing.join(' or ')}` : '';

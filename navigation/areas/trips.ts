@@ -1,3 +1,4 @@
+import type { Side } from '@/data/flights/records';
 import type { Day } from '@/data/time/day';
 import { CreateTripScreen } from '@/screens/trips/trip-form/CreateTripScreen';
 import { EditTripScreen } from '@/screens/trips/trip-form/EditTripScreen';
@@ -6,12 +7,12 @@ import { TripListScreen } from '@/screens/trips/trip-list';
 
 import type { InTrip, ScreenTable } from '../screenTable';
 
-type TripSection = 'itinerary' | 'people' | 'updates';
+type TripSection = 'itinerary' | 'people' | 'flights' | 'updates';
 
 export type TripsRoutes = {
   Trips: undefined;
   CreateTrip: undefined;
-  TripHome: InTrip<{ section?: TripSection; day?: Day }>;
+  TripHome: InTrip<{ section?: TripSection; day?: Day; flights?: 'legs' | Side | 'none' }>;
   EditTrip: InTrip;
 };
 

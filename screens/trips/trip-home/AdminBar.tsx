@@ -12,7 +12,7 @@ import { useTrip } from '@/hooks/useTrip';
 import { StartCountSheet } from '../../updates/StartCountSheet';
 
 /** `day` is the one in view, which a new item starts on. */
-export function AdminBar({ day }: { day?: Day }): ReactElement {
+export function AdminBar({ day, addsFlight }: { day?: Day; addsFlight: boolean }): ReactElement {
   const { navigate } = useNavigation();
   const { tripId } = useTrip();
   const [isStartingCount, setStartingCount] = useState(false);
@@ -23,7 +23,14 @@ export function AdminBar({ day }: { day?: Day }): ReactElement {
           { icon: UserPlus, label: 'Invite', onPress: () => navigate('Invite', { tripId }) },
           { icon: ListChecks, label: 'Count', onPress: () => setStartingCount(true) },
           { icon: Megaphone, label: 'Announce', onPress: () => navigate('Announce', { tripId }) },
-          { icon: Plus, label: 'Add', onPress: () => navigate('ItemEditor', { tripId, day }) },
+          {
+            icon: Plus,
+            label: 'Add',
+            onPress: () =>
+              addsFlight
+                ? navigate('LegEditor', { tripId })
+                : navigate('ItemEditor', { tripId, day }),
+          },
         ]}
       />
       {isStartingCount && <StartCountSheet onClose={() => setStartingCount(false)} />}

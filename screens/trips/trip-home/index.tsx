@@ -20,6 +20,7 @@ import { registerForPushes } from '@/store/accountRequests';
 import { viewedAs } from '@/store/viewAsSlice';
 
 import { SyncLine } from '../../desk/SyncLine';
+import { FlightsSection } from '../../flights/section';
 import { ItinerarySection } from '../../itinerary/day-list';
 import { PeopleSection } from '../../people/PeopleSection';
 import { UpdatesSection } from '../../updates/UpdatesSection';
@@ -31,6 +32,7 @@ import { ReadOnlyNote } from './ReadOnlyNote';
 const sections = [
   { value: 'itinerary', label: 'Itinerary', band: 'tall', Body: ItinerarySection },
   { value: 'people', label: 'People', band: 'compact', Body: PeopleSection },
+  { value: 'flights', label: 'Flights', band: 'compact', Body: FlightsSection },
   { value: 'updates', label: 'Updates', band: 'compact', Body: UpdatesSection },
 ] as const;
 
@@ -85,7 +87,7 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
       }
       footer={
         canEdit ? (
-          <AdminBar day={dayInView} />
+          <AdminBar day={dayInView} addsFlight={section.value === 'flights'} />
         ) : (
           isReadOnly && <ReadOnlyNote onRestore={() => sheets.open('restore')} />
         )

@@ -19,7 +19,7 @@ export const textBox = (page: Page, name: string) =>
 
 export const sheet = (page: Page) => page.getByRole('dialog');
 
-export const openSection = (page: Page, name: 'Itinerary' | 'People' | 'Updates') =>
+export const openSection = (page: Page, name: 'Itinerary' | 'People' | 'Flights' | 'Updates') =>
   page.getByRole('tab', { name }).click();
 
 /** Taps a sheet's button, and waits for the sheet to go. */

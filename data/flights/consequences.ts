@@ -1,0 +1,147 @@
+import { groupBy, sortBy, uniqBy } from 'es-toolkit';
+
+import type { TripRecords } from '../frame/records';
+import type { Item } from '../itinerary/records';
+import { dueAt, isScheduled } from '../itinerary/schedule';
+import { lineTo } from '../map/globe';
+import { DAY, type Instant, MINUTE } from '../time/instant';
+import { onTheGround } from './boards';
+import { delayAt, endOf, factsOf, isBroken, LATE, type LegEnd } from './facts';
+import { connectionsOf, timeToConnect } from './journeys';
+import type { Leg, Side } from './records';
+import { type Ride, ridesOf, thoseOn } from './transfers';
+import { legName } from './words';
+
+/** Something that some of a leg's people will now miss. */
+export type Consequence = { id: string; memberIds: string[] } & (
+  | { what: 'connection'; onward: Leg }
+  | { what: 'transfer'; item: Item; side: Side }
+  | { what: 'item'; item: Item }
+) & {
+    /** The leg to rebook, when nothing less will get them there. */
+    strandedBy?: Leg;
+  };
+
+const TIME_TO_CONNECT = 45 * MINUTE;
+const TIME_TO_KERB = 30 * MINUTE;
+const TIME_TO_TOWN = 90 * MINUTE;
+const AIRPORT_METRES = 3000;
+
+function missesConnection(leg: Leg, onward: Leg): boolean {
+  const [{ schedArr }, { schedDep }] = [factsOf(leg), factsOf(onward)];
+  const booked = schedArr && schedDep ? schedDep - schedArr : Infinity;
+  return (timeToConnect(leg, onward) ?? Infinity) < Math.min(TIME_TO_CONNECT, booked);
+}
+
+function timeToReach({ place }: Item, { airport }: LegEnd): number {
+  const isAtAirport = place && airport && lineTo(airport.place, place).metres < AIRPORT_METRES;
+  return isAtAirport ? TIME_TO_KERB : TIME_TO_TOWN;
+}
+
+const asTransfer = ({ item, side, memberIds }: Ride): Consequence => ({
+  id: item.id,
+  what: 'transfer',
+  item,
+  side,
+  memberIds,
+});
+
+/** Their items that are due between the timetabled landing and `readyAt`. */
+function itemsMissed(
+  records: TripRecords,
+  leg: Leg,
+  people: string[],
+  readyAt: (item: Item) => Instant,
+): Consequence[] {
+  const { schedArr } = factsOf(leg);
+  if (!schedArr || leg.direction === 'home') return [];
+  return Object.values(records.item)
+    .filter((item) => isScheduled(item) && item.type !== 'hotel' && item.type !== 'free')
+    .filter((item) => dueAt(item) >= schedArr && dueAt(item) < readyAt(item))
+    .filter((item) => !leg.transfers.some(({ itemId }) => itemId === item.id))
+    .map((item) => ({
+      id: item.id,
+      what: 'item',
+      item,
+      memberIds: thoseOn(item, people, records),
+    }));
+}
+
+/** Until they are rebooked nobody knows when they will come, so a whole day is at stake. */
+function whenStranded(records: TripRecords, leg: Leg, people: string[]): Consequence[] {
+  const byLastLeg = groupBy(
+    people,
+    (id) => connectionsOf(records, leg, id).after.at(-1)?.id ?? leg.id,
+  );
+  const atTheEnd = Object.entries(byLastLeg).flatMap(([legId, memberIds]) => {
+    const last = records.leg[legId] ?? leg;
+    return [
+      ...ridesOf(last, records, memberIds)
+        .filter(({ side }) => side === 'arrival')
+        .map(asTransfer),
+      ...itemsMissed(records, last, memberIds, () => (factsOf(last).schedArr ?? 0) + DAY),
+    ];
+  });
+  const hasLeft = factsOf(leg).status === 'diverted';
+  const atTheStart = ridesOf(leg, records, people).filter(
+    ({ side }) => side === 'departure' && !hasLeft,
+  );
+  return [...atTheStart.map(asTransfer), ...atTheEnd].map((each) => ({
+    ...each,
+    id: `${each.id} ${leg.id}`,
+    strandedBy: leg,
+  }));
+}
+
+function whenLate(records: TripRecords, leg: Leg): Consequence[] {
+  const landing = endOf(leg, 'arrival');
+  const { at } = landing;
+  if (!at) return [];
+  const people = onTheGround(records, leg, 'arrival');
+  const pickUps = ridesOf(leg, records, people).filter(
+    ({ side, item, rules }) =>
+      side === 'arrival' && item.startAt < at + Math.min(rules.margin, TIME_TO_KERB),
+  );
+  const items =
+    delayAt(landing) < LATE
+      ? []
+      : itemsMissed(records, leg, people, (item) => at + timeToReach(item, landing));
+  return [...pickUps.map(asTransfer), ...items];
+}
+
+function connectionsMissed(records: TripRecords, leg: Leg): Consequence[] {
+  const byOnward = groupBy(
+    leg.travellerIds,
+    (id) => connectionsOf(records, leg, id).after[0]?.id ?? '',
+  );
+  return Object.entries(byOnward).flatMap(([id, memberIds]): Consequence[] => {
+    const onward = records.leg[id];
+    if (!onward) return [];
+    const missed = { id, what: 'connection', onward, memberIds } as const;
+    if (isBroken(leg)) return [{ ...missed, strandedBy: leg }];
+    if (!missesConnection(leg, onward)) return [];
+    return [{ ...missed, strandedBy: onward }, ...whenStranded(records, onward, memberIds)];
+  });
+}
+
+/** What a late, cancelled or diverted leg breaks, soonest first. Items that are over are left out. */
+export function consequencesOf(leg: Leg, records: TripRecords, now: Instant): Consequence[] {
+  const all = [
+    ...connectionsMissed(records, leg),
+    ...(isBroken(leg) ? whenStranded(records, leg, leg.travellerIds) : whenLate(records, leg)),
+  ].filter(
+    (each) =>
+      each.memberIds.length > 0 &&
+      (each.what !== 'item' || (each.item.endAt ?? each.item.startAt) > now),
+  );
+  const merged = uniqBy(all, ({ id }) => id).map((first) => ({
+    ...first,
+    memberIds: all.flatMap(({ id, memberIds }) => (id === first.id ? memberIds : [])),
+  }));
+  return sortBy(merged, [(each) => (each.what === 'connection' ? 0 : each.item.startAt)]);
+}
+
+export const consequenceName = (consequence: Consequence): string =>
+  consequence.what === 'connection'
+    ? `Connection to ${legName(consequence.onward)}`
+    : consequence.item.title;

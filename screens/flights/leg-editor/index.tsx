@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+
+import { ChoiceChips } from '@/components/fields/ChoiceChips';
+import { DayField } from '@/components/fields/DayField';
+import { MoreFields } from '@/components/fields/MoreFields';
+import { TextField } from '@/components/fields/TextField';
+import { SideBySide } from '@/components/ui/SideBySide';
+import { factNames } from '@/data/flights/facts';
+import { likelyDirection } from '@/data/flights/legs';
+import { directions } from '@/data/flights/records';
+import { directionNames, legName } from '@/data/flights/words';
+import type { Day } from '@/data/time/day';
+import { formatDay } from '@/data/time/words';
+import { useTrip } from '@/hooks/useTrip';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { FormPage } from '../../shared/FormPage';
+import { LegGone } from '../LegGone';
+import { TravellersField } from '../parts/TravellersField';
+import { TypedFields } from './TypedFields';
+import { useLegForm } from './useLegForm';
+
+const directionChoices = directions.map((value) => ({ value, label: directionNames[value] }));
+
+export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement {
+  const { legId, rebooking } = screen.route.params;
+  const { trip, records } = useTrip();
+  const { form, opened, reported } = useLegForm(screen);
+  const { field, values } = form;
+  if (legId && !opened) return <LegGone />;
+
+  function chooseDate(date: Day): void {
+    if (!rebooking && values.direction === likelyDirection(values.date, trip))
+      field('direction').onChange(likelyDirection(date, trip));
+    field('date').onChange(date);
+  }
+
+  const direction = (
+    <ChoiceChips {...field('direction')} label="Journey" options={directionChoices} />
+  );
+  const typed = <TypedFields form={form} reported={reported} />;
+
+  if (opened) {
+    return (
+      <FormPage
+        eyebrow={formatDay(opened.date)}
+        title={`Edit ${legName(opened)}`}
+        detail="Times are local to each airport."
+        form={form}
+        submitLabel="Save flight"
+      >
+        {typed}
+        {direction}
+      </FormPage>
+    );
+  }
+
+  return (
+    <FormPage eyebrow={trip.name} title="New flight" form={form} submitLabel="Save flight">
+      <SideBySide>
+        <TextField
+          {...field('number')}
+          label="Flight number"
+          placeholder="BA 553"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoFocus
+        />
+        <DayField {...field('date')} label="Day it leaves" onChange={chooseDate} />
+      </SideBySide>
+      {!rebooking && direction}
+      {!rebooking && (
+        <TravellersField {...field('memberIds')} label="Who is on it" records={records} />
+      )}
+      <MoreFields
+        label="Airports, times and status"
+        detail="For a flight that cannot be looked up"
+        forceOpen={factNames.some((name) => field(name).error)}
+      >
+        {typed}
+      </MoreFields>
+    </FormPage>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { noFacts } from '@/data/flights/facts';
+import { blankLegForm, type LegForm, legFormOf, legFormSchema } from '@/data/flights/form';
+import { legFor, legWithId, stillComing } from '@/data/flights/legs';
+import { directions, type FlightFacts, type Leg } from '@/data/flights/records';
+import type { NewLeg } from '@/data/flights/schema';
+import { legName } from '@/data/flights/words';
+import type { OfflineCommandName, Order } from '@/data/frame/commands';
+import { editBetween } from '@/data/frame/edit';
+import { isRefusal } from '@/data/frame/refusal';
+import { type Fields, useFields } from '@/hooks/useFields';
+import { useToast } from '@/hooks/useToast';
+import { useTrip } from '@/hooks/useTrip';
+import type { ScreenProps } from '@/navigation/routes';
+import { queueCommand } from '@/store/outbox/queueCommand';
+
+import { useGoBack } from '../../shared/useGoBack';
+import { chosenPeople } from '../chosenPeople';
+
+type LegEditing = { form: Fields<LegForm>; opened: Leg | undefined; reported: FlightFacts };
+
+export function useLegForm({
+  navigation,
+  route: { params },
+}: ScreenProps<'LegEditor'>): LegEditing {
+  const { tripId, trip, records } = useTrip();
+  const [goBack, toast] = [useGoBack(), useToast()];
+  // An edit is measured from the leg as it was when opened, whatever arrives in the meantime.
+  const [opened] = useState(legWithId(records, params.legId));
+  const leaving = legWithId(records, params.rebooking);
+  const reported = opened?.report?.sector ?? noFacts;
+
+  function blank(): LegForm {
+    const direction =
+      leaving?.direction ?? directions.find((each) => each === params.direction) ?? 'in';
+    const date = leaving?.date ?? (direction === 'home' ? trip.endDate : trip.startDate);
+    return blankLegForm(date, direction, stillComing(chosenPeople(params) ?? [], records));
+  }
+
+  function orderFor(asked: NewLeg): Order<OfflineCommandName> {
+    if (!opened) return { name: 'leg.add', input: asked };
+    const before = { ...opened.typed, direction: opened.direction };
+    const edit = editBetween(before, { ...before, ...asked.typed, direction: asked.direction });
+    return { name: 'leg.edit', input: { legId: opened.id, ...edit } };
+  }
+
+  const form = useFields({
+    schema: legFormSchema(reported),
+    initial: opened ? legFormOf(opened) : blank(),
+    send: (asked) => queueCommand(tripId, orderFor(asked)),
+    onDone(_, asked) {
+      const saved = legFor(records.leg, asked, 0);
+      if (opened || isRefusal(saved)) return goBack();
+      if (leaving)
+        return navigation.popTo(
+          'Rebook',
+          { tripId, legId: leaving.id, toLegId: saved.id },
+          { merge: true },
+        );
+      navigation.replace('Leg', { tripId, legId: saved.id });
+      if (records.leg[saved.id]) toast({ message: `${legName(saved)} was already on the trip` });
+    },
+  });
+
+  return { form, opened, reported };
+}

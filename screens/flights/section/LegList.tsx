@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { groupBy, mapValues, sortBy, uniq } from 'es-toolkit';
+import Plane from 'lucide-react-native/icons/plane';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GroupLabel } from '@/components/ui/GroupLabel';
+import { LongList } from '@/components/ui/LongList';
+import { NothingYet } from '@/components/ui/NothingYet';
+import { consequenceName, consequencesOf } from '@/data/flights/consequences';
+import { endOf, isBroken } from '@/data/flights/facts';
+import { legsInOrder } from '@/data/flights/journeys';
+import type { Leg } from '@/data/flights/records';
+import { ridesOf, ridesWords } from '@/data/flights/transfers';
+import { provenanceWords, terminalWords } from '@/data/flights/words';
+import { dotted, listedBriefly } from '@/data/text/join';
+import { countOf } from '@/data/text/plural';
+import { formatDayFrom } from '@/data/time/words';
+import { dayAt } from '@/data/time/zoned';
+import { useNow } from '@/hooks/useNow';
+import { useTrip } from '@/hooks/useTrip';
+import { space } from '@/theme';
+
+import { LegCard } from '../parts/LegCard';
+import type { Freshness } from '../useFreshStatus';
+import { useLegActions } from '../useLegActions';
+
+export function LegList({
+  freshness: { checked, isChecking },
+}: {
+  freshness: Freshness;
+}): ReactElement {
+  const { navigate } = useNavigation();
+  const { tripId, trip, records, canEdit } = useTrip();
+  const [now, actionsFor] = [useNow(), useLegActions()];
+  const today = dayAt(now, trip.timeZone);
+
+  const isPast = (leg: Leg): boolean => leg.date < today && (endOf(leg, 'arrival').at ?? 0) < now;
+  const legs = sortBy(legsInOrder(records), [isPast, 'date']);
+  const provenanceOf = (leg: Leg): string => provenanceWords(leg, now, checked[leg.id]);
+  // What holds for a whole day is said once, above it.
+  const sharedByDay = mapValues(
+    groupBy(legs, ({ date }) => date),
+    (day) => {
+      const [first, another] = uniq(day.map(provenanceOf));
+      return another === undefined ? first : undefined;
+    },
+  );
+
+  function renderRow(leg: Leg, index: number): ReactElement {
+    const { terminal } = endOf(leg, leg.direction === 'in' ? 'arrival' : 'departure');
+    const missed =
+      isBroken(leg) || isPast(leg)
+        ? []
+        : uniq(consequencesOf(leg, records, now).map(consequenceName));
+    return (
+      <View style={styles.row}>
+        {legs[index - 1]?.date !== leg.date && (
+          <GroupLabel label={formatDayFrom(today, leg.date)} note={sharedByDay[leg.date]} />
+        )}
+        <LegCard
+          leg={leg}
+          isChecking={isChecking}
+          detail={dotted(
+            countOf(leg.travellerIds.length, 'traveller'),
+            ridesWords(ridesOf(leg, records), trip.timeZone),
+            !isBroken(leg) && terminalWords(terminal),
+          )}
+          provenance={sharedByDay[leg.date] ? undefined : provenanceOf(leg)}
+          alert={missed.length > 0 ? `Will miss: ${listedBriefly(missed)}` : undefined}
+          actions={isBroken(leg) ? actionsFor(leg) : undefined}
+          onPress={() => navigate('Leg', { tripId, legId: leg.id })}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <LongList
+      rows={legs}
+      keyOf={({ id }) => id}
+      renderRow={renderRow}
+      empty={
+        <NothingYet
+          icon={Plane}
+          title="No flights yet"
+          detail="Add one by its number and date, and choose who is on it."
+          action={
+            canEdit
+              ? { label: 'Add a flight', onPress: () => navigate('LegEditor', { tripId }) }
+              : undefined
+          }
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: space.md, paddingBottom: space.md } });
