@@ -12,15 +12,17 @@ import { MAX_ROOMS_AT_ONCE, roomFieldsSchema, TOO_MANY_AT_ONCE, usualCapacity } 
 export type RoomShape = Omit<RoomFields, 'number'>;
 
 const TYPE_WORD =
-  /(?:^|\s)(single|double|twin|triple|family|suite|familie)(s?(?: rooms?)?)(?=$|[\s:])/i;
+  /(?:^|\s)(single|double|twin|triple|famil(?:y|ie)|suite|room)(s?(?: rooms?)?)(?=$|[\s:])/i;
 
-/** 401-420 or B1-B12. Leading zeros are kept. */
+const ONE_NUMBER = /^[a-z]{0,4}\d{1,6}(\.\d{2,3})?[a-z]?$/i;
+
+/** 401-420, B1-B12 or 401 403. Leading zeros are kept. */
 function numbersIn(text: string): string[] | Refusal {
   const [, prefix = '', first, otherPrefix, last] =
     /^([a-z]*)(\d{1,6}) ?(?:-|–|—|to) ?([a-z]*)(\d{1,6})$/i.exec(text) ?? [];
   if (!first || !last || (otherPrefix && nameKey(otherPrefix) !== nameKey(prefix))) {
-    return /^[a-z]{0,4}\d[\d.]{0,7}[a-z]?$/i.test(text)
-      ? [text]
+    return text.split(' ').every((number) => ONE_NUMBER.test(number))
+      ? text.split(' ')
       : refuse(`“${opening(text)}” is not clear. Try 20 twins, or 401-420.`);
   }
   if (Number(last) < Number(first)) return refuse(`Put the lower number first in ${text}`);
@@ -31,14 +33,12 @@ function numbersIn(text: string): string[] | Refusal {
 }
 
 function roomsIn(part: string, usual: RoomShape): RoomFields[] | Refusal {
-  const [, word, plural] = TYPE_WORD.exec(part) ?? [];
+  const bare = part.replace(/^rooms? /i, '');
+  const [, word, plural] = TYPE_WORD.exec(bare) ?? [];
   const type =
     roomTypes.find((each) => word && each.startsWith(fold(word).slice(0, 4))) ?? usual.type;
   const shape = type === usual.type ? usual : { type, capacity: usualCapacity[type] };
-  const rest = part
-    .replace(TYPE_WORD, '')
-    .replace(/^rooms?\b|:/i, '')
-    .trim();
+  const rest = bare.replace(TYPE_WORD, '').replace(':', '').trim();
 
   // "120 twins" and "20 twin" are counts, but "412 twin" and "Suite 9" are one room each.
   const [, count, times] = /^([1-9]\d*|0) ?([x×])?$/i.exec(rest) ?? [];

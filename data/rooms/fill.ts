@@ -13,7 +13,7 @@ import {
 import { hasSharingWish, setsWhoStayTogether } from '../groups/together';
 import { namesOfPeople } from '../groups/words';
 import { listed } from '../text/join';
-import { roomLists } from './beds';
+import { roomLists, roomsOf } from './beds';
 import type { BedMove } from './moves';
 import { type Lodgings, needsOf } from './nights';
 import type { Room, RoomType } from './records';
@@ -41,24 +41,35 @@ const everyoneIn = ({ sleepers, newcomers }: Filling): string[] => [...sleepers,
 const spareIn = ({ room, sleepers, newcomers }: Filling): number =>
   room.capacity - sleepers.length - newcomers.length;
 
-const typesWishedBy = (records: Lodgings, memberIds: string[]): RoomType[] =>
-  compact(memberIds.map((id) => needsOf(records, id).wishedType));
+/** Those who have not said are taken to want what they share at another hotel. */
+function typesWishedBy(records: Lodgings, memberIds: string[]): RoomType[] {
+  const said = compact(memberIds.map((id) => needsOf(records, id).wishedType));
+  if (said.length > 0) return said;
+  const rooms = memberIds.flatMap((id) => roomsOf(records, id));
+  return rooms.filter((room, index) => rooms.indexOf(room) < index).map(({ type }) => type);
+}
+
+const isOneBedFor = (set: string[], room: Room): boolean => set.length > 1 && hasOneBed(room);
+
+const wouldRefuse = (records: Lodgings, set: string[], room: Room): boolean =>
+  isOneBedFor(set, room) &&
+  typesWishedBy(records, set).some((type) => type === 'twin' || type === 'triple');
 
 /** The type that they asked for, then a bed each, then the snuggest, with suites kept till last. */
 function bestEmptyRoom(records: Lodgings, fillings: Filling[], set: string[]): Filling | undefined {
   const wished = typesWishedBy(records, set);
-  const isOneBedForTwo = (room: Room): boolean => set.length > 1 && hasOneBed(room);
+
   const fitting = fillings.filter(
     (filling) =>
       spareIn(filling) === filling.room.capacity &&
       spareIn(filling) >= set.length &&
-      !(wished.includes('twin') && isOneBedForTwo(filling.room)),
+      !wouldRefuse(records, set, filling.room),
   );
   return minBy(fitting, ({ room }) =>
     [
       !wished.includes(room.type),
       room.type === 'suite',
-      isOneBedForTwo(room),
+      isOneBedFor(set, room),
       room.capacity,
       !hasOneBed(room),
     ].reduce<number>((rank, drawback) => rank * (MAX_BEDS + 1) + Number(drawback), 0),
@@ -92,7 +103,9 @@ export function proposeFill(
     const [housed, newcomers] = partition(set, (id) => homeOf.has(id));
     const home = homeOf.get(housed[0] ?? '');
     const isTheirs = home && xor(home.sleepers, housed).length === 0;
-    if (isTheirs && spareIn(home) >= newcomers.length) home.newcomers = newcomers;
+    const suits =
+      isTheirs && spareIn(home) >= newcomers.length && !wouldRefuse(records, set, home.room);
+    if (suits) home.newcomers = newcomers;
   }
 
   const isEasy = memoize((id: string): boolean => {

@@ -1,4 +1,4 @@
-import { difference, isNotNil, pickBy } from 'es-toolkit';
+import { difference, isNotNil, mapValues, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { offlineCommand } from '../frame/command';
@@ -6,9 +6,11 @@ import { decideEdit, editSchema } from '../frame/decideEdit';
 import { recordIdSchema } from '../frame/ids';
 import { applyChanges, mergeChanges, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
+import { moveSince, planSeenSchema } from '../itinerary/planMoves';
 import { findNamed } from '../text/sameName';
+import { tripOf } from '../trips/trip';
 import { roomLists } from './beds';
-import { bedsOnNightsOf, checkNights, nightsBetween } from './nights';
+import { bedsOnNightsOf, checkNights, nightsBetween, withDaysMoved } from './nights';
 import type { Hotel } from './records';
 import { hotelFieldsSchema, MAX_HOTELS } from './schema';
 import { describeHotelFields, hotelName } from './words';
@@ -26,9 +28,10 @@ function checkHotel(
 }
 
 const add = offlineCommand({
-  input: hotelFieldsSchema,
+  input: hotelFieldsSchema.extend({ seen: planSeenSchema }),
   who: 'admin',
-  decide(records, fields, { newId }) {
+  decide(records, { seen, ...typed }, { newId }) {
+    const fields = withDaysMoved(typed, moveSince(tripOf(records), seen).days);
     const hotel: Hotel = { ...fields, kind: 'hotel', id: newId(), edits: {} };
     return checkHotel(records, hotel) ?? { put: [hotel] };
   },
@@ -39,9 +42,11 @@ const add = offlineCommand({
 });
 
 const edit = offlineCommand({
-  input: editSchema(hotelFieldsSchema),
+  input: editSchema(hotelFieldsSchema).and(z.object({ seen: planSeenSchema })),
   who: 'admin',
-  decide(records, { id, ...asked }, context) {
+  decide(records, { id, seen, ...typed }, context) {
+    const { days } = moveSince(tripOf(records), seen);
+    const asked = mapValues(typed, (side) => withDaysMoved(side, days));
     const hotel = records.hotel[id];
     if (!hotel) return hotelGone;
     const { edited, notices } = decideEdit(records, hotel, asked, context, ['checkIn', 'checkOut']);

@@ -1,20 +1,25 @@
-import { isEqual, omit, without } from 'es-toolkit';
+import { isEqual, mapValues, omit, without } from 'es-toolkit';
+import { z } from 'zod';
 
 import { offlineCommand } from '../frame/command';
 import { decideEdit, editSchema } from '../frame/decideEdit';
 import { mergeChanges } from '../frame/records';
 import { refusalFor, refuse } from '../frame/refusal';
 import { checkIsComing, thoseComing } from '../groups/placing';
+import { moveSince, planSeenSchema } from '../itinerary/planMoves';
 import { isAdmin } from '../people/members';
-import { bedsOf, checkNights, needsOf, nightsBetween } from './nights';
+import { tripOf } from '../trips/trip';
+import { bedsOf, checkNights, needsOf, nightsBetween, withDaysMoved } from './nights';
 import { roomNeedsSchema } from './schema';
 import { describeRoom, describeRoomNeeds, needsName } from './words';
 
 /** A traveller says what they would like. Their nights change the booking, so admins set those. */
 export const setRoomNeeds = offlineCommand({
-  input: editSchema(roomNeedsSchema),
+  input: editSchema(roomNeedsSchema).and(z.object({ seen: planSeenSchema })),
   who: 'member',
-  decide(records, { id, ...asked }, context) {
+  decide(records, { id, seen, ...typed }, context) {
+    const { days } = moveSince(tripOf(records), seen);
+    const asked = mapValues(typed, (side) => withDaysMoved(side, days));
     const { actor } = context;
     const isOwnWish = id === actor.id && isEqual(omit(asked.to, ['shareWith', 'wishedType']), {});
     if (!isAdmin(actor.role) && !isOwnWish) return refuse('Only organisers can do that');

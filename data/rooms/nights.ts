@@ -1,4 +1,4 @@
-import { groupBy, invariant, sortBy } from 'es-toolkit';
+import { groupBy, invariant, mapValues, sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
@@ -94,23 +94,23 @@ export function nightsOf(records: Lodgings, memberId: string, hotelId: string): 
   };
 }
 
-/** The hotels and people with dates of their own, moved along with a trip that is postponed. */
-export function nightsMovedBy(records: Lodgings, days: number): (Hotel | RoomNeeds)[] {
-  const move = (day: Day | null): Day | null => day && addDays(day, days);
-  if (days === 0) return [];
-  return [
-    ...Object.values(records.hotel).map((hotel) => ({
-      ...hotel,
-      checkIn: move(hotel.checkIn),
-      checkOut: move(hotel.checkOut),
-    })),
-    ...Object.values(records.roomNeeds).map((needs) => ({
-      ...needs,
-      arrival: move(needs.arrival),
-      departure: move(needs.departure),
-    })),
-  ];
-}
+const DAY_FIELDS: unknown[] = ['checkIn', 'checkOut', 'arrival', 'departure'];
+
+export const withDaysMoved = <Fields extends object>(fields: Fields, days: number): Fields =>
+  mapValues(fields, (value, name) =>
+    value && DAY_FIELDS.includes(name) ? addDays(value as Day, days) : value,
+  ) as Fields;
+
+/** The dates of hotels and people, moved along with a trip that is postponed. */
+export const nightsMovedBy = (
+  { hotel, roomNeeds }: Lodgings,
+  days: number,
+): (Hotel | RoomNeeds)[] =>
+  days === 0
+    ? []
+    : [...Object.values(hotel), ...Object.values(roomNeeds)].map((record) =>
+        withDaysMoved(record, days),
+      );
 
 const MOST_EXTRA_NIGHTS = 30;
 

@@ -20,13 +20,16 @@ import type { Hotel } from './records';
 function lacksBed(records: Lodgings, memberId: string, hotelId: string): boolean {
   const { staysElsewhere, arrival, departure } = needsOf(records, memberId);
   if (staysElsewhere || bedsOnNightsOf(records, memberId, hotelId).length > 0) return false;
-  const { from, to } = nightsOf(records, memberId, hotelId);
+  const nights = nightsOf(records, memberId, hotelId);
+  const beds = bedsOf(records, memberId);
+  if (beds.some((bed) => shareANight(nightsOf(records, memberId, bed.hotelId), nights)))
+    return false;
   const isThereThen = shareANight(
     hotelNights(records, hotelId),
     nightsBetween(records, arrival, departure),
   );
   // An airport hotel on the eve of the trip is not for everyone.
-  return from < to && (isThereThen || bedsOf(records, memberId).length === 0);
+  return nights.from < nights.to && (isThereThen || beds.length === 0);
 }
 
 const waitingByHotel = byTables(lodgingTables, (records) =>

@@ -8,6 +8,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { editBetween } from '@/data/frame/edit';
+import { planSeenIn } from '@/data/itinerary/planMoves';
 import { hotelsInItinerary } from '@/data/rooms/choices';
 import type { HotelFields } from '@/data/rooms/records';
 import { hotelFieldsSchema } from '@/data/rooms/schema';
@@ -25,6 +26,8 @@ export function HotelEditorScreen({ route, navigation }: ScreenProps<'HotelEdito
   const { tripId, trip, records } = useTrip();
   const [hotel] = useState(hotelId ? records.hotel[hotelId] : undefined);
 
+  const [seen] = useState(planSeenIn(trip));
+
   const form = useFields({
     schema: hotelFieldsSchema,
     initial: {
@@ -38,9 +41,9 @@ export function HotelEditorScreen({ route, navigation }: ScreenProps<'HotelEdito
         hotel
           ? {
               name: 'hotel.edit',
-              input: { id: hotel.id, ...editBetween<HotelFields>(hotel, fields) },
+              input: { id: hotel.id, seen, ...editBetween<HotelFields>(hotel, fields) },
             }
-          : { name: 'hotel.add', input: fields },
+          : { name: 'hotel.add', input: { ...fields, seen } },
       ),
     onDone: (_result, { name }) => navigation.popTo('Rooms', { tripId, hotel: name }),
   });

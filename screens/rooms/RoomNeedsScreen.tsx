@@ -12,6 +12,7 @@ import { editBetween } from '@/data/frame/edit';
 import { memberKey } from '@/data/frame/keys';
 import { peopleComing } from '@/data/groups/groups';
 import { namesOfPeople } from '@/data/groups/words';
+import { planSeenIn } from '@/data/itinerary/planMoves';
 import { needsOf } from '@/data/rooms/nights';
 import { MAX_BEDS, roomNeedsSchema } from '@/data/rooms/schema';
 import { listed } from '@/data/text/join';
@@ -31,8 +32,9 @@ const wishes = [{ value: 'any', label: 'Any' } as const, ...roomTypeChoices];
 
 export function RoomNeedsScreen({ route }: ScreenProps<'RoomNeeds'>): ReactElement {
   const { memberId: id } = route.params;
-  const { tripId, records, me, amAdmin, isViewingAs } = useTrip();
+  const { tripId, trip, records, me, amAdmin, isViewingAs } = useTrip();
   const sheets = useSheets<'people'>();
+  const [seen] = useState(planSeenIn(trip));
   const [before] = useState(pick(needsOf(records, id), roomNeedsSchema.keyof().options));
 
   const form = useFields({
@@ -41,7 +43,7 @@ export function RoomNeedsScreen({ route }: ScreenProps<'RoomNeeds'>): ReactEleme
     send: (fields) =>
       queueCommand(tripId, {
         name: 'room.setNeeds',
-        input: { id, ...editBetween(before, fields) },
+        input: { id, seen, ...editBetween(before, fields) },
       }),
     onDone: useGoBack(),
   });
