@@ -1,4 +1,5 @@
 import { nextThursday } from 'date-fns/nextThursday';
+import { chunk } from 'es-toolkit';
 
 import type { Person } from '@/data/account/profile';
 import { addDays, dayFromLocalDate, dayToLocalDate } from '@/data/time/day';
@@ -9,6 +10,7 @@ import type { Services } from '@/functions/src/services';
 
 import { guests } from './people';
 import { announcing, ordersFor, type Planned } from './plan';
+import { stageHotel } from './rooms';
 import { bringIn, earlier, runAs, signUp, stageTrip } from './stage';
 
 const airport = { venueName: 'Nice Airport, Terminal 2', place: { lat: 43.6598, lng: 7.2051 } };
@@ -47,9 +49,20 @@ export async function stageGrandPrix(
   };
 
   const theOtherDay = earlier(services, 2 * DAY);
-  const { tripId } = await stageTrip(theOtherDay, owner, trip);
+  const staged = await stageTrip(theOtherDay, owner, trip);
+  const { tripId } = staged;
   const party = await Promise.all(guests(6, 200).map((newcomer) => signUp(theOtherDay, newcomer)));
-  await bringIn(theOtherDay, tripId, [friend, ...party]);
+  const friends = await bringIn(theOtherDay, tripId, [friend, ...party]);
+  const pairs = chunk(
+    [staged.owner, ...friends].map(({ memberId }) => memberId),
+    2,
+  );
+  await stageHotel(
+    theOtherDay,
+    staged,
+    hotel.venueName,
+    pairs.map((ids, index) => ['', index % 2 ? 'double' : 'twin', ...ids]),
+  );
   await runAs(theOtherDay, tripId, owner, [
     ...ordersFor(trip, plan),
     announcing(

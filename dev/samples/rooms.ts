@@ -1,6 +1,5 @@
 import { chunk } from 'es-toolkit';
 
-import type { Person } from '@/data/account/profile';
 import type { Order } from '@/data/frame/commands';
 import { idsFrom } from '@/data/frame/ids';
 import type { RoomNeedsFields, RoomType } from '@/data/rooms/records';
@@ -8,13 +7,13 @@ import { usualCapacity } from '@/data/rooms/schema';
 import { addDays, type Day } from '@/data/time/day';
 import type { Services } from '@/functions/src/services';
 
-import { runAs } from './stage';
+import { runAs, type StagedTrip } from './stage';
 
 export type StagedRoom = [number: string, type: RoomType, ...memberIds: string[]];
 
 export async function stageHotel(
   services: Services,
-  { tripId, owner }: { tripId: string; owner: Person },
+  { tripId, owner }: StagedTrip,
   name: string,
   rooms: StagedRoom[],
 ): Promise<void> {
@@ -51,7 +50,7 @@ export const needing = (id: string | undefined, to: Partial<RoomNeedsFields>): O
 /** Coaches, tables and a hotel for a large group, whose last few are still to be given rooms. */
 export async function lodgeGroup(
   services: Services,
-  staged: { tripId: string; owner: Person },
+  staged: StagedTrip,
   { name, startDate }: { name: string; startDate: Day },
   memberIds: string[],
 ): Promise<void> {

@@ -8,6 +8,7 @@ import type { Services } from '@/functions/src/services';
 
 import { guests } from './people';
 import { announcing, ordersFor, type Planned } from './plan';
+import { lodgeGroup } from './rooms';
 import { answerAs, bringIn, earlier, runAs, signUp, type StagedMember, stageTrip } from './stage';
 
 const airport = { venueName: 'Fiumicino, Terminal 3', place: { lat: 41.7953, lng: 12.2507 } };
@@ -57,7 +58,8 @@ export async function stageRugbyWeekend(
   };
 
   const lastWeek = earlier(services, 5 * DAY);
-  const { tripId } = await stageTrip(lastWeek, owner, trip);
+  const staged = await stageTrip(lastWeek, owner, trip);
+  const { tripId } = staged;
   const others = await Promise.all(guests(117).map((newcomer) => signUp(lastWeek, newcomer)));
   const group = await bringIn(lastWeek, tripId, [coadmin, guest, ...others]);
   await runAs(lastWeek, tripId, owner, [
@@ -67,6 +69,13 @@ export async function stageRugbyWeekend(
       'Welcome to Northgate’s weekend in Rome. The whole plan is in Itinerary, and it works without a signal.',
     ),
   ]);
+
+  await lodgeGroup(
+    lastWeek,
+    staged,
+    { name: hotel.venueName, startDate },
+    [staged.owner, ...group].map(({ memberId }) => memberId),
+  );
 
   const aWhileAgo = earlier(services, 2 * HOUR);
   const [briefing = ''] = await runAs(aWhileAgo, tripId, owner, [
