@@ -3,14 +3,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { mapSettings } from '@/api/settings';
+import { crashReportAddress, mapSettings } from '@/api/settings';
 import { PhoneColumn } from '@/components/ui/PhoneColumn';
 import { MapSettingsContext } from '@/components/venue-map/settings';
+import { startCrashReports } from '@/device/crashReports';
 import { Navigation } from '@/navigation/Navigation';
+import { ChosenLook } from '@/screens/account/ChosenLook';
 import { phonePorts } from '@/store/phonePorts';
 import { startPhone } from '@/store/startPhone';
 import { createPhone } from '@/store/store';
-import { Look } from '@/theme';
+
+startCrashReports(crashReportAddress);
 
 const phone = createPhone(phonePorts);
 
@@ -20,13 +23,13 @@ export function App(): ReactElement {
     <Provider store={phone.store}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <Look>
+          <ChosenLook>
             <PhoneColumn>
               <MapSettingsContext value={mapSettings}>
                 <Navigation />
               </MapSettingsContext>
             </PhoneColumn>
-          </Look>
+          </ChosenLook>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Provider>

@@ -25,6 +25,15 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Awayside shows your group where you are, on trips where you choose to share it, and only when you open the Map or answer a headcount.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: NAVY },
     ],

@@ -7,8 +7,10 @@ const ES_MODULES = [
   '@shopify/flash-list',
   'color',
   'immer',
+  'kdbush',
   'lucide-react-native',
   'react-redux',
+  'supercluster',
 ];
 
 const project = (displayName, folders, testMatch) => ({

@@ -51,6 +51,7 @@ export type TripsBackend = {
     listener: Listener<RecordDocument[]>,
   ): Stop;
   runCommands(call: CommandCall): Promise<Outcome[]>;
+  refreshAdvice(tripId: string): Promise<void>;
   joinTrip(call: JoinCall): Promise<Joined>;
   sendInvitations(call: InviteCall): Promise<{ visibleAt: number }>;
   watchInvitations(email: string, listener: Listener<StoredInvitation[]>): Stop;

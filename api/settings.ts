@@ -22,3 +22,5 @@ export const mapSettings = {
 };
 
 export const appUrl = process.env.EXPO_PUBLIC_APP_URL;
+
+export const crashReportAddress = process.env.EXPO_PUBLIC_SENTRY_DSN;

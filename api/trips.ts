@@ -69,6 +69,7 @@ export function tripsBackend(firebase: Firebase): TripsBackend {
         ({ docs }) => docs.map((invitation) => invitation.data() as StoredInvitation),
       ),
 
+    refreshAdvice: (tripId) => call(firebase, 'refreshAdvice', { tripId }),
     reconnect: () => reconnect(db),
   };
 }

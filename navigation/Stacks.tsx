@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
 import { useAppState } from '@/hooks/useStore';
+import { CrashGuard } from '@/screens/account/CrashGuard';
 import { TripGate } from '@/screens/shared/TripGate';
 import type { AppState } from '@/store/store';
 
@@ -17,15 +18,19 @@ const screensFor = (wanted: Gate): ReactElement[] =>
 
 type LayoutProps = { route: { params?: { tripId?: string } }; children: ReactElement };
 
-const forMembers = ({ route, children }: LayoutProps): ReactElement => (
-  <TripGate tripId={route.params?.tripId ?? ''}>{children}</TripGate>
+const guarded = ({ children }: LayoutProps): ReactElement => <CrashGuard>{children}</CrashGuard>;
+
+// A group's layout takes the place of the navigator's.
+const gated = ({ route, children }: LayoutProps, adminsOnly: boolean): ReactElement => (
+  <CrashGuard>
+    <TripGate tripId={route.params?.tripId ?? ''} adminsOnly={adminsOnly}>
+      {children}
+    </TripGate>
+  </CrashGuard>
 );
 
-const forAdmins = ({ route, children }: LayoutProps): ReactElement => (
-  <TripGate tripId={route.params?.tripId ?? ''} adminsOnly>
-    {children}
-  </TripGate>
-);
+const forMembers = (layout: LayoutProps): ReactElement => gated(layout, false);
+const forAdmins = (layout: LayoutProps): ReactElement => gated(layout, true);
 
 const stacks = {
   signedOut: screensFor('signedOut'),
@@ -47,5 +52,9 @@ function selectStack({ session: { account } }: AppState): keyof typeof stacks {
 const ownHeaders = { headerShown: false };
 
 export function Stacks(): ReactElement {
-  return <Navigator screenOptions={ownHeaders}>{stacks[useAppState(selectStack)]}</Navigator>;
+  return (
+    <Navigator screenLayout={guarded} screenOptions={ownHeaders}>
+      {stacks[useAppState(selectStack)]}
+    </Navigator>
+  );
 }

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import { type AccountRoutes, accountScreens } from './areas/account';
+import { type AdviceRoutes, adviceScreens } from './areas/advice';
 import { type DeskRoutes, deskScreens } from './areas/desk';
 import { type FlightsRoutes, flightsScreens } from './areas/flights';
 import { type ItineraryRoutes, itineraryScreens } from './areas/itinerary';
@@ -12,6 +13,7 @@ import type { ScreenTable } from './screenTable';
 
 export type Routes = TripsRoutes &
   AccountRoutes &
+  AdviceRoutes &
   ItineraryRoutes &
   PeopleRoutes &
   RoomsRoutes &
@@ -23,6 +25,7 @@ export type Routes = TripsRoutes &
 export const screens: ScreenTable<Routes> = {
   ...tripsScreens,
   ...accountScreens,
+  ...adviceScreens,
   ...itineraryScreens,
   ...peopleScreens,
   ...roomsScreens,

@@ -11,7 +11,7 @@ const lettering = { regular: 'label', large: 'title' } as const;
 
 type Props = { name: string; size?: keyof typeof lettering };
 
-function initialsOf(name: string): string {
+export function initialsOf(name: string): string {
   const [first = '', ...others] = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
   return (first + (others.at(-1) ?? '')).toUpperCase();
 }

@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import { accountCommands } from '../account/commands';
+import { adviceCommands } from '../advice/commands';
 import { legCommands } from '../flights/legCommands';
 import { transferCommands } from '../flights/transferCommands';
 import { groupCommands } from '../groups/commands';
@@ -21,6 +23,8 @@ export const commands = {
   'trip.edit': editTrip,
   ...ownerCommands,
   ...mapCommands,
+  ...adviceCommands,
+  ...accountCommands,
   ...peopleCommands,
   ...groupCommands,
   ...roomCommands,

@@ -1,3 +1,4 @@
+import { adviceKinds } from '../advice/kinds';
 import { flightKinds } from '../flights/kinds';
 import { groupKinds } from '../groups/kinds';
 import { itineraryKinds } from '../itinerary/kinds';
@@ -13,6 +14,7 @@ import type { Kind, RecordOf, TripRecord, TripRecords } from './records';
 
 const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
   ...tripKinds,
+  ...adviceKinds,
   ...peopleKinds,
   ...joiningKinds,
   ...groupKinds,

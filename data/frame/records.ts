@@ -1,3 +1,4 @@
+import { type Advice, noAdviceRecords } from '../advice/records';
 import { type FlightsRecord, noFlightsRecords } from '../flights/records';
 import { type GroupRecord, noGroupRecords } from '../groups/records';
 import { type ItineraryRecord, noItineraryRecords } from '../itinerary/records';
@@ -10,6 +11,7 @@ import type { Key } from './keys';
 
 export type TripRecord =
   | TripsRecord
+  | Advice
   | PeopleRecord
   | JoiningRecord
   | GroupRecord
@@ -39,6 +41,7 @@ export const mergeChanges = (...all: Changes[]): Required<Changes> => ({
 
 export const noRecords: TripRecords = {
   ...noTripsRecords,
+  ...noAdviceRecords,
   ...noPeopleRecords,
   ...noJoiningRecords,
   ...noGroupRecords,

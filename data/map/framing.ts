@@ -14,12 +14,12 @@ const SMALLEST_SPAN = 0.027;
 /** Flat maps end here. */
 const LAST_LATITUDE = 85;
 
-function frameAround(places: Place[]): Frame {
+export function frameAround(places: Place[], smallestSpan = SMALLEST_SPAN): Frame {
   const box = shortestBoxOf(places);
   const { lat, lng } = centreOf(box);
-  const height = Math.max((box.north - box.south) * ROOM, SMALLEST_SPAN);
+  const height = Math.max((box.north - box.south) * ROOM, smallestSpan);
   const middle = clamp(lat, -LAST_LATITUDE, LAST_LATITUDE);
-  const width = clamp((box.east - box.west) * ROOM, SMALLEST_SPAN / narrowingAt(middle), 359);
+  const width = clamp((box.east - box.west) * ROOM, smallestSpan / narrowingAt(middle), 359);
   return {
     west: lng - width / 2,
     south: Math.max(middle - height / 2, -LAST_LATITUDE),

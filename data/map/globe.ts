@@ -53,3 +53,13 @@ export function lineTo(from: Place, to: Place): { metres: number; bearing: numbe
     bearing: (Math.atan2(east, north) * 180) / Math.PI,
   };
 }
+
+const haversine = (degrees: number): number => Math.sin((degrees * Math.PI) / 360) ** 2;
+
+/** The shortest way over the globe, which holds for someone who is still at home. */
+export function metresBetween(from: Place, to: Place): number {
+  const share =
+    haversine(to.lat - from.lat) +
+    narrowingAt(from.lat) * narrowingAt(to.lat) * haversine(to.lng - from.lng);
+  return (Math.asin(Math.sqrt(Math.min(share, 1))) * 360 * METRES_PER_DEGREE) / Math.PI;
+}

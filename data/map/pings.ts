@@ -1,9 +1,13 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy, orderBy, upperFirst } from 'es-toolkit';
 
 import type { Table } from '../frame/records';
 import type { Member } from '../people/records';
+import { dotted } from '../text/join';
 import { DAY, type Instant } from '../time/instant';
+import { formatAge } from '../time/words';
+import { metresBetween } from './globe';
 import type { Place } from './place';
+import { distanceWords } from './scale';
 
 export type Fix = Place & { accuracyM: number };
 
@@ -26,4 +30,40 @@ export const freshPings = (
   keyBy(
     pings.filter(({ memberId, at }) => members[memberId]?.shareLocation && now - at < PING_LIFE),
     ({ memberId }) => memberId,
+  );
+
+export type Sighting = { member: Member; ping: Ping; isSelf: boolean };
+
+/** The user first, and then whoever was seen most lately. */
+export function sightingsFrom(
+  pings: Partial<Record<string, Ping>>,
+  members: Table<Member>,
+  ownId: string,
+): Sighting[] {
+  const sightings = Object.values(members).flatMap((member) => {
+    const ping = pings[member.id];
+    return ping ? { member, ping, isSelf: member.id === ownId } : [];
+  });
+  return orderBy(sightings, ['isSelf', ({ ping }) => ping.at], ['desc', 'desc']);
+}
+
+/** A fix that may be out by more than this is said to be rough. */
+const GOOD_FIX_METRES = 200;
+const NEARBY_METRES = 30;
+
+function describeGap(from: Place, to: Place): string {
+  const metres = metresBetween(from, to);
+  return metres < NEARBY_METRES ? 'near you' : `${distanceWords(metres)} from you`;
+}
+
+/** "12 min ago · 350 m from you". */
+export const describeSighting = (
+  { ping, isSelf }: Sighting,
+  own: Ping | undefined,
+  now: Instant,
+): string =>
+  dotted(
+    upperFirst(formatAge(ping.at, now)),
+    own && !isSelf && describeGap(own, ping),
+    ping.accuracyM > GOOD_FIX_METRES && `give or take ${distanceWords(ping.accuracyM)}`,
   );

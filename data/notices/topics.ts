@@ -1,3 +1,4 @@
+import { describeAdviceChange } from '../advice/words';
 import { describeFlightNews } from '../flights/words';
 import { describeOverruled } from './overruled';
 import { describeRoleNews } from './roleNews';
@@ -7,4 +8,5 @@ export const topics = {
   flight: describeFlightNews,
   overruled: describeOverruled,
   role: describeRoleNews,
+  advice: describeAdviceChange,
 };

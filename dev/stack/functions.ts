@@ -18,6 +18,7 @@ const withStandIns = (stack: Stack, entry: string): BuildOptions =>
     {
       index: entry,
       push: fromRoot('dev/stand-ins/push.ts'),
+      advice: fromRoot('dev/stand-ins/advice.ts'),
       flights: fromRoot('dev/stand-ins/flights.ts'),
     },
     stack.file('functions/lib'),
@@ -52,6 +53,7 @@ export async function packageFunctions(stack: Stack, entry: string): Promise<voi
       APP_URL: stack.url('app'),
       MAIL_MODULE: '',
       PUSH_MODULE: stack.file('functions/lib/push.js'),
+      ADVICE_MODULE: stack.file('functions/lib/advice.js'),
       FLIGHTS_MODULE: stack.file('functions/lib/flights.js'),
       DESK_URL: stack.url('desk'),
       DESK_CLOCK_FILE: clockFile(stack),

@@ -6,6 +6,7 @@ import { createSmtpSender } from '@/functions/src/providers/smtp';
 import type { Services } from '@/functions/src/services';
 
 import { sharedClock } from '../clock/sharedClock';
+import { deskAdviceSource } from '../stand-ins/advice';
 import { deskFlightSource } from '../stand-ins/flights';
 import { deskPushSender } from '../stand-ins/push';
 import { type Stack, stackFor } from './layout';
@@ -34,6 +35,7 @@ export function stackServices(stack: Stack = stackFor('test')): Services {
     signInSecret: () => SIGN_IN_SECRET,
     mail: async () => mail,
     push: async () => deskPushSender(stack.url('desk')),
+    advice: async () => deskAdviceSource(stack.url('desk')),
     flights: async () => deskFlightSource(stack.url('desk')),
   };
 }

@@ -6,6 +6,7 @@ import { deskClient } from '../desk/client';
 export const deskPushSender = (deskUrl: string): PushSender => ({
   register: async () => {},
   unregister: async () => {},
+  forget: async () => {},
   send: (userIds, title, body, urgent) =>
     deskClient(deskUrl).addPush({ userIds, title, body, urgent }),
 });

@@ -3,6 +3,7 @@ import type { ZodType } from 'zod';
 
 import { type SignedInUser, VERIFIED_EMAIL_CLAIM } from '@/data/account/signIn';
 
+import { isDeleted } from './account/deletionMark';
 import { refusal } from './refusal';
 import type { Services } from './services';
 
@@ -14,15 +15,17 @@ function validInput<Input>(schema: ZodType<Input>, data: unknown): Input {
   throw refusal('invalid-argument', result.error.issues[0]?.message ?? 'Check what you entered');
 }
 
-async function signedInUser({ db }: Services, { auth }: CallableRequest): Promise<SignedInUser> {
+export function tokenHolder({ auth }: CallableRequest): SignedInUser {
   const email: unknown = auth?.token[VERIFIED_EMAIL_CLAIM];
   if (!auth || typeof email !== 'string') throw refusal('unauthenticated', 'Sign in to carry on.');
-
-  // A token outlives its account by up to an hour.
-  const mark = await db.collection('deletedAccounts').doc(auth.uid).get();
-  if (mark.exists) throw refusal('unauthenticated', 'This account has been deleted.');
-
   return { uid: auth.uid, email };
+}
+
+async function signedInUser({ db }: Services, request: CallableRequest): Promise<SignedInUser> {
+  const user = tokenHolder(request);
+  if (await isDeleted(db, user.uid))
+    throw refusal('unauthenticated', 'This account has been deleted.');
+  return user;
 }
 
 export function publicCallable<Input, Output>(

@@ -5,13 +5,22 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { Clock } from '@/data/time/instant';
 
+import type { AdviceSource } from './providers/advice';
 import type { FlightSource } from './providers/flights';
 import { loadProvider } from './providers/loadProvider';
 import type { MailSender } from './providers/mail';
 import type { PushSender } from './providers/push';
 import { createSmtpSender } from './providers/smtp';
 import type { Services } from './services';
-import { flightsModule, mailFrom, mailModule, pushModule, signInSecret, smtpUrl } from './settings';
+import {
+  adviceModule,
+  flightsModule,
+  mailFrom,
+  mailModule,
+  pushModule,
+  signInSecret,
+  smtpUrl,
+} from './settings';
 
 const chosenMailSender = async (): Promise<MailSender> =>
   (await loadProvider<MailSender>(mailModule.value(), 'sender')) ??
@@ -33,6 +42,7 @@ export function createServices(now: Clock): Services {
     signInSecret: requiredSignInSecret,
     mail: once(chosenMailSender),
     push: once(() => loadProvider<PushSender>(pushModule.value(), 'sender')),
+    advice: once(() => loadProvider<AdviceSource>(adviceModule.value(), 'source')),
     flights: once(() => loadProvider<FlightSource>(flightsModule.value(), 'source')),
   };
 }

@@ -1,11 +1,16 @@
 import { setGlobalOptions } from 'firebase-functions/options';
+import { z } from 'zod';
 
 import { deviceSchema } from '@/data/account/device';
 import { codeAttemptSchema, codeRequestSchema } from '@/data/account/signIn';
+import { adviceCallSchema } from '@/data/advice/cache';
 import { type CheckTimes, refreshCallSchema } from '@/data/flights/watch';
 import type { Clock } from '@/data/time/instant';
 
-import { type Callable, publicCallable, signedInCallable } from './callable';
+import { deleteAccount } from './account/deleteAccount';
+import { exportAccount } from './account/exportAccount';
+import { refreshAdvice } from './advice/refresh';
+import { type Callable, publicCallable, signedInCallable, tokenHolder } from './callable';
 import { createServices } from './createServices';
 import { deliveryTrigger, type DeliveryTrigger } from './deliveries/trigger';
 import { registerDevice, unregisterDevice } from './devices/registration';
@@ -20,6 +25,9 @@ type Endpoints = TripEndpoints & {
   verifySignInCode: Callable<{ token: string }>;
   registerDevice: Callable<null>;
   unregisterDevice: Callable<null>;
+  exportAccount: Callable<string>;
+  deleteAccount: Callable<null>;
+  refreshAdvice: Callable<null>;
   refreshFlights: Callable<CheckTimes>;
   sendDelivery: DeliveryTrigger;
 };
@@ -40,6 +48,14 @@ export function createEndpoints(now: Clock): Endpoints {
     ),
     refreshFlights: signedInCallable(services, refreshCallSchema, (call, user) =>
       refreshOnOpening(services, call, user),
+    ),
+    refreshAdvice: signedInCallable(services, adviceCallSchema, ({ tripId }, user) =>
+      refreshAdvice(services, tripId, user),
+    ),
+    exportAccount: signedInCallable(services, z.null(), (_, user) => exportAccount(services, user)),
+    // Open to an account that is marked as deleted, so that a deletion can be run again.
+    deleteAccount: publicCallable(z.null(), (_, request) =>
+      deleteAccount(services, tokenHolder(request).uid),
     ),
     sendDelivery: deliveryTrigger(services),
     ...tripEndpoints(services),

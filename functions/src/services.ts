@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Clock } from '@/data/time/instant';
 
+import type { AdviceSource } from './providers/advice';
 import type { FlightSource } from './providers/flights';
 import type { MailSender } from './providers/mail';
 import type { PushSender } from './providers/push';
@@ -17,4 +18,5 @@ export type Services = {
   /** Gives nothing where settings name no push provider. */
   push: () => Promise<PushSender | undefined>;
   flights: () => Promise<FlightSource | undefined>;
+  advice: () => Promise<AdviceSource | undefined>;
 };

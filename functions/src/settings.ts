@@ -24,6 +24,11 @@ export const pushModule = defineString('PUSH_MODULE', {
   default: '',
 });
 
+export const adviceModule = defineString('ADVICE_MODULE', {
+  description: 'A module that exports an AdviceSource as `source`. Leave blank for no advice.',
+  default: '',
+});
+
 export const flightsModule = defineString('FLIGHTS_MODULE', {
   description: 'A module that exports a FlightSource as `source`. Leave blank for no live status.',
   default: '',

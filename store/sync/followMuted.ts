@@ -1,9 +1,12 @@
+import { xor } from 'es-toolkit';
+
 import type { NotificationKind } from '@/data/account/topics';
 
 import { accountLearned } from '../sessionSlice';
-import type { AppState, Phone } from '../store';
+import type { AppState, Phone, Thunk } from '../store';
 import { until } from '../until';
 import { keepTrying, listenUntil } from './keepTrying';
+import { nudged } from './syncSlice';
 
 /** The kinds of notification that the user has turned off. Missing until the server has said. */
 export const selectMuted = ({ session: { account } }: AppState): NotificationKind[] | undefined =>
@@ -30,3 +33,11 @@ export function followMuted({ store, backend }: Phone, uid: string, signal: Abor
     }
   });
 }
+
+export const toggleNotifications =
+  (kind: NotificationKind): Thunk =>
+  (dispatch, getState) => {
+    dispatch(accountLearned({ mutedToSend: xor(selectMuted(getState()) ?? [], [kind]) }));
+    // Reminders are set again on a nudge.
+    dispatch(nudged());
+  };

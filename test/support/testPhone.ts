@@ -21,7 +21,7 @@ export function testPhone(server, user) {
     const running = createPhone({
       backend: phone.backend,
       storage: phone.disk.open(),
-      push: { address: async () => undefined, silence: async () => undefined },
+      push: phone.push,
       setReminders: async (reminders) => void (phone.reminders = reminders),
       now: () => Date.now() + phone.clockError,
       randomUuid: randomUUID,
@@ -40,6 +40,7 @@ export function testPhone(server, user) {
     /** How many milliseconds its clock is ahead of the server's. */
     clockError: 0,
     reminders: [],
+    push: { address: async () => undefined, silence: async () => undefined },
 
     get state() {
       return phone.store.getState();

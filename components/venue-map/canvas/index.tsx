@@ -1,21 +1,25 @@
-import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
 
 import { isSameVenue, venueKey, venueLabel } from '@/data/map/venues';
 import { brand, usePalette } from '@/theme';
 
-import { mended, toLatLng, toPlace, toRegion, zoomed } from './regions';
+import { BadgeFace } from '../BadgeFace';
+import { mended, toLatLng, toPlace, toRegion, zoomed, zoomOf } from './regions';
 import type { MapCanvasProps } from './types';
 
 const MOVE_TIME = 250;
+const MIDDLE = { x: 0.5, y: 0.5 };
 
 /** The phone's own map: Apple's on iOS, and Google's on Android. */
 export function MapCanvas({
   frame,
   pins,
   chosen,
+  badges,
   still,
+  onZoom,
   onPressPin,
   onPressMap,
   children,
@@ -24,6 +28,10 @@ export function MapCanvas({
   const map = useRef<MapView>(null);
   const [region, setRegion] = useState(() => toRegion(frame));
   const scheme = usePalette().isDark ? 'dark' : 'light';
+
+  const zoom = zoomOf(region, useWindowDimensions().width);
+
+  useEffect(() => onZoom?.(zoom), [zoom, onZoom]);
 
   useImperativeHandle(ref, () => {
     const moveTo = (next: Region): void => map.current?.animateToRegion(next, MOVE_TIME);
@@ -76,6 +84,17 @@ export function MapCanvas({
               />
             );
           })}
+          {badges?.map(({ key, place, kind, text, label, onPress }) => (
+            <Marker
+              key={key}
+              coordinate={toLatLng(place)}
+              anchor={MIDDLE}
+              accessibilityLabel={label}
+              onPress={onPress}
+            >
+              <BadgeFace kind={kind} text={text} />
+            </Marker>
+          ))}
         </MapView>
       </View>
       {children}

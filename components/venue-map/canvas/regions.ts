@@ -4,6 +4,8 @@ import type { LatLng, Region } from 'react-native-maps';
 import { centreOf, type Frame, lngNear } from '@/data/map/globe';
 import type { Place } from '@/data/map/place';
 
+import { WORLD_POINTS } from '../clusters';
+
 /** About 50 m, in degrees. */
 const SMALLEST_SPAN = 0.0005;
 
@@ -38,3 +40,6 @@ export function zoomed(region: Region, steps: number): Region {
     longitudeDelta: clamp(longitudeDelta / 2 ** steps, SMALLEST_SPAN, 179),
   };
 }
+
+export const zoomOf = ({ longitudeDelta }: Region, width: number): number =>
+  Math.floor(Math.log2((360 * width) / (WORLD_POINTS * longitudeDelta)));

@@ -12,11 +12,24 @@ export type Camera = {
   zoomBy: (steps: number) => void;
 };
 
+/** A person, or a count of people or venues that are too close to tell apart. */
+export type Badge = {
+  key: string;
+  place: Place;
+  kind: 'person' | 'self' | 'people' | 'venues';
+  text: string;
+  label: string;
+  onPress: () => void;
+};
+
 export type MapCanvasProps = {
   /** Where it opens. From then on only the person and the camera move it. */
   frame: Frame;
   pins: PinnedVenue[];
   chosen?: Venue;
+  badges?: Badge[];
+  /** Gets the whole zoom level, as the map opens and whenever that changes. */
+  onZoom?: (zoom: number) => void;
   /** A picture that takes no gestures, so that a page can scroll over it. */
   still?: boolean;
   onPressPin?: (venue: Venue) => void;

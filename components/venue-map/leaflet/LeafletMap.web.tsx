@@ -35,6 +35,7 @@ const HOLDER: CSSProperties = {
 export function LeafletMap({
   frame,
   onPressMap,
+  onZoom,
   children,
   ref,
   ...marks
@@ -52,6 +53,10 @@ export function LeafletMap({
     map?.on('click', press);
     return () => void map?.off('click', press);
   }, [map, onPressMap]);
+
+  useEffect(() => {
+    if (viewport) onZoom?.(Math.floor(viewport.zoom));
+  }, [viewport, onZoom]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.sea]}>

@@ -5,13 +5,15 @@ import { venueKey, venueLabel } from '@/data/map/venues';
 import type { MapCanvasProps } from '../canvas/types';
 import { MapSettingsContext } from '../settings';
 import { Anchor } from './Anchor.web';
+import { BadgeMark } from './BadgeMark';
 import { CityMark } from './CityMark';
 import { layOut } from './layout.web';
 import { PinMark } from './PinMark';
 import { Signpost } from './Signpost';
+import { riseOf } from './shapes';
 import type { Viewport } from './viewport.web';
 
-type Props = Pick<MapCanvasProps, 'pins' | 'chosen' | 'still' | 'onPressPin'> & {
+type Props = Pick<MapCanvasProps, 'pins' | 'chosen' | 'badges' | 'still' | 'onPressPin'> & {
   viewport: Viewport;
   /** A map that picks has sights at its centre, which labels keep clear of. */
   hasSights: boolean;
@@ -22,12 +24,13 @@ export function Marks({
   viewport,
   pins,
   chosen,
+  badges = [],
   still = false,
   hasSights,
   onPressPin,
 }: Props): ReactElement {
   const hasStreets = Boolean(useContext(MapSettingsContext).tilesUrl);
-  const layout = layOut(viewport, pins, chosen, { still, hasSights });
+  const layout = layOut(viewport, pins, chosen, { still, hasSights, badges });
   return (
     <>
       {layout.pins.map(({ venue, isChosen, label }) => (
@@ -37,10 +40,23 @@ export function Marks({
           place={venue.place}
           layer={isChosen ? 'chosen' : 'venue'}
           label={venueLabel(venue)}
-          // Taps go through the chosen pin to the map, so that it can be moved by a little.
-          onPress={onPressPin && !isChosen ? () => onPressPin(venue) : undefined}
+          // While picking, taps go through the chosen pin, so that it can be moved by a little.
+          onPress={onPressPin && !(isChosen && hasSights) ? () => onPressPin(venue) : undefined}
         >
           <PinMark name={venueLabel(venue)} isChosen={isChosen} label={label} />
+        </Anchor>
+      ))}
+      {badges.map((badge) => (
+        <Anchor
+          key={badge.key}
+          viewport={viewport}
+          place={badge.place}
+          layer={badge.kind === 'venues' ? 'venue' : 'person'}
+          label={badge.label}
+          rise={riseOf(badge)}
+          onPress={badge.onPress}
+        >
+          <BadgeMark kind={badge.kind} text={badge.text} />
         </Anchor>
       ))}
       {!hasStreets &&

@@ -15,7 +15,9 @@ import type { Venue } from '@/data/map/place';
 import { isSameVenue, type PinnedVenue, venueLabel } from '@/data/map/venues';
 import { typeScale, type TypeVariant } from '@/theme';
 
-import { CITY, PIN } from './shapes';
+import { BADGE_HEIGHT } from '../BadgeFace';
+import type { Badge } from '../canvas/types';
+import { CITY, PIN, riseOf } from './shapes';
 import type { Viewport } from './viewport.web';
 
 /** Each label's box is measured from the middle of its dot. */
@@ -56,6 +58,12 @@ const sightsIn = ({ width, height }: Size): Box => ({
   height: SIGHTS,
 });
 
+function boxOfBadge(viewport: Viewport, badge: Badge): Box {
+  const { x, y } = viewport.pointOf(badge.place);
+  const width = widthOf(badge.text, 'label') + BADGE_HEIGHT;
+  return { x: x - width / 2, y: y - riseOf(badge) - BADGE_HEIGHT / 2, width, height: BADGE_HEIGHT };
+}
+
 const from = (dot: Dot, box: Box): Box => ({ ...box, x: box.x - dot.x, y: box.y - dot.y });
 
 const spaced = ({ x, y, width, height }: Box): Box => ({
@@ -86,7 +94,7 @@ export function layOut(
   viewport: Viewport,
   venues: PinnedVenue[],
   chosen: Venue | undefined,
-  { still, hasSights }: { still: boolean; hasSights: boolean },
+  { still, hasSights, badges }: { still: boolean; hasSights: boolean; badges: Badge[] },
 ): Layout {
   const dots = sortBy(venues, [(venue) => !isSameVenue(venue, chosen)]).map((venue) => {
     const isChosen = isSameVenue(venue, chosen);
@@ -102,7 +110,10 @@ export function layOut(
       },
     };
   });
-  const covered = coveredIn(viewport, still);
+  const covered = [
+    ...coveredIn(viewport, still),
+    ...badges.map((badge) => boxOfBadge(viewport, badge)),
+  ];
   const sights = hasSights ? [sightsIn(viewport)] : [];
   const labels = placeLabels(dots, viewport, [...covered, SIGNPOST, ...sights]);
   return {

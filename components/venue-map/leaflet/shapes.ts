@@ -2,6 +2,8 @@ import type { ViewStyle } from 'react-native';
 
 import type { Box } from '@/data/map/labels';
 
+import type { Badge } from '../canvas/types';
+
 export const PIN = {
   radius: 9,
   chosenRadius: 11,
@@ -28,3 +30,8 @@ export const discStyle = (radius: number): ViewStyle => ({
   ...boxStyle({ x: -radius, y: -radius, width: radius * 2, height: radius * 2 }),
   borderRadius: radius,
 });
+
+/** From a person's place up to the middle of their badge. */
+export const STALK = 34;
+
+export const riseOf = ({ kind }: Badge): number => (kind === 'venues' ? 0 : STALK);

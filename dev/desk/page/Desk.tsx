@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { AdvicePanel } from './AdvicePanel';
 import { ClockPanel } from './ClockPanel';
 import { CopyButton } from './CopyButton';
 import { FlightsPanel } from './FlightsPanel';
@@ -68,6 +69,7 @@ export function Desk(): ReactElement {
           </Tray>
         </div>
         <FlightsPanel />
+        <AdvicePanel />
       </main>
     </>
   );

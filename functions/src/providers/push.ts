@@ -4,5 +4,7 @@ export interface PushSender {
   /** A device belongs to the user who registered it last. */
   register(device: Device, userId: string): Promise<void>;
   unregister(device: Device, userId: string): Promise<void>;
+  /** Unregisters all of a deleted user's devices. */
+  forget(userId: string): Promise<void>;
   send(userIds: string[], title: string, body: string, urgent: boolean): Promise<void>;
 }

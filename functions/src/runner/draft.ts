@@ -1,3 +1,4 @@
+import { nextAdviceCheck } from '@/data/advice/cache';
 import { nextCheckAt } from '@/data/flights/watch';
 import type { Decision } from '@/data/frame/command';
 import type { Copy } from '@/data/frame/copy';
@@ -70,5 +71,6 @@ export function changeFrom(stored: Copy, draft: Draft, at: Instant): Change | un
     deliveries,
     dueAt: nextDueAt(records),
     flightsDueAt: nextCheckAt(records, at),
+    adviceDueAt: nextAdviceCheck(records),
   };
 }

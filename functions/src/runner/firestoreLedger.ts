@@ -15,21 +15,22 @@ import { outsideOf } from './outside';
 
 export const TRIPS = 'trips';
 
-type Head = Pick<Change, 'seq' | 'dueAt' | 'flightsDueAt'> & { createdAt: Instant };
+type Head = Pick<Change, 'seq' | 'dueAt' | 'flightsDueAt' | 'adviceDueAt'> & { createdAt: Instant };
 
 // The SDK's own checks throw errors that have no status.
 const isFaultOfTheData = (error: unknown): boolean =>
   [undefined, GrpcStatus.INVALID_ARGUMENT].includes((error as { code?: GrpcStatus }).code);
 
 function addChange(db: Firestore, batch: WriteBatch, tripId: string, change: Change): void {
-  const { seq, at, dueAt, flightsDueAt } = change;
+  const { seq, at, dueAt, flightsDueAt, adviceDueAt } = change;
+  const head = { seq, dueAt, flightsDueAt, adviceDueAt };
   const trip = db.collection(TRIPS).doc(tripId);
   const records = db.collection(paths.records(tripId));
 
   // Only one call can create this entry, which orders commits without a transaction.
   batch.create(trip.collection('log').doc(String(seq)), { seq, at, operations: change.log });
-  if (seq === 1) batch.create(trip, { seq, createdAt: at, dueAt, flightsDueAt } satisfies Head);
-  else batch.update(trip, { seq, dueAt, flightsDueAt } satisfies Partial<Head>);
+  if (seq === 1) batch.create(trip, { ...head, createdAt: at } satisfies Head);
+  else batch.update(trip, head);
 
   for (const document of change.documents) batch.set(records.doc(documentName(document)), document);
   for (const name of change.deleted) batch.delete(records.doc(name));

@@ -25,6 +25,7 @@ export type Change = {
   deliveries: Delivery[];
   dueAt: Instant | null;
   flightsDueAt: Instant | null;
+  adviceDueAt: Instant | null;
 };
 
 /** Where the runner keeps trips. */

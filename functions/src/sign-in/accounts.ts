@@ -1,3 +1,4 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 import { emailSchema, type SignedInUser, VERIFIED_EMAIL_CLAIM } from '@/data/account/signIn';
@@ -24,6 +25,14 @@ export async function accountFor(
   const created = await unlessBeaten(ref.create(fresh));
   const { uid } = created ? fresh : ((await ref.get()).data() as Account);
   return { uid, email };
+}
+
+export async function accountWithId(
+  db: Services['db'],
+  uid: string,
+): Promise<QueryDocumentSnapshot | undefined> {
+  const { docs } = await db.collection('accounts').where('uid', '==', uid).get();
+  return docs[0];
 }
 
 /** A token for `signInWithCustomToken`. Its claim stays in every ID token of that sign-in. */

@@ -1,5 +1,7 @@
-import type { CodeAttempt } from '@/data/account/signIn';
+import type { CodeAttempt, SignedInUser } from '@/data/account/signIn';
 
+import { eraseAccount } from '../account/deleteAccount';
+import { isDeleted } from '../account/deletionMark';
 import { restoreAllowance, takeTurn } from '../limits/takeTurn';
 import { refusal } from '../refusal';
 import type { Services } from '../services';
@@ -20,6 +22,14 @@ async function takeAttempts(services: Services, email: string): Promise<LiveCode
   return open;
 }
 
+/** An address whose deletion was cut off starts afresh, as it would have afterwards. */
+async function liveAccountFor(services: Services, email: string): Promise<SignedInUser> {
+  const user = await accountFor(services, email);
+  if (!(await isDeleted(services.db, user.uid))) return user;
+  await eraseAccount(services, user.uid);
+  return accountFor(services, email);
+}
+
 export async function verifyCode(
   services: Services,
   attempt: CodeAttempt,
@@ -37,7 +47,7 @@ export async function verifyCode(
 
   if (!(await spendCode(db, email, code))) throw refusal('failed-precondition', EXPIRED);
   const [user] = await Promise.all([
-    accountFor(services, email),
+    liveAccountFor(services, email),
     restoreAllowance(db, codesSentTo(email)),
   ]);
   return { token: await tokenFor(services, user) };

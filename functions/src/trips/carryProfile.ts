@@ -2,15 +2,16 @@ import { paths } from '@/data/frame/paths';
 
 import { runnerFor } from '../runner/runnerFor';
 import type { Services } from '../services';
+import { accountWithId } from '../sign-in/accounts';
 
 /** The command reads the profile afresh, so triggers that repeat or overtake do no harm. */
 export async function carryProfile(services: Services, uid: string): Promise<void> {
   const { db } = services;
-  const [trips, accounts] = await Promise.all([
+  const [trips, account] = await Promise.all([
     db.collection(paths.accessList(uid)).select().get(),
-    db.collection('accounts').where('uid', '==', uid).get(),
+    accountWithId(db, uid),
   ]);
-  const email = accounts.docs[0]?.get('email') as string | undefined;
+  const email = account?.get('email') as string | undefined;
   if (email === undefined) return;
 
   const order = { name: 'member.carryProfile', input: {} } as const;

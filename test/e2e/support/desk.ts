@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { deskClient } from '@/dev/desk/client';
 import { stackFor } from '@/dev/stack/layout';
+import type { DeskAdvice } from '@/dev/stand-ins/sampleAdvice';
 
 const desk = deskClient(stackFor('test').url('desk'));
 
@@ -20,3 +21,7 @@ export async function codeSentTo(email: string, ask: () => Promise<unknown>) {
     .toBeGreaterThan(earlier.length);
   return (await codes())[0]!;
 }
+
+/** Null puts the usual answer back. Give each journey a country of its own. */
+export const setAdvice = (countryCode: string, answer: DeskAdvice | null) =>
+  desk.source('advice').change({ answers: { [countryCode]: answer } });

@@ -19,8 +19,10 @@ export const textBox = (page: Page, name: string) =>
 
 export const sheet = (page: Page) => page.getByRole('dialog');
 
-export const openSection = (page: Page, name: 'Itinerary' | 'People' | 'Flights' | 'Updates') =>
-  page.getByRole('tab', { name }).click();
+export const openSection = (
+  page: Page,
+  name: 'Itinerary' | 'People' | 'Flights' | 'Updates' | 'Map',
+) => page.getByRole('tab', { name }).click();
 
 /** Taps a sheet's button, and waits for the sheet to go. */
 export async function finishSheet(page: Page, name: string | RegExp) {

@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 
-export { codeSentTo, mailTo, pushesTo } from './desk';
+export { codeSentTo, mailTo, pushesTo, setAdvice } from './desk';
 export { test } from './fixtures';
 export type { Phone, PhoneOptions } from './phone';
 export { takePicture } from './picture';

@@ -28,6 +28,7 @@ export function setUpServer() {
       db: getFirestore(app),
       auth: getAuth(app),
       now: () => server.time,
+      advice: async () => undefined,
       signInSecret: () => 'a secret for tests',
       mail: async () => ({ send: async (mail) => void server.mails.push(mail) }),
       push: async () => ({

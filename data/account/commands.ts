@@ -1,0 +1,68 @@
+import { compact, partition } from 'es-toolkit';
+import { z } from 'zod';
+
+import { serverCommand } from '../frame/command';
+import { removing } from '../frame/handOver';
+import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
+import { requestsBy } from '../joining/entering';
+import { isAdmin } from '../people/members';
+import { fold } from '../text/search';
+import type { Instant } from '../time/instant';
+import { tripOf } from '../trips/trip';
+
+const identitySchema = z.object({
+  uid: z.string(),
+  email: z.string(),
+  name: z.string(),
+  phoneE164: z.string(),
+});
+
+/** Whom an account belonged to. A part that is not known is blank. */
+export type Identity = z.infer<typeof identitySchema>;
+
+/** Someone can be handed a trip in the moment that they delete their account. */
+function succession(records: TripRecords, now: Instant): Changes {
+  const joined = Object.values(records.member).filter(({ rsvp }) => rsvp === 'joined');
+  const heir = joined.find(({ role }) => isAdmin(role)) ?? joined[0];
+  return heir
+    ? { put: [{ ...heir, role: 'owner' }] }
+    : { put: [{ ...tripOf(records), status: 'archived', deletedAt: now }] };
+}
+
+const erase = serverCommand({
+  input: identitySchema,
+  who: 'server',
+  worksWhenArchived: true,
+  decide(records, { uid, email, name, phoneE164 }, { actor, now }) {
+    const atAddress = Object.values(records.contact).filter(
+      (contact) => email !== '' && contact.email === email,
+    );
+    // A family can share an address. The others then keep their places, and lose only the address.
+    const [theirs, family] = partition(
+      atAddress,
+      ({ id }) =>
+        id === actor?.id ||
+        atAddress.length === 1 ||
+        (!actor && fold(records.member[id]?.name ?? '') === fold(name)),
+    );
+    const removal = removing(
+      records,
+      compact([actor, ...theirs]).map(({ id }) => id),
+    );
+
+    return mergeChanges(
+      removal,
+      actor?.role === 'owner' ? succession(applyChanges(records, removal), now) : {},
+      {
+        put: family.map((contact) => ({
+          ...contact,
+          email: '',
+          phoneE164: contact.phoneE164 === phoneE164 ? '' : contact.phoneE164,
+        })),
+        remove: requestsBy(records, [uid]),
+      },
+    );
+  },
+});
+
+export const accountCommands = { 'account.erase': erase };

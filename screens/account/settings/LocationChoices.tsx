@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { CheckRow } from '@/components/ui/CheckRow';
+import { WHEN_PINGS_GO, WHO_SEES_PINGS } from '@/data/map/pings';
+import { dotted } from '@/data/text/join';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useNow } from '@/hooks/useNow';
+import { useOpenTrip } from '@/hooks/useOpenTrip';
+import type { PermissionStanding } from '@/hooks/usePermission';
+import { queueCommand } from '@/store/outbox/queueCommand';
+
+import { useTripList } from '../../trips/trip-list/useTripList';
+import { ChoiceGroup } from './ChoiceGroup';
+import { PermissionRow } from './PermissionRow';
+
+type ChoiceProps = { tripId: string; dates: string; onTurnOn: () => void };
+
+function TripChoice({ tripId, dates, onTurnOn }: ChoiceProps): ReactElement | null {
+  const open = useOpenTrip(tripId);
+  const sharing = useAttempt(
+    (isOn: boolean) => queueCommand(tripId, { name: 'location.share', input: { isOn } }),
+    {
+      onDone: (_, isOn) => isOn && onTurnOn(),
+    },
+  );
+  if (!open) return null;
+
+  return (
+    <CheckRow
+      title={open.trip.name}
+      alert={sharing.problem?.message}
+      detail={dotted(open.me.shareLocation ? 'Sharing' : 'Not sharing', dates)}
+      checked={open.me.shareLocation}
+      onChange={sharing.run}
+    />
+  );
+}
+
+export function LocationChoices({ permission }: { permission: PermissionStanding }): ReactElement {
+  const { now: current, coming } = useTripList(useNow());
+
+  return (
+    <ChoiceGroup label="Location sharing" footnote={`${WHO_SEES_PINGS} ${WHEN_PINGS_GO}`}>
+      <PermissionRow title="Location access" {...permission} />
+      {[...current, ...coming].map(({ tripId, dates }) => (
+        <TripChoice key={tripId} tripId={tripId} dates={dates} onTurnOn={permission.ask} />
+      ))}
+    </ChoiceGroup>
+  );
+}

@@ -1,0 +1,222 @@
+import { omit, range, uniq } from 'es-toolkit';
+
+import { memberKey } from '@/data/frame/keys';
+import { paths } from '@/data/frame/paths';
+import { MINUTE } from '@/data/time/instant';
+import { pingAs } from '@/dev/samples/pings';
+import { announcing } from '@/dev/samples/plan';
+import { addPeople, answerAs, bringIn, inviteCodeOf, signUp } from '@/dev/samples/stage';
+import { deleteAccount } from '@/functions/src/account/deleteAccount';
+import { deletionMark } from '@/functions/src/account/deletionMark';
+import { exportAccount } from '@/functions/src/account/exportAccount';
+import { storeCode } from '@/functions/src/sign-in/codes';
+import { verifyCode } from '@/functions/src/sign-in/verifyCode';
+import { tick } from '@/functions/src/tick';
+import { sendInvitations } from '@/functions/src/trips/invitations';
+import { newId, RACE } from '@/test/support/samples';
+
+import { callAs, refused } from './support/call';
+import { documentsHolding } from './support/search';
+import { setUpServer } from './support/server';
+import { documentsIn, newInstance, storedTrip } from './support/trip';
+
+jest.mock('firebase-functions/logger');
+
+const server = setUpServer();
+
+const ZOFIA = {
+  email: 'zofia.q@example.com',
+  displayName: 'Zofia Quennell',
+  phoneE164: '+442079460777',
+  dietary: 'No lupin',
+  emergencyName: 'Bartek Quennell',
+  emergencyPhoneE164: '+442079460778',
+};
+const PLACE = { lat: 43.731234, lng: 7.421234 };
+const TRACES = [...Object.values(ZOFIA), 'Zofia', String(PLACE.lat)];
+
+let services, trip, zofia, tom, forgotten;
+const tracesLeft = () => documentsHolding(services.db, ...TRACES);
+
+async function done(onTrip, ...order) {
+  const outcome = await onTrip.send(...order);
+  expect(outcome).toMatchObject({ status: 'done' });
+  return outcome.id;
+}
+
+/** Zofia helps to run Niamh's trip, and has a part in everything on it. */
+beforeEach(async () => {
+  ({ services } = server);
+  forgotten = [];
+  const push = await services.push();
+  services.push = async () => ({ ...push, forget: async (uid) => void forgotten.push(uid) });
+
+  trip = await storedTrip(server);
+  [tom] = await trip.bringIn('Tom');
+  [zofia] = await bringIn(services, trip.tripId, [await signUp(services, ZOFIA)]);
+  const { memberId } = zofia;
+  const memberIds = [memberId, tom.memberId];
+
+  await services.auth.createUser({ uid: zofia.uid });
+  await services.db.doc(paths.notifications(zofia.uid)).set({ muted: ['headcounts'] });
+  await done(trip, 'member.setRole', { memberId, role: 'coadmin' });
+  await done(trip, 'member.edit', { memberId, from: { notes: '' }, to: { notes: 'Key client' } });
+  await done(trip, 'item.add', { ...RACE, audience: [memberKey(memberId)] }, { as: zofia });
+  await done(trip, 'group.add', { name: 'Coach A', capacity: 49, standsAlone: false, memberIds });
+  await done(trip, 'leg.add', {
+    number: 'BA1',
+    date: '2027-06-03',
+    direction: 'in',
+    memberIds,
+    typed: {},
+  });
+  const hotelId = await done(trip, 'hotel.add', { name: 'Rocher', checkIn: null, checkOut: null });
+  const roomId = await done(trip, 'room.add', {
+    hotelId,
+    rooms: [{ number: '214', type: 'twin', capacity: 2 }],
+  });
+  await done(trip, 'room.assign', { moves: [{ memberId, from: null, to: roomId }] });
+  await done(trip, 'announcement.post', announcing('Coach at 9', true).input, { as: zofia });
+  await done(trip, 'announcement.post', announcing('Coach at 10', true).input);
+  const headcountId = await done(trip, 'headcount.open', { label: 'Coach', audience: ['all'] });
+  await answerAs(services, { tripId: trip.tripId, headcountId }, [zofia], 'here');
+  await pingAs(services, trip.tripId, zofia, PLACE);
+  const { refusal } = await trip.send('member.setRsvp', { memberId, rsvp: 'declined' });
+  expect(refusal).toContain(ZOFIA.displayName);
+});
+
+async function invite(onTrip, people, as = onTrip.owner) {
+  const memberIds = await addPeople(services, onTrip, people);
+  await sendInvitations(services, { operationId: newId(), tripId: onTrip.tripId, memberIds }, as);
+  return memberIds;
+}
+
+test('a push is held back only from whoever turned its topic off', async () => {
+  await tick(services);
+  const pushedTo = (title) =>
+    server.pushes.filter((push) => push.title.startsWith(title)).flatMap(({ userIds }) => userIds);
+  expect(pushedTo('Headcount')).toEqual([tom.uid]);
+  expect(pushedTo('Urgent')).toContain(zofia.uid);
+});
+
+test('a download has what is held about them, and nothing of anyone else’s or kept by admins', async () => {
+  await done(trip, 'member.setRole', { memberId: zofia.memberId, role: 'traveller' });
+  const file = await exportAccount(services, zofia);
+
+  expect(JSON.parse(file)).toMatchObject({
+    email: ZOFIA.email,
+    profile: omit(ZOFIA, ['email']),
+    notificationsTurnedOff: ['headcounts'],
+    trips: [
+      {
+        name: 'Monaco weekend',
+        headcountAnswers: [{ headcount: 'Coach', answer: 'here' }],
+        lastSharedLocation: { ...PLACE, at: '2027-03-05T09:00:00.000Z' },
+      },
+    ],
+  });
+  expect(['BA1', '"214"', 'Coach A', 'Coach at 9'].filter((text) => !file.includes(text))).toEqual(
+    [],
+  );
+  expect([tom.email, 'Tom', 'Key client'].filter((text) => file.includes(text))).toEqual([]);
+});
+
+test('an owner must first let go of their trips', async () => {
+  await expect(deleteAccount(services, trip.owner.uid)).rejects.toMatchObject(
+    refused('failed-precondition', 'Transfer or delete'),
+  );
+  await done(trip, 'trip.handOver', { memberId: tom.memberId });
+  await deleteAccount(services, trip.owner.uid);
+  expect(await documentsHolding(services.db, 'Niamh')).toEqual([]);
+});
+
+test('after a deletion, no document in the whole database holds their details', async () => {
+  const [left, archived, invited, uninvited, asked] = await Promise.all(
+    range(5).map(() => storedTrip(server)),
+  );
+  for (const { tripId } of [left, archived]) await bringIn(services, tripId, [zofia]);
+  await done(left, 'announcement.post', announcing('Moved', true).input);
+  await done(left, 'member.leave', {}, { as: zofia });
+  await done(archived, 'trip.archive', {});
+  const row = { name: ZOFIA.displayName, email: ZOFIA.email, phoneE164: ZOFIA.phoneE164 };
+  await invite(invited, [row, { ...row, name: 'Little Jan' }]);
+  await done(uninvited, 'member.remove', { memberIds: await invite(uninvited, [row]) });
+  await done(asked, 'door.set', { admits: 'approved' });
+  await bringIn(services, asked.tripId, [zofia]);
+  await tick(services);
+  await invite(trip, [{ name: 'Ola', email: 'ola@example.com' }], zofia);
+  await done(trip, 'announcement.post', announcing('Still to go', true).input);
+
+  const places = uniq((await tracesLeft()).map((path) => path.split('/').at(-2)));
+  expect(places.sort()).toEqual([
+    'accounts',
+    'deliveries',
+    'invitations',
+    'operations',
+    'pings',
+    'records',
+    'users',
+  ]);
+
+  await deleteAccount(services, zofia.uid);
+  expect(await tracesLeft()).toEqual([]);
+  expect(forgotten).toEqual([zofia.uid]);
+  await expect(services.auth.getUser(zofia.uid)).rejects.toThrow();
+  expect((await invited.all('member')).map(({ name }) => name).sort()).toEqual([
+    'Little Jan',
+    'Niamh',
+  ]);
+
+  server.mails.length = 0;
+  await tick(services);
+  expect(server.mails.map(({ to }) => to).sort()).toEqual(
+    expect.arrayContaining(['ola@example.com', tom.email]),
+  );
+  expect(JSON.stringify(server.mails)).not.toMatch(/zofia/i);
+
+  const rejoining = callAs(zofia, newInstance(server).joinTrip, {
+    operationId: newId(),
+    code: await inviteCodeOf(services, trip.tripId),
+  });
+  await expect(rejoining).rejects.toMatchObject(refused('unauthenticated', 'deleted'));
+});
+
+describe.each([
+  ['before it leaves a trip', () => jest.spyOn(services.db, 'collectionGroup')],
+  ['after it has', () => jest.spyOn(services.auth, 'deleteUsers')],
+])('a deletion cut off %s', (_, step) => {
+  beforeEach(async () => {
+    step().mockImplementationOnce(() => {
+      throw new Error('The instance was shut down');
+    });
+    await expect(deleteAccount(services, zofia.uid)).rejects.toThrow('shut down');
+  });
+
+  test.each([
+    ['when run again', () => deleteAccount(services, zofia.uid)],
+    ['by itself', () => server.pass(2 * MINUTE) && tick(services)],
+  ])('finishes %s', async (_, resume) => {
+    await resume();
+    expect(await tracesLeft()).toEqual([]);
+  });
+});
+
+test('a trip handed to someone as they are being deleted keeps an owner', async () => {
+  await deletionMark(services.db, zofia.uid).set({});
+  await done(trip, 'trip.handOver', { memberId: zofia.memberId });
+  await deleteAccount(services, zofia.uid);
+  expect((await trip.all('member')).filter(({ role }) => role === 'owner')).toMatchObject([
+    { name: 'Niamh' },
+  ]);
+});
+
+test('signing in during a deletion starts afresh, and the old token cannot delete the new account', async () => {
+  await deletionMark(services.db, zofia.uid).set({});
+  await storeCode(services, ZOFIA.email, '123456');
+  await verifyCode(services, { email: ZOFIA.email, code: '123456' });
+  const [again] = await bringIn(services, trip.tripId, [await signUp(services, ZOFIA)]);
+  expect(again.uid).not.toBe(zofia.uid);
+
+  await deleteAccount(services, zofia.uid);
+  expect(await documentsIn(server, paths.accessList(again.uid))).toHaveLength(1);
+});
