@@ -7,7 +7,7 @@ import { TripListScreen } from '@/screens/trips/trip-list';
 
 import type { InTrip, ScreenTable } from '../screenTable';
 
-type TripSection = 'itinerary' | 'people' | 'flights' | 'updates';
+type TripSection = 'itinerary' | 'people' | 'flights' | 'updates' | 'map';
 
 export type TripsRoutes = {
   Trips: undefined;

@@ -1,3 +1,5 @@
+import { pingAs } from '@/dev/samples/pings';
+
 import {
   addItem,
   button,
@@ -20,6 +22,8 @@ import {
   tap,
   test,
   textBox,
+  choose,
+  setAdvice,
 } from './support';
 
 test('1. a new user who completes the profile sees "No trips yet"', async ({ openPhone }) => {
@@ -123,6 +127,25 @@ test('7. two of three travellers tap "I\'m here"', async ({ openTrip, services }
   await expect(button(page, 'Call Ola Berg')).toBeVisible();
 });
 
+test('8. with location denied, the Map has venues, no self pin and the Settings hint', async ({
+  openTrip,
+  services,
+}) => {
+  const stadium = { venueName: 'Stadio Olimpico', place: { lat: 41.9341, lng: 12.4547 } };
+  const { tripId, travellers } = await setScene(services, {
+    travellers: ['Mira Holt'],
+    plan: [[2, '15:10', null, 'event', 'Italy v Scotland', stadium]],
+  });
+  await pingAs(services, tripId, travellers[0]!, stadium.place);
+  const { page } = await openTrip(travellers[0]!, { permissions: [] });
+  await openSection(page, 'Map');
+
+  await expect(button(page, 'Stadio Olimpico')).toBeVisible();
+  await expect(button(page, 'You')).toBeHidden();
+  await tap(page, /allow location in Settings/);
+  await expect(shown(page, 'Blocked')).toBeVisible();
+});
+
 test('9. notes edited offline outlast a restart, and reach the others', async ({
   openTrip,
   services,
@@ -154,4 +177,16 @@ test('9. notes edited offline outlast a restart, and reach the others', async ({
   await expect(shown(guest.page, 'Gate D')).toBeVisible();
   await expect(shown(page, /Offline|waiting/)).toBeHidden();
   await expect(shown(page, 'Gate D')).toBeVisible();
+});
+
+test('11. with the source unreachable and no cache, advice is unavailable', async ({
+  openTrip,
+  services,
+}) => {
+  await setAdvice('VA', 'down');
+  const { travellers } = await setScene(services, { travellers: ['Mira Holt'], countryCode: 'VA' });
+  const { page } = await openTrip(travellers[0]!);
+  await choose(page, 'Trip menu', 'Travel advice');
+
+  await expect(shown(page, 'Advice unavailable')).toBeVisible();
 });

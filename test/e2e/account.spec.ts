@@ -1,10 +1,18 @@
+import { readFileSync } from 'node:fs';
+
+import { announcing } from '@/dev/samples/plan';
+import { runAs, stageTrip } from '@/dev/samples/stage';
+import { mutedBy } from '@/functions/src/account/muted';
+
 import {
   button,
   codeSentTo,
   expect,
   finishSheet,
+  mailTo,
   newAddress,
   openSection,
+  pushesTo,
   savedOn,
   setScene,
   shown,
@@ -13,6 +21,8 @@ import {
   test,
   textBox,
 } from './support';
+import { sheet } from './support/gestures';
+import { dayFromNow } from './support/scene';
 
 test('sign-in keeps the address through no signal and a wrong code', async ({ openPhone }) => {
   const email = newAddress('Nadia');
@@ -59,24 +69,95 @@ test('a profile change reaches the trip', async ({ openTrip, openPhone, services
 
   const { page } = await openPhone();
   await signIn(page, travellers[0]!.email);
-  await tap(page, 'Your account');
-  await finishSheet(page, 'Edit profile');
+  await tap(page, 'Settings');
+  await tap(page, 'Edit profile');
   await textBox(page, 'Dietary notes').fill('Coeliac');
   await tap(page, 'Save profile');
 
   await expect(button(admin.page, /Mira Holt.*Coeliac/)).toBeVisible();
 });
 
-test('signing out leaves nothing on the phone', async ({ openTrip, services }) => {
-  const { owner } = await setScene(services);
-  const { page } = await openTrip(owner);
-  await expect.poll(() => savedOn(page)).toContain('Rome Rugby Weekend');
-
+test('settings hold, and signing out warns of what is unsent and leaves nothing', async ({
+  openTrip,
+  services,
+}) => {
+  const { tripId, owner, travellers } = await setScene(services, { travellers: ['Mira Holt'] });
+  const mira = travellers[0]!;
+  const { page, cutOff } = await openTrip(mira);
   await tap(page, 'Back');
-  await tap(page, 'Your account');
-  await tap(page, /^Sign out .*@/);
-  await tap(page, 'Sign out');
+  await tap(page, 'Settings');
 
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('checkbox', { name: 'Announcements' }).click();
+  await expect.poll(() => mutedBy(services.db, mira.uid)).toEqual(['announcements']);
+  await runAs(services, tripId, owner, [announcing('Coach moved', true)]);
+  await expect.poll(async () => JSON.stringify(await mailTo(mira.email))).toContain('Coach moved');
+  await runAs(services, tripId, owner, [
+    { name: 'headcount.open', input: { label: 'Lobby', audience: ['all'] } },
+  ]);
+  await expect
+    .poll(() => pushesTo(mira.email))
+    .toMatchObject([{ body: expect.stringContaining('Lobby') }]);
+
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS(
+    'color',
+    'rgb(255, 255, 255)',
+  );
+  await expect(page.getByRole('checkbox', { name: 'Announcements' })).not.toBeChecked();
+
+  cutOff();
+  await page.getByRole('checkbox', { name: 'Rome Rugby Weekend' }).click();
+  await tap(page, 'Sign out');
+  await expect(sheet(page)).toContainText('You will lose 1 change');
+  await tap(sheet(page), 'Sign out');
   await expect(button(page, 'Send me a code')).toBeVisible();
   await expect.poll(() => savedOn(page)).toBe('{}');
+});
+
+test('an owner takes their data, lets go of each trip and deletes the account', async ({
+  openTrip,
+  services,
+}) => {
+  const { trip, owner, travellers } = await setScene(services, { travellers: ['Mira Holt'] });
+  await stageTrip(services, owner, {
+    ...trip,
+    name: 'Old golf week',
+    startDate: dayFromNow(-30),
+    endDate: dayFromNow(-25),
+  });
+  const { page } = await openTrip(owner);
+  await tap(page, 'Back');
+  await tap(page, 'Settings');
+
+  await tap(page, /^Your data/);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tap(page, 'Download my data'),
+  ]);
+  const held = JSON.parse(readFileSync(await download.path(), 'utf8'));
+  expect(held).toMatchObject({
+    email: owner.email,
+    profile: { displayName: 'Amara Bello' },
+    trips: [{}, {}],
+  });
+  await tap(page, 'Back');
+
+  await tap(page, 'Delete account');
+  await expect(button(page, 'Delete my account')).toBeDisabled();
+  await tap(page, 'Transfer Rome Rugby Weekend');
+  await sheet(page).getByRole('radio', { name: 'Mira Holt' }).click();
+  await finishSheet(page, 'Transfer ownership');
+  await tap(page, 'Delete Old golf week');
+  await finishSheet(page, 'Delete for everyone');
+  await tap(page, 'Delete my account');
+  await tap(page, 'Delete for good');
+  await expect(button(page, 'Send me a code')).toBeVisible();
+  await expect.poll(() => savedOn(page)).toBe('{}');
+
+  await signIn(page, travellers[0]!.email);
+  await tap(page, /Rome Rugby Weekend.*Owner/);
+  await openSection(page, 'People');
+  await expect(button(page, /Mira Holt/)).toBeVisible();
+  await expect(shown(page, 'Amara Bello')).toBeHidden();
 });

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { addEventListener } from '@react-native-community/netinfo';
 
 import { paths } from '@/data/frame/paths';
 import { DAY, HOUR, MINUTE } from '@/data/time/instant';
@@ -19,13 +18,13 @@ import {
   finishSheet,
   openSection,
   setAdvice,
+  savedOn,
   setScene,
   sheet,
   shown,
   tap,
   test,
 } from './support';
-import { savedOn } from './support/gestures';
 
 const STADIUM = { lat: 41.9341, lng: 12.4547 };
 const HOTEL = { lat: 41.9152, lng: 12.4742 };
@@ -101,13 +100,13 @@ test('"I\'m here" sends a ping, and does not wait for the fix', async ({ openTri
   await page.evaluate(() => {
     const locate = navigator.geolocation.getCurrentPosition.bind(navigator.geolocation);
     navigator.geolocation.getCurrentPosition = (...request) =>
-      addEventListener('fix', () => locate(...request));
+      window.addEventListener('fix', () => locate(...request));
   });
   await tap(page, "I'm here");
   await expect(shown(page, /You said/)).toBeVisible();
   expect(await pingOf(services, tripId, mira.uid)).toBeUndefined();
 
-  await page.evaluate(() => dispatchEvent(new Event('fix')));
+  await page.evaluate(() => window.dispatchEvent(new Event('fix')));
   await expect.poll(() => pingOf(services, tripId, mira.uid)).toMatchObject(HOTEL);
 });
 

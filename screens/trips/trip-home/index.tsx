@@ -22,6 +22,7 @@ import { viewedAs } from '@/store/viewAsSlice';
 import { SyncLine } from '../../desk/SyncLine';
 import { FlightsSection } from '../../flights/section';
 import { ItinerarySection } from '../../itinerary/day-list';
+import { MapSection } from '../../map';
 import { PeopleSection } from '../../people/PeopleSection';
 import { UpdatesSection } from '../../updates/UpdatesSection';
 import { AdminBar } from './AdminBar';
@@ -34,6 +35,7 @@ const sections = [
   { value: 'people', label: 'People', band: 'compact', Body: PeopleSection },
   { value: 'flights', label: 'Flights', band: 'compact', Body: FlightsSection },
   { value: 'updates', label: 'Updates', band: 'compact', Body: UpdatesSection },
+  { value: 'map', label: 'Map', band: 'compact', Body: MapSection },
 ] as const;
 
 const HEIGHT_FOR_TALL_BAND = 640;

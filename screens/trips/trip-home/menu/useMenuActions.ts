@@ -7,9 +7,11 @@ import Crown from 'lucide-react-native/icons/crown';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { MenuAction } from '@/components/sheets/MenuSheet';
+import { countryName } from '@/data/trips/countries';
 import { useTrip } from '@/hooks/useTrip';
 
 import { useCalendarShare } from '../../../itinerary/useCalendarShare';
@@ -36,6 +38,12 @@ export function useMenuActions({ open }: TripSheets): MenuAction[] {
         detail: 'See what one traveller sees',
         onPress: () => open('viewAs'),
       },
+    {
+      icon: ShieldAlert,
+      label: 'Travel advice',
+      detail: countryName(trip.countryCode),
+      onPress: () => navigation.navigate('TravelAdvice', { tripId }),
+    },
     { icon: CalendarPlus, label: 'Add to calendar', onPress: shareCalendar },
     amOwner &&
       members.length > 1 && {
