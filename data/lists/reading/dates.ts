@@ -1,0 +1,92 @@
+import { memoize, once, range, uniq, uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { fold } from '../../text/search';
+import { addDays, type Day, daySchema } from '../../time/day';
+import { formatDay } from '../../time/words';
+
+export type TripDates = { startDate: Day; endDate: Day };
+
+/** How far from the trip a date may be at all, and how near settles its day and month. */
+const MARGIN_DAYS = 30;
+const NEAR_DAYS = 3;
+
+const TIME = /t?\d\d?[:h]\d\d(:\d\d(\.\d+)?)? ?([ap]m)?(z|[+-]\d\d:?\d\d)?/g;
+const EXCEL_DAY_ZERO = '1899-12-30';
+
+const monthNames = once(() => {
+  const formats = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pt'].map(
+    (language) => new Intl.DateTimeFormat(language, { month: 'long' }),
+  );
+  return range(12).map((month) => formats.map((it) => fold(it.format(new Date(2000, month, 15)))));
+});
+
+/** From 1, or 0 for any other word. The German and Dutch for March are shortened oddly. */
+const monthOf = (word: string): number =>
+  /^mr[zt]$/.test(word)
+    ? 3
+    : monthNames().findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
+
+/** The order is that of the numbers as written, such as "dmy". */
+type Reading = { day: Day; order: string };
+
+const anyDay = daySchema('');
+
+function readingsOf(written: string, years: string[]): Reading[] {
+  const text = fold(written).replace(TIME, ' ').trim();
+  if (/^\d{5}([.,]\d+)?$/.test(text)) {
+    return [{ day: addDays(EXCEL_DAY_ZERO, parseInt(text, 10)), order: '' }];
+  }
+  // The last such word, since a French or Spanish Tuesday is "mar".
+  const month = text
+    .match(/[a-z]{3,}/g)
+    ?.map(monthOf)
+    .findLast(Boolean);
+  const numbers = text.replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1 $2 $3').match(/\d+/g) ?? [];
+  const orders = month ? [['d'], ['dy', 'yd']] : [[], ['dm', 'md'], ['dmy', 'mdy', 'ymd']];
+  return (orders.slice(0, numbers.length).at(-1) ?? []).flatMap((order) => {
+    const part = (letter: string): string =>
+      String(numbers[order.indexOf(letter)] ?? month).padStart(2, '0');
+    return (order.includes('y') ? [part('y').padStart(4, '20')] : years).flatMap((year) => {
+      const { data: day } = anyDay.safeParse(`${year}-${part('m')}-${part('d')}`);
+      return day ? { day, order } : [];
+    });
+  });
+}
+
+/** The trip settles day and month. Where it fits both ways, the list's other dates do. */
+export function writtenDaySchema(
+  allDates: string[],
+  { startDate, endDate }: TripDates,
+): z.ZodType<Day | '', string> {
+  const around = (days: number): [Day, Day] => [addDays(startDate, -days), addDays(endDate, days)];
+  const years = uniq(around(MARGIN_DAYS).map((day) => day.slice(0, 4)));
+  const spans = [NEAR_DAYS, MARGIN_DAYS].map(around);
+  const fitting = memoize((text: string): Reading[] => {
+    const readings = readingsOf(text, years);
+    const fits = spans.map(([first, last]) =>
+      readings.filter(({ day }) => day >= first && day <= last),
+    );
+    return fits.find((found) => found.length > 0) ?? [];
+  });
+  const settled = allDates.map((text) => fitting(text)).filter((found) => found.length === 1);
+  const ordersUsed = new Set(settled.flat().map(({ order }) => order));
+
+  function reasonAgainst(text: string): string {
+    const days = uniq(fitting(text).map(({ day }) => formatDay(day)));
+    if (days.length > 1) return `It could be ${days.join(' or ')}. Write the month as a word.`;
+    return readingsOf(text, years).length > 0
+      ? `It is more than ${MARGIN_DAYS} days from the trip.`
+      : 'It is not a date.';
+  }
+
+  return z.string().transform((text, context) => {
+    if (!text) return '';
+    const readings = uniqBy(fitting(text), ({ day }) => day);
+    const [only, rival] =
+      readings.length > 1 ? readings.filter(({ order }) => ordersUsed.has(order)) : readings;
+    if (only && !rival) return only.day;
+    context.addIssue(reasonAgainst(text));
+    return z.NEVER;
+  });
+}

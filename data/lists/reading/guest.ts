@@ -1,0 +1,119 @@
+import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { normaliseFlightNumber } from '../../flights/number';
+import { detailsSchema, type PersonDetails } from '../../people/details';
+import { optionalText } from '../../text/schemas';
+import { fold } from '../../text/search';
+import type { Day } from '../../time/day';
+import type { Written } from './written';
+
+/** A person as a list gives them. A blank says nothing, and nor does the reply "invited". */
+export type ListedGuest = Omit<PersonDetails, 'notes'> & {
+  company: string;
+  jobTitle: string;
+  rsvp: 'invited' | 'declined';
+  groups: string[];
+  package: string;
+  host: string;
+  hotel: string;
+  room: string;
+  checkIn: Day | '';
+  checkOut: Day | '';
+  flights: { number: string; date: Day }[];
+};
+
+const SHORTENED = /^\+?\d([.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i;
+/** What 4.474E+11 becomes when its cell is shown as a number again. */
+const ROUNDED = /^[1-9]\d{5,}0{5}$/;
+const MADE_A_DATE =
+  /^(\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d{4}|\d\d?-[a-z]{3}|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)-\d\d)$/i;
+const DECLINED =
+  /^(n|no|non|nein|nee|false|0|cxl|no show|no,.*)$|declin|cancel|refund|regret|withdr|apolog|unable|(not|can.?t|no longer) (attend|com|go|travel|make)|abgesagt|storn|annul/;
+
+const undamaged = z
+  .string()
+  .refine((text) => !/^#([A-Z/0]+[!?]|#{2,})$/.test(text), 'The cell holds a spreadsheet error.')
+  .refine((text) => !/[\ufffd\p{Cc}]/u.test(text), 'A letter was lost when the file was saved.');
+
+/** A form's own rule, with a reason that suits a cell. */
+const because = (rule: z.ZodType<string, string>, reason: string): z.ZodType<string, string> =>
+  undamaged.transform((text) => rule.safeParse(text).data).pipe(z.string(reason));
+
+const flightNumbers = undamaged
+  .transform((text) => text.replace(/\(\D*\)|\b\d\d?:\d\d\b/g, '').split(/[/,;+&]| then /))
+  .transform((parts) => parts.filter((part) => part.trim()).map(normaliseFlightNumber))
+  .pipe(z.array(z.string('It is not a flight number, such as BA 553.')));
+
+export function guestSchema(
+  homeCountry: string,
+  day: z.ZodType<Day | '', string>,
+): z.ZodType<ListedGuest, Written> {
+  const details = detailsSchema(homeCountry).shape;
+  const label = undamaged.pipe(optionalText(120));
+  const phone = z
+    .string()
+    .refine(
+      (text) => !SHORTENED.test(text) && !ROUNDED.test(text),
+      'A spreadsheet has rounded it, and its last digits are lost.',
+    )
+    .pipe(
+      because(
+        details.phoneE164,
+        'It is not a valid number. One from abroad needs + and its country code.',
+      ),
+    );
+
+  return z
+    .object({
+      name: undamaged
+        .min(1, 'This row has no name.')
+        .refine((text) => !/^\S+@\S+\.\w+$|^[\d +]+$/.test(text), 'It is not a name.')
+        .pipe(details.name),
+      email: because(details.email, 'It is not one address, such as mira@example.com.'),
+      phone,
+      company: label,
+      jobTitle: label,
+      dietary: undamaged.pipe(details.dietary),
+      emergencyName: undamaged.pipe(details.emergencyName),
+      emergencyPhone: phone,
+      rsvp: undamaged.transform((text) => (DECLINED.test(fold(text)) ? 'declined' : 'invited')),
+      groups: undamaged
+        .pipe(optionalText(500))
+        .transform((text) => uniqBy(compact(text.split(/\s*[;,]\s*/)), fold))
+        .pipe(z.array(label)),
+      package: label,
+      host: label,
+      hotel: label,
+      room: label.refine(
+        (text) => !SHORTENED.test(text) && !MADE_A_DATE.test(text),
+        'A spreadsheet has taken it for a date or a number.',
+      ),
+      checkIn: day,
+      checkOut: day,
+      flightIn: flightNumbers,
+      dateIn: day,
+      flightOut: flightNumbers,
+      dateOut: day,
+    })
+    .transform((row, context) => {
+      const { phone, emergencyPhone, flightIn, dateIn, flightOut, dateOut, ...guest } = row;
+      const dated = (numbers: string[], field: 'dateIn' | 'dateOut'): ListedGuest['flights'] => {
+        const date = row[field];
+        if (date) return numbers.map((number) => ({ number, date }));
+        if (numbers.length > 0) {
+          context.addIssue({ code: 'custom', path: [field], message: 'The flight has no date.' });
+        }
+        return [];
+      };
+      return {
+        ...guest,
+        phoneE164: phone,
+        emergencyPhoneE164: emergencyPhone,
+        // On a hotel's list, arrival and departure are those of the stay.
+        checkIn: guest.checkIn || (flightIn.length > 0 ? '' : dateIn),
+        checkOut: guest.checkOut || (flightOut.length > 0 ? '' : dateOut),
+        flights: sortBy([...dated(flightIn, 'dateIn'), ...dated(flightOut, 'dateOut')], ['date']),
+      };
+    });
+}
