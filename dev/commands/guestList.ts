@@ -62,7 +62,15 @@ function readList(): object {
   });
   return {
     people: people.map(({ phoneE164: phone, emergencyPhoneE164: emergencyPhone, ...person }) =>
-      mapValues({ ...person, phone, emergencyPhone }, (value) => value || null),
+      mapValues(
+        {
+          ...person,
+          phone,
+          emergencyPhone,
+          flights: person.flights.map(({ number, date }) => ({ number, date })),
+        },
+        (value) => value || null,
+      ),
     ),
     problems: Object.entries(groupBy(problems, ({ row }) => row)).map(([row, faults]) => ({
       row: Number(row),

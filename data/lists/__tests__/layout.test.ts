@@ -68,6 +68,7 @@ test.each([
     'name email flightIn dateIn flightOut dateOut',
   ],
   ['Please return this by Friday', '-'],
+  ['Attendee #,Guest,Group #,Phone #', '- name groups phone'],
   [
     'Name,Arrival flight,Date,Return flight,Departure date',
     'name flightIn dateIn flightOut dateOut',

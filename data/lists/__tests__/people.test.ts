@@ -41,8 +41,8 @@ test('reads every field, and no role', () => {
     checkIn: '2027-03-04',
     checkOut: '2027-03-08',
     flights: [
-      { number: 'BA283', date: '2027-03-05' },
-      { number: 'AZ201', date: '2027-03-05' },
+      { number: 'BA283', date: '2027-03-05', direction: 'in' },
+      { number: 'AZ201', date: '2027-03-05', direction: 'in' },
     ],
   });
 });
@@ -50,6 +50,7 @@ test('reads every field, and no role', () => {
 test.each([
   [{ Name: '*Holt,Mira,Ms.' }, 'Mira Holt'],
   [{ Name: 'HOLT/MIRA MS' }, 'Mira Holt'],
+  [{ Name: 'HOLT, Mira' }, 'Mira Holt'],
   [{ Name: 'VAN DER BERG, ANNA' }, 'Anna van der Berg'],
   [{ Name: "seán o'neil-mcbride" }, "Seán O'Neil-McBride"],
   [{ Name: 'AJ  deVries' }, 'AJ deVries'],
@@ -192,4 +193,17 @@ test('a second row with the same name and mobile is a likely duplicate, until co
     },
   ]);
   expect(read(file, { fixes: { 4: { confirmed: true } } }).people).toHaveLength(4);
+});
+
+test('the earlier flight is the arrival, whichever is called "out"', () => {
+  const cells = {
+    'Flight out': 'BA552',
+    'Date out': '5 Mar',
+    'Flight in': 'BA553',
+    'Date in': '8 Mar',
+  };
+  expect(readRow(cells).flights).toEqual([
+    { number: 'BA552', date: '2027-03-05', direction: 'in' },
+    { number: 'BA553', date: '2027-03-08', direction: 'home' },
+  ]);
 });

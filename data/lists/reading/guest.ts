@@ -2,7 +2,10 @@ import { compact, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { normaliseFlightNumber } from '../../flights/number';
+import type { Direction } from '../../flights/records';
+import { groupFieldsSchema } from '../../groups/schema';
 import { detailsSchema, type PersonDetails } from '../../people/details';
+import { roomFieldsSchema } from '../../rooms/schema';
 import { optionalText } from '../../text/schemas';
 import { fold } from '../../text/search';
 import type { Day } from '../../time/day';
@@ -20,7 +23,7 @@ export type ListedGuest = Omit<PersonDetails, 'notes'> & {
   room: string;
   checkIn: Day | '';
   checkOut: Day | '';
-  flights: { number: string; date: Day }[];
+  flights: { number: string; date: Day; direction: Direction }[];
 };
 
 const SHORTENED = /^\+?\d([.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i;
@@ -50,7 +53,7 @@ export function guestSchema(
   day: z.ZodType<Day | '', string>,
 ): z.ZodType<ListedGuest, Written> {
   const details = detailsSchema(homeCountry).shape;
-  const label = undamaged.pipe(optionalText(120));
+  const label = undamaged.pipe(optionalText(100));
   const phone = z
     .string()
     .refine(
@@ -81,14 +84,16 @@ export function guestSchema(
       groups: undamaged
         .pipe(optionalText(500))
         .transform((text) => uniqBy(compact(text.split(/\s*[;,]\s*/)), fold))
-        .pipe(z.array(label)),
+        .pipe(z.array(groupFieldsSchema.shape.name)),
       package: label,
       host: label,
       hotel: label,
-      room: label.refine(
-        (text) => !SHORTENED.test(text) && !MADE_A_DATE.test(text),
-        'A spreadsheet has taken it for a date or a number.',
-      ),
+      room: undamaged
+        .pipe(roomFieldsSchema.shape.number)
+        .refine(
+          (text) => !SHORTENED.test(text) && !MADE_A_DATE.test(text),
+          'A spreadsheet has taken it for a date or a number.',
+        ),
       checkIn: day,
       checkOut: day,
       flightIn: flightNumbers,
@@ -98,9 +103,12 @@ export function guestSchema(
     })
     .transform((row, context) => {
       const { phone, emergencyPhone, flightIn, dateIn, flightOut, dateOut, ...guest } = row;
+      // To some "flight out" is the way there and "flight in" the way home. The dates tell.
+      const there = dateOut && dateOut < dateIn ? 'dateOut' : 'dateIn';
       const dated = (numbers: string[], field: 'dateIn' | 'dateOut'): ListedGuest['flights'] => {
         const date = row[field];
-        if (date) return numbers.map((number) => ({ number, date }));
+        const direction = field === there ? 'in' : 'home';
+        if (date) return numbers.map((number) => ({ number, date, direction }));
         if (numbers.length > 0) {
           context.addIssue({ code: 'custom', path: [field], message: 'The flight has no date.' });
         }

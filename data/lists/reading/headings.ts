@@ -3,8 +3,11 @@ import { capitalize } from 'es-toolkit';
 import { fold } from '../../text/search';
 import type { ListField } from './fields';
 
-/** "E-Mail Address:" gives "emailaddress". */
-export const squash = (text: string): string => fold(text).replace(/[^\p{L}\d]/gu, '');
+/** "E-Mail Address:" gives "emailaddress", and "Room #" gives "roomno". */
+export const squash = (text: string): string =>
+  fold(text)
+    .replace(/#/g, 'no')
+    .replace(/[^\p{L}\d]/gu, '');
 
 const PERSON = '(guest|attendee|passenger|pax|travell?er|participant|delegate|member|person)s?';
 const WHOSE = `(whatis)?(your|${PERSON}|contact|primary|main)?`;
@@ -39,7 +42,7 @@ const SURE = patterns({
   dietary:
     '.*(diet|allerg|intoleran).*|(special)?(meal|food)s?(preference|choice|requirement|request|restriction|need)?s?|ernahrung|regime(alimentaire)?',
   rsvp: 'rsvp(status)?|attendeestatus|attending|attendance|coming',
-  groups: `(sub)?groups?(name|membership|\\d)?|labels|categories|tags|team|(${GROUP_KINDS})(group|${NUMBER})|grupp[eo]|groupe|grupo|groep`,
+  groups: `(sub)?groups?(name|membership|\\d|${NUMBER})|labels|categories|tags|team|(${GROUP_KINDS})(group|${NUMBER})|grupp[eo]|groupe|grupo|groep`,
   package: '(hospitality|travel|ticket)?package(name|type)?|paket|forfait|paquete|pacchetto|pakket',
   host: 'host(name|edby)?|invitedby|guestof|gastgeber',
   hotel: '(hotel|accommodation|property)(name)?|albergo',

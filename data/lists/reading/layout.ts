@@ -72,7 +72,7 @@ export const likeliestSheet = (sheets: [Sheet, ...Sheet[]]): Sheet =>
     const layout = guessLayout(sheet);
     if (!hasNames(layout)) return 0;
     const cells = compact(layout.columns).length * rowsUnder(layout.header, sheet).length;
-    return layout.header ? cells : 0.5;
+    return layout.header ? 2 + cells : 1;
   });
 
 /** The headings of the columns that hold something and are not read. */

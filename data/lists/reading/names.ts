@@ -22,14 +22,15 @@ function firstNameFirst(name: string): string {
   return [`${first.replace(HONORIFIC_AT_AN_END, '')} ${last}`, ...suffixes].join(', ');
 }
 
-/** Only a name that is all in one case is changed, since its writer chose no capitals. */
+/** Mends "mira holt" and "Mira HOLT", and keeps the capitals that were chosen in "AJ deVries". */
 function withCapitals(name: string): string {
-  const lower = name.toLowerCase();
-  const isOneCase = name === lower || name === name.toUpperCase();
-  if (!isOneCase || !/^[\p{L}.'’-]+( [\p{L}.'’-]+)+$/u.test(name)) return name;
-  return lower
+  if (!/^[\p{L}.'’-]+( [\p{L}.'’-]+)+$/u.test(name)) return name;
+  const isOneCase = name === name.toLowerCase() || name === name.toUpperCase();
+  return name
     .split(' ')
-    .map((word, index, all) => {
+    .map((written, index, all) => {
+      if (!isOneCase && (written.length < 3 || written !== written.toUpperCase())) return written;
+      const word = written.toLowerCase();
       if (index > 0 && index < all.length - 1 && PARTICLE.test(word)) return word;
       if (/^(i{2,3}|iv)$/.test(word)) return word.toUpperCase();
       return word.replace(/mc|[^.'’-]+/g, capitalize);
