@@ -87,6 +87,8 @@ service cloud.firestore {
 
       match /records/{recordId} {
         allow read: if isSignedIn() && resource.data.readers.hasAny(access().keys);
+        // Too large to sync, so no key opens it.
+        allow get: if recordId.matches('closedRoll[.].*') && isAdmin();
       }
 
       match /log/{seq} {

@@ -11,7 +11,7 @@ import type { InviteCall } from '@/data/joining/mails';
 import type { Ping } from '@/data/map/pings';
 import type { Access } from '@/data/people/access';
 import type { JoinCall, Joined } from '@/data/trips/invite';
-import type { Answer, Reply } from '@/data/updates/records';
+import type { Answer, ReadMarker, Reply, RollLine } from '@/data/updates/records';
 
 export type Stop = () => void;
 
@@ -65,6 +65,8 @@ export type CountRef = { tripId: string; headcountId: string };
 export type UpdatesBackend = {
   watchSeen(tripId: string, uid: string, listener: Listener<number>): Stop;
   saveSeen(tripId: string, uid: string, seen: { memberId: string; upTo: number }): Promise<void>;
+  watchReadMarkers(tripId: string, listener: Listener<ReadMarker[]>): Stop;
+  watchClosedRoll(count: CountRef, listener: Listener<RollLine[]>): Stop;
   watchAnswers(count: CountRef, listener: Listener<Answer[]>): Stop;
   watchOwnAnswer(count: CountRef, uid: string, listener: Listener<Answer | null>): Stop;
   saveAnswer(

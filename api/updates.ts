@@ -7,7 +7,7 @@ import {
 } from 'firebase/firestore';
 
 import { paths } from '@/data/frame/paths';
-import type { Answer } from '@/data/updates/records';
+import type { Answer, ReadMarker, RollLine } from '@/data/updates/records';
 
 import type { CountRef, UpdatesBackend } from './backend';
 import type { Firebase } from './firebase';
@@ -31,6 +31,18 @@ export function updatesBackend(firebase: Firebase): UpdatesBackend {
       ),
 
     saveSeen: (tripId, uid, seen) => writeNow(firebase, paths.seen(tripId, uid), seen),
+
+    watchReadMarkers: (tripId, listener) =>
+      listenToQuery(collection(db, paths.readMarkers(tripId)), listener, ({ docs }) =>
+        docs.map((marker) => marker.data() as ReadMarker),
+      ),
+
+    watchClosedRoll: ({ tripId, headcountId: id }, listener) =>
+      listenToDocument(
+        doc(db, paths.record(tripId, { kind: 'closedRoll', id })),
+        listener,
+        (roll) => roll.get('lines') as RollLine[],
+      ),
 
     watchAnswers: (count, listener) =>
       listenToQuery(collection(db, answersPath(count)), listener, ({ docs }) => docs.map(answerIn)),

@@ -4,7 +4,7 @@ import type { Person, Profile } from '../account/profile';
 import type { AlertTopic } from '../account/topics';
 import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
-import type { Answer } from '../updates/records';
+import type { Answer, ReadMarker } from '../updates/records';
 import type { Delivery } from './delivery';
 import type { Changes, TripRecords } from './records';
 import type { Refusal } from './refusal';
@@ -19,6 +19,9 @@ export type Outside = {
   profile: (uid: string) => Promise<Profile | undefined>;
   unusedInviteCode(): Promise<string>;
   answers(headcountId: string): Promise<Answer[]>;
+  readMarkers(): Promise<ReadMarker[]>;
+  /** Whether settings name a push provider. */
+  hasPush(): Promise<boolean>;
   eraseTrip(): Promise<void>;
 };
 

@@ -14,8 +14,7 @@ import { roomCommands } from '../rooms/commands';
 import { tripCommands } from '../trips/commands';
 import { editTrip } from '../trips/editCommand';
 import { ownerCommands } from '../trips/ownerCommands';
-import { announcementCommands } from '../updates/announcementCommands';
-import { headcountCommands } from '../updates/headcountCommands';
+import { updateCommands } from '../updates/commands';
 
 /** Names are stored in outboxes and in the log, so a command keeps its name for good. */
 export const commands = {
@@ -33,8 +32,7 @@ export const commands = {
   'item.tell': tellOfChange,
   ...legCommands,
   ...transferCommands,
-  ...announcementCommands,
-  ...headcountCommands,
+  ...updateCommands,
 };
 
 type Commands = typeof commands;

@@ -1,5 +1,7 @@
 import type { Instant } from '../time/instant';
 import { nextStatusChange } from '../trips/status';
+import { announcementsToRelease } from '../updates/announcementCommands';
+import { resultsToStore } from '../updates/resultCommand';
 import type { Order } from './commands';
 import type { TripRecords } from './records';
 
@@ -11,13 +13,6 @@ const statusChanges = (records: TripRecords): TimedOrder[] =>
     return dueAt === undefined ? [] : [{ name: 'trip.advance', input: {}, dueAt }];
   });
 
-const resultsToStore = (records: TripRecords): TimedOrder[] =>
-  Object.values(records.headcount).flatMap(({ id, closedAt }) =>
-    closedAt === null || records.headcountResult[id]
-      ? []
-      : [{ name: 'headcount.storeResult', input: { headcountId: id }, dueAt: closedAt }],
-  );
-
 const erasures = (records: TripRecords): TimedOrder[] =>
   Object.values(records.trip).flatMap(({ deletedAt }) =>
     deletedAt ? [{ name: 'trip.erase', input: {}, dueAt: deletedAt }] : [],
@@ -25,7 +20,7 @@ const erasures = (records: TripRecords): TimedOrder[] =>
 
 /** The commands that the server owes a trip. Each goes from the list once it has run. */
 export const timedWork = (records: TripRecords): TimedOrder[] =>
-  [statusChanges, resultsToStore, erasures].flatMap((job) => job(records));
+  [statusChanges, resultsToStore, announcementsToRelease, erasures].flatMap((job) => job(records));
 
 export function nextDueAt(records: TripRecords): Instant | null {
   const times = timedWork(records).map(({ dueAt }) => dueAt);

@@ -1,67 +1,140 @@
+import { union } from 'es-toolkit';
 import { z } from 'zod';
 
-import { type Alert, serverCommand } from '../frame/command';
-import { recordIdSchema } from '../frame/ids';
+import {
+  type Alert,
+  type Context,
+  type Decision,
+  offlineCommand,
+  serverCommand,
+} from '../frame/command';
+import { operationIdSchema, recordIdSchema } from '../frame/ids';
 import { EVERYONE } from '../frame/keys';
-import { refuse } from '../frame/refusal';
+import type { TripRecords } from '../frame/records';
+import { isRefusal, type Refusal, refuse } from '../frame/refusal';
+import { audienceSchema, currentAudience } from '../people/audience';
 import { requiredText } from '../text/schemas';
 import { tripOf } from '../trips/trip';
+import {
+  countClosed,
+  countGone,
+  findCount,
+  MOST_RECENT_COUNTS,
+  twinOf,
+  whichCount,
+} from './counts';
 import { postedBy } from './posted';
-import { recipientsOf } from './recipients';
+import { peopleCounted } from './recipients';
 import type { Headcount } from './records';
-import { rollOf, tallyOf } from './roll';
+import { stillMissing } from './roll';
 
-export const headcountSchema = z.object({ label: requiredText(100, 'Say what the count is for') });
+export const MAX_COUNT_LABEL_LENGTH = 100;
 
-const whichHeadcount = z.object({ headcountId: recordIdSchema });
+const startSchema = z.object({
+  label: requiredText(MAX_COUNT_LABEL_LENGTH, 'Say what the count is for'),
+  audience: audienceSchema.optional(),
+  occasionId: recordIdSchema.nullish(),
+  afterIds: z.array(recordIdSchema).max(MOST_RECENT_COUNTS).optional(),
+});
+
+export type CountStart = z.infer<typeof startSchema>;
+
+/** A new roll call, or the count that another admin has started at the other door. */
+function started(
+  records: TripRecords,
+  {
+    id,
+    label,
+    audience = [EVERYONE],
+    occasionId = null,
+    afterIds = [],
+  }: CountStart & { id: string },
+  context: Context,
+): Headcount | Refusal {
+  const count: Headcount = {
+    kind: 'headcount',
+    ...postedBy(context),
+    id,
+    audience: currentAudience(audience, records),
+    label,
+    occasionId,
+    isRollCall: true,
+    counterIds: [context.actor.id],
+    aliases: [],
+    startedAt: context.madeAt,
+
+    closedAt: null,
+  };
+  if (peopleCounted(count, records).length === 0) return refuse('There is nobody to count yet');
+  const twin = twinOf(count, records, afterIds);
+  if (!twin) return count;
+  return {
+    ...twin,
+    counterIds: union(twin.counterIds, count.counterIds),
+    aliases: [...twin.aliases, id],
+  };
+}
+
+function asking(records: TripRecords, count: Headcount, { now, seq }: Context): Decision | Refusal {
+  if (count.closedAt !== null) return countClosed;
+  if (!count.isRollCall) return { put: [count] };
+  const alert: Alert = {
+    topic: 'headcounts',
+    memberIds: stillMissing(count, records, []).map(({ id }) => id),
+    title: `Headcount: ${tripOf(records).name}`,
+    body: `Are you with the group? ${count.label}`,
+    urgent: false,
+  };
+  return { put: [{ ...count, isRollCall: false, createdAt: now, position: seq }], alerts: [alert] };
+}
 
 const open = serverCommand({
-  input: headcountSchema,
+  input: startSchema,
   who: 'admin',
-  decide(records, { label }, context) {
-    const headcount: Headcount = {
-      kind: 'headcount',
-      ...postedBy(context),
-      audience: [EVERYONE],
-      label,
-      closedAt: null,
-    };
-    const memberIds = recipientsOf(headcount, records).map(({ id }) => id);
-    if (memberIds.length === 0) return refuse('There is nobody to count yet');
-    const title = `Headcount: ${tripOf(records).name}`;
-    const body = `Are you with the group? ${label}`;
-    const alert: Alert = { topic: 'headcounts', memberIds, title, body, urgent: false };
-    return { put: [headcount], alerts: [alert] };
+  decide(records, input, context) {
+    const count = started(records, { ...input, id: context.newId() }, context);
+    return isRefusal(count) ? count : asking(records, count, context);
   },
 });
 
-const close = serverCommand({
-  input: whichHeadcount,
+const callRoll = offlineCommand({
+  input: startSchema.extend({ id: operationIdSchema }),
+  who: 'admin',
+  decide(records, input, context) {
+    if (findCount(records, input.id)) return {};
+    const count = started(records, input, context);
+    return isRefusal(count) ? count : { put: [count] };
+  },
+  describe: (_records, { label }) => ({ title: `Start a roll call: ${label}`, typed: [] }),
+});
+
+/** Turns a roll call into a count that its people can answer. */
+const ask = serverCommand({
+  input: whichCount,
+  who: 'admin',
+  decide(records, { headcountId }, context) {
+    const count = findCount(records, headcountId);
+    return count ? asking(records, count, context) : countGone;
+  },
+});
+
+const close = offlineCommand({
+  input: whichCount,
   who: 'admin',
   decide(records, { headcountId }, { now }) {
-    const headcount = records.headcount[headcountId];
-    if (!headcount) return refuse('That headcount is not on this trip');
-    return { put: [{ ...headcount, closedAt: headcount.closedAt ?? now }] };
+    const count = findCount(records, headcountId);
+    if (!count) return countGone;
+    return count.closedAt === null ? { put: [{ ...count, closedAt: now }] } : {};
   },
-});
-
-// A step after closing, by when the rules have stopped taking answers.
-const storeResult = serverCommand({
-  input: whichHeadcount,
-  who: 'server',
-  worksWhenArchived: true,
-  gather: (outside, { headcountId }) => outside.answers(headcountId),
-  decide(records, { headcountId: id }, { facts: answers }) {
-    const headcount = records.headcount[id];
-    if (!headcount || records.headcountResult[id]) return {};
-    const roll = rollOf(recipientsOf(headcount, records), answers);
-    const silentIds = roll.filter(({ answer }) => !answer).map(({ member }) => member.id);
-    return { put: [{ kind: 'headcountResult', id, tally: tallyOf(roll), silentIds }] };
-  },
+  describe: (records, { headcountId }) => ({
+    title: `Close the count: ${findCount(records, headcountId)?.label}`,
+    typed: [],
+  }),
 });
 
 export const headcountCommands = {
   'headcount.open': open,
+  'headcount.callRoll': callRoll,
+  'headcount.ask': ask,
   'headcount.close': close,
-  'headcount.storeResult': storeResult,
 };

@@ -4,16 +4,20 @@ import { peopleIn } from '../people/audience';
 import type { Member } from '../people/records';
 import type { Headcount } from './records';
 
-/** Those whom an announcement tells or a headcount asks: its audience, less its author. */
+/** Those whom an announcement tells: its audience, less its author. */
 export const recipientsOf = (
   { audience, createdBy }: { audience: Key[]; createdBy: string },
   roster: Roster,
 ): Member[] => peopleIn(audience, roster).filter(({ id }) => id !== createdBy);
 
+export const peopleCounted = ({ audience, counterIds }: Headcount, roster: Roster): Member[] =>
+  peopleIn(audience, roster).filter(({ id }) => !counterIds.includes(id));
+
 /** The rules let a member answer on the same terms. */
-export const isAsked = (
-  { audience, createdBy, closedAt }: Headcount,
-  member: Member,
-  roster: Roster,
-): boolean =>
-  closedAt === null && createdBy !== member.id && opens(keysOf(member, roster), audience);
+export const isAsked = (count: Headcount, member: Member, roster: Roster): boolean =>
+  count.closedAt === null &&
+  !count.isRollCall &&
+  !count.counterIds.includes(member.id) &&
+  opens(keysOf(member, roster), count.audience);
+
+export const hasTheApp = ({ uid, rsvp }: Member): boolean => uid !== null && rsvp === 'joined';

@@ -5,21 +5,31 @@ import type { Headcount, Update } from './records';
 
 type UpdateTables = Pick<TripRecords, 'announcement' | 'headcount' | 'notice'>;
 
-/** Newest first. A notice that the phone has only foreseen waits until the server confirms it. */
+/** Newest first. News that the phone has only foreseen waits until the server confirms it. */
 export function timelineOf({ announcement, headcount, notice }: UpdateTables): Update[] {
+  const news = [...Object.values(announcement), ...Object.values(notice)];
   const updates: Update[] = [
-    ...Object.values(announcement),
+    ...news.filter(({ seq }) => seq !== undefined),
     ...Object.values(headcount),
-    ...Object.values(notice).filter(({ seq }) => seq !== undefined),
   ];
-  return orderBy(updates, ['position', 'id'], ['desc', 'desc']);
+  // A roll call that is still in the outbox has no position yet.
+  return orderBy(
+    updates,
+    [({ position }) => position || Infinity, 'createdAt', 'id'],
+    ['desc', 'desc', 'desc'],
+  );
 }
 
 export const isOpenCount = (update: Update): update is Headcount =>
   update.kind === 'headcount' && update.closedAt === null;
 
+/** How far someone must have read to know an update as it stands. */
+export const newsPosition = (update: Update): number =>
+  (update.kind === 'announcement' && update.correctedIn) || update.position;
+
 /** Nobody needs to read their own update, or a count that has closed. */
 export const isUnread = (update: Update, memberId: string, seenUpTo: number): boolean =>
-  update.position > seenUpTo &&
-  update.createdBy !== memberId &&
-  (update.kind !== 'headcount' || update.closedAt === null);
+  newsPosition(update) > seenUpTo &&
+  (update.kind === 'headcount'
+    ? update.closedAt === null && !update.counterIds.includes(memberId)
+    : update.createdBy !== memberId);

@@ -10,6 +10,7 @@ import type { Answer, Reply } from '@/data/updates/records';
 import { replyNames } from '@/data/updates/roll';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLive, type Watch } from '@/hooks/useLive';
+import { usePing } from '@/hooks/usePings';
 import { useTrip } from '@/hooks/useTrip';
 import { answerHeadcount } from '@/store/tripRequests';
 
@@ -25,12 +26,14 @@ export function AnswerButtons({ headcountId }: { headcountId: string }): ReactEl
   const { value: stored, isUnavailable } = useLive(me.uid ? watch : undefined);
   // Someone who was removed and has come back is a new member, who has not answered.
   const given = stored?.memberId === me.id ? stored : undefined;
+  const ping = usePing();
   const [tapped, setTapped] = useState<Reply>();
   const answering = useAttempt((reply: Reply) => answerHeadcount({ tripId, headcountId }, reply));
 
   function answer(reply: Reply): void {
     setTapped(reply);
     void answering.run(reply);
+    if (reply === 'here') void ping();
   }
 
   return (

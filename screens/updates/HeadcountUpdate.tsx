@@ -3,20 +3,21 @@ import type { ReactElement } from 'react';
 
 import { CardHead } from '@/components/cards/CardHead';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
-import { ProgressLine } from '@/components/ui/ProgressLine';
 import { StateTag } from '@/components/ui/StateTag';
+import { describeAudience, isForEveryone } from '@/data/people/audience';
 import { dotted } from '@/data/text/join';
 import { formatMomentFrom } from '@/data/time/words';
 import { clockAt } from '@/data/time/zoned';
+import { countKindName } from '@/data/updates/counts';
 import { isAsked } from '@/data/updates/recipients';
 import type { Headcount } from '@/data/updates/records';
-import { describeTally, totalOf } from '@/data/updates/roll';
+import { describeTally, expectedIn } from '@/data/updates/roll';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 
 import { AnswerButtons } from './AnswerButtons';
+import { ProgressRow } from './ProgressRow';
 import { useRoll } from './useRoll';
 
 type Props = {
@@ -27,17 +28,26 @@ type Props = {
 
 /** A headcount's card: buttons for those it asks, and the live count for admins. */
 export function HeadcountUpdate({ headcount, withTally }: Props): ReactElement {
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const { tripId, trip, records, me, amAdmin } = useTrip();
-  const openCount = (): void =>
-    navigation.navigate('Headcount', { tripId, headcountId: headcount.id });
+  const openCount = (): void => navigate('Headcount', { tripId, headcountId: headcount.id });
   const now = useNow();
-  const isOpen = headcount.closedAt === null;
+  const { audience, label, createdAt, closedAt, isRollCall } = headcount;
+  const isOpen = closedAt === null;
+
   return (
     <Panel>
       <CardHead
-        eyebrow={dotted('Headcount', formatMomentFrom(now, headcount.createdAt, trip.timeZone))}
-        title={headcount.label}
+        eyebrow={dotted(
+          countKindName(headcount),
+          withTally
+            ? clockAt(createdAt, trip.timeZone)
+            : formatMomentFrom(now, createdAt, trip.timeZone),
+        )}
+        title={label}
+        detail={
+          amAdmin && !isForEveryone(audience) ? describeAudience(audience, records) : undefined
+        }
       >
         {!isOpen && <StateTag label="Closed" />}
         {isOpen &&
@@ -45,7 +55,12 @@ export function HeadcountUpdate({ headcount, withTally }: Props): ReactElement {
           (withTally ? (
             <StateTag label="Open" tone="lime" />
           ) : (
-            <ActionButton variant="outline" compact label="See answers" onPress={openCount} />
+            <ActionButton
+              variant="outline"
+              compact
+              label={isRollCall ? 'Carry on' : 'See answers'}
+              onPress={openCount}
+            />
           ))}
       </CardHead>
       {amAdmin && withTally && <CountSoFar headcount={headcount} onPress={openCount} />}
@@ -57,19 +72,15 @@ export function HeadcountUpdate({ headcount, withTally }: Props): ReactElement {
 }
 
 function CountSoFar({ headcount, onPress }: Props & { onPress: () => void }): ReactElement {
-  const { trip } = useTrip();
-  const { tally, staleSince, isUnavailable } = useRoll(headcount, { withNames: false });
+  const { tally: known, staleSince, isUnavailable } = useRoll(headcount, { withNames: false });
+  const tally = isUnavailable ? undefined : known;
   const waiting = isUnavailable ? 'Answers need a connection' : 'Counting…';
   return (
-    <Panel variant="well" rows>
-      <ListRow
-        title={tally ? describeTally(tally) : waiting}
-        alert={tally && staleSince ? `As of ${clockAt(staleSince, trip.timeZone)}` : undefined}
-        hairline={false}
-        onPress={onPress}
-      >
-        {tally && <ProgressLine label="Here" value={tally.here} total={totalOf(tally)} />}
-      </ListRow>
-    </Panel>
+    <ProgressRow
+      title={tally ? describeTally(tally) : waiting}
+      share={tally && { label: 'Here', value: tally.here, total: expectedIn(tally) }}
+      staleSince={staleSince}
+      onPress={onPress}
+    />
   );
 }

@@ -1,51 +1,85 @@
+import { partition, sortBy } from 'es-toolkit';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AnnouncementCard } from '@/components/cards/AnnouncementCard';
 import { NoticeCard } from '@/components/cards/NoticeCard';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
+import { documentName } from '@/data/frame/paths';
 import { describeNotice } from '@/data/notices/describe';
-import { authorName } from '@/data/people/members';
 import { formatDayFrom } from '@/data/time/words';
 import { clockAt, dayAt } from '@/data/time/zoned';
-import type { Update } from '@/data/updates/records';
-import { isUnread } from '@/data/updates/timeline';
+import type { Scheduled, Update } from '@/data/updates/records';
+import { isUnread, newsPosition } from '@/data/updates/timeline';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 import { useUpdates } from '@/hooks/useUpdates';
 import { space } from '@/theme';
 
 import { HeadcountUpdate } from './HeadcountUpdate';
+import { NewsUpdate } from './NewsUpdate';
 import { useMarkRead } from './useMarkRead';
+import { useReadMarkers } from './useReadership';
+
+type Row = Update | Scheduled;
+
+const isPinned = (row: Row): boolean => row.kind === 'announcement' && row.isPinned;
 
 export function UpdatesSection(): ReactElement {
-  const { trip, me, canEdit } = useTrip();
+  const { trip, records, me, canEdit } = useTrip();
   const { timeline, seenUpTo } = useUpdates();
+  const markers = useReadMarkers(timeline.some(({ kind }) => kind === 'announcement'));
   // What was new on opening stays marked while the list is in view.
   const [seenOnOpening] = useState(seenUpTo);
   const today = dayAt(useNow(), trip.timeZone);
-  useMarkRead(timeline[0]?.position ?? 0);
+  useMarkRead(Math.max(0, ...timeline.map(newsPosition)));
 
-  function renderRow(update: Update, index: number): ReactElement {
-    const day = dayAt(update.createdAt, trip.timeZone);
-    const above = timeline[index - 1];
+  const rows = useMemo((): Row[] => {
+    const [pinned, others] = partition(timeline, isPinned);
+    return [...pinned, ...sortBy(Object.values(records.scheduled), ['sendAt']), ...others];
+  }, [timeline, records.scheduled]);
+
+  function headingOf(row: Row): string {
+    if (row.kind === 'scheduled') return 'To send later';
+    return isPinned(row) ? 'Pinned' : formatDayFrom(today, dayAt(row.createdAt, trip.timeZone));
+  }
+
+  function cardOf(row: Row): ReactElement {
+    const isNew = row.kind !== 'scheduled' && isUnread(row, me.id, seenOnOpening);
+    switch (row.kind) {
+      case 'headcount':
+        return <HeadcountUpdate headcount={row} withTally />;
+      case 'notice':
+        return (
+          <NoticeCard
+            {...describeNotice(row, records)}
+            time={clockAt(row.createdAt, trip.timeZone)}
+            isNew={isNew}
+          />
+        );
+      default:
+        return <NewsUpdate news={row} markers={markers} isNew={isNew} />;
+    }
+  }
+
+  function renderRow(row: Row, index: number): ReactElement {
+    const [heading, above] = [headingOf(row), rows[index - 1]];
     return (
       <View style={styles.row}>
-        {(!above || dayAt(above.createdAt, trip.timeZone) !== day) && (
-          <GroupLabel label={formatDayFrom(today, day)} note={`${trip.city} time`} />
+        {(!above || headingOf(above) !== heading) && (
+          <GroupLabel label={heading} note={above ? undefined : `${trip.city} time`} />
         )}
-        <UpdateCard update={update} isNew={isUnread(update, me.id, seenOnOpening)} />
+        {cardOf(row)}
       </View>
     );
   }
 
   return (
     <LongList
-      rows={timeline}
-      keyOf={({ id }) => id}
+      rows={rows}
+      keyOf={documentName}
       typeOf={({ kind }) => kind}
       renderRow={renderRow}
       empty={
@@ -61,25 +95,6 @@ export function UpdatesSection(): ReactElement {
       }
     />
   );
-}
-
-function UpdateCard({ update, isNew }: { update: Update; isNew: boolean }): ReactElement {
-  const { trip, records } = useTrip();
-  const shared = { time: clockAt(update.createdAt, trip.timeZone), isNew };
-  switch (update.kind) {
-    case 'announcement':
-      return (
-        <AnnouncementCard
-          {...shared}
-          announcement={update}
-          author={authorName(records.member, update.createdBy)}
-        />
-      );
-    case 'headcount':
-      return <HeadcountUpdate headcount={update} withTally />;
-    case 'notice':
-      return <NoticeCard {...shared} {...describeNotice(update, records)} />;
-  }
 }
 
 const styles = StyleSheet.create({ row: { gap: space.md, paddingBottom: space.md } });

@@ -42,6 +42,7 @@ test('archiving closes an open headcount and keeps its result', async () => {
   expect(mira.shown(trip).headcountResult[headcountId].tally).toEqual({
     here: 1,
     away: 0,
+    excused: 0,
     noAnswer: 1,
   });
 });

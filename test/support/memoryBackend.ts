@@ -93,6 +93,12 @@ export function memoryBackend({ ledger, runner }, line, signedInUser) {
         invariant(upTo >= seenBy(tripId, uid), 'Permission denied');
         ledger.trip(tripId).seen.set(uid, upTo);
       }),
+    watchReadMarkers: (tripId, listener) => line.listen(listener, () => ledger.readMarkers(tripId)),
+    watchClosedRoll: ({ tripId, headcountId }, listener) =>
+      line.listen(
+        listener,
+        () => ledger.trip(tripId).documents.get(`closedRoll.${headcountId}`).lines,
+      ),
     watchAnswers: (count, listener) => line.listen(listener, () => [...answersTo(count).values()]),
     watchOwnAnswer: (count, uid, listener) =>
       line.listen(listener, () => answersTo(count).get(uid) ?? null),

@@ -26,6 +26,11 @@ export function memoryLedger() {
       watchers.add(onChange);
       return () => watchers.delete(onChange);
     },
+    readMarkers: (tripId) =>
+      [...ledger.trip(tripId).seen].map(([uid, upTo]) => ({
+        memberId: ledger.accessOf(uid).get(tripId)?.memberId,
+        upTo,
+      })),
     announceChange: () => watchers.forEach((onChange) => onChange()),
 
     async lookUp(tripId, operationIds) {
@@ -59,6 +64,8 @@ export function memoryLedger() {
         return code;
       },
       eraseTrip: async () => void ledger.trip.cache.delete(tripId),
+      hasPush: async () => true,
+      readMarkers: async () => ledger.readMarkers(tripId),
       answers: async (headcountId) => [...ledger.trip(tripId).answersTo(headcountId).values()],
     }),
   };

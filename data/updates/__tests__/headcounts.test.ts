@@ -1,67 +1,144 @@
-import { range } from 'es-toolkit';
-
-import { timedWork } from '@/data/frame/timedWork';
 import { pureTrip } from '@/test/support/pureTrip';
 import { newId } from '@/test/support/samples';
 
-import { isAsked, recipientsOf } from '../recipients';
-import { countedIn, describeTally, rollOf, tallyOf } from '../roll';
+import { deliveriesFor } from '../../frame/delivery';
+import { documentName } from '../../frame/paths';
+import { allRecords } from '../../frame/records';
+import { describeChase } from '../chasing';
+import { isAsked, peopleCounted } from '../recipients';
+import { missingFrom } from '../roll';
+import { describeSighting } from '../whereabouts';
+import { counting } from './counting';
 
-function countOf(size) {
-  const trip = pureTrip();
-  const guests = range(size).map((number) => trip.join(`Guest${number}`));
-  const run = (name, input) => trip.run(trip.owner, name, input);
-  const opened = run('headcount.open', { label: 'Coach' });
-  const headcount = () => trip.records.headcount[opened.id];
-  const tally = (answers) =>
-    describeTally(tallyOf(rollOf(recipientsOf(headcount(), trip.records), answers)));
-  return { trip, guests, run, opened, headcount, tally };
-}
+const idsOf = (people) => people.map(({ id }) => id);
 
-const say = (answer, ...members) => members.map(({ id }) => ({ memberId: id, answer }));
-
-test('a count alerts and asks everyone but its author', () => {
-  const { trip, guests, opened, headcount } = countOf(2);
-  expect(opened.alerts).toMatchObject([{ memberIds: guests.map(({ id }) => id), urgent: false }]);
-  const asked = Object.values(trip.records.member).map((member) =>
-    isAsked(headcount(), member, trip.records),
+test('a count alerts and asks its audience, and nobody else', () => {
+  const { trip, guests, opened, record } = counting(2);
+  expect(opened.alerts).toMatchObject([{ memberIds: idsOf(guests), urgent: false }]);
+  const asked = Object.values(trip.records.member).filter((member) =>
+    isAsked(record(), member, trip.records),
   );
-  expect(asked).toEqual([false, true, true]);
+  expect(idsOf(asked)).toEqual(idsOf(guests));
+});
+
+test('people with no account are counted, but not its opener or anyone who declined', () => {
+  const trip = pureTrip();
+  const [tom, jonah, zoe] = [
+    trip.join('Tom'),
+    trip.add('Jonah'),
+    trip.add('Zoe', { email: 'zoe@example.com' }),
+  ];
+  trip.decline(zoe);
+  const { id } = trip.run(trip.owner, 'headcount.open', { label: 'Coach' });
+  expect(idsOf(peopleCounted(trip.records.headcount[id], trip.records))).toEqual([
+    tom.id,
+    jonah.id,
+  ]);
 });
 
 test('someone removed leaves an open count, answer and all', () => {
-  const { guests, run, tally } = countOf(10);
-  const answers = [...say('here', ...guests.slice(0, 7)), ...say('away', guests[7])];
-  expect(tally(answers)).toBe('7 here, 1 away, 2 no answer');
-  run('member.remove', { memberId: guests[0].id });
-  expect(tally(answers)).toBe('6 here, 1 away, 2 no answer');
+  const { trip, guests, say, tally } = counting(10);
+  say('here', ...guests.slice(0, 7));
+  say('away', guests[7]);
+  expect(tally()).toBe('7 here, 1 away, 2 no answer');
+  trip.remove(guests[0]);
+  expect(tally()).toBe('6 here, 1 away, 2 no answer');
 });
 
-test('someone marked here three times counts once', () => {
-  const { guests, tally } = countOf(3);
-  expect(tally(say('here', guests[0], guests[0], guests[0]))).toBe('1 here, 0 away, 2 no answer');
+test('someone who answers and is ticked at two doors counts once', () => {
+  const { mira, guests, say, mark, tally } = counting(3);
+  say('here', guests[0]);
+  mark(guests[0]);
+  mark(guests[0], 'here', { by: mira });
+  expect(tally()).toBe('1 here, 0 away, 2 no answer');
 });
 
-test('closing shuts a count first, and its result is then stored once and for all', () => {
-  const { trip, guests, run, opened } = countOf(3);
-  const input = { headcountId: opened.id };
-  const answers = say('here', guests[0], guests[1]);
-  const owed = () => timedWork(trip.records).filter(({ dueAt }) => dueAt <= trip.now);
-
-  expect(run('headcount.close', input).documents).toMatchObject([{ closedAt: trip.now }]);
-  expect(owed()).toMatchObject([{ name: 'headcount.storeResult', input }]);
-  const store = () => trip.issue(undefined, 'headcount.storeResult', input, { facts: answers });
-  const [result] = store().documents;
-  expect(result).toMatchObject({ tally: { here: 2, away: 0, noAnswer: 1 }, readers: ['admins'] });
-
+test('the later of a mark and an answer stands, whichever arrives first', () => {
+  const {
+    trip,
+    mira,
+    guests: [guest],
+    say,
+    mark,
+    roll,
+  } = counting(1);
+  say('away', guest);
+  mark(guest, 'here', { madeAt: trip.now - 1 });
+  expect(roll()[0].sighting).toEqual({ presence: 'away', by: guest.id, at: trip.now });
   trip.now += 1;
-  trip.join('Latecomer');
-  expect([...run('headcount.close', input).documents, ...store().documents, ...owed()]).toEqual([]);
-  expect(countedIn(result, answers, trip.records.member)).toHaveLength(3);
+  mark(guest, 'here', { by: mira });
+  expect(roll()[0].sighting).toEqual({ presence: 'here', by: mira.id, at: trip.now });
+  expect(describeSighting(roll()[0], trip.records.member, trip.owner.id)).toMatch(
+    /^Ticked by Mira/,
+  );
 });
+
+test('undoing a tick brings back an answer, and spares another admin’s tick', () => {
+  const { trip, mira, guests, run, say, mark, tally } = counting(3);
+  say('away', guests[0]);
+  mark(guests[1], 'here', { by: mira });
+  trip.now += 1;
+  for (const guest of guests) mark(guest);
+  expect(tally()).toBe('3 here, 0 away, 0 no answer');
+  for (const { id } of guests)
+    run('headcount.unmark', { memberId: id, presence: 'here', by: trip.owner.id });
+  expect(tally()).toBe('1 here, 1 away, 1 no answer');
+});
+
+test('an excuse needs a reason, and takes someone off the missing', () => {
+  const { guests, run, roll, tally } = counting(2);
+  const excuse = (reason) =>
+    run('headcount.mark', { memberId: guests[0].id, presence: 'excused', reason });
+  expect(excuse(' ')).toEqual({ refusal: 'Say why they are excused', field: 'reason' });
+  excuse('Unwell');
+  expect(tally()).toBe('0 here, 0 away, 1 no answer, 1 excused');
+  expect(idsOf(missingFrom(roll()))).toEqual([guests[1].id]);
+});
+
+test('a roll call reaches no traveller until they are asked, and then spares those ticked', () => {
+  const { trip, guests, opened, run, mark } = counting(2, 'headcount.callRoll');
+  expect([...opened.alerts, ...trip.readableBy(guests[0], opened.documents)]).toEqual([]);
+  mark(guests[0]);
+  const asked = run('headcount.ask');
+  expect(asked.alerts).toMatchObject([{ memberIds: [guests[1].id] }]);
+  expect(trip.readableBy(guests[1], asked.documents)).toHaveLength(1);
+  expect(run('headcount.ask').alerts).toEqual([]);
+});
+
+test('a traveller gets nothing of a count but its card', () => {
+  const { trip, guests, run, mark, result } = counting(2);
+  const before = trip.readableBy(guests[0], allRecords(trip.records)).map(documentName);
+  mark(guests[0]);
+  const { documents } = mark(guests[1], 'away');
+  run('headcount.chase', {}, { facts: [[], true] });
+  run('headcount.close');
+  result();
+  expect(trip.readableBy(guests[0], documents)).toEqual([]);
+  expect(trip.readableBy(guests[0], allRecords(trip.records)).map(documentName)).toEqual(before);
+});
+
+test.each([
+  [true, 'Sent by push to 2 people', 'push'],
+  [false, 'Sent by e-mail to 2 people', 'mail'],
+])(
+  'a chase reaches only the missing, and says how (push provider: %s)',
+  (hasPush, words, channel) => {
+    const { trip, guests, headcountId, run, say, mark, answers } = counting(4);
+    say('here', guests[0]);
+    mark(guests[1]);
+    say('away', guests[2]);
+    const { alerts } = run('headcount.chase', {}, { facts: [answers(), hasPush] });
+    expect(alerts).toMatchObject([{ memberIds: idsOf(guests.slice(2)) }]);
+    expect(deliveriesFor(alerts[0], trip.records).at(-1).channel).toBe(channel);
+    expect(describeChase(trip.records.chase[headcountId])).toBe(words);
+    expect(guests.map((guest) => trip.readableBy(guest, trip.records.notice).length)).toEqual([
+      0, 0, 1, 1,
+    ]);
+  },
+);
 
 test('a count needs a label and someone to count, and only a real one can be closed', () => {
-  const { opened, run } = countOf(0);
+  const { opened, run } = counting(0);
   expect(opened.refusal).toBe('There is nobody to count yet');
   expect(run('headcount.open', { label: ' ' }).field).toBe('label');
   expect(run('headcount.close', { headcountId: newId() }).refusal).toContain('not on this trip');

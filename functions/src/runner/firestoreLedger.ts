@@ -48,7 +48,7 @@ function addChange(db: Firestore, batch: WriteBatch, tripId: string, change: Cha
   queueDeliveries(db, batch, tripId, change.deliveries, at);
 }
 
-export function firestoreLedger(services: Pick<Services, 'db' | 'now'>): Ledger {
+export function firestoreLedger(services: Pick<Services, 'db' | 'now' | 'push'>): Ledger {
   const { db } = services;
   const receiptPath = (tripId: string, id: string): string => `${TRIPS}/${tripId}/operations/${id}`;
 

@@ -4,7 +4,7 @@ import type { Profile } from '@/data/account/profile';
 import type { SignedInUser } from '@/data/account/signIn';
 import type { Outside } from '@/data/frame/command';
 import { paths } from '@/data/frame/paths';
-import type { Answer } from '@/data/updates/records';
+import type { Answer, ReadMarker } from '@/data/updates/records';
 
 import type { Services } from '../services';
 import { eraseTrip } from '../trips/eraseTrip';
@@ -14,7 +14,7 @@ const profileOf = async (db: Firestore, uid: string): Promise<Profile | undefine
   (await db.doc(paths.profile(uid)).get()).data() as Profile | undefined;
 
 export const outsideOf = (
-  services: Pick<Services, 'db' | 'now'>,
+  services: Pick<Services, 'db' | 'now' | 'push'>,
   tripId: string,
   user: SignedInUser | undefined,
 ): Outside => ({
@@ -29,6 +29,13 @@ export const outsideOf = (
   unusedInviteCode: () => reserveInviteCode(services, tripId),
 
   eraseTrip: () => eraseTrip(services.db, tripId),
+
+  hasPush: async () => (await services.push()) !== undefined,
+
+  async readMarkers() {
+    const { docs } = await services.db.collection(paths.readMarkers(tripId)).get();
+    return docs.map((marker) => marker.data() as ReadMarker);
+  },
 
   async answers(headcountId) {
     const { docs } = await services.db.collection(paths.answers(tripId, headcountId)).get();

@@ -1,15 +1,19 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement } from 'react';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { type ReactElement, useMemo } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { LoadFailed } from '@/components/ui/LoadFailed';
 import { LoadingRows } from '@/components/ui/LoadingRows';
-import { dotted, listedBriefly } from '@/data/text/join';
+import { Page } from '@/components/ui/Page';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { describeAudience } from '@/data/people/audience';
+import { byName, membersAmong } from '@/data/people/members';
+import { dotted, listed } from '@/data/text/join';
 import { formatDuration, formatMomentFrom } from '@/data/time/words';
-import { clockAt } from '@/data/time/zoned';
+import { countKindName } from '@/data/updates/counts';
 import type { Headcount } from '@/data/updates/records';
-import { type RollEntry, splitRoll } from '@/data/updates/roll';
+import { missingFrom } from '@/data/updates/roll';
 import { useNow } from '@/hooks/useNow';
 import { useSheets } from '@/hooks/useSheets';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -17,72 +21,99 @@ import { useTrip } from '@/hooks/useTrip';
 import { tryAgainNow } from '@/store/sync/connection';
 
 import { ConfirmCommand } from '../../shared/ConfirmCommand';
-import { PlainPage } from '../../shared/PlainPage';
+import { useGoBack } from '../../shared/useGoBack';
 import { useRoll } from '../useRoll';
+import { ClosedFooter } from './ClosedFooter';
+import { OpenFooter } from './OpenFooter';
 import { RollList } from './RollList';
 import { TallyBoard } from './TallyBoard';
 
-function describeClosing(roll: RollEntry[] = []): string {
-  const names = splitRoll(roll).missing.map(({ member }) => member.name);
-  const missing = names.length > 0 ? `Still missing: ${listedBriefly(names)}. ` : '';
-  return `${missing}Nobody can answer once it is closed, and the result stays in Updates.`;
-}
+type Props = { headcount: Headcount; onRunAgain: (headcountId: string) => void };
 
-export function CountBoard({ headcount }: { headcount: Headcount }): ReactElement {
-  const dispatch = useAppDispatch();
+export function CountBoard({ headcount, onRunAgain }: Props): ReactElement {
   const now = useNow();
-  const { timeZone } = useTrip().trip;
-  const sheets = useSheets<'close'>();
-  const { roll, tally, staleSince, isUnavailable } = useRoll(headcount, { withNames: true });
-  const { closedAt, createdAt } = headcount;
-  const state =
-    closedAt === null
-      ? `Open ${formatDuration(Math.max(0, now - createdAt))}`
-      : `Closed ${formatMomentFrom(now, closedAt, timeZone)}`;
-  const board = tally && <TallyBoard tally={tally} />;
+  const { trip, records, canEdit } = useTrip();
+  const { member, group, placing } = records;
+  const sheets = useSheets<'ask'>();
+  const { roll, tally, ...connection } = useRoll(headcount, { withNames: true });
+  const { id, audience, closedAt, startedAt, isRollCall } = headcount;
+  const isOpen = closedAt === null;
+  const who = useMemo(
+    () => describeAudience(audience, { member, group, placing }),
+    [audience, member, group, placing],
+  );
+  const state = isOpen
+    ? `Open ${formatDuration(Math.max(0, now - startedAt))}`
+    : `Closed ${formatMomentFrom(now, closedAt, trip.timeZone)}`;
 
   return (
-    <PlainPage
-      eyebrow={dotted('Headcount', state)}
-      title={headcount.label}
+    <Page
       scroll={!roll}
+      header={
+        <TitleBar
+          eyebrow={dotted(countKindName(headcount), who, state)}
+          title={headcount.label}
+          trailing={
+            isOpen &&
+            isRollCall && (
+              <ActionButton
+                variant="quiet"
+                compact
+                icon={Megaphone}
+                label="Ask everyone"
+                onPress={() => sheets.open('ask')}
+              />
+            )
+          }
+          onBack={useGoBack()}
+        />
+      }
       footer={
-        closedAt === null && (
-          <ActionButton label="Close count" onPress={() => sheets.open('close')} />
-        )
+        isOpen
+          ? roll && <OpenFooter headcount={headcount} missing={missingFrom(roll)} {...connection} />
+          : canEdit && <ClosedFooter headcount={headcount} onRunAgain={onRunAgain} />
       }
     >
-      {roll ? (
-        <RollList roll={roll}>
-          {closedAt === null && staleSince !== undefined && (
-            <Callout
-              tone="alarm"
-              icon={CloudOff}
-              title={`As of ${clockAt(staleSince, timeZone)}`}
-              detail="You have no signal. The count catches up when it is back."
-            />
-          )}
-          {board}
-        </RollList>
+      {roll && tally ? (
+        <RollList key={String(isOpen)} headcount={headcount} roll={roll} tally={tally} />
       ) : (
-        <>
-          {board}
-          {isUnavailable ? (
-            <LoadFailed title="The answers did not load" onRetry={() => dispatch(tryAgainNow())} />
-          ) : (
-            <LoadingRows label="Loading the answers" />
-          )}
-        </>
+        <RollToCome headcountId={id} isUnavailable={connection.isUnavailable} />
       )}
       <ConfirmCommand
-        {...sheets.props('close')}
+        {...sheets.props('ask')}
         variant="lime"
-        title="Close this count?"
-        consequence={describeClosing(roll)}
-        confirmLabel="Close count"
-        cancelLabel="Keep counting"
-        order={{ name: 'headcount.close', input: { headcountId: headcount.id } }}
+        title="Ask them to answer?"
+        consequence="Puts a card on their phones, to answer in one tap. Your ticks stay."
+        confirmLabel="Ask everyone"
+        order={{ name: 'headcount.ask', input: { headcountId: id } }}
       />
-    </PlainPage>
+    </Page>
+  );
+}
+
+/** A closed count's result is on the phone, though its roll is not. */
+function RollToCome({
+  headcountId,
+  isUnavailable,
+}: {
+  headcountId: string;
+  isUnavailable: boolean;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const { records } = useTrip();
+  const result = records.headcountResult[headcountId];
+  const missing = byName(membersAmong(records, result?.missingIds ?? []));
+  return (
+    <>
+      {result && <TallyBoard tally={result.tally} />}
+      {isUnavailable && missing.length > 0 && (
+        <Callout title="Missing" detail={listed(missing.map(({ name }) => name))} />
+      )}
+      {isUnavailable ? (
+        <LoadFailed title="The full list did not load" onRetry={() => dispatch(tryAgainNow())} />
+      ) : (
+        <LoadingRows label="Loading the answers" />
+      )}
+    </>
   );
 }

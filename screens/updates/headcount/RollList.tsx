@@ -1,89 +1,130 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Phone from 'lucide-react-native/icons/phone';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import Users from 'lucide-react-native/icons/users';
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/fields/SearchField';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { LongList } from '@/components/ui/LongList';
-import { Monogram } from '@/components/ui/Monogram';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { SegmentBar } from '@/components/ui/SegmentBar';
-import { dotted } from '@/data/text/join';
-import { formatAge } from '@/data/time/words';
-import { replyNames, type RollEntry, splitRoll } from '@/data/updates/roll';
-import { useNow } from '@/hooks/useNow';
-import { useReach } from '@/hooks/useReach';
+import { searchBy } from '@/data/text/search';
+import type { Headcount, Tally } from '@/data/updates/records';
+import { missingIn, type RollEntry } from '@/data/updates/roll';
+import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
+import { space } from '@/theme';
 
-type Props = { roll: RollEntry[]; children: ReactNode };
+import { type PersonSheet, PersonSheets } from './PersonSheets';
+import { RollRow } from './RollRow';
+import { TallyBoard } from './TallyBoard';
+import { useClues } from './useClues';
+import { type RollView, useHeldRows } from './useHeldRows';
+import { useMarking } from './useMarking';
 
-export function RollList({ roll, children }: Props): ReactElement {
-  const navigation = useNavigation();
-  const { tripId, records } = useTrip();
-  const [now, reach] = [useNow(), useReach()];
-  const [shown, setShown] = useState<'missing' | 'here' | 'everyone'>('missing');
-  const { missing, here } = splitRoll(roll);
+const MOST_WITHOUT_SEARCH = 8;
 
-  function renderRow({ member, answer }: RollEntry): ReactElement {
-    const phone = records.contact[member.id]?.phoneE164;
-    const isHere = answer?.answer === 'here';
-    return (
-      <ListRow
-        leading={<Monogram name={member.name} />}
-        title={member.name}
-        alert={answer && !isHere ? replyNames.away : undefined}
-        detail={answer ? dotted(isHere && 'Here', formatAge(answer.at, now)) : 'No answer'}
-        trailing={
-          phone && !isHere ? (
-            <IconButton
-              variant="outline"
-              icon={Phone}
-              label={`Call ${member.name}`}
-              onPress={() => reach.call(phone)}
-            />
-          ) : undefined
-        }
-        onPress={() => navigation.navigate('Traveller', { tripId, memberId: member.id })}
-      />
-    );
+/** In a shorter window the tally scrolls away with the rows. */
+const HEIGHT_TO_PIN_TALLY = 700;
+
+const emptyWords: Record<RollView, ComponentProps<typeof NothingYet>> = {
+  missing: { icon: CircleCheck, title: 'Nobody is missing', detail: 'Everyone is accounted for.' },
+  here: {
+    icon: Hourglass,
+    title: 'Nobody here',
+    detail: 'People are listed once they answer or are ticked off.',
+  },
+  everyone: {
+    icon: Users,
+    title: 'Nobody to count',
+    detail: 'Its people have left the trip or the group.',
+  },
+};
+
+type Props = { headcount: Headcount; roll: RollEntry[]; tally: Tally };
+
+export function RollList({ headcount, roll, tally }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const { tripId } = useTrip();
+  const { height, fontScale } = useWindowDimensions();
+  const { view, rows, leftOver, show } = useHeldRows(roll);
+  const [query, setQuery] = useState('');
+  const [chosenId, choose] = useState<string>();
+  const sheets = useSheets<PersonSheet>();
+  const [cluesTo, marking] = [useClues(headcount), useMarking(headcount.id)];
+  const isOpen = headcount.closedAt === null;
+  const isPinned = height / fontScale >= HEIGHT_TO_PIN_TALLY;
+  const chosen = roll.find(({ member }) => member.id === chosenId);
+
+  function openPerson(memberId: string): void {
+    if (!isOpen) return navigate('Traveller', { tripId, memberId });
+    choose(memberId);
+    sheets.open('menu');
   }
 
+  const controls = (
+    <>
+      <TallyBoard tally={tally} />
+      <SegmentBar
+        segments={[
+          { value: 'missing', label: `Missing ${missingIn(tally)}` },
+          { value: 'here', label: `Here ${tally.here}` },
+          { value: 'everyone', label: 'Everyone' },
+        ]}
+        value={view}
+        onChange={show}
+      />
+      {(rows.length > MOST_WITHOUT_SEARCH || query !== '') && (
+        <View style={styles.tools}>
+          <View style={styles.search}>
+            <SearchField label="Find a name" value={query} onChange={setQuery} />
+          </View>
+          {view === 'missing' && leftOver > 0 && (
+            <ActionButton
+              variant="outline"
+              compact
+              label={`Hide ${leftOver} found`}
+              onPress={() => show(view)}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+
   return (
-    <LongList
-      rows={{ missing, here, everyone: roll }[shown]}
-      keyOf={({ member }) => member.id}
-      renderRow={renderRow}
-      header={
-        <>
-          {children}
-          <SegmentBar
-            segments={[
-              { value: 'missing', label: `Missing ${missing.length}` },
-              { value: 'here', label: `Here ${here.length}` },
-              { value: 'everyone', label: 'Everyone' },
-            ]}
-            value={shown}
-            onChange={setShown}
+    <>
+      {isPinned && <View style={styles.pinned}>{controls}</View>}
+      <LongList
+        key={view}
+        rows={searchBy(rows, query, ({ member }) => member.name)}
+        keyOf={({ member }) => member.id}
+        renderRow={(entry) => (
+          <RollRow
+            {...entry}
+            clues={cluesTo(entry.member)}
+            marking={isOpen ? marking : undefined}
+            onPress={() => openPerson(entry.member.id)}
           />
-        </>
-      }
-      empty={
-        shown === 'here' ? (
-          <NothingYet
-            icon={Hourglass}
-            title="Nobody here"
-            detail="People are listed here once they tap “I'm here”."
-          />
-        ) : (
-          <NothingYet
-            icon={CircleCheck}
-            title="Nobody is missing"
-            detail="The whole group is with you."
-          />
-        )
-      }
-    />
+        )}
+        header={!isPinned && controls}
+        empty={
+          rows.length > 0 ? (
+            <NothingYet title="No such name here" detail="They may be under Everyone." />
+          ) : (
+            <NothingYet {...emptyWords[view]} />
+          )
+        }
+      />
+      {chosen && <PersonSheets {...chosen} headcountId={headcount.id} sheets={sheets} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  pinned: { gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.sm },
+  tools: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  search: { flex: 1 },
+});

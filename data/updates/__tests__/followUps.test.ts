@@ -1,0 +1,126 @@
+import { pureTrip } from '@/test/support/pureTrip';
+
+import { deliveriesFor } from '../../frame/delivery';
+import { nextDueAt } from '../../frame/timedWork';
+import { recordsSeenBy } from '../../people/viewAs';
+import { HOUR } from '../../time/instant';
+import { announcementsToRelease } from '../announcementCommands';
+import { announcementFormSchema } from '../announcementForm';
+import { describeChase } from '../chasing';
+import { describeReadership, readershipOf } from '../readership';
+import { isUnread, timelineOf } from '../timeline';
+
+let trip, tom, ola, jonah;
+
+beforeEach(() => {
+  trip = pureTrip();
+  [tom, ola] = [trip.join('Tom'), trip.join('Ola')];
+  jonah = trip.add('Jonah', { email: 'jonah@example.com' });
+});
+
+const post = (fields) =>
+  trip.run(trip.owner, 'announcement.post', { body: 'Coach at 9', urgent: false, ...fields });
+const run = (name, announcementId, input, facts) =>
+  trip.run(trip.owner, `announcement.${name}`, { announcementId, ...input }, { facts });
+const timelineFor = ({ id }) => timelineOf(recordsSeenBy(trip.records.member[id], trip.records));
+
+test('an announcement to some people reaches and alerts only them', () => {
+  const { alerts } = post({ audience: [tom.key], urgent: true });
+  expect(alerts).toMatchObject([{ memberIds: [tom.id] }]);
+  expect([tom, ola].map((person) => timelineFor(person).length)).toEqual([1, 0]);
+  expect(post({ audience: [] })).toEqual({ refusal: 'Choose who it is for', field: 'audience' });
+});
+
+test('a reminder goes to those who have not read it, by e-mail if they have no app', () => {
+  const {
+    id,
+    documents: [announcement],
+  } = post();
+  const markers = [
+    { memberId: tom.id, upTo: announcement.position },
+    { memberId: ola.id, upTo: announcement.position - 1 },
+  ];
+  expect(describeReadership(readershipOf(announcement, trip.records, markers))).toBe(
+    'Read by 1 of 3',
+  );
+
+  const { alerts } = run('remind', id, {}, [markers, true]);
+  expect(alerts.flatMap((alert) => deliveriesFor(alert, trip.records))).toMatchObject([
+    { channel: 'push', recipients: [ola.uid] },
+    { channel: 'mail', recipients: ['jonah@example.com'] },
+  ]);
+  expect(describeChase(trip.records.chase[id])).toBe(
+    'Sent by push to 1 person and by e-mail to 1 person',
+  );
+});
+
+test('a correction is unread again, alerts again if urgent, and overwrites no other', () => {
+  const {
+    id,
+    documents: [{ position }],
+  } = post({ urgent: true });
+  const { alerts } = run('correct', id, { body: 'Coach at 10', was: 'Coach at 9' });
+  expect(alerts).toMatchObject([
+    { title: 'Correction: Monaco weekend', memberIds: [tom.id, ola.id, jonah.id] },
+  ]);
+  expect(isUnread(trip.records.announcement[id], tom.id, position)).toBe(true);
+  expect(run('correct', id, { body: 'Coach at 8', was: 'Coach at 9' }).refusal).toBe(
+    'Updated by someone else',
+  );
+});
+
+test('a withdrawn announcement is gone, and can no longer be pinned', () => {
+  const { id } = post();
+  run('withdraw', id);
+  expect(timelineFor(tom)).toEqual([]);
+  expect(run('pin', id, { isPinned: true }).refusal).toBe('That announcement has been withdrawn');
+});
+
+describe('sending later', () => {
+  const release = () =>
+    announcementsToRelease(trip.records).flatMap(
+      ({ name, input }) => trip.issue(undefined, name, input).alerts,
+    );
+
+  test('reaches nobody before its time, and is then news to those who have read on', () => {
+    const sendAt = trip.now + HOUR;
+    expect(post({ sendAt, urgent: true }).alerts).toEqual([]);
+    expect(timelineFor(tom)).toEqual([]);
+    expect(nextDueAt(trip.records)).toBe(sendAt);
+    const [{ position }] = post({ body: 'Meanwhile' }).documents;
+
+    trip.now = sendAt;
+    expect([...release(), ...release()]).toHaveLength(1);
+    expect(timelineFor(tom).filter((update) => isUnread(update, tom.id, position))).toMatchObject([
+      { body: 'Coach at 9', createdAt: sendAt, createdBy: trip.owner.id },
+    ]);
+  });
+
+  test('refuses a time that has passed', () => {
+    expect(post({ sendAt: trip.now })).toEqual({
+      refusal: 'That time has passed',
+      field: 'sendAt',
+    });
+  });
+
+  test('sends nothing on a trip that has been archived', () => {
+    post({ sendAt: trip.now + HOUR, urgent: true });
+    trip.run(trip.owner, 'trip.archive', {});
+    expect([...release(), ...timelineFor(tom), ...announcementsToRelease(trip.records)]).toEqual(
+      [],
+    );
+  });
+
+  test('reads the time in the trip’s zone, and refuses one that the clocks skip', () => {
+    const read = (time) =>
+      announcementFormSchema('Europe/Paris').safeParse({
+        body: 'Good morning',
+        urgent: false,
+        audience: ['all'],
+        isLater: true,
+        sendAt: { day: '2027-03-28', time, pass: null },
+      });
+    expect(read('07:00').data.sendAt).toBe(Date.parse('2027-03-28T05:00Z'));
+    expect(read('02:30').error.issues).toMatchObject([{ path: ['sendAt'] }]);
+  });
+});

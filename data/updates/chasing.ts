@@ -1,0 +1,39 @@
+import { compact, partition } from 'es-toolkit';
+
+import type { Alert } from '../frame/command';
+import type { TripRecords } from '../frame/records';
+import type { Member } from '../people/records';
+import { listed } from '../text/join';
+import { countOfPeople } from '../text/plural';
+import type { Instant } from '../time/instant';
+import { hasTheApp } from './recipients';
+import type { Chase } from './records';
+
+type Call = Omit<Alert, 'memberIds' | 'urgent'> & { id: string; hasPush: boolean; at: Instant };
+
+/** Pushes to those who can get a push, and e-mails the rest. */
+export function chasing(
+  records: TripRecords,
+  people: Member[],
+  { id, hasPush, at, ...message }: Call,
+): { put: Chase[]; alerts: Alert[] } {
+  const [pushed, others] = partition(people, (member) => hasPush && hasTheApp(member));
+  const mailed = others.filter((member) => records.contact[member.id]?.email);
+  const alertTo = (members: Member[], urgent: boolean): Alert[] =>
+    members.length === 0
+      ? []
+      : [{ ...message, memberIds: members.map((member) => member.id), urgent }];
+  return {
+    put: [{ kind: 'chase', id, at, pushed: pushed.length, mailed: mailed.length }],
+    alerts: [...alertTo(pushed, false), ...alertTo(mailed, true)],
+  };
+}
+
+/** Says only what the server did: "Sent by push to 3 people and by e-mail to 1 person". */
+export function describeChase({ pushed, mailed }: Chase): string {
+  const ways = compact([
+    pushed > 0 && `by push to ${countOfPeople(pushed)}`,
+    mailed > 0 && `by e-mail to ${countOfPeople(mailed)}`,
+  ]);
+  return ways.length > 0 ? `Sent ${listed(ways)}` : 'The app has no way to reach them';
+}
