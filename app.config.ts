@@ -19,9 +19,17 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     // Without it, Android may hold a reminder back until after the meeting time.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
   plugins: [
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Awayside lists your contacts so that you can add people to a trip. Only those you choose leave this phone.',
+      },
+    ],
     'expo-font',
     'expo-localization',
     [

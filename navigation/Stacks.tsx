@@ -8,6 +8,7 @@ import type { AppState } from '@/store/store';
 
 import { screens } from './routes';
 import type { Gate } from './screenTable';
+import { useHeldInvite } from './useHeldInvite';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator();
 
@@ -52,9 +53,11 @@ function selectStack({ session: { account } }: AppState): keyof typeof stacks {
 const ownHeaders = { headerShown: false };
 
 export function Stacks(): ReactElement {
+  const stack = useAppState(selectStack);
+  useHeldInvite(stack === 'signedIn');
   return (
     <Navigator screenLayout={guarded} screenOptions={ownHeaders}>
-      {stacks[useAppState(selectStack)]}
+      {stacks[stack]}
     </Navigator>
   );
 }

@@ -10,7 +10,7 @@ import { CODE_REFUSED, liveCode } from '../trips/invite';
 import { barsOf, doorOf } from './door';
 import { admitting } from './entering';
 import { rowsByAddress } from './invitations';
-import { invitable, invitationMails } from './mails';
+import { invitable, invitationMails, NOBODY_TO_INVITE } from './mails';
 import { admitsChoices } from './records';
 import { asking, requestCommands } from './requests';
 
@@ -66,8 +66,7 @@ const send = serverCommand({
   decide(records, { memberIds, appUrl }, { actor, now }) {
     if (!actor || !isAdmin(actor.role)) return refuse('Only organisers can do that');
     const members = invitable(records, memberIds);
-    if (members.length === 0)
-      return refuse('None of them is waiting to join with an e-mail address');
+    if (members.length === 0) return refuse(NOBODY_TO_INVITE);
 
     return {
       put: members.map(({ id }) => ({ ...memoOf(records, id), invitedAt: now })),

@@ -64,8 +64,7 @@ export function invitationsBetween(stored: TripRecords, decided: TripRecords): I
     .map((email) => ({ email, invitation: after.get(email) }));
 }
 
-export const awaitsAnswer = ({ rows }: Invitation): boolean =>
-  rows.some(({ rsvp }) => rsvp === 'invited');
+const awaitsAnswer = ({ rows }: Invitation): boolean => rows.some(({ rsvp }) => rsvp === 'invited');
 
 /** Those that Trips shows, the soonest first. */
 export const openInvitations = (all: StoredInvitation[], now: Instant): StoredInvitation[] =>

@@ -25,6 +25,9 @@ export const inviteCallSchema = z.object({
 
 export type InviteCall = z.infer<typeof inviteCallSchema>;
 
+export const NOBODY_TO_INVITE =
+  'Invitations go only to people who have an e-mail address and have not answered';
+
 /** Those of these people who have yet to answer, and whose address has an invitation. */
 export function invitable(records: TripRecords, memberIds: string[]): Member[] {
   const claimable = new Set([...rowsByAddress(records).values()].flat());

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
 import { emailSchema } from '../account/signIn';
@@ -36,16 +37,18 @@ const emailOrBlank = z
 type DetailsSchema = z.ZodObject<Record<keyof PersonDetails, z.ZodType<string, string>>>;
 
 /** Numbers without a country code are read in `homeCountry`. A command has none, so they need one. */
-export const detailsSchema = (homeCountry = ''): DetailsSchema =>
-  z.object({
-    name: requiredText(80, 'Enter their name'),
-    email: emailOrBlank,
-    phoneE164: phoneSchema(homeCountry),
-    dietary: optionalText(500),
-    emergencyName: optionalText(80),
-    emergencyPhoneE164: phoneSchema(homeCountry),
-    notes: optionalText(2000),
-  });
+export const detailsSchema: (homeCountry?: string) => DetailsSchema = memoize(
+  (homeCountry: string = '') =>
+    z.object({
+      name: requiredText(80, 'Enter their name'),
+      email: emailOrBlank,
+      phoneE164: phoneSchema(homeCountry),
+      dietary: optionalText(500),
+      emergencyName: optionalText(80),
+      emergencyPhoneE164: phoneSchema(homeCountry),
+      notes: optionalText(2000),
+    }),
+);
 
 export const describeDetails = (details: Partial<PersonDetails>): Description['typed'] =>
   typedLines<PersonDetails>(details, {

@@ -1,11 +1,48 @@
-import { removing } from '../frame/handOver';
+import { compact, countBy, uniq } from 'es-toolkit';
+
+import { freeing } from '../frame/handOver';
 import type { TripRecords } from '../frame/records';
-import { countOf } from '../text/plural';
+import { groupsOf } from '../groups/groups';
+import { roomsOf } from '../rooms/beds';
+import { roomName } from '../rooms/words';
+import { listed } from '../text/join';
+import { countOf, countOfPeople } from '../text/plural';
+import { memoOf } from './person';
 import type { Member } from './records';
 
-/** What removing someone will do, read from the changes that the command itself would make. */
-export function describeRemoval(records: TripRecords, { id, name }: Member): string {
-  const items = removing(records, [id]).put.filter(({ kind }) => kind === 'item').length;
-  const freed = items > 0 ? ` and comes off ${countOf(items, 'itinerary item')}` : '';
-  return `${name} loses the trip at once${freed}. The current invite code will not let them back in.`;
+/** "2 flights, Room 311 and Coach A", read from the changes that freeing them would make. */
+export function describePlaces(records: TripRecords, members: Member[]): string {
+  const ids = members.map(({ id }) => id);
+  const { item = 0, leg = 0 } = countBy(freeing(records, ids).put, ({ kind }) => kind);
+  const rooms = uniq(ids.flatMap((id) => roomsOf(records, id))).map(roomName);
+  const groups = uniq(ids.flatMap((id) => groupsOf(records, id))).map(({ name }) => name);
+  const briefly = (names: string[], one: string): string[] =>
+    names.length > 2 ? [countOf(names.length, one)] : names;
+  return listed(
+    compact([
+      item > 0 && countOf(item, 'itinerary item'),
+      leg > 0 && countOf(leg, 'flight'),
+      ...briefly(rooms, 'room'),
+      ...briefly(groups, 'group'),
+    ]),
+  );
 }
+
+export const whoTheyAre = ([first, ...others]: { name: string }[]): string =>
+  first && others.length === 0 ? first.name : countOfPeople(first ? others.length + 1 : 0);
+
+export function describeRemoval(records: TripRecords, members: Member[]): string {
+  const places = describePlaces(records, members);
+  return compact([
+    `Takes ${whoTheyAre(members)} off the roster${places && `, and out of ${places}`}.`,
+    members.some(({ uid }) => uid !== null) &&
+      'The trip is erased from their phone, and the invite code will not let them back in.',
+    'This cannot be undone.',
+  ]).join(' ');
+}
+
+export const describeReplacement = ({ name }: Member): string =>
+  `The substitute takes over the room, groups and itinerary items. ${name} comes off the trip, and their flights, details and role go with them.`;
+
+export const mayKnowCode = (records: TripRecords, { id, uid }: Member): boolean =>
+  uid !== null || memoOf(records, id).invitedAt !== null;

@@ -1,7 +1,7 @@
 import { deburr, sortBy } from 'es-toolkit';
 
 /** Text as search and sorting see it: blind to case and accents. */
-export const fold = (text: string): string => deburr(text).toLowerCase();
+export const fold = (text: string): string => deburr(text).toLowerCase().replaceAll('’', "'");
 
 /** The query is a whole name in the text, or starts the text, or starts a word, or none of these. */
 const distance = (text: string, query: string): number =>
@@ -14,7 +14,9 @@ const distance = (text: string, query: string): number =>
 
 /** Keeps the entries whose text holds every word of the query, in any order, closest first. */
 export function searchBy<T>(entries: T[], query: string, textOf: (entry: T) => string): T[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
+  const words = fold(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
   if (words.length === 0) return entries;
   const matches = entries.flatMap((entry) => {
     const text = fold(textOf(entry));

@@ -43,3 +43,6 @@ export function liveCode(records: TripRecords, now: Instant): string | undefined
 
 export const invitationText = (trip: Trip, code: string, link: string): string =>
   `Join ${trip.name} on Awayside: ${link}\nOr open the app, choose “Join with code” and enter ${code}`;
+
+export const codeInLink = (link: string): string | undefined =>
+  inviteCodeSchema.safeParse(/\/join\/(\w+)/.exec(link)?.[1]).data;

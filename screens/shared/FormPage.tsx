@@ -15,6 +15,7 @@ type Props = HeadlineWords & {
   secondAction?: Action;
   /** Stays in view beside the button, but does not stop it. */
   warning?: ReactNode;
+  scroll?: boolean;
   children: ReactNode;
 };
 

@@ -1,25 +1,60 @@
 import Eye from 'lucide-react-native/icons/eye';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { CodeField } from '@/components/fields/CodeField';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
-import { INVITE_CODE_LENGTH } from '@/data/trips/invite';
+import type { StoredInvitation } from '@/data/joining/invitations';
+import { INVITE_CODE_LENGTH, inviteCodeSchema } from '@/data/trips/invite';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useAppState } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { joinTrip } from '@/store/tripRequests';
 
 import { PlainPage } from '../shared/PlainPage';
+import { useGoBack } from '../shared/useGoBack';
+import { InvitationCard } from './trip-list/InvitationCard';
 
-export function JoinTripScreen({ navigation }: ScreenProps<'JoinTrip'>): ReactElement {
-  const [code, setCode] = useState('');
+export function JoinTripScreen({ navigation, route }: ScreenProps<'JoinTrip'>): ReactElement {
+  const goBack = useGoBack();
+  const linked = inviteCodeSchema.safeParse(route.params?.code).data ?? '';
+  // What was typed gives way to a link that arrives later.
+  const [typed, setTyped] = useState({ code: linked, linked });
+  const code = typed.linked === linked ? typed.code : linked;
+  const [pending, setPending] = useState<StoredInvitation>();
+
+  const open = ({ tripId }: { tripId: string }): void => navigation.replace('TripHome', { tripId });
   const joining = useAttempt(joinTrip, {
-    onDone: ({ tripId }) => navigation.replace('TripHome', { tripId }),
+    onDone: (joined) => (joined.invitation ? setPending(joined.invitation) : open(joined)),
   });
+  const isIn = useAppState(({ trips }) => pending !== undefined && pending.tripId in trips);
+  const openPending = useEffectEvent(() => pending && open(pending));
+  useEffect(() => {
+    if (isIn) openPending();
+  }, [isIn]);
 
-  function type(typed: string): void {
-    setCode(typed);
+  function type(text: string): void {
+    setTyped({ code: text, linked });
     joining.clear();
+  }
+
+  if (pending) {
+    const words =
+      pending.rows.length > 0
+        ? {
+            title: 'Who are you?',
+            detail: 'Several people on this trip share your e-mail address.',
+          }
+        : { title: 'Request sent', detail: 'You will get an e-mail when an organiser answers.' };
+    return (
+      <PlainPage
+        eyebrow="Join with code"
+        {...words}
+        footer={<ActionButton variant="outline" label="Back to Trips" onPress={goBack} />}
+      >
+        <InvitationCard invitation={pending} onLeft={goBack} />
+      </PlainPage>
+    );
   }
 
   return (

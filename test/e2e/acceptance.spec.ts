@@ -83,7 +83,7 @@ test('4. a code that has been regenerated is refused', async ({
   const admin = await openTrip(owner);
   const oldCode = await shareCode(admin.page);
   await expect(shown(admin.page, oldCode)).toBeVisible();
-  await tap(admin.page, /^Make a new code/);
+  await tap(admin.page, 'New code');
   await finishSheet(admin.page, 'Make new code');
   await expect(shown(admin.page, oldCode)).toBeHidden();
 

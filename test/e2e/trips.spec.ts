@@ -73,7 +73,7 @@ test('joining twice gives one membership', async ({ openPhone, openTrip, service
   await joinWith(page, code);
   await openSection(page, 'People');
 
-  await expect(tally(page, '2 Joined')).toBeVisible();
+  await expect(button(page, '2 Joined')).toBeVisible();
   await expect(button(page, /Tom Reyne/)).toHaveCount(1);
 });
 

@@ -32,7 +32,9 @@ test('the owner cannot be demoted, removed or joined by another', () => {
 test('a removal takes away access, and takes the member out of every record, as previewed', () => {
   const itemId = trip.addItem({ audience: [mira.key, tom.key] });
   setRole(tom, 'coadmin');
-  expect(describeRemoval(trip.records, trip.records.member[tom.id])).toContain('1 itinerary item');
+  expect(describeRemoval(trip.records, [trip.records.member[tom.id]])).toContain(
+    '1 itinerary item',
+  );
 
   expect(remove(tom).access).toEqual([{ uid: 'tom', access: undefined }]);
   expect(trip.records.item[itemId].audience).toEqual([mira.key]);

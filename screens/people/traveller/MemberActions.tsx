@@ -1,40 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Merge from 'lucide-react-native/icons/merge';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { type MenuAction, MenuSheet } from '@/components/sheets/MenuSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SideBySide } from '@/components/ui/SideBySide';
+import { mergeableWith } from '@/data/people/duplicates';
 import type { Member } from '@/data/people/records';
-import { describeRemoval } from '@/data/people/removal';
+import { describePlaces } from '@/data/people/removal';
+import { useQueue } from '@/hooks/useQueue';
 import { useSheets } from '@/hooks/useSheets';
-import { useToast } from '@/hooks/useToast';
 import { useTrip } from '@/hooks/useTrip';
 
 import { ConfirmCommand } from '../../shared/ConfirmCommand';
-import { useGoBack } from '../../shared/useGoBack';
+import { RemoveSheet } from '../leaving/RemoveSheet';
+import { type HandOverSheet, HandOverSheets } from './HandOverSheets';
 
-export function MemberActions({ member }: { member: Member }): ReactElement {
-  const { records } = useTrip();
-  const [goBack, toast] = [useGoBack(), useToast()];
-  const sheets = useSheets<'promote' | 'demote' | 'remove'>();
-  const { id: memberId, name } = member;
+type Props = { member: Member; onMerged: (keptId: string) => void };
+
+type SheetName = 'menu' | 'promote' | 'demote' | 'decline' | 'remove' | HandOverSheet;
+
+export function MemberActions({ member, onMerged }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const { tripId, records, me } = useTrip();
+  const queue = useQueue();
+  const sheets = useSheets<SheetName>();
+  const { id: memberId, name, role, rsvp } = member;
+  const canGo = role !== 'owner' && memberId !== me.id;
+  const places = sheets.props('decline').visible && describePlaces(records, [member]);
+
+  const opening = (
+    sheet: SheetName,
+    icon: LucideIcon,
+    label: string,
+    detail?: string,
+  ): MenuAction => ({
+    icon,
+    label,
+    detail,
+    danger: sheet === 'remove',
+    onPress: () => sheets.open(sheet),
+  });
+  const actions = compact([
+    rsvp === 'joined' && role === 'traveller' && opening('promote', ShieldCheck, 'Make co-admin'),
+    canGo && role === 'coadmin' && opening('demote', ShieldOff, 'Make traveller'),
+    rsvp === 'invited' && opening('decline', CalendarX, 'Mark as declined'),
+    canGo &&
+      rsvp !== 'declined' &&
+      opening('chooseSubstitute', ArrowLeftRight, 'Replace', 'Give their place to a substitute'),
+    mergeableWith(records, member).length > 0 &&
+      opening('chooseDouble', Merge, 'Merge', 'If they are on the roster twice'),
+    canGo && opening('remove', UserMinus, 'Remove'),
+  ]);
+
+  function decline(): void {
+    sheets.props('decline').onClose();
+    void queue({ name: 'member.setRsvp', input: { memberId, rsvp: 'declined' } });
+  }
 
   return (
     <>
       <SideBySide>
-        <ActionButton variant="outline" label="Remove" onPress={() => sheets.open('remove')} />
-        {member.role === 'traveller' ? (
+        {actions.length > 0 && (
           <ActionButton
             variant="outline"
-            label="Make co-admin"
-            onPress={() => sheets.open('promote')}
-          />
-        ) : (
-          <ActionButton
-            variant="outline"
-            label="Make traveller"
-            onPress={() => sheets.open('demote')}
+            icon={Ellipsis}
+            label="More"
+            onPress={() => sheets.open('menu')}
           />
         )}
+        <ActionButton
+          icon={Pencil}
+          label="Edit details"
+          onPress={() => navigate('PersonEditor', { tripId, memberId })}
+        />
       </SideBySide>
+      <MenuSheet {...sheets.props('menu')} title={name} actions={actions} />
+      <HandOverSheets member={member} sheets={sheets} onMerged={onMerged} />
+      <ConfirmSheet
+        {...sheets.props('decline')}
+        title={`${name} is not coming?`}
+        consequence={`They stay on the roster, and are left out of counts.${places ? ` They come out of ${places}.` : ''}`}
+        confirmLabel="Mark as declined"
+        onConfirm={decline}
+      />
       <ConfirmCommand
         {...sheets.props('promote')}
         variant="lime"
@@ -50,17 +109,7 @@ export function MemberActions({ member }: { member: Member }): ReactElement {
         confirmLabel="Make traveller"
         order={{ name: 'member.setRole', input: { memberId, role: 'traveller' } }}
       />
-      <ConfirmCommand
-        {...sheets.props('remove')}
-        title={`Remove ${name}?`}
-        consequence={describeRemoval(records, member)}
-        confirmLabel="Remove"
-        order={{ name: 'member.remove', input: { memberIds: [memberId] } }}
-        onDone={() => {
-          goBack();
-          toast({ message: `Removed ${name}` });
-        }}
-      />
+      <RemoveSheet {...sheets.props('remove')} members={[member]} />
     </>
   );
 }

@@ -6,16 +6,22 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 
 import { ActionBar } from '@/components/ui/ActionBar';
-import type { Day } from '@/data/time/day';
 import { useTrip } from '@/hooks/useTrip';
+import type { Routes } from '@/navigation/routes';
 
 import { StartCountSheet } from '../../updates/StartCountSheet';
 
 /** `day` is the one in view, which a new item starts on. */
-export function AdminBar({ day, addsFlight }: { day?: Day; addsFlight: boolean }): ReactElement {
+export function AdminBar({ day, section }: Omit<Routes['TripHome'], 'tripId'>): ReactElement {
   const { navigate } = useNavigation();
   const { tripId } = useTrip();
   const [isStartingCount, setStartingCount] = useState(false);
+
+  function add(): void {
+    if (section === 'flights') navigate('LegEditor', { tripId });
+    else if (section === 'people') navigate('PersonEditor', { tripId });
+    else navigate('ItemEditor', { tripId, day });
+  }
   return (
     <>
       <ActionBar
@@ -23,14 +29,7 @@ export function AdminBar({ day, addsFlight }: { day?: Day; addsFlight: boolean }
           { icon: UserPlus, label: 'Invite', onPress: () => navigate('Invite', { tripId }) },
           { icon: ListChecks, label: 'Count', onPress: () => setStartingCount(true) },
           { icon: Megaphone, label: 'Announce', onPress: () => navigate('Announce', { tripId }) },
-          {
-            icon: Plus,
-            label: 'Add',
-            onPress: () =>
-              addsFlight
-                ? navigate('LegEditor', { tripId })
-                : navigate('ItemEditor', { tripId, day }),
-          },
+          { icon: Plus, label: 'Add', onPress: add },
         ]}
       />
       {isStartingCount && <StartCountSheet onClose={() => setStartingCount(false)} />}

@@ -89,7 +89,7 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
       }
       footer={
         canEdit ? (
-          <AdminBar day={dayInView} addsFlight={section.value === 'flights'} />
+          <AdminBar day={dayInView} section={section.value} />
         ) : (
           isReadOnly && <ReadOnlyNote onRestore={() => sheets.open('restore')} />
         )

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { LiveTripCard } from '@/components/cards/LiveTripCard';
 import { TripCard } from '@/components/cards/TripCard';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { SideBySide } from '@/components/ui/SideBySide';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { LoadFailed } from '@/components/ui/LoadFailed';
 import { LoadingRows } from '@/components/ui/LoadingRows';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { Page } from '@/components/ui/Page';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { countOf } from '@/data/text/plural';
 import type { TripSummary } from '@/data/trips/summary';
@@ -22,13 +22,17 @@ import { tryAgainNow } from '@/store/sync/connection';
 import { AccountButton } from '../../account/AccountButton';
 import { SyncLine } from '../../desk/SyncLine';
 import { Departures } from './Departures';
+import { InvitationCard } from './InvitationCard';
+import { useInvitations } from './useInvitations';
 import { useTripList } from './useTripList';
 
 export function TripListScreen({ navigation }: ScreenProps<'Trips'>): ReactElement {
   const dispatch = useAppDispatch();
   const now = useNow();
   const { state, now: current, coming, past } = useTripList(now);
-  const open = ({ tripId }: TripSummary): void => navigation.navigate('TripHome', { tripId });
+  const invitations = useInvitations(now);
+  const open = ({ tripId }: { tripId: string }): void =>
+    navigation.navigate('TripHome', { tripId });
   const card = (summary: TripSummary): ReactElement => (
     <TripCard key={summary.tripId} summary={summary} onPress={() => open(summary)} />
   );
@@ -53,6 +57,14 @@ export function TripListScreen({ navigation }: ScreenProps<'Trips'>): ReactEleme
     >
       <SyncLine />
       <Departures />
+      {invitations.length > 0 && <GroupLabel label="Invitations" />}
+      {invitations.map((invitation) => (
+        <InvitationCard
+          key={invitation.tripId}
+          invitation={invitation}
+          onJoined={() => open(invitation)}
+        />
+      ))}
       {current.length > 0 && <GroupLabel label="Happening now" />}
       {current.map((summary) => (
         <LiveTripCard
@@ -67,7 +79,7 @@ export function TripListScreen({ navigation }: ScreenProps<'Trips'>): ReactEleme
       {past.length > 0 && <GroupLabel label="Past" note={countOf(past.length, 'trip')} />}
       {past.map(card)}
 
-      {state === 'empty' && (
+      {state === 'empty' && invitations.length === 0 && (
         <NothingYet
           icon={Luggage}
           title="No trips yet"

@@ -1,0 +1,79 @@
+import { compact, keyBy, partition, union } from 'es-toolkit';
+
+import { byTables } from '../frame/byTables';
+import type { TripRecords } from '../frame/records';
+import { describeGroups, groupLists } from '../groups/groups';
+import { lodgingTables } from '../rooms/nights';
+import { withoutRoom } from '../rooms/unhoused';
+import { describeRoom } from '../rooms/words';
+import { dotted } from '../text/join';
+import { opening } from '../text/opening';
+import { searchBy } from '../text/search';
+import { byName, isAdmin, roleNames } from './members';
+import type { Member } from './records';
+
+export type RosterRow = { member: Member; detail: string; searchText: string; phoneE164: string };
+
+export type RosterFilter = { id: string; label: string; rows: RosterRow[] };
+
+const rowTables = [...lodgingTables, 'contact', 'stay', 'group', 'placing'] as const;
+
+export const rosterRows = byTables(rowTables, (records): RosterRow[] =>
+  byName(Object.values(records.member)).map((member) => {
+    const { id, name, role } = member;
+    const { email, phoneE164 = '' } = records.contact[id] ?? {};
+    const places = dotted(describeRoom(records, id), describeGroups(records, id));
+    const diet = records.stay[id]?.dietary ?? '';
+    return {
+      member,
+      phoneE164,
+      detail: dotted(places, opening(diet)),
+      searchText: dotted(name, places, diet, isAdmin(role) && roleNames[role], email),
+    };
+  }),
+);
+
+/** Those who have declined are in the whole list and their own, and in no other. */
+export function rosterFilters(records: TripRecords, forAdmin: boolean): RosterFilter[] {
+  const all = rosterRows(records);
+  const [declined, coming] = partition(all, ({ member }) => member.rsvp === 'declined');
+  const filter = (id: string, label: string, holds: (member: Member) => unknown): RosterFilter => ({
+    id,
+    label,
+    rows: coming.filter(({ member }) => holds(member)),
+  });
+  const rowOf = keyBy(all, ({ member }) => member.id);
+
+  return [
+    { id: 'all', label: 'All', rows: all },
+    filter('joined', 'Joined', ({ rsvp }) => rsvp === 'joined'),
+    filter('invited', 'Invited', ({ rsvp }) => rsvp === 'invited'),
+    { id: 'declined', label: 'Declined', rows: declined },
+    filter('noRoom', 'No room', ({ id }) => forAdmin && withoutRoom(records).has(id)),
+    filter('diet', 'Diets', ({ id }) => records.stay[id]?.dietary),
+    filter('organisers', 'Organisers', ({ role }) => isAdmin(role)),
+    filter(
+      'noKin',
+      'No emergency contact',
+      ({ id }) => forAdmin && !records.emergency[id]?.phoneE164,
+    ),
+    ...groupLists(records).map(({ group, people }) => ({
+      id: group.id,
+      label: group.name,
+      rows: compact(people.map(({ id }) => rowOf[id])),
+    })),
+  ];
+}
+
+/** Fewer digits than this are more likely a room. */
+const FEWEST_PHONE_DIGITS = 4;
+
+export function searchRoster(rows: RosterRow[], query: string): RosterRow[] {
+  const byText = searchBy(rows, query, ({ searchText }) => searchText);
+  const digits = query.replace(/\(0\)|[\s()+.-]/g, '').replace(/^0+/, '');
+  if (digits.length < FEWEST_PHONE_DIGITS) return byText;
+  return union(
+    byText,
+    rows.filter(({ phoneE164 }) => phoneE164.includes(digits)),
+  );
+}

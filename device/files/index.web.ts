@@ -1,0 +1,14 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { PickFile } from './types';
+
+export const pickFile: PickFile = async (type) => {
+  const file = (await getDocumentAsync({ type, base64: false })).assets?.[0]?.file;
+  return (
+    file && {
+      name: file.name,
+      size: file.size,
+      bytes: async () => new Uint8Array(await file.arrayBuffer()),
+    }
+  );
+};

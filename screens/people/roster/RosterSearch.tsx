@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { SearchField } from '@/components/fields/SearchField';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { dotted } from '@/data/text/join';
+
+import type { RosterView } from './useRoster';
+
+/** A party this small is read at a glance. */
+const MOST_WITHOUT_SEARCH = 8;
+
+export function RosterSearch({ view }: { view: RosterView }): ReactElement {
+  const { filters, filterId, query } = view;
+  const total = filters[0]?.rows.length ?? 0;
+  const useful = filters.filter(
+    ({ id, rows }) => id === 'all' || id === filterId || (rows.length > 0 && rows.length < total),
+  );
+
+  return (
+    <>
+      {(total > MOST_WITHOUT_SEARCH || query !== '') && (
+        <SearchField
+          label="Search people"
+          placeholder="Name, room, diet or phone"
+          value={query}
+          onChange={view.setQuery}
+        />
+      )}
+      {useful.length > 1 && (
+        <ChipRow label="Filters">
+          {useful.map(({ id, label, rows }) => (
+            <Chip
+              key={id}
+              label={dotted(label, String(rows.length))}
+              selected={id === filterId}
+              onPress={() => view.setFilterId(id)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+}

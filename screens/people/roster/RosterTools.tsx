@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Boxes from 'lucide-react-native/icons/boxes';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactElement } from 'react';
+
+import { useTrip } from '@/hooks/useTrip';
+
+import { ToolPanel } from '../ToolPanel';
+
+export function RosterTools({ onSelect }: { onSelect: () => void }): ReactElement {
+  const { navigate } = useNavigation();
+  const { tripId, canEdit } = useTrip();
+
+  return (
+    <ToolPanel
+      label="People tools"
+      actions={compact([
+        canEdit && {
+          icon: UserRoundPlus,
+          label: 'Add people',
+          onPress: () => navigate('PersonEditor', { tripId }),
+        },
+        { icon: Boxes, label: 'Groups', onPress: () => navigate('Groups', { tripId }) },
+        { icon: BedDouble, label: 'Rooms', onPress: () => navigate('Rooms', { tripId }) },
+        canEdit && { icon: SquareCheck, label: 'Select', onPress: onSelect },
+      ])}
+    />
+  );
+}
