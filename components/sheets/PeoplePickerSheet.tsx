@@ -4,7 +4,13 @@ import { type ReactElement, useMemo, useState } from 'react';
 import type { Key } from '@/data/frame/keys';
 import { describeGroups, peopleComing } from '@/data/groups/groups';
 import { keysOf, type Roster } from '@/data/people/access';
-import { namedSets, peopleIn, withoutPeople, withPeople } from '@/data/people/audience';
+import {
+  currentAudience,
+  namedSets,
+  peopleIn,
+  withoutPeople,
+  withPeople,
+} from '@/data/people/audience';
 import { dotted } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
 import { searchBy } from '@/data/text/search';
@@ -78,7 +84,7 @@ export function PeoplePickerSheet({
   }
 
   function finish(): void {
-    onChange(audience, chosenIds);
+    onChange(currentAudience(audience, roster), chosenIds);
     close();
   }
 

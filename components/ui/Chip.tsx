@@ -45,6 +45,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.md,
     borderRadius: corner.hero,

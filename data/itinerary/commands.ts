@@ -5,6 +5,7 @@ import { offlineCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
 import { type Changes, mergeChanges } from '../frame/records';
 import { isRefusal } from '../frame/refusal';
+import { checkGroupsStand } from '../groups/groups';
 import { blameFor, overruledNotices } from '../notices/overruled';
 import { listed } from '../text/join';
 import { daySchema } from '../time/day';
@@ -35,6 +36,7 @@ const add = offlineCommand({
     const fields = timesMovedAlong(typed, moveSince(trip, seen));
     return (
       checkTimes(trip, fields) ??
+      checkGroupsStand(records, fields.audience) ??
       checkRoomFor(1, records) ??
       saveByTime(records, newItem(newId(), fields, madeAt))
     );
@@ -62,7 +64,7 @@ const edit = offlineCommand({
     const asked = editMovedAlong(typed, item, moveSince(trip, seen));
     const merged = mergeItemEdit(whole, asked, { at: madeAt, by: actor.id }, trip.timeZone);
     const edited = { ...whole, ...merged.values, edits: merged.edits };
-    const fault = checkTimes(trip, edited, item);
+    const fault = checkTimes(trip, edited, item) ?? checkGroupsStand(records, edited.audience);
     if (fault) return blameFor(fault, merged);
 
     const change = changeAfter(item, edited, actor.id, records);

@@ -5,14 +5,14 @@ import { offlineCommand } from '../frame/command';
 import { decideEdit, editSchema } from '../frame/decideEdit';
 import { recordIdSchema } from '../frame/ids';
 import { applyChanges, mergeChanges, type TripRecords } from '../frame/records';
-import { type Refusal, refuse } from '../frame/refusal';
+import { isRefusal, type Refusal, refuse } from '../frame/refusal';
 import { nameOrCount, namesOfPeople } from '../groups/words';
 import { MAX_MEMBERS } from '../people/members';
 import { listed, listedBriefly } from '../text/join';
 import { countOf, countOfPeople } from '../text/plural';
 import { roomListOf, roomLists } from './beds';
 import { hotelCommands, hotelGone } from './hotelCommands';
-import { type BedMove, moveBeds, roomGone } from './moves';
+import { type BedMove, checkNoSurprise, moveBeds, roomGone } from './moves';
 import { setRoomNeeds } from './needsCommand';
 import { numberTaken, withRepeatedNumbers } from './numbers';
 import type { Room } from './records';
@@ -87,19 +87,23 @@ const edit = offlineCommand({
   }),
 });
 
+/** Those whom the admin saw in the rooms. */
+const sleepersSchema = z.array(recordIdSchema).max(MAX_MEMBERS);
+
 const remove = offlineCommand({
   input: z.object({
     ids: z.array(recordIdSchema).max(MAX_ROOMS),
-    /** Those whom the admin was told would lose their beds. */
-    sleeperIds: z.array(recordIdSchema).max(MAX_MEMBERS),
+    sleeperIds: sleepersSchema,
   }),
   who: 'admin',
   decide(records, { ids, sleeperIds }) {
     const going = new Set(ids);
     const beds = Object.values(records.bed).filter(({ roomId }) => going.has(roomId));
-    const unseen = beds.find(({ memberId }) => !sleeperIds.includes(memberId));
-    if (unseen) return refuse(`Someone has since been given ${roomNameOf(records, unseen.roomId)}`);
-    return { remove: [...ids.flatMap((id) => records.room[id] ?? []), ...beds] };
+    return (
+      checkNoSurprise(records, ids, sleeperIds) ?? {
+        remove: [...ids.flatMap((id) => records.room[id] ?? []), ...beds],
+      }
+    );
   },
   describe: (records, { ids }) => ({
     title: `Delete ${listedBriefly(ids.map((id) => roomNameOf(records, id)))}`,
@@ -114,9 +118,17 @@ const moveSchema = z.object({
 });
 
 const assign = offlineCommand({
-  input: z.object({ moves: z.array(moveSchema).max(MAX_ROOMS) }),
+  input: z.object({
+    moves: z.array(moveSchema).max(MAX_ROOMS),
+    sleeperIds: sleepersSchema.optional(),
+  }),
   who: 'admin',
-  decide: (records, { moves }, context) => moveBeds(records, moves, context),
+  decide(records, { moves, sleeperIds }, context) {
+    const moved = moveBeds(records, moves, context);
+    if (isRefusal(moved) || !sleeperIds) return moved;
+    const expected = [...sleeperIds, ...moves.map(({ memberId }) => memberId)];
+    return checkNoSurprise(records, compact(moves.map(({ to }) => to)), expected) ?? moved;
+  },
   describe(records, { moves }) {
     const idsIn = (some: BedMove[]): string[] => uniq(some.map(({ memberId }) => memberId));
     return {

@@ -9,7 +9,7 @@ import { countOf } from '../text/plural';
 import { freeBeds, roomListOf } from './beds';
 import { bedsOf, bedsOnNightsOf, hotelsClash, type Lodgings } from './nights';
 import type { Bed, Room } from './records';
-import { roomName } from './words';
+import { roomName, roomNameOf } from './words';
 
 /** Between rooms, where null is no room. `from` is where the mover last saw them. */
 export type BedMove = { memberId: string; from: string | null; to: string | null };
@@ -44,6 +44,28 @@ export function swapInto(
 
 export const bedMovesBack = (moves: BedMove[]): BedMove[] =>
   moves.map(({ memberId, from, to }) => ({ memberId, from: to, to: from })).reverse();
+
+/** Everyone in the rooms that these moves touch, as the mover sees them. */
+export const sleepersSeen = (records: Lodgings, moves: BedMove[]): string[] =>
+  uniq(
+    compact(moves.flatMap(({ from, to }) => [from, to])).flatMap(
+      (roomId) => roomListOf(records, roomId)?.people.map(({ id }) => id) ?? [],
+    ),
+  );
+
+/** So that two admins who each saw an empty double do not put strangers in one bed. */
+export function checkNoSurprise(
+  records: Lodgings,
+  roomIds: string[],
+  seenIds: string[],
+): Refusal | undefined {
+  const seen = new Set(seenIds);
+  for (const roomId of roomIds) {
+    const unseen = roomListOf(records, roomId)?.people.find(({ id }) => !seen.has(id));
+    if (unseen) return refuse(`${unseen.name} has since been given ${roomNameOf(records, roomId)}`);
+  }
+  return undefined;
+}
 
 function checkBeds(before: TripRecords, after: TripRecords, roomId: string): Refusal | undefined {
   const [was, now] = [roomListOf(before, roomId), roomListOf(after, roomId)];

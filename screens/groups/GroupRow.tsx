@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressLine } from '@/components/ui/ProgressLine';
 import { Words } from '@/components/ui/Words';
-import { listed, listedBriefly } from '@/data/text/join';
+import { listed } from '@/data/text/join';
 import { space, themedStyles } from '@/theme';
 
 type Props = {
@@ -17,11 +17,13 @@ type Props = {
 
 export function GroupRow({ name, capacity, people, namesAll, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const shown =
+    namesAll || people.length <= 3 ? people : [...people.slice(0, 2), `${people.length - 2} more`];
   return (
     <View style={[styles.row, capacity !== null && styles.withLine]}>
       <ListRow
         title={name}
-        detail={(namesAll ? listed : listedBriefly)(people) || 'Nobody yet'}
+        detail={listed(shown) || 'Nobody yet'}
         aria-expanded={namesAll}
         status={
           <Words variant="strong">

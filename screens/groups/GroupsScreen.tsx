@@ -1,24 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { groupBy, partition, sumBy } from 'es-toolkit';
 import Bus from 'lucide-react-native/icons/bus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { TallyRow } from '@/components/ui/TallyRow';
 import { TallyTile } from '@/components/ui/TallyTile';
 import { type GroupList, groupLists, groupsOf, peopleComing } from '@/data/groups/groups';
-import { seriesOf, seriesWord } from '@/data/groups/series';
+import { groupsBySeries, type Series } from '@/data/groups/overview';
+import { listedBriefly } from '@/data/text/join';
+import { countOfPeople } from '@/data/text/plural';
 import { useTrip } from '@/hooks/useTrip';
 
 import { PlainPage } from '../shared/PlainPage';
 import { GroupRow } from './GroupRow';
 import { ListHeading } from './ListHeading';
+import { PutInGroupSheet } from './PutInGroupSheet';
 
-type Row = GroupList | { series: string; note?: string };
+type Row = GroupList | Pick<Series, 'word' | 'unplaced'>;
 
 export function GroupsScreen(): ReactElement {
   const { navigate } = useNavigation();
@@ -26,21 +30,38 @@ export function GroupsScreen(): ReactElement {
   const lists = groupLists(records);
   const coming = peopleComing(records);
   const grouped = coming.filter(({ id }) => groupsOf(records, id).length > 0).length;
-  const [inSeries, alone] = partition(lists, ({ group }) => seriesOf(group) !== undefined);
-
+  const [placingIds, setPlacingIds] = useState<string[]>([]);
+  const { series, others } = groupsBySeries(records);
   const rows: Row[] = [
-    ...Object.values(groupBy(inSeries, ({ group }) => `series ${seriesOf(group)}`)).flatMap(
-      (series) => [
-        {
-          series: seriesWord(series[0]?.group.name ?? '') ?? '',
-          note: `${sumBy(series, ({ people }) => people.length)} of ${coming.length} placed`,
-        },
-        ...series,
-      ],
-    ),
-    ...(inSeries.length > 0 && alone.length > 0 ? [{ series: 'Other groups' }] : []),
-    ...alone,
+    ...series.flatMap((each) => [each, ...each.lists]),
+    ...(series.length > 0 && others.length > 0 ? [{ word: 'Other groups', unplaced: [] }] : []),
+    ...others,
   ];
+
+  function renderRow(row: Row): ReactElement {
+    if ('group' in row) {
+      return (
+        <GroupRow
+          {...row.group}
+          people={row.people.map(({ name }) => name)}
+          onPress={() => navigate('Group', { tripId, groupId: row.group.id })}
+        />
+      );
+    }
+    const { word, unplaced } = row;
+    return (
+      <ListHeading label={word}>
+        {unplaced.length > 0 && (
+          <Callout
+            icon={UserPlus}
+            title={`${countOfPeople(unplaced.length)} with no ${word.toLowerCase()}`}
+            detail={listedBriefly(unplaced.map(({ name }) => name))}
+            onPress={canEdit ? () => setPlacingIds(unplaced.map(({ id }) => id)) : undefined}
+          />
+        )}
+      </ListHeading>
+    );
+  }
 
   return (
     <PlainPage
@@ -66,19 +87,9 @@ export function GroupsScreen(): ReactElement {
     >
       <LongList
         rows={rows}
-        keyOf={(row) => ('group' in row ? row.group.id : row.series)}
+        keyOf={(row) => ('group' in row ? row.group.id : row.word)}
         typeOf={(row) => ('group' in row ? 'group' : 'series')}
-        renderRow={(row) =>
-          'group' in row ? (
-            <GroupRow
-              {...row.group}
-              people={row.people.map(({ name }) => name)}
-              onPress={() => navigate('Group', { tripId, groupId: row.group.id })}
-            />
-          ) : (
-            <ListHeading label={row.series} note={row.note} />
-          )
-        }
+        renderRow={renderRow}
         header={
           lists.length > 0 && (
             <TallyRow>
@@ -95,6 +106,11 @@ export function GroupsScreen(): ReactElement {
             detail="Split everyone into coaches or tables, or name a group of your own. Then plan for it, tell it or count it by name."
           />
         }
+      />
+      <PutInGroupSheet
+        visible={placingIds.length > 0}
+        memberIds={placingIds}
+        onClose={() => setPlacingIds([])}
       />
     </PlainPage>
   );

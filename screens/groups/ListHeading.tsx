@@ -1,16 +1,19 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { space } from '@/theme';
 
+type Props = ComponentProps<typeof GroupLabel> & { children?: ReactNode };
+
 /** A label between a long list's rows, which have no gaps of their own. */
-export function ListHeading(props: ComponentProps<typeof GroupLabel>): ReactElement {
+export function ListHeading({ children, ...words }: Props): ReactElement {
   return (
     <View style={styles.heading}>
-      <GroupLabel {...props} />
+      <GroupLabel {...words} />
+      {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: space.md } });
+const styles = StyleSheet.create({ heading: { gap: space.sm, paddingTop: space.md } });

@@ -82,7 +82,9 @@ export function PutInGroupSheet({
       eyebrow={who}
       title="Choose a group"
       scroll={false}
-      footer={<ActionButton variant="outline" icon={Plus} label="New group" onPress={startNew} />}
+      footer={
+        !full && <ActionButton variant="outline" icon={Plus} label="New group" onPress={startNew} />
+      }
       onClose={close}
     >
       {full ? (

@@ -91,14 +91,16 @@ export function PutInRoomSheet({
       scroll={false}
       onClose={close}
       footer={
-        <SideBySide>
-          {beds.length > 0 && (
-            <ActionButton variant="outline" label="Take out of room" onPress={takeOut} />
-          )}
-          {ids.length - beds.length > 1 && hotelId !== '' && (
-            <ActionButton label="Fill rooms for them" onPress={fill} />
-          )}
-        </SideBySide>
+        !full && (
+          <SideBySide>
+            {beds.length > 0 && (
+              <ActionButton variant="outline" label="Take out of room" onPress={takeOut} />
+            )}
+            {ids.length - beds.length > 1 && hotelId !== '' && (
+              <ActionButton label="Fill rooms for them" onPress={fill} />
+            )}
+          </SideBySide>
+        )
       }
     >
       {full ? (

@@ -3,7 +3,9 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { type ReactElement, useState } from 'react';
 
 import { TextField } from '@/components/fields/TextField';
+import { Panel } from '@/components/ui/Panel';
 import { editBetween } from '@/data/frame/edit';
+import { roomListOf } from '@/data/rooms/beds';
 import type { Room } from '@/data/rooms/records';
 import { roomFieldsSchema } from '@/data/rooms/schema';
 import { hotelName, roomName } from '@/data/rooms/words';
@@ -15,6 +17,7 @@ import { queueCommand } from '@/store/outbox/queueCommand';
 import { Deleted } from '../groups/Deleted';
 import { FormPage } from '../shared/FormPage';
 import { useGoBack } from '../shared/useGoBack';
+import { RoomRow } from './RoomRow';
 import { RoomShapeFields } from './RoomShapeFields';
 
 export function RoomEditorScreen({ route }: ScreenProps<'RoomEditor'>): ReactElement {
@@ -43,6 +46,15 @@ function RoomForm({ room }: { room: Room }): ReactElement {
       form={form}
       submitLabel="Save room"
     >
+      <Panel rows>
+        <RoomRow
+          list={{
+            room: { ...room, ...form.values },
+            people: roomListOf(records, room.id)?.people ?? [],
+          }}
+          hairline={false}
+        />
+      </Panel>
       <TextField
         {...form.field('number')}
         label="Number"

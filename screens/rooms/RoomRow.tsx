@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ListRow } from '@/components/ui/ListRow';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { StateTag } from '@/components/ui/StateTag';
 import { freeBeds, type RoomList } from '@/data/rooms/beds';
 import { roomName } from '@/data/rooms/words';
@@ -8,16 +8,16 @@ import { dotted, listed } from '@/data/text/join';
 
 import { fitsTile, RoomTile } from './RoomTile';
 
-type Props = { list: RoomList; detail?: string; onPress?: () => void };
+type Props = Pick<ListRowProps, 'detail' | 'hairline' | 'onPress'> & { list: RoomList };
 
 export const roomSearchText = ({ room, people }: RoomList): string =>
   dotted(room.number, roomName(room), room.type, ...people.map(({ name }) => name));
 
-export function RoomRow({ list, detail, onPress }: Props): ReactElement {
+export function RoomRow({ list, detail, ...row }: Props): ReactElement {
   const { room, people } = list;
   const free = freeBeds(list);
   const title = listed(people.map(({ name }) => name)) || 'Empty';
-  const state = free === 0 ? 'Full' : `${free} free`;
+  const state = free > 0 ? `${free} free` : 'Full';
   return (
     <ListRow
       label={dotted(roomName(room), title, state, detail)}
@@ -29,8 +29,8 @@ export function RoomRow({ list, detail, onPress }: Props): ReactElement {
         `${people.length} of ${room.capacity}`,
         detail,
       )}
-      status={<StateTag label={state} tone={free === 0 ? 'plain' : 'lime'} />}
-      onPress={onPress}
+      status={<StateTag label={state} tone={free > 0 ? 'lime' : 'plain'} />}
+      {...row}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { lodgedTrip } from '@/test/support/lodgedTrip';
-import { newId } from '@/test/support/samples';
+import { newId, RACE } from '@/test/support/samples';
 
 import { merging, replacing } from '../../frame/handOver';
 import { groupKey } from '../../frame/keys';
@@ -93,4 +93,12 @@ test('every kind with an audience is kept for a deleted group’s people', () =>
   expect(
     keptForItsPeople(applyChanges(trip.records, { put }), trip.group('Golfers').id),
   ).toMatchObject(put.map(({ kind }) => ({ kind, audience: [mira.key] })));
+});
+
+test('an item that waited offline for a group that has gone is refused, not left with nobody', () => {
+  const audience = [keyOf('Golfers')];
+  const itemId = trip.addItem();
+  trip.send('group.delete', { id: trip.group('Golfers').id });
+  expect(trip.send('item.add', { ...RACE, audience }).field).toBe('audience');
+  expect(trip.editItem(itemId, { audience }).field).toBe('audience');
 });

@@ -6,7 +6,7 @@ import { inEitherOrder } from '@/test/support/rivals';
 import { merging, replacing } from '../../frame/handOver';
 import { applyChanges } from '../../frame/records';
 import { freeBeds, roomLists } from '../beds';
-import { bedMovesBack, swapInto } from '../moves';
+import { bedMovesBack, sleepersSeen, swapInto } from '../moves';
 import { withoutRoom } from '../unhoused';
 import { describeRoom } from '../words';
 
@@ -29,6 +29,18 @@ test('declining and removal free beds with no second step', () => {
   expect([...withoutRoom(trip.records)]).toEqual([trip.owner.id]);
   expect(trip.putInRoom('305', tom).refusal).toBe('Tom is not coming');
   expect(trip.putInRoom('305', ola).refusal).toBe('That person is no longer on this trip');
+});
+
+test('nobody gets a room-mate whom the admin did not see', () => {
+  const [, { moves }] = trip.roomMove('214', mira);
+  const sleeperIds = sleepersSeen(trip.records, moves);
+  trip.putInRoom('214', tom);
+  expect(trip.send('room.assign', { moves, sleeperIds }).refusal).toBe(
+    'Tom has since been given Room 214',
+  );
+
+  trip.send('room.assign', { moves, sleeperIds: sleepersSeen(trip.records, moves) });
+  expect(trip.sleepersIn('214')).toEqual(['Mira', 'Tom']);
 });
 
 describe('with 214 full', () => {
@@ -67,7 +79,7 @@ describe('with 214 full', () => {
   test('a room is deleted only over the heads of those whom the admin saw in it', () => {
     const remove = (...seen) =>
       trip.send('room.delete', { ids: [trip.room('214').id], sleeperIds: seen });
-    expect(remove(mira.id).refusal).toBe('Someone has since been given Room 214');
+    expect(remove(mira.id).refusal).toBe('Tom has since been given Room 214');
 
     const late = trip.roomMove('214', ola);
     remove(mira.id, tom.id);

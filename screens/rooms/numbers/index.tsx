@@ -12,7 +12,7 @@ import { NothingYet } from '@/components/ui/NothingYet';
 import { ProgressLine } from '@/components/ui/ProgressLine';
 import type { RoomList } from '@/data/rooms/beds';
 import { MAX_NUMBER_LENGTH } from '@/data/rooms/schema';
-import { hotelName, roomName } from '@/data/rooms/words';
+import { hotelName, roomName, roomTypeName } from '@/data/rooms/words';
 import { listed } from '@/data/text/join';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
@@ -48,7 +48,7 @@ export function RoomNumbersScreen({ route }: ScreenProps<'RoomNumbers'>): ReactE
         title={title}
         tone={people.length === 0 ? 'quiet' : 'text'}
         alert={fault}
-        detail={shape}
+        detail={people.length > 0 ? roomTypeName(room.type) : shape}
         trailing={
           <View style={styles.box}>
             <TypingBox
