@@ -92,3 +92,19 @@ test('a calendar file holds one’s own items, and a later one updates them', as
   expect(second.match(/^UID:.*/gm)).toEqual(first.match(/^UID:.*/gm));
   expect(second.match(/^UID:.*/gm)).toHaveLength(2);
 });
+
+test('on a small phone a tag leaves its title the width of the row', async ({
+  openTrip,
+  services,
+}) => {
+  const { owner } = await setScene(services, {
+    plan: [
+      [1, '12:30', null, 'meal', 'Lunch in the suite', { state: 'cancelled' }],
+      [1, '15:10', null, 'event', 'The match'],
+    ],
+  });
+  const { page } = await openTrip(owner, { viewport: { width: 320, height: 568 } });
+  await expect(row(page, 'Lunch in the suite')).toContainText('Cancelled');
+  const heightOf = async (title: string) => (await shown(page, title).boundingBox())!.height;
+  expect(await heightOf('Lunch in the suite')).toBe(await heightOf('The match'));
+});

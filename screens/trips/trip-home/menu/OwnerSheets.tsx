@@ -62,7 +62,7 @@ export function OwnerSheets({ sheets, heirs }: Props): ReactElement {
       <ConfirmCommand
         {...sheets.props('delete')}
         title={`Delete ${trip.name}?`}
-        consequence={`Erases it for ${people}, with its ${items}, its announcements and its headcounts. This cannot be undone.`}
+        consequence={`Erases it for ${people}, with its ${items} and everything else in it. This cannot be undone.`}
         confirmLabel="Delete for everyone"
         order={{ name: 'trip.delete', input: {} }}
       />
