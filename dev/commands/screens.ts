@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 
+import { deskClient } from '../desk/client';
 import { run } from '../process/programs';
 import { fromRoot } from '../process/root';
 import { runCommand } from '../process/shutdown';
@@ -11,7 +12,7 @@ runCommand(async () => {
   const filters = process.argv.slice(2);
 
   await withStack(stack, { web: true }, async () => {
-    await seedSamples(stackServices(stack));
+    await seedSamples(stackServices(stack), deskClient(stack.url('desk')));
     if (filters.length === 0) await rm(fromRoot('out/screens'), { recursive: true, force: true });
     // One at a time, since every picture is of the same people and trips.
     await run(

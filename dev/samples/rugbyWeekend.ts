@@ -6,9 +6,11 @@ import { dayAt } from '@/data/time/zoned';
 import type { TripFields } from '@/data/trips/records';
 import type { Services } from '@/functions/src/services';
 
+import type { DeskClient } from '../desk/client';
 import { guests } from './people';
 import { announcing, ordersFor, type Planned } from './plan';
 import { lodgeGroup } from './rooms';
+import { stageRugbyFlights } from './rugbyFlights';
 import { answerAs, bringIn, earlier, runAs, signUp, type StagedMember, stageTrip } from './stage';
 
 const airport = { venueName: 'Fiumicino, Terminal 3', place: { lat: 41.7953, lng: 12.2507 } };
@@ -34,7 +36,6 @@ const plan = (suite: Key[], pitchside: Key[]): Planned[] => [
   [3, '13:00', '18:00', 'free', 'Afternoon in Rome'],
   [3, '16:00', '17:30', 'experience', 'Boat on the Tiber', { state: 'cancelled', notes: 'The river is too high.' }],
   [3, '19:30', '22:00', 'meal', 'Farewell supper', { venueName: 'Trastevere', place: { lat: 41.8894, lng: 12.4701 } }],
-  [4, '11:15', '12:15', 'transfer', 'Coaches to the airport', { ...hotel, ...coaches, meet: '11:00', meetPoint: 'hotel lobby' }],
 ];
 
 const keysOf = (members: StagedMember[]): Key[] =>
@@ -43,6 +44,7 @@ const keysOf = (members: StagedMember[]): Key[] =>
 /** A corporate weekend of 120, on its second day, with a count open. */
 export async function stageRugbyWeekend(
   services: Services,
+  desk: DeskClient,
   { owner, coadmin, guest }: Record<'owner' | 'coadmin' | 'guest', Person>,
 ): Promise<void> {
   const startDate = addDays(dayAt(services.now(), 'Europe/Rome'), -1);
@@ -103,4 +105,7 @@ export async function stageRugbyWeekend(
     'here',
   );
   await answerAs(earlier(services, MINUTE), { tripId, headcountId }, group.slice(5, 6), 'away');
+
+  const memberIds = group.map(({ memberId }) => memberId);
+  await stageRugbyFlights(services, desk, { ...staged, startDate, memberIds });
 }

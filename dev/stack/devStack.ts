@@ -9,6 +9,7 @@ import type { DeskContents } from '../desk/types';
 import { fromRoot } from '../process/root';
 import { onShutdown } from '../process/shutdown';
 import { sampleLogins, seedSamples } from '../samples';
+import { deskClient } from '.';
 import { startEmulators } from './emulators';
 import { watchFunctions } from './functions';
 import { keepSignedIn } from './keepSignedIn';
@@ -53,7 +54,7 @@ export async function startDevStack(stack: Stack, { fresh, lanHost }: DevOptions
 
   if (isNew) {
     console.error('Making the sample trips…');
-    await seedSamples(services);
+    await seedSamples(services, deskClient(stack.url('desk')));
   }
   // Not before now, so that a start which was cut short among the samples begins again.
   onShutdown(() => writeFile(savedDesk, JSON.stringify(desk.contents())));
