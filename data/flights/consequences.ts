@@ -1,13 +1,15 @@
-import { groupBy, sortBy, uniqBy } from 'es-toolkit';
+import { groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
 import { dueAt, isScheduled } from '../itinerary/schedule';
 import { lineTo } from '../map/globe';
+import { listedBriefly } from '../text/join';
 import { DAY, type Instant, MINUTE } from '../time/instant';
 import { onTheGround } from './boards';
 import { delayAt, endOf, factsOf, isBroken, LATE, type LegEnd } from './facts';
 import { connectionsOf, timeToConnect } from './journeys';
+import type { Rebooking } from './rebooking';
 import type { Leg, Side } from './records';
 import { type Ride, ridesOf, thoseOn } from './transfers';
 import { legName } from './words';
@@ -145,3 +147,22 @@ export const consequenceName = (consequence: Consequence): string =>
   consequence.what === 'connection'
     ? `Connection to ${legName(consequence.onward)}`
     : consequence.item.title;
+
+/** The items that the old flight would have been in time for, and the new one is not. */
+export function missedByRebooking(
+  records: TripRecords,
+  { from, to, memberIds }: Rebooking,
+): Consequence[] {
+  const landing = endOf(to, 'arrival');
+  const { at } = landing;
+  const transfers = new Set(
+    Object.values(records.leg).flatMap((leg) => leg.transfers.map(({ itemId }) => itemId)),
+  );
+  if (!at) return [];
+  return itemsMissed(records, from, memberIds, (item) => at + timeToReach(item, landing)).filter(
+    (each) => each.memberIds.length > 0 && !transfers.has(each.id),
+  );
+}
+
+export const missedWords = (missed: Consequence[]): string =>
+  missed.length > 0 ? `Will miss: ${listedBriefly(uniq(missed.map(consequenceName)))}` : '';

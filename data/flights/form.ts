@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { addDays, type Day } from '../time/day';
 import { type ClockTime, DAY, HOUR, type Instant } from '../time/instant';
 import { type MomentChoice, momentChoiceAt, readMoment } from '../time/momentChoice';
-import { dayAt, instantsAt } from '../time/zoned';
+import { dayAt, firstInstantAt, instantsAt } from '../time/zoned';
 import { factsOf, noFacts } from './facts';
 import type { Airport, Direction, FlightFacts, Leg, LegFields } from './records';
 import { type NewLeg, newLegSchema } from './schema';
@@ -33,7 +33,8 @@ const clockOf = (instant: Instant | null, airport: Airport | null): TimeChoice =
 const nextShowing = (time: ClockTime, { zone }: Airport, earliest: Instant): Instant =>
   Math.min(
     ...[0, 1, 2]
-      .flatMap((days) => instantsAt({ day: addDays(dayAt(earliest, zone), days), time }, zone))
+      .map((days) => ({ day: addDays(dayAt(earliest, zone), days), time }))
+      .flatMap((wall) => [firstInstantAt(wall, zone), ...instantsAt(wall, zone)])
       .filter((instant) => instant > earliest),
   );
 

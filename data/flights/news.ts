@@ -50,7 +50,9 @@ const isNews = (told: Outlook, now: Outlook): boolean =>
   (now.lateBy >= LATE && told.lateBy < LATE) ||
   (told.lateBy >= LATE && Math.abs(now.lateBy - told.lateBy) >= DELAY_WORTH_TELLING);
 
-function headline(told: Outlook, now: Outlook): string {
+function headline({ told, report }: Leg, now: Outlook): string {
+  if (now.state === 'diverted' && report?.divertedTo)
+    return `is diverted to ${report.divertedTo.city}`;
   if (now.state !== 'flying') return `is ${now.state}`;
   if (now.lateBy >= LATE) return `is ${formatDuration(now.lateBy)} late`;
   return told.state === 'flying' ? 'has made up time' : 'is going ahead';
@@ -64,7 +66,7 @@ export function saveAndAlert(leg: Leg, records: TripRecords, context: AnyContext
   const adminIds = peopleIn([ADMINS], records).map(({ id }) => id);
   const route = routeWords(leg);
   const words = {
-    title: `${legName(leg)} ${headline(leg.told, outlook)}`,
+    title: `${legName(leg)} ${headline(leg, outlook)}`,
     detail: dotted(
       tripOf(records).name,
       formatDay(leg.date),

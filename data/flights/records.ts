@@ -44,7 +44,13 @@ export type LegFields = FlightFacts & { direction: Direction };
 export type Sector = FlightFacts & { operatedBy: string | null };
 
 /** `isCurrent` goes false when a later call fails. */
-export type FlightReport = { sector: Sector; heardAt: Instant; isCurrent: boolean };
+export type FlightReport = {
+  sector: Sector;
+  /** The sector keeps the destination that was booked. */
+  divertedTo: Airport | null;
+  heardAt: Instant;
+  isCurrent: boolean;
+};
 
 export type TransferRules = {
   seats: number;

@@ -1,14 +1,14 @@
-import { difference, isEqual, without } from 'es-toolkit';
+import { difference, isEqual, pick, without } from 'es-toolkit';
 import { z } from 'zod';
 
 import { serverCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
 import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
-import { factsOf, knownNames } from './facts';
+import { factsOf, knownFacts, knownNames } from './facts';
 import { mergeDecisions, saveAndAlert } from './news';
 import { flightNumberSchema } from './number';
-import type { Leg, Sector } from './records';
+import type { FlightReport, Leg, Sector } from './records';
 import { flightFactsSchema, MAX_LEGS } from './schema';
 
 export const MAX_SECTORS = 10;
@@ -29,21 +29,41 @@ function sectorFor(leg: Leg, sectors: Sector[], tripZone: string): Sector | unde
   return another ? undefined : local;
 }
 
+/** News of trouble often comes bare, and the timetable is still needed to say what it breaks. */
+function readBeside(
+  report: FlightReport | null,
+  answer: Sector,
+): Pick<FlightReport, 'sector' | 'divertedTo'> {
+  if (!report) return { sector: answer, divertedTo: null };
+  const timetable = pick(report.sector, ['origin', 'destination', 'schedDep', 'schedArr']);
+  const sector = { ...answer, ...timetable, ...knownFacts(answer) };
+  const isElsewhere =
+    timetable.destination && sector.destination?.code !== timetable.destination.code;
+  return isElsewhere && [answer.status, report.sector.status].includes('diverted')
+    ? {
+        sector: { ...sector, ...timetable, arrTerminal: '', estArr: null, status: 'diverted' },
+        divertedTo: sector.destination,
+      }
+    : { sector, divertedTo: null };
+}
+
 /** Gives the very same leg if it has learnt nothing. */
-function withAnswer(leg: Leg, sector: Sector | undefined, now: Instant): Leg {
+function withAnswer(leg: Leg, answer: Sector | undefined, now: Instant): Leg {
   const { report } = leg;
   // An answer with no status must not wipe out a cancellation, any more than no answer does.
-  if (!sector || (sector.status === 'unknown' && report && report.sector.status !== 'unknown')) {
+  if (!answer || (answer.status === 'unknown' && report && report.sector.status !== 'unknown')) {
     return report?.isCurrent ? { ...leg, report: { ...report, isCurrent: false } } : leg;
   }
-  if (report?.isCurrent && isEqual(report.sector, sector)) return leg;
+  const { sector, divertedTo } = readBeside(report, answer);
+  if (isEqual(report, { sector, divertedTo, heardAt: report?.heardAt, isCurrent: true }))
+    return leg;
 
   const changed = knownNames(sector).filter((name) => !isEqual(sector[name], report?.sector[name]));
   // A source says "scheduled" until it learns otherwise, so that is no answer to someone at the gate.
   const overtaken = sector.status === 'scheduled' ? without(changed, 'status') : changed;
   return {
     ...leg,
-    report: { sector, heardAt: now, isCurrent: true },
+    report: { sector, divertedTo, heardAt: now, isCurrent: true },
     overrides: difference(leg.overrides, overtaken),
   };
 }

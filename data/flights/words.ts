@@ -52,6 +52,8 @@ export const terminalWords = (terminal: string): string =>
 
 export function statusWords(leg: Leg): string {
   const { status, estDep, estArr } = factsOf(leg);
+  if (status === 'diverted' && leg.report?.divertedTo)
+    return `Diverted to ${leg.report.divertedTo.code}`;
   const isDelayTyped =
     (estDep && estDep === leg.typed.estDep) || (estArr && estArr === leg.typed.estArr);
   const isLate = isDisrupted(leg) && !isBroken(leg) && (status !== 'unknown' || isDelayTyped);
@@ -139,9 +141,15 @@ export const describeFlightNews = ({ title, detail }: FlightNews): NoticeWords =
   typed: [],
 });
 
-export function terminalsWords(leg: Leg): string {
+export function lengthWords(leg: Leg): string {
+  const { schedDep, schedArr } = factsOf(leg);
+  return schedDep && schedArr && schedArr > schedDep ? formatDuration(schedArr - schedDep) : '';
+}
+
+export function legDetailWords(leg: Leg): string {
   const { depTerminal, arrTerminal } = factsOf(leg);
   return dotted(
+    lengthWords(leg),
     depTerminal && `From ${terminalWords(depTerminal)}`,
     arrTerminal && `Lands at ${terminalWords(arrTerminal)}`,
   );

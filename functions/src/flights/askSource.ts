@@ -1,9 +1,9 @@
-import { invariant } from 'es-toolkit';
+import { attempt, invariant } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { flightNumberSchema, normaliseFlightNumber } from '@/data/flights/number';
-import { flightStatuses, type Leg, type Sector } from '@/data/flights/records';
+import { type Airport, flightStatuses, type Leg, type Sector } from '@/data/flights/records';
 import { MAX_SECTORS } from '@/data/flights/reportCommand';
 import { checkFlightTimes, flightFactsSchema } from '@/data/flights/schema';
 import { MINUTE } from '@/data/time/instant';
@@ -35,6 +35,8 @@ const answerSchema = z.array(
 
 async function readAnswer(answer: unknown, { number, date }: Leg): Promise<Sector[]> {
   const { airportWithCode } = await import('@/data/flights/airports');
+  const airport = (code?: string | null): Airport | null =>
+    attempt(() => airportWithCode(code ?? ''))[1];
   return answerSchema
     .parse(answer)
     .filter((flight) => flight.flightIata === number && flight.date === date)
@@ -42,8 +44,8 @@ async function readAnswer(answer: unknown, { number, date }: Leg): Promise<Secto
     .map(({ depIata, arrIata, depTerminal, arrTerminal, operatedBy = null, ...rest }) => {
       const facts = flightFactsSchema.parse({
         ...rest,
-        origin: depIata ? airportWithCode(depIata) : null,
-        destination: arrIata ? airportWithCode(arrIata) : null,
+        origin: airport(depIata),
+        destination: airport(arrIata),
         depTerminal: depTerminal ?? '',
         arrTerminal: arrTerminal ?? '',
       });

@@ -21,7 +21,7 @@ import {
   journeyWords,
   legName,
   provenanceWords,
-  terminalsWords,
+  legDetailWords,
 } from '@/data/flights/words';
 import { byName, membersAmong } from '@/data/people/members';
 import { dotted } from '@/data/text/join';
@@ -56,7 +56,7 @@ export function LegPage({ leg }: { leg: Leg }): ReactElement {
       <LegCard
         leg={leg}
         isChecking={isChecking}
-        detail={terminalsWords(leg)}
+        detail={legDetailWords(leg)}
         provenance={provenanceWords(leg, now, checked[leg.id])}
         actions={actions}
       />

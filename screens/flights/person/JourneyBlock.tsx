@@ -13,7 +13,7 @@ import {
   directionNames,
   journeyWords,
   provenanceWords,
-  terminalsWords,
+  legDetailWords,
 } from '@/data/flights/words';
 import { dotted } from '@/data/text/join';
 import { formatDay } from '@/data/time/words';
@@ -65,7 +65,7 @@ export function JourneyBlock({
             <LegCard
               leg={leg}
               isChecking={isChecking}
-              detail={terminalsWords(leg)}
+              detail={legDetailWords(leg)}
               provenance={provenanceWords(leg, now, checked[leg.id])}
               onPress={() => navigate('Leg', { tripId, legId: leg.id })}
             />

@@ -7,6 +7,7 @@ import { SelectField } from '@/components/fields/SelectField';
 import { ToggleRow } from '@/components/fields/ToggleRow';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
+import { missedByRebooking, missedWords } from '@/data/flights/consequences';
 import { endOf } from '@/data/flights/facts';
 import { legChoices } from '@/data/flights/rebooking';
 import { type Leg, sides } from '@/data/flights/records';
@@ -46,6 +47,7 @@ export function RebookForm({
         leg.direction === from.direction &&
         (endOf(leg, 'departure').at ?? Infinity) > now),
   );
+  const missed = to ? missedByRebooking(records, { from, to, memberIds }) : [];
   const lacksTimes = to && !isChecking && sides.every((side) => endOf(to, side).at === null);
 
   return (
@@ -86,6 +88,7 @@ export function RebookForm({
           leg={to}
           isChecking={isChecking}
           detail={formatDay(to.date)}
+          alert={missedWords(missed)}
           provenance={provenanceWords(to, now, checked[to.id])}
         />
       )}

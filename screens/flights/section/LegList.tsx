@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
-import { consequenceName, consequencesOf } from '@/data/flights/consequences';
+import { consequencesOf, missedWords } from '@/data/flights/consequences';
 import { endOf, isBroken } from '@/data/flights/facts';
 import { legsInOrder } from '@/data/flights/journeys';
 import type { Leg } from '@/data/flights/records';
 import { ridesOf, ridesWords } from '@/data/flights/transfers';
 import { provenanceWords, terminalWords } from '@/data/flights/words';
-import { dotted, listedBriefly } from '@/data/text/join';
+import { dotted } from '@/data/text/join';
 import { countOf } from '@/data/text/plural';
 import { formatDayFrom } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
@@ -49,10 +49,7 @@ export function LegList({
 
   function renderRow(leg: Leg, index: number): ReactElement {
     const { terminal } = endOf(leg, leg.direction === 'in' ? 'arrival' : 'departure');
-    const missed =
-      isBroken(leg) || isPast(leg)
-        ? []
-        : uniq(consequencesOf(leg, records, now).map(consequenceName));
+    const missed = isBroken(leg) || isPast(leg) ? [] : consequencesOf(leg, records, now);
     return (
       <View style={styles.row}>
         {legs[index - 1]?.date !== leg.date && (
@@ -67,7 +64,7 @@ export function LegList({
             !isBroken(leg) && terminalWords(terminal),
           )}
           provenance={sharedByDay[leg.date] ? undefined : provenanceOf(leg)}
-          alert={missed.length > 0 ? `Will miss: ${listedBriefly(missed)}` : undefined}
+          alert={missedWords(missed)}
           actions={isBroken(leg) ? actionsFor(leg) : undefined}
           onPress={() => navigate('Leg', { tripId, legId: leg.id })}
         />
