@@ -8,6 +8,7 @@ import type { Services } from '@/functions/src/services';
 
 import type { DeskClient } from '../desk/client';
 import { guests } from './people';
+import { stagePings } from './pings';
 import { announcing, ordersFor, type Planned } from './plan';
 import { lodgeGroup } from './rooms';
 import { stageRugbyFlights } from './rugbyFlights';
@@ -72,6 +73,7 @@ export async function stageRugbyWeekend(
     ),
   ]);
 
+  await stagePings(services, tripId, [staged.owner, ...group.slice(2, 20)], hotel.place);
   await lodgeGroup(
     lastWeek,
     staged,

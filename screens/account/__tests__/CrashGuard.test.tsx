@@ -10,6 +10,9 @@ import { setUpWorld } from '@/test/support/world';
 
 import { CrashGuard } from '../CrashGuard';
 
+// The same boundary, without the timer that the phone's SDK starts as it is imported.
+jest.mock('@sentry/react-native', () => require('@sentry/react'));
+
 const world = setUpWorld();
 const { Navigator, Screen } = createNativeStackNavigator();
 
