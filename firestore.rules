@@ -120,7 +120,8 @@ service cloud.firestore {
           let headcount = get(/databases/$(database)/documents/trips/$(tripId)/records/$(id)).data;
           return headcount.closedAt == null
             && headcount.audience.hasAny(access().keys)
-            && headcount.createdBy != access().memberId;
+            && !headcount.isRollCall
+            && !(access().memberId in headcount.counterIds);
         }
 
         allow get: if isUser(uid) || isAdmin();

@@ -1,9 +1,8 @@
 import { partition, unionBy } from 'es-toolkit';
 
-import { ADMINS, type Key, memberKey } from '../frame/keys';
+import { ADMINS, type Key } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, inAudience, inList, type Mention } from '../frame/mentions';
-import type { Notice } from '../notices/records';
 import { audienceAndAdmins } from '../people/audience';
 import type {
   Announcement,
@@ -64,11 +63,6 @@ const lastCounted: KindRules<LastCounted> = { readers: adminsOnly, mentions: [in
 
 const chase: KindRules<Chase> = { readers: adminsOnly };
 
-const notice: KindRules<Notice> = {
-  readers: ({ memberId }) => [memberKey(memberId)],
-  mentions: [belongsTo('memberId', 'detail')],
-};
-
 export const updateKinds = {
   announcement,
   scheduled,
@@ -78,5 +72,4 @@ export const updateKinds = {
   closedRoll,
   lastCounted,
   chase,
-  notice,
 };

@@ -1,8 +1,14 @@
-import { sortBy } from 'es-toolkit';
+import { keyBy, range, sortBy } from 'es-toolkit';
 
-import { answerAs } from '@/dev/samples/stage';
+import { paths } from '@/data/frame/paths';
+import { MAX_MEMBERS } from '@/data/people/members';
+import { MINUTE } from '@/data/time/instant';
+import { describeChase } from '@/data/updates/chasing';
+import { linesFor, rollOf, tallyOf } from '@/data/updates/roll';
+import { addPeople, answerAs } from '@/dev/samples/stage';
 import { tick } from '@/functions/src/tick';
 
+import { newId } from '../support/samples';
 import { setUpServer } from './support/server';
 import { documentsIn, storedTrip } from './support/trip';
 
@@ -37,6 +43,85 @@ test('closing a count shuts it, and then stores its result', async () => {
 
   expect(await trip.all('headcount')).toMatchObject([{ closedAt: server.time, seq: visibleAt }]);
   expect(await trip.all('headcountResult')).toMatchObject([
-    { tally: { here: 2, away: 1, noAnswer: 1 }, silentIds: [zoe.memberId], seq: visibleAt + 1 },
+    { tally: { here: 2, away: 1, noAnswer: 1 }, missingIds: [zoe.memberId], seq: visibleAt + 1 },
   ]);
+});
+
+test(
+  'a full trip answering at once gives the exact count, live and once closed',
+  async () => {
+    const { services } = server;
+    const trip = await storedTrip(server);
+    const memberIds = await addPeople(
+      services,
+      trip,
+      range(MAX_MEMBERS - 1).map((number) => ({ name: `Guest ${number}` })),
+    );
+    const { id: headcountId } = await trip.send('headcount.open', { label: 'Stadium' });
+    const count = { tripId: trip.tripId, headcountId };
+    const members = keyBy(await trip.all('member'), ({ id }) => id);
+    // The 500th answer is from someone who has since been removed.
+    const answerers = [...memberIds, newId()];
+    const exact = { here: 449, away: 50, excused: 0, noAnswer: 0 };
+
+    const heard = new Promise((resolve) => {
+      const stop = services.db
+        .collection(paths.answers(trip.tripId, headcountId))
+        .onSnapshot(({ docs }) => {
+          if (docs.length < answerers.length) return;
+          stop();
+          resolve(docs.map((answer) => answer.data()));
+        });
+    });
+    await Promise.all(
+      answerers.map((memberId, index) =>
+        answerAs(
+          services,
+          count,
+          [{ uid: `user${index}`, memberId }],
+          index < 50 ? 'away' : 'here',
+        ),
+      ),
+    );
+    const lines = linesFor(
+      memberIds.map((id) => members[id]),
+      await heard,
+    );
+    expect(tallyOf(rollOf(lines, members))).toEqual(exact);
+
+    await trip.send('headcount.close', { headcountId });
+    expect(await trip.all('headcountResult')).toMatchObject([{ tally: exact }]);
+  },
+  2 * MINUTE,
+);
+
+test('with no push provider, a chase and a reminder go by e-mail to just those concerned', async () => {
+  server.services.push = async () => undefined;
+  const trip = await storedTrip(server);
+  const [mira, tom] = await trip.bringIn('Mira', 'Tom');
+  const { id: headcountId } = await trip.send('headcount.open', { label: 'Coach' });
+  await answerAs(server.services, { tripId: trip.tripId, headcountId }, [mira], 'here');
+  const { id: announcementId, visibleAt: upTo } = await trip.send('announcement.post', {
+    body: '<b>Now</b>',
+    urgent: false,
+  });
+  await server.services.db
+    .doc(paths.seen(trip.tripId, tom.uid))
+    .set({ memberId: tom.memberId, upTo });
+
+  await trip.send('headcount.chase', { headcountId });
+  await trip.send('announcement.remind', { announcementId });
+  await tick(server.services);
+
+  expect(sortBy(server.mails, ['to'])).toEqual([
+    { to: mira.email, subject: 'Reminder: Monaco weekend', text: '<b>Now</b>' },
+    {
+      to: tom.email,
+      subject: 'We are waiting for you: Monaco weekend',
+      text: expect.stringContaining('Coach'),
+    },
+  ]);
+  expect((await trip.all('chase')).map(describeChase)).toEqual(
+    Array(2).fill('Sent by e-mail to 1 person'),
+  );
 });

@@ -33,7 +33,12 @@ describe.each([
     ['that names them', 'allowed', headcount({ audience: ['group:golf', keyOf('traveller')] })],
     ['of other people', 'refused', headcount({ audience: ['group:golf', keyOf('other')] })],
     ['that has closed', 'refused', headcount({ closedAt: 1 })],
-    ['that they asked', 'refused', headcount({ createdBy: memberIdOf('traveller') })],
+    [
+      'that they started',
+      'refused',
+      headcount({ counterIds: ['host', 'traveller'].map(memberIdOf) }),
+    ],
+    ['that is a roll call', 'refused', headcount({ isRollCall: true })],
     ['that does not exist', 'refused', null],
   ])('%s is %s', async (_, expected, asked) => {
     await store({ [`${TRIP}/records/headcount.coach`]: asked, [ANSWER]: earlier });

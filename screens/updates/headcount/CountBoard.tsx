@@ -27,6 +27,7 @@ import { ClosedFooter } from './ClosedFooter';
 import { OpenFooter } from './OpenFooter';
 import { RollList } from './RollList';
 import { TallyBoard } from './TallyBoard';
+import { useHeldRows } from './useHeldRows';
 
 type Props = { headcount: Headcount; onRunAgain: (headcountId: string) => void };
 
@@ -36,6 +37,7 @@ export function CountBoard({ headcount, onRunAgain }: Props): ReactElement {
   const { member, group, placing } = records;
   const sheets = useSheets<'ask'>();
   const { roll, tally, ...connection } = useRoll(headcount, { withNames: true });
+  const held = useHeldRows(roll ?? []);
   const { id, audience, closedAt, startedAt, isRollCall } = headcount;
   const isOpen = closedAt === null;
   const who = useMemo(
@@ -75,7 +77,7 @@ export function CountBoard({ headcount, onRunAgain }: Props): ReactElement {
       }
     >
       {roll && tally ? (
-        <RollList key={String(isOpen)} headcount={headcount} roll={roll} tally={tally} />
+        <RollList headcount={headcount} held={held} tally={tally} />
       ) : (
         <RollToCome headcountId={id} isUnavailable={connection.isUnavailable} />
       )}

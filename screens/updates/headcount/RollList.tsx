@@ -12,7 +12,7 @@ import { NothingYet } from '@/components/ui/NothingYet';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { searchBy } from '@/data/text/search';
 import type { Headcount, Tally } from '@/data/updates/records';
-import { missingIn, type RollEntry } from '@/data/updates/roll';
+import { missingIn } from '@/data/updates/roll';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import { space } from '@/theme';
@@ -21,7 +21,7 @@ import { type PersonSheet, PersonSheets } from './PersonSheets';
 import { RollRow } from './RollRow';
 import { TallyBoard } from './TallyBoard';
 import { useClues } from './useClues';
-import { type RollView, useHeldRows } from './useHeldRows';
+import type { HeldRows, RollView } from './useHeldRows';
 import { useMarking } from './useMarking';
 
 const MOST_WITHOUT_SEARCH = 8;
@@ -43,20 +43,20 @@ const emptyWords: Record<RollView, ComponentProps<typeof NothingYet>> = {
   },
 };
 
-type Props = { headcount: Headcount; roll: RollEntry[]; tally: Tally };
+type Props = { headcount: Headcount; held: HeldRows; tally: Tally };
 
-export function RollList({ headcount, roll, tally }: Props): ReactElement {
+export function RollList({ headcount, held, tally }: Props): ReactElement {
   const { navigate } = useNavigation();
   const { tripId } = useTrip();
   const { height, fontScale } = useWindowDimensions();
-  const { view, rows, leftOver, show } = useHeldRows(roll);
+  const { view, rows, leftOver, show } = held;
   const [query, setQuery] = useState('');
   const [chosenId, choose] = useState<string>();
   const sheets = useSheets<PersonSheet>();
   const [cluesTo, marking] = [useClues(headcount), useMarking(headcount.id)];
   const isOpen = headcount.closedAt === null;
   const isPinned = height / fontScale >= HEIGHT_TO_PIN_TALLY;
-  const chosen = roll.find(({ member }) => member.id === chosenId);
+  const chosen = rows.find(({ member }) => member.id === chosenId);
 
   function openPerson(memberId: string): void {
     if (!isOpen) return navigate('Traveller', { tripId, memberId });

@@ -11,7 +11,7 @@ const belongs: Record<RollView, (entry: RollEntry) => boolean> = {
   everyone: () => true,
 };
 
-type HeldRows = {
+export type HeldRows = {
   view: RollView;
   rows: RollEntry[];
   /** How many rows are there only because they once belonged. */

@@ -30,7 +30,8 @@ export const headcount = (fields = {}) =>
   record('headcount', 'coach', ['all'], {
     audience: ['all'],
     closedAt: null,
-    createdBy: memberIdOf('host'),
+    isRollCall: false,
+    counterIds: [memberIdOf('host')],
     ...fields,
   });
 
