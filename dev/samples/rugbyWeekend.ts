@@ -1,7 +1,7 @@
 import type { Person } from '@/data/account/profile';
 import { type Key, memberKey } from '@/data/frame/keys';
 import { addDays } from '@/data/time/day';
-import { DAY, HOUR, MINUTE } from '@/data/time/instant';
+import { DAY } from '@/data/time/instant';
 import { dayAt } from '@/data/time/zoned';
 import type { TripFields } from '@/data/trips/records';
 import type { Services } from '@/functions/src/services';
@@ -12,7 +12,8 @@ import { stagePings } from './pings';
 import { announcing, ordersFor, type Planned } from './plan';
 import { lodgeGroup } from './rooms';
 import { stageRugbyFlights } from './rugbyFlights';
-import { answerAs, bringIn, earlier, runAs, signUp, type StagedMember, stageTrip } from './stage';
+import { bringIn, earlier, runAs, signUp, type StagedMember, stageTrip } from './stage';
+import { stageMatchMorning } from './updates';
 
 const airport = { venueName: 'Fiumicino, Terminal 3', place: { lat: 41.7953, lng: 12.2507 } };
 const hotel = { venueName: 'Hotel Villa Flaminia', place: { lat: 41.9152, lng: 12.4742 } };
@@ -81,32 +82,7 @@ export async function stageRugbyWeekend(
     [staged.owner, ...group].map(({ memberId }) => memberId),
   );
 
-  const aWhileAgo = earlier(services, 2 * HOUR);
-  const [briefing = ''] = await runAs(aWhileAgo, tripId, owner, [
-    { name: 'headcount.open', input: { label: 'Match-day briefing' } },
-  ]);
-  await answerAs(aWhileAgo, { tripId, headcountId: briefing }, group, 'here');
-  await runAs(aWhileAgo, tripId, owner, [
-    { name: 'headcount.close', input: { headcountId: briefing } },
-  ]);
-
-  await runAs(earlier(services, 90 * MINUTE), tripId, coadmin, [
-    announcing(
-      'Tickets are named, so bring photo ID to the stadium. Showers are forecast from 16:00.',
-    ),
-  ]);
-
-  const justNow = earlier(services, 4 * MINUTE);
-  const [headcountId = ''] = await runAs(justNow, tripId, owner, [
-    { name: 'headcount.open', input: { label: 'Leaving the hotel' } },
-  ]);
-  await answerAs(
-    justNow,
-    { tripId, headcountId },
-    [...group.slice(0, 1), ...group.slice(6)],
-    'here',
-  );
-  await answerAs(earlier(services, MINUTE), { tripId, headcountId }, group.slice(5, 6), 'away');
+  await stageMatchMorning(services, staged, group);
 
   const memberIds = group.map(({ memberId }) => memberId);
   await stageRugbyFlights(services, desk, { ...staged, startDate, memberIds });
