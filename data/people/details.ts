@@ -32,7 +32,8 @@ export const noDetails: PersonDetails = {
 const emailOrBlank = z
   .string()
   .overwrite(withoutSpaces)
-  .pipe(z.union([z.literal(''), emailSchema], 'Check e-mail address'));
+  .toLowerCase()
+  .refine((email) => email === '' || emailSchema.safeParse(email).success, 'Check e-mail address');
 
 type DetailsSchema = z.ZodObject<Record<keyof PersonDetails, z.ZodType<string, string>>>;
 

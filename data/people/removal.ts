@@ -35,8 +35,9 @@ export function describeRemoval(records: TripRecords, members: Member[]): string
   const places = describePlaces(records, members);
   return compact([
     `Takes ${whoTheyAre(members)} off the roster${places && `, and out of ${places}`}.`,
-    members.some(({ uid }) => uid !== null) &&
-      'The trip is erased from their phone, and the invite code will not let them back in.',
+    members.some(({ uid }) => uid !== null) && 'The trip is erased from their phone.',
+    members.some(({ id }) => records.contact[id]?.email) &&
+      'The invite code will not let them back in.',
     'This cannot be undone.',
   ]).join(' ');
 }
