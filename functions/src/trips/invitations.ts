@@ -1,6 +1,4 @@
 import type { SignedInUser } from '@/data/account/signIn';
-import { paths } from '@/data/frame/paths';
-import type { StoredInvitation } from '@/data/joining/invitations';
 import type { InviteCall } from '@/data/joining/mails';
 import { MAX_MEMBERS } from '@/data/people/members';
 import { countOf } from '@/data/text/plural';
@@ -33,19 +31,4 @@ export async function sendInvitations(
   if (verdict.status === 'done') return { visibleAt: verdict.visibleAt };
   await spent.giveBack();
   throw refusal('failed-precondition', verdict.refusal);
-}
-
-/** Takes back all of a user's requests to join. It needs their profile to be there still. */
-export async function withdrawRequests(services: Services, user: SignedInUser): Promise<void> {
-  const { docs } = await services.db
-    .collection(paths.invitations)
-    .where('email', '==', user.email)
-    .get();
-  const order = { name: 'joinRequest.withdraw', input: {} } as const;
-  await Promise.all(
-    docs
-      .map((document) => document.data() as StoredInvitation)
-      .filter(({ hasAsked }) => hasAsked)
-      .map(({ tripId }) => runnerFor(services).issue(tripId, order, { user })),
-  );
 }

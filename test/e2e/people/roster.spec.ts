@@ -89,13 +89,14 @@ test('a roster of 500 is searched and filtered, and many are grouped, housed and
   await expect(button(page, /Zubiri/)).toHaveCount(1);
   await page.getByRole('searchbox').fill('zubiri');
   await tap(page, 'Select');
-  for (const [action, place] of [
-    ['Group', /^Coach A/],
-    ['Room', /214/],
+  for (const [action, role, name] of [
+    ['Group', 'checkbox', 'Coach A'],
+    ['Room', 'button', '214'],
   ] as const) {
     await tick(page, 'Select all 2');
     await tap(page, action);
-    await finishSheet(page, place);
+    await sheet(page).getByRole(role, { name }).click();
+    await expect(sheet(page)).toBeHidden();
     await expect(shown(page, 'Select people')).toBeVisible();
   }
 
