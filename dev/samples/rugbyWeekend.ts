@@ -1,12 +1,13 @@
 import type { Person } from '@/data/account/profile';
 import { type Key, memberKey } from '@/data/frame/keys';
 import { addDays } from '@/data/time/day';
-import { DAY } from '@/data/time/instant';
+import { DAY, MINUTE } from '@/data/time/instant';
 import { dayAt } from '@/data/time/zoned';
 import type { TripFields } from '@/data/trips/records';
 import type { Services } from '@/functions/src/services';
 
 import type { DeskClient } from '../desk/client';
+import { stageInvitees } from './invitees';
 import { guests } from './people';
 import { stagePings } from './pings';
 import { announcing, ordersFor, type Planned } from './plan';
@@ -43,7 +44,7 @@ const plan = (suite: Key[], pitchside: Key[]): Planned[] => [
 const keysOf = (members: StagedMember[]): Key[] =>
   members.map(({ memberId }) => memberKey(memberId));
 
-/** A corporate weekend of 120, on its second day, with a count open. */
+/** A corporate weekend of 125, on its second day, with a count open. */
 export async function stageRugbyWeekend(
   services: Services,
   desk: DeskClient,
@@ -86,4 +87,5 @@ export async function stageRugbyWeekend(
 
   const memberIds = group.map(({ memberId }) => memberId);
   await stageRugbyFlights(services, desk, { ...staged, startDate, memberIds });
+  await stageInvitees(earlier(services, 20 * MINUTE), staged);
 }
