@@ -101,9 +101,10 @@ export function DragList<Row>({
     }
     // A lifted row takes no clicks in a browser, so a tap is told by where it ends.
     function letGo(event: GestureResponderEvent): void {
+      if (!isDragging.current) return;
       // A press that the page's scrolling ends has no position, and so is no tap.
       const isTap = Math.abs(event.nativeEvent.pageY - grabbedAt.current) <= DRAG_STARTS_AFTER / 2;
-      if (!isDragging.current || !isTap) return;
+      if (!isTap) return;
       // The click that follows would land on whatever the tap opens.
       event.preventDefault();
       tap(row);

@@ -62,6 +62,8 @@ export function useDayList(
     onScroll(offset) {
       const index = Math.max(0, list.current?.getFirstVisibleIndex() ?? 0);
       const { y = 0, height = 0 } = list.current?.getLayout(index) ?? {};
+      // In a browser, a list that lies under another screen measures nothing.
+      if (height === 0) return;
       const showing = (list.current?.getFirstItemOffset() ?? 0) + y + height - offset;
       const to = ((showing < LAST_GLIMPSE && shown[index + 1]) || shown[index])?.day ?? firstDay;
       if (to !== dayInView) setScrolled({ from: firstDay, to });
