@@ -12,6 +12,7 @@ import { TimeTile } from '../ui/TimeTile';
 
 const standingTones: Record<Standing, TagTone> = {
   Cancelled: 'alarm',
+  Postponed: 'alarm',
   Draft: 'plain',
   'On now': 'lime',
   Changed: 'plain',
@@ -32,7 +33,7 @@ export function ItemRow({ entry, roster, zone, now, ...row }: Props): ReactEleme
   // The later rows of a stay repeat its tag only to say that it is not going ahead.
   const standing =
     part === 'start' || item.state !== 'published' ? standingOf(item, zone, now) : undefined;
-  const isCancelled = standing === 'Cancelled';
+  const isCancelled = item.state === 'cancelled';
   const tag = standing && <StateTag label={standing} tone={standingTones[standing]} />;
   // Between the tile, a tag and the handle, a title would be left a word to a line.
   const fitsBeside = useWindowDimensions().width >= ROOMY_WIDTH && item.title.length <= SHORT_TITLE;

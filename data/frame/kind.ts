@@ -1,6 +1,11 @@
+import type { PlanMove } from '../itinerary/planMoves';
+import type { Instant } from '../time/instant';
 import type { Key } from './keys';
 import type { Mention, Tie } from './mentions';
 import type { TripRecords } from './records';
+
+/** A trip being copied: its records, and how its days and times carry to the new dates. */
+export type Copying = { source: TripRecords; move: PlanMove; now: Instant };
 
 /** What the frame needs to know about one kind of record. */
 export type KindRules<R> = {
@@ -9,4 +14,9 @@ export type KindRules<R> = {
   own?: { tie: Tie; join?(heirs: R, leavers: R, records: TripRecords): R };
   /** Wherever else it refers to people. */
   mentions?: Mention<R>[];
+  /**
+   * What it becomes in a copy of its trip, with the same id. A kind without this stays behind.
+   * People who do not come along have been taken out already.
+   */
+  copy?(record: R, copying: Copying): R | null;
 };

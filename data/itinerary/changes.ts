@@ -8,7 +8,7 @@ import { clockAt, dayAt } from '../time/zoned';
 import { recipientsOf } from '../updates/recipients';
 import { arrangementOf } from './fields';
 import type { Arrangement, Item, SharedFields } from './records';
-import { describeSpan } from './words';
+import { describeSpan, offWord } from './words';
 
 /** Giving a venue its pin, or taking that away, sends nobody anywhere else. */
 const hasPinMoved = (was: Arrangement, now: Arrangement): boolean =>
@@ -56,7 +56,7 @@ export function changeLines(item: Item, zone: string): ChangeLine[] {
     momentChoiceAt(instant, zone).pass === 'second' ? ' after the clocks go back' : '';
 
   return compact([
-    line('Status', ({ state }) => (state === 'cancelled' ? 'cancelled' : 'going ahead')),
+    line('Status', (arrangement) => offWord(arrangement) ?? 'going ahead'),
     line('Day', ({ startAt }) => formatDay(dayAt(startAt, zone))),
     line('Time', (arrangement) => describeSpan(arrangement, zone) + whichPass(arrangement.startAt)),
     line('Meeting time', ({ meetAt }) =>
@@ -72,16 +72,17 @@ export function changeLines(item: Item, zone: string): ChangeLine[] {
   ]);
 }
 
+export const changeSentence = ({ label, was, now }: ChangeLine): string =>
+  `${label}: now ${now}, was ${was}.`;
+
 /** The announcement of an item's last change, or nothing if there is no news in it. */
 export function changeMessage(item: Item, zone: string): string | undefined {
   const was = item.change?.was;
   if (!was) return undefined;
   const subject = `${item.title} (${formatDay(dayAt(was.startAt, zone))})`;
   if (item.state === 'cancelled')
-    return was.state === 'cancelled' ? undefined : `${subject} is cancelled.`;
+    return offWord(was) === offWord(item) ? undefined : `${subject} is ${offWord(item)}.`;
 
-  const lines = changeLines(item, zone).map(
-    (line) => `${line.label}: now ${line.now}, was ${line.was}.`,
-  );
+  const lines = changeLines(item, zone).map(changeSentence);
   return lines.length === 0 ? undefined : [`${subject} has changed.`, ...lines].join('\n');
 }

@@ -7,6 +7,7 @@ import { type Changes, mergeChanges } from '../frame/records';
 import { isRefusal } from '../frame/refusal';
 import { checkGroupsStand } from '../groups/groups';
 import { blameFor, overruledNotices } from '../notices/overruled';
+import { followingSchema, withFollowers } from '../sport/fixtures/following';
 import { listed } from '../text/join';
 import { daySchema } from '../time/day';
 import { formatDay } from '../time/words';
@@ -26,7 +27,7 @@ import {
 import { checkRoomFor, itemGone, newItem, saveByTime, saveInPlace, titleOf } from './saving';
 import { arrangementSchema, itemFieldsSchema } from './schema';
 import { checkTimes, MAX_PLANNABLE_DAYS } from './times';
-import { describeItemFields } from './words';
+import { describeItemFields, offWord } from './words';
 
 const add = offlineCommand({
   input: itemFieldsSchema.extend({ seen: planSeenSchema }),
@@ -53,9 +54,10 @@ const edit = offlineCommand({
     from: itemFieldsSchema.partial(),
     to: itemFieldsSchema.partial(),
     seen: planSeenSchema,
+    ...followingSchema.shape,
   }),
   who: 'admin',
-  decide(records, { itemId, seen, ...typed }, context) {
+  decide(records, { itemId, seen, stayIds, tell, ...typed }, context) {
     const { actor, madeAt } = context;
     const [trip, item] = [tripOf(records), records.item[itemId]];
     if (!item) return itemGone;
@@ -69,10 +71,17 @@ const edit = offlineCommand({
 
     const change = changeAfter(item, edited, actor.id, records);
     const save = edited.startAt === item.startAt ? saveInPlace : saveByTime;
-    return mergeChanges(
-      save(records, { ...edited, change, updatedAt: Math.max(item.updatedAt, madeAt) }),
+    const isOffWithFixture = item.isOffWithFixture && offWord(edited) === offWord(item);
+    const saved = mergeChanges(
+      save(records, {
+        ...edited,
+        change,
+        isOffWithFixture,
+        updatedAt: Math.max(item.updatedAt, madeAt),
+      }),
       overruledNotices(records, { kind: 'item', id: itemId }, merged, context),
     );
+    return withFollowers(records, { was: item, now: edited, saved }, { stayIds, tell }, context);
   },
   describe: (records, { itemId, to }) => ({
     title: `Edit ${titleOf(records, itemId)}`,
@@ -98,7 +107,12 @@ const repeat = offlineCommand({
       const times = timesOn(dayMovedAlong(day, trip, seen), item, trip.timeZone, pass);
       const fault = isRefusal(times) ? times : checkTimes(trip, times);
       if (fault) return fault;
-      const fields = { ...fieldsOf(item, records.supplier[itemId]), ...times, state };
+      const fields = {
+        ...fieldsOf(item, records.supplier[itemId]),
+        ...times,
+        state,
+        fixtureId: null,
+      };
       copies.push(saveByTime(records, newItem(newId(), fields, madeAt)));
     }
     return checkRoomFor(copies.length, records) ?? mergeChanges(...copies);

@@ -12,11 +12,11 @@ import type { Item } from './records';
 import { isOnNow } from './schedule';
 import { describeMeeting, itemTypeNames } from './words';
 
-export type Standing = 'Cancelled' | 'Draft' | 'On now' | 'Changed';
+export type Standing = 'Cancelled' | 'Postponed' | 'Draft' | 'On now' | 'Changed';
 
 /** The one thing that an item's tag should say, if any. */
 export function standingOf(item: Item, zone: string, now: Instant): Standing | undefined {
-  if (item.state === 'cancelled') return 'Cancelled';
+  if (item.state === 'cancelled') return item.isPostponed ? 'Postponed' : 'Cancelled';
   if (item.state === 'draft') return 'Draft';
   if (isOnNow(item, now)) return 'On now';
   return (item.endAt ?? item.startAt) > now && changeMessage(item, zone) ? 'Changed' : undefined;

@@ -2,6 +2,7 @@ import { compact, isEqual, omit, pick } from 'es-toolkit';
 
 import { EVERYONE } from '../frame/keys';
 import type { Changes } from '../frame/records';
+import { noFixtureDetails } from '../sport/fixtures/details';
 import type { Arrangement, Item, ItemFields, Supplier, SupplierFields } from './records';
 import { arrangementSchema, itemFieldsSchema, supplierSchema } from './schema';
 
@@ -15,12 +16,15 @@ export const usualFields: Omit<ItemFields, 'startAt'> = {
   meetAt: null,
   timing: 'confirmed',
   state: 'published',
+  isPostponed: false,
   venueName: '',
   place: null,
   meetPoint: '',
   dressCode: '',
   notes: '',
   audience: [EVERYONE],
+  fixtureId: null,
+  ...noFixtureDetails,
   ...noSupplier,
 };
 

@@ -1,14 +1,20 @@
 import { ADMINS } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
-import { inAudience } from '../frame/mentions';
+import { inAudience, inList } from '../frame/mentions';
 import { audienceAndAdmins } from '../people/audience';
+import { itemCopied } from '../sport/copying/itemCopied';
 import type { Item, Supplier } from './records';
 
 const item: KindRules<Item> = {
   readers: (record) => (record.state === 'draft' ? [ADMINS] : audienceAndAdmins(record)),
-  mentions: [inAudience('audience', 'place')],
+  mentions: [inAudience('audience', 'place'), inList('organiserIds', 'booking')],
+  copy: itemCopied,
 };
 
-const supplier: KindRules<Supplier> = { readers: () => [ADMINS] };
+const supplier: KindRules<Supplier> = {
+  readers: () => [ADMINS],
+  copy: (record) =>
+    record.supplierName || record.supplierPhone ? { ...record, bookingReference: '' } : null,
+};
 
 export const itineraryKinds = { item, supplier };

@@ -1,6 +1,7 @@
 import type { EditMarks } from '../frame/edit';
 import type { Key } from '../frame/keys';
 import type { Place } from '../map/place';
+import type { FixtureDetails } from '../sport/fixtures/details';
 import type { Instant } from '../time/instant';
 
 export const itemTypes = ['transfer', 'event', 'meal', 'hotel', 'experience', 'free'] as const;
@@ -20,18 +21,23 @@ export type ItemTimes = { startAt: Instant; endAt: Instant | null; meetAt: Insta
 export type Arrangement = ItemTimes & {
   timing: (typeof timings)[number];
   state: ItemState;
+  /** Says of a cancelled item that it is only waiting for a new date. */
+  isPostponed: boolean;
   venueName: string;
   place: Place | null;
   meetPoint: string;
 };
 
-export type SharedFields = Arrangement & {
-  title: string;
-  type: ItemType;
-  dressCode: string;
-  notes: string;
-  audience: Key[];
-};
+export type SharedFields = Arrangement &
+  FixtureDetails & {
+    title: string;
+    type: ItemType;
+    dressCode: string;
+    notes: string;
+    audience: Key[];
+    /** The fixture that it is tied to, and so moves with. */
+    fixtureId: string | null;
+  };
 
 export type SupplierFields = {
   supplierName: string;
@@ -49,6 +55,8 @@ export type Item = SharedFields & {
   sortIndex: number;
   /** How it stood before its time or place last changed, and whether its people have been told. */
   change: { was: Arrangement; isTold: boolean } | null;
+  /** It was called off along with its fixture, and comes back when that does. */
+  isOffWithFixture: boolean;
   updatedAt: Instant;
   edits: EditMarks<ItemFields>;
 };

@@ -36,6 +36,7 @@ export const newItem = (id: string, fields: ItemFields, updatedAt: Instant): Who
   id,
   sortIndex: fields.startAt,
   change: null,
+  isOffWithFixture: false,
   updatedAt,
   edits: {},
 });

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { recordIdSchema } from '../frame/ids';
 import { type Place, placeSchema } from '../map/place';
 import { audienceSchema } from '../people/audience';
+import { fixtureDetailsSchema } from '../sport/fixtures/details';
 import { optionalText, requiredText } from '../text/schemas';
 import { instantSchema } from '../time/instant';
 import { type ItemFields, itemStates, itemTypes, timings } from './records';
@@ -19,6 +21,7 @@ export const arrangementSchema = z.object({
   meetAt: instantSchema.nullable(),
   timing: z.enum(timings),
   state: z.enum(itemStates),
+  isPostponed: z.boolean(),
   venueName: optionalText(120),
   place: pinSchema.nullable(),
   meetPoint: optionalText(120),
@@ -37,5 +40,7 @@ export const itemFieldsSchema = z.object({
   dressCode: optionalText(120),
   notes: optionalText(MAX_NOTES_LENGTH),
   audience: audienceSchema,
+  fixtureId: recordIdSchema.nullable(),
+  ...fixtureDetailsSchema.shape,
   ...supplierSchema.shape,
 }) satisfies z.ZodType<ItemFields>;

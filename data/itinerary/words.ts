@@ -2,10 +2,11 @@ import type { Description } from '../frame/command';
 import type { TripRecords } from '../frame/records';
 import { typedLines } from '../frame/typedLines';
 import { describeAudience } from '../people/audience';
-import { dotted } from '../text/join';
+import { nameOf } from '../people/members';
+import { dotted, listed } from '../text/join';
 import { countOf } from '../text/plural';
 import { daysBetween } from '../time/day';
-import type { Instant } from '../time/instant';
+import { type Instant, MINUTE } from '../time/instant';
 import { formatDay, formatDuration, formatMoment } from '../time/words';
 import { clockAt, dayAt, wallTimeAt } from '../time/zoned';
 import { tripOf } from '../trips/trip';
@@ -26,6 +27,17 @@ export const itemStateNames: Record<ItemState, string> = {
   cancelled: 'Cancelled',
 };
 
+/** In what way an item is off, if it is. */
+export function offWord({
+  state,
+  isPostponed,
+}: Arrangement): 'postponed' | 'cancelled' | undefined {
+  if (state !== 'cancelled') return undefined;
+  return isPostponed ? 'postponed' : 'cancelled';
+}
+
+const yesOrNo = (isSo: boolean): string => (isSo ? 'Yes' : 'No');
+
 /** Whichever of an item's fields are given, in words. */
 export function describeItemFields(
   fields: Partial<ItemFields>,
@@ -40,6 +52,7 @@ export function describeItemFields(
     title: ['Title'],
     type: ['Type', (type) => itemTypeNames[type]],
     state: ['Status', (state) => itemStateNames[state]],
+    isPostponed: ['Postponed', yesOrNo],
     startAt: ['Starts', moment],
     endAt: ['Ends', moment],
     timing: ['Time', (timing) => (timing === 'confirmed' ? 'Confirmed' : 'To be confirmed')],
@@ -50,6 +63,15 @@ export function describeItemFields(
     dressCode: ['Dress code'],
     notes: ['Notes'],
     audience: ['For', (audience) => describeAudience(audience, records)],
+    fixtureId: ['Tied to', (id) => records.item[id]?.title ?? 'A fixture'],
+    competition: ['Competition'],
+    lineUp: ['Teams or session'],
+    gatesLead: ['Gates open', (minutes) => `${formatDuration(minutes * MINUTE)} before`],
+    bagRule: ['Bags'],
+    needsId: ['Photo ID', yesOrNo],
+    bring: ['What to bring'],
+    afterPoint: ['Meet afterwards'],
+    organiserIds: ['Organiser to call', (ids) => listed(ids.map((id) => nameOf(records, id)))],
     supplierName: ['Supplier'],
     bookingReference: ['Booking reference'],
     supplierPhone: ['Supplier’s number'],
