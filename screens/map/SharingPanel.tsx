@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { type ComponentProps, type ReactElement, useEffect, useState } from 'react';
+import { type ComponentProps, type ReactElement, useCallback, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Callout } from '@/components/ui/Callout';
@@ -29,9 +29,11 @@ export function SharingPanel({
   const [wasSent, setSent] = useState(true);
   const share = (isOn: boolean): void => void queue({ name: 'location.share', input: { isOn } });
 
-  useEffect(() => {
-    if (permission.state === 'granted') void ping().then(setSent);
-  }, [permission.state, ping]);
+  useFocusEffect(
+    useCallback(() => {
+      if (permission.state === 'granted') void ping().then(setSent);
+    }, [permission.state, ping]),
+  );
 
   if (isViewingAs || isOver(trip, now) || !permission.state) return null;
 
