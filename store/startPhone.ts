@@ -36,14 +36,16 @@ async function openSession(phone: Phone, uid: string, stopped: AbortSignal): Pro
   void phone.store.dispatch(registerForPushes({ mayAsk: false }));
 }
 
-/** A sign-in that merely lapses erases nothing, so its outbox is there when the user is back. */
+/** A sign-in lapses when its account is deleted elsewhere. Only the outbox waits for a return. */
 async function switchUser(
   phone: Phone,
   uid: string | undefined,
   stopped: AbortSignal,
 ): Promise<void> {
   if (stopped.aborted || (uid !== undefined && uid === phone.session.current?.uid)) return;
+
   phone.session.current?.end();
+  await phone.session.current?.shelf.erase('outbox').catch(noop);
   phone.session.current = undefined;
   if (uid !== undefined) return openSession(phone, uid, stopped);
   phone.store.dispatch(sessionClosed());

@@ -68,6 +68,9 @@ test('a lapsed sign-in keeps its outbox for that user, and from the next', async
   await mira.dispatch(signIn({ email: 'ola@example.com' }));
   await world.pass();
   expect([mira.state.trips, mira.state.outbox]).toEqual([{}, []]);
+  expect([...mira.disk.rows.keys()].filter((name) => name.includes('/mira/'))).toEqual([
+    expect.stringContaining('/outbox/'),
+  ]);
 
   void mira.dispatch(signOut());
   await world.pass();

@@ -17,7 +17,7 @@ export type Shelf = {
   /** Writes what has changed since the last save, and says whether the unfinished trips fitted. */
   save(holdings: Holdings): Promise<boolean>;
   /** Nothing is written after this. */
-  erase(): Promise<void>;
+  erase(sparing?: 'outbox'): Promise<void>;
 };
 
 export async function openShelf(
@@ -74,9 +74,10 @@ export async function openShelf(
     });
   }
 
-  async function erase(): Promise<void> {
+  async function erase(sparing?: 'outbox'): Promise<void> {
     isErased = true;
-    await removeRows(storage, await namesUnder(storage, rowNames.user(uid)));
+    const names = await namesUnder(storage, rowNames.user(uid));
+    await removeRows(storage, difference(names, sparing ? [...savedEntries.keys()] : []));
   }
 
   return {
@@ -84,7 +85,7 @@ export async function openShelf(
     shelf: {
       saveEntry: (entry, onSaved) => inTurn(() => writeEntry(entry, onSaved)),
       save,
-      erase: () => inTurn(erase),
+      erase: (sparing) => inTurn(() => erase(sparing)),
     },
   };
 }

@@ -13,6 +13,7 @@ import { tick } from '@/functions/src/tick';
 import { personNamed } from '@/test/support/pureTrip';
 import { MONACO, newId, RACE, SUPPLIER } from '@/test/support/samples';
 
+import { documentsHolding } from './support/search';
 import { setUpServer } from './support/server';
 import { newInstance, storedTrip } from './support/trip';
 
@@ -37,18 +38,7 @@ beforeEach(async () => {
   await db.doc(paths.seen(tripId, tom.uid)).set({ memberId: tom.memberId, upTo: 5 });
 });
 
-/** The path of every document in the database whose path or contents name the trip. */
-async function tracesOf({ tripId }) {
-  async function within(collection) {
-    const { docs } = await collection.get();
-    const here = docs.filter((one) => JSON.stringify([one.ref.path, one.data()]).includes(tripId));
-    const below = await Promise.all((await collection.listDocuments()).map(under));
-    return [...here.map(({ ref }) => ref.path), ...below.flat()];
-  }
-  const under = async (parent) =>
-    (await Promise.all((await parent.listCollections()).map(within))).flat();
-  return under(db);
-}
+const tracesOf = ({ tripId }) => documentsHolding(db, tripId);
 
 /** Deletes the trip on a server that dies at that batch of the erasing. */
 async function deleteCutOffAt(step) {
