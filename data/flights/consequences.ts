@@ -5,13 +5,13 @@ import type { Item } from '../itinerary/records';
 import { dueAt, isScheduled } from '../itinerary/schedule';
 import { lineTo } from '../map/globe';
 import { listedBriefly } from '../text/join';
-import { DAY, type Instant, MINUTE } from '../time/instant';
+import { DAY, HOUR, type Instant, MINUTE } from '../time/instant';
 import { onTheGround } from './boards';
 import { delayAt, endOf, factsOf, isBroken, LATE, type LegEnd } from './facts';
 import { connectionsOf, timeToConnect } from './journeys';
 import type { Rebooking } from './rebooking';
 import type { Leg, Side } from './records';
-import { type Ride, ridesOf, thoseOn } from './transfers';
+import { idealStart, type Ride, ridesOf, thoseOn } from './transfers';
 import { legName } from './words';
 
 /** Something that some of a leg's people will now miss. */
@@ -111,6 +111,16 @@ function whenLate(records: TripRecords, leg: Leg): Consequence[] {
   return [...pickUps.map(asTransfer), ...items];
 }
 
+/** The flight has been brought forward, or its transfer put back. */
+const checkInsMissed = (records: TripRecords, leg: Leg): Consequence[] =>
+  ridesOf(leg, records)
+    .filter(({ side }) => side === 'departure')
+    .filter(
+      ({ item, side, rules }) =>
+        item.startAt - (idealStart(endOf(leg, side), side, rules) ?? Infinity) >= HOUR,
+    )
+    .map(asTransfer);
+
 function connectionsMissed(records: TripRecords, leg: Leg): Consequence[] {
   const byOnward = groupBy(
     leg.travellerIds,
@@ -130,7 +140,9 @@ function connectionsMissed(records: TripRecords, leg: Leg): Consequence[] {
 export function consequencesOf(leg: Leg, records: TripRecords, now: Instant): Consequence[] {
   const all = [
     ...connectionsMissed(records, leg),
-    ...(isBroken(leg) ? whenStranded(records, leg, leg.travellerIds) : whenLate(records, leg)),
+    ...(isBroken(leg)
+      ? whenStranded(records, leg, leg.travellerIds)
+      : [...checkInsMissed(records, leg), ...whenLate(records, leg)]),
   ].filter(
     (each) =>
       each.memberIds.length > 0 &&
@@ -143,10 +155,11 @@ export function consequencesOf(leg: Leg, records: TripRecords, now: Instant): Co
   return sortBy(merged, [(each) => (each.what === 'connection' ? 0 : each.item.startAt)]);
 }
 
-export const consequenceName = (consequence: Consequence): string =>
-  consequence.what === 'connection'
-    ? `Connection to ${legName(consequence.onward)}`
-    : consequence.item.title;
+export function consequenceName(missed: Consequence): string {
+  if (missed.what === 'connection') return `Connection to ${legName(missed.onward)}`;
+  const isTooLate = missed.what === 'transfer' && missed.side === 'departure' && !missed.strandedBy;
+  return isTooLate ? 'Check-in, as their transfer is too late' : missed.item.title;
+}
 
 /** The items that the old flight would have been in time for, and the new one is not. */
 export function missedByRebooking(

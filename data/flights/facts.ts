@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 
 import { type Instant, MINUTE } from '../time/instant';
 import {
@@ -59,6 +59,13 @@ export function factsOf(leg: Leg): FlightFacts {
   knownByLeg.set(leg, facts);
   return facts;
 }
+
+export const showsTyping = (leg: Leg): boolean =>
+  knownNames(leg.typed).some(
+    (name) =>
+      isEqual(factsOf(leg)[name], leg.typed[name]) &&
+      !isEqual(leg.typed[name], reportedFacts(leg)[name]),
+  );
 
 export type LegEnd = {
   airport: Airport | null;

@@ -63,7 +63,8 @@ export function offerTransfer(
   { memberIds, leg, formerLegs }: Party,
   side: Side,
 ): TransferOffer | undefined {
-  const { airport, at } = endOf(leg, side);
+  const end = endOf(leg, side);
+  const { airport, at } = end;
   if (!airport || !at || isBroken(leg)) return undefined;
 
   const ridesFor = (legs: Leg[], among?: string[]): Ride[] =>
@@ -75,7 +76,7 @@ export function offerTransfer(
   const othersOn = ({ item }: Ride): number =>
     peopleIn(item.audience, records).filter(({ id }) => !party.has(id)).length;
   const waitOn = ({ item, rules }: Ride): number =>
-    waitFor(item.startAt, idealStart(at, side, rules), side);
+    waitFor(item.startAt, idealStart(end, side, rules) ?? at, side);
 
   const fitting = ridesFor(Object.values(records.leg)).filter(
     (ride) =>
@@ -96,7 +97,7 @@ export function offerTransfer(
   const theirs = ridesFor(formerLegs, memberIds);
   const own = theirs.find((ride) => othersOn(ride) === 0 && party.size <= ride.rules.seats);
   const rules = (own ?? theirs[0])?.rules ?? usualRules[side];
-  const startAt = idealStart(at, side, rules);
+  const startAt = idealStart(end, side, rules) ?? at;
   if (checkDay(tripOf(records), 'startAt', startAt)) return undefined;
   return { how: own ? 'retime' : 'add', itemId: own?.itemId ?? null, side, startAt, rules };
 }

@@ -34,16 +34,16 @@ export function planTransfers(
   const leftOut: Passenger[] = [];
   const movements = orderBy(
     boardOf(records, side),
-    [({ end }) => end.at ?? 0],
+    [({ end }) => idealStart(end, side, rules) ?? 0],
     [side === 'arrival' ? 'asc' : 'desc'],
   );
 
   for (const movement of movements) {
-    const { airport, at } = movement.end;
+    const { airport } = movement.end;
     const waiting = withNoTransfer(movement, side, records).filter(
       ({ memberId }) => onlyFor?.includes(memberId) ?? true,
     );
-    const startAt = at && idealStart(at, side, rules);
+    const startAt = idealStart(movement.end, side, rules);
     if (
       !airport ||
       !startAt ||

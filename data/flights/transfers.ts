@@ -5,6 +5,7 @@ import { keysOf, type Roster } from '../people/access';
 import { HOUR, type Instant, MINUTE } from '../time/instant';
 import { clockAt } from '../time/zoned';
 import type { Movement, Passenger } from './boards';
+import type { LegEnd } from './facts';
 import type { Leg, Side, TransferRules, TransferTie } from './records';
 
 /** A transfer that is tied to a leg, with those of the leg's people who are on it. */
@@ -38,11 +39,17 @@ export function withNoTransfer(
 
 const TIDY = 5 * MINUTE;
 
-/** When a transfer for this flight alone would set off. */
-export const idealStart = (flightAt: Instant, side: Side, { margin }: TransferRules): Instant =>
-  side === 'arrival'
-    ? Math.ceil((flightAt + margin) / TIDY) * TIDY
-    : Math.floor((flightAt - margin) / TIDY) * TIDY;
+/** When a transfer for this flight alone would set off. Check-in closes by the timetable, delay or not. */
+export function idealStart(
+  { at, scheduledAt }: LegEnd,
+  side: Side,
+  { margin }: TransferRules,
+): Instant | null {
+  if (at === null) return null;
+  return side === 'arrival'
+    ? Math.ceil((at + margin) / TIDY) * TIDY
+    : Math.floor((Math.min(at, scheduledAt ?? at) - margin) / TIDY) * TIDY;
+}
 
 /** How long sharing a transfer keeps someone at the airport. Below zero, it is no use to them. */
 export const waitFor = (startAt: Instant, ideal: Instant, side: Side): number =>

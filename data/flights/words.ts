@@ -1,4 +1,4 @@
-import { compact, isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import type { Description } from '../frame/command';
 import type { TripRecords } from '../frame/records';
@@ -10,7 +10,16 @@ import { type Day, daysBetween } from '../time/day';
 import type { Instant } from '../time/instant';
 import { formatAge, formatDuration, formatMoment } from '../time/words';
 import { wallTimeAt } from '../time/zoned';
-import { endOf, factsOf, isBroken, isDisrupted, knownFacts, knownNames, lateBy } from './facts';
+import {
+  endOf,
+  factsOf,
+  isBroken,
+  isDisrupted,
+  knownFacts,
+  knownNames,
+  lateBy,
+  showsTyping,
+} from './facts';
 import { type Journey, lastLegOf, timeToConnect } from './journeys';
 import { flightNumberWords } from './number';
 import {
@@ -95,14 +104,10 @@ export const lastHeardAt = ({ heardAt, isCurrent }: FlightReport, checkedAt = 0)
 
 /** Whose word a leg shows, and how old it is. */
 export function provenanceWords(leg: Leg, now: Instant, checkedAt?: Instant): string {
-  const { report, typed } = leg;
-  const facts = factsOf(leg);
-  const showsTyping = knownNames(typed).some(
-    (name) => isEqual(facts[name], typed[name]) && !isEqual(facts[name], report?.sector[name]),
-  );
+  const { report } = leg;
   const heard = report && formatAge(lastHeardAt(report, checkedAt), now);
   return dotted(
-    (showsTyping || !report) && `Typed ${formatAge(lastTypedAt(leg), now)}`,
+    (showsTyping(leg) || !report) && `Typed ${formatAge(lastTypedAt(leg), now)}`,
     report && `${report.isCurrent ? 'Checked' : 'Last heard'} ${heard}`,
   );
 }

@@ -1,6 +1,10 @@
+import { hasLanded } from '@/data/flights/facts';
+import { legsInOrder } from '@/data/flights/journeys';
 import { ways } from '@/data/flights/records';
 import { addDays, type Day } from '@/data/time/day';
-import { DAY, MINUTE } from '@/data/time/instant';
+import { MINUTE } from '@/data/time/instant';
+import { firstInstantAt } from '@/data/time/zoned';
+import { runnerFor } from '@/functions/src/runner/runnerFor';
 import type { Services } from '@/functions/src/services';
 
 import type { DeskClient } from '../desk/client';
@@ -40,7 +44,10 @@ export async function stageRugbyFlights(
     [timetabled('LS136', lastDay, 'FCO 19:10 3', 'GLA 21:25'), 'home', [...people(60, 65), ...people(69)]],
   ];
 
-  const beforehand = earlier(services, 3 * DAY);
+  const beforehand = earlier(
+    services,
+    services.now() - firstInstantAt({ day: startDate, time: '13:15' }, 'Europe/Rome'),
+  );
   await stageFlights(
     beforehand,
     desk,
@@ -65,6 +72,17 @@ export async function stageRugbyFlights(
     ways.map((way) => ({
       name: 'ownWay.set',
       input: { memberIds: people(57, 60), way, isOwnWay: true },
+    })),
+  );
+
+  const arrived = legsInOrder(await runnerFor(services).read(tripId)).filter(hasLanded);
+  await runAs(
+    beforehand,
+    tripId,
+    owner,
+    arrived.map(({ id: legId, travellerIds }) => ({
+      name: 'leg.markMet',
+      input: { legId, side: 'arrival', memberIds: travellerIds, isMet: true },
     })),
   );
 

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { union } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Leg } from '@/data/flights/records';
@@ -17,17 +18,19 @@ export function useFreshStatus(legs: (Leg & Partial<Stamp>)[]): Freshness {
   const dispatch = useAppDispatch();
   const { tripId } = useTrip();
   const [isOnline, isFocused] = [useAppState(selectIsOnline), useIsFocused()];
-  const [answer, setAnswer] = useState({ about: '', checked: {} });
+  const [checked, setChecked] = useState<CheckTimes>({});
+  const [answered, setAnswered] = useState<string[]>([]);
   const stored = legs.filter(({ seq }) => seq !== undefined);
   const about = stored.map(checkName).sort().join();
 
   const check = useEffectEvent(async () => {
     const call = { tripId, legIds: stored.map(({ id }) => id) };
     // Each leg says how old its status is, which is all there is to say about a failed call.
-    const checked = await dispatch(request((backend) => backend.refreshFlights(call))).catch(
+    const times = await dispatch(request((backend) => backend.refreshFlights(call))).catch(
       () => ({}),
     );
-    setAnswer((last) => ({ about, checked: { ...last.checked, ...checked } }));
+    setChecked((last) => ({ ...last, ...times }));
+    setAnswered((last) => union(last, [about]));
   });
 
   useEffect(() => {
@@ -38,7 +41,7 @@ export function useFreshStatus(legs: (Leg & Partial<Stamp>)[]): Freshness {
   }, [isOnline, isFocused, about]);
 
   return {
-    checked: answer.checked,
-    isChecking: isOnline && (answer.about !== about || stored.length < legs.length),
+    checked,
+    isChecking: isOnline && (!answered.includes(about) || stored.length < legs.length),
   };
 }

@@ -1,9 +1,11 @@
-import fc from 'fast-check';
 import { sumBy, uniq } from 'es-toolkit';
+import fc from 'fast-check';
 
-import { flown, flyingTrip } from '@/test/support/flights';
+import { flown, flyingTrip, when } from '@/test/support/flights';
 
 import { clockTime, MINUTE } from '../../time/instant';
+import { consequencesOf, missedWords } from '../consequences';
+import { endOf } from '../facts';
 import { acceptedRun, planTransfers } from '../transferPlan';
 import { idealStart, usualRules } from '../transfers';
 
@@ -61,13 +63,19 @@ test.each([
   expect(trip.transfers()).toEqual(expected);
 });
 
-test('the way home is counted back from the earliest departure', () => {
+test('the way home is counted back from the earliest timetabled departure', () => {
   const trip = flyingTrip();
   trip.addLeg('BA1', trip.guests(2), flown('NCE LHR', '7 11:57', '7 14:00'), HOME);
   trip.addLeg('BA2', trip.guests(3), flown('NCE LHR', '7 12:30', '7 14:30'), HOME);
   trip.addLeg('BA3', trip.guests(1), flown('NCE LHR', '7 16:00', '7 18:00'), HOME);
+  trip.type('BA3', { estDep: when('7 18:00') });
   trip.planTransfers('departure');
   expect(trip.transfers()).toEqual(['08:55 ×5', '13:00 ×1']);
+
+  const missed = () => missedWords(consequencesOf(trip.leg('BA3'), trip.records, trip.now));
+  expect(missed()).toBe('');
+  trip.type('BA3', { schedDep: when('7 14:30'), estDep: null });
+  expect(missed()).toBe('Will miss: Check-in, as their transfer is too late');
 });
 
 test('a flight that is cancelled, has no time or is outside the dates is left out', () => {
@@ -121,7 +129,7 @@ test('any plan seats everyone once, within the seats and the wait', () => {
         );
         for (const { startAt, passengers } of runs) {
           const waits = passengers.map(
-            ({ leg }) => startAt - idealStart(leg.typed.schedArr, 'arrival', rules),
+            ({ leg }) => startAt - idealStart(endOf(leg, 'arrival'), 'arrival', rules),
           );
           expect(passengers.length).toBeLessThanOrEqual(seats);
           expect(Math.min(...waits)).toBe(0);

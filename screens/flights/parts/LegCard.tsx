@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,7 +47,9 @@ export function LegCard({
           <StatusTag leg={leg} isChecking={isChecking} />
         </View>
         <RouteLine leg={leg} />
-        <Words variant="quiet">{dotted(detail, operatorWords(leg), provenance)}</Words>
+        <Words variant="quiet">
+          {compact([dotted(detail, operatorWords(leg)), provenance]).join('\n')}
+        </Words>
         {alert ? (
           <Words variant="label" tone="alarm">
             {alert}

@@ -21,6 +21,7 @@ import { byName, membersAmong } from '@/data/people/members';
 import type { Member } from '@/data/people/records';
 import { dotted } from '@/data/text/join';
 import { countOf } from '@/data/text/plural';
+import { HOUR } from '@/data/time/instant';
 import { formatDayFrom } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
 import { useNow } from '@/hooks/useNow';
@@ -33,16 +34,20 @@ import { PassengerRow } from './PassengerRow';
 
 type Row = { movement: Movement; passenger?: Passenger & Member };
 
+/** Last night's flights stay at the top for this long after midnight. */
+const STILL_MEETING = 3 * HOUR;
+
 const placeOf = ({ day, end }: Movement): string => `${day} ${end.airport?.code}`;
 
 export function Board({ side, freshness }: { side: Side; freshness: Freshness }): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, trip, records, canEdit } = useTrip();
   const [openIds, setOpenIds] = useState<string[]>([]);
-  const today = dayAt(useNow(), trip.timeZone);
+  const now = useNow();
+  const [today, firstDay] = [dayAt(now, trip.timeZone), dayAt(now - STILL_MEETING, trip.timeZone)];
   const way = side === 'arrival' ? 'in' : 'home';
 
-  const movements = sortBy(boardOf(records, side), [({ day }) => day < today]);
+  const movements = sortBy(boardOf(records, side), [({ day }) => day < firstDay]);
   const unseated = movements
     .filter(({ day, legs }) => day >= today && !legs.some(isBroken))
     .flatMap((movement) => withNoTransfer(movement, side, records)).length;

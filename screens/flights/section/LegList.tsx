@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { groupBy, mapValues, sortBy, uniq } from 'es-toolkit';
+import { compact, partition, sortBy } from 'es-toolkit';
 import Plane from 'lucide-react-native/icons/plane';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,14 +8,16 @@ import { GroupLabel } from '@/components/ui/GroupLabel';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { consequencesOf, missedWords } from '@/data/flights/consequences';
-import { endOf, isBroken } from '@/data/flights/facts';
+import { endOf, hasLanded, isBroken, showsTyping } from '@/data/flights/facts';
 import { legsInOrder } from '@/data/flights/journeys';
 import type { Leg } from '@/data/flights/records';
 import { ridesOf, ridesWords } from '@/data/flights/transfers';
-import { provenanceWords, terminalWords } from '@/data/flights/words';
+import { lastHeardAt, provenanceWords, terminalWords } from '@/data/flights/words';
 import { dotted } from '@/data/text/join';
 import { countOf } from '@/data/text/plural';
-import { formatDayFrom } from '@/data/time/words';
+import type { Day } from '@/data/time/day';
+import type { Instant } from '@/data/time/instant';
+import { formatAge, formatDayFrom } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
@@ -37,15 +39,23 @@ export function LegList({
 
   const isPast = (leg: Leg): boolean => leg.date < today && (endOf(leg, 'arrival').at ?? 0) < now;
   const legs = sortBy(legsInOrder(records), [isPast, 'date']);
-  const provenanceOf = (leg: Leg): string => provenanceWords(leg, now, checked[leg.id]);
-  // What holds for a whole day is said once, above it.
-  const sharedByDay = mapValues(
-    groupBy(legs, ({ date }) => date),
-    (day) => {
-      const [first, another] = uniq(day.map(provenanceOf));
-      return another === undefined ? first : undefined;
-    },
-  );
+  // The age of the source's word is said once above each day, and a card speaks only if it differs.
+  const heardAt = (leg: Leg): Instant | undefined =>
+    leg.report?.isCurrent && !showsTyping(leg)
+      ? lastHeardAt(leg.report, checked[leg.id])
+      : undefined;
+
+  function noteFor(day: Day): string | undefined {
+    const [landed, flying] = partition(
+      legs.filter((leg) => leg.date === day && heardAt(leg)),
+      hasLanded,
+    );
+    const times = compact((flying.length > 0 ? flying : landed).map(heardAt));
+    if (times.length === 0) return undefined;
+    return isChecking && flying.length > 0
+      ? 'Checking…'
+      : `Checked ${formatAge(Math.min(...times), now)}`;
+  }
 
   function renderRow(leg: Leg, index: number): ReactElement {
     const { terminal } = endOf(leg, leg.direction === 'in' ? 'arrival' : 'departure');
@@ -53,7 +63,7 @@ export function LegList({
     return (
       <View style={styles.row}>
         {legs[index - 1]?.date !== leg.date && (
-          <GroupLabel label={formatDayFrom(today, leg.date)} note={sharedByDay[leg.date]} />
+          <GroupLabel label={formatDayFrom(today, leg.date)} note={noteFor(leg.date)} />
         )}
         <LegCard
           leg={leg}
@@ -63,7 +73,7 @@ export function LegList({
             ridesWords(ridesOf(leg, records), trip.timeZone),
             !isBroken(leg) && terminalWords(terminal),
           )}
-          provenance={sharedByDay[leg.date] ? undefined : provenanceOf(leg)}
+          provenance={heardAt(leg) ? undefined : provenanceWords(leg, now, checked[leg.id])}
           alert={missedWords(missed)}
           actions={isBroken(leg) ? actionsFor(leg) : undefined}
           onPress={() => navigate('Leg', { tripId, legId: leg.id })}

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { TimeTile } from '@/components/ui/TimeTile';
 import { Words } from '@/components/ui/Words';
 import { isMet, type Movement } from '@/data/flights/boards';
-import { endOf } from '@/data/flights/facts';
+import { endOf, isBroken } from '@/data/flights/facts';
 import type { Side } from '@/data/flights/records';
 import { clockAtAirport, legName, terminalWords, travellerNames } from '@/data/flights/words';
 import { dotted } from '@/data/text/join';
@@ -74,6 +74,7 @@ export function MovementRow({
       mark={<Glyph icon={isOpen ? ChevronUp : ChevronDown} tone="quiet" />}
       trailing={
         canEdit &&
+        !isBroken(leg) &&
         awaited.length > 0 && (
           <IconButton
             variant="lime"
