@@ -4,6 +4,7 @@ import { admit } from '@/data/frame/admit';
 import type { Operation } from '@/data/frame/protocol';
 import { applyChanges, type TripRecords } from '@/data/frame/records';
 import { isRefusal, type Refusal, refuse } from '@/data/frame/refusal';
+import { isAdmin } from '@/data/people/members';
 
 import type { HeldTrip, OutboxEntry } from './state';
 import type { AppState } from './store';
@@ -13,9 +14,9 @@ export const decideOnPhone = weakMapMemoize(
   (records: TripRecords, operation: Operation, uid: string | undefined): TripRecords | Refusal => {
     try {
       const admitted = admit(records, operation, { uid, isServer: false });
-      const decision = isRefusal(admitted)
-        ? admitted
-        : admitted.decide({ now: operation.madeAt, seq: 0 });
+      if (isRefusal(admitted)) return admitted;
+      const isPartial = !admitted.actor || !isAdmin(admitted.actor.role);
+      const decision = admitted.decide({ now: operation.madeAt, seq: 0, isPartial });
       return isRefusal(decision) ? decision : applyChanges(records, decision);
     } catch (error) {
       // The outbox is replayed at each launch, so a throw here would stop the app for good.

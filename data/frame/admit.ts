@@ -4,19 +4,23 @@ import type { Instant } from '../time/instant';
 import { findTrip } from '../trips/trip';
 import type { Decision, Outside, ServerCommand, Who } from './command';
 import { commands, isCommandName } from './commands';
+import { followedUp } from './followUps';
 import { idsFrom } from './ids';
 import type { Operation } from './protocol';
 import type { TripRecords } from './records';
-import { type Refusal, refusalFor, refuse } from './refusal';
+import { isRefusal, type Refusal, refusalFor, refuse } from './refusal';
 
 /** Whose operation it is, and whether the server itself issued it. */
 export type Sender = { uid?: string; isServer: boolean };
+
+/** Follow-ups need the whole trip, so they are left to the server when the records are only a part. */
+type Moment = { now: Instant; seq: number; facts?: unknown; isPartial?: boolean };
 
 /** An operation that is well formed and that its sender may run. */
 export type Admitted = {
   actor: Member | undefined;
   gather(outside: Outside): Promise<unknown>;
-  decide(moment: { now: Instant; seq: number; facts?: unknown }): Decision | Refusal;
+  decide(moment: Moment): Decision | Refusal;
 };
 
 function checkRole(who: Who, sender: Sender, actor: Member | undefined): Refusal | undefined {
@@ -51,7 +55,10 @@ export function admit(
   return {
     actor,
     gather: async (outside) => command.gather?.(outside, data),
-    decide: ({ now, seq, facts }) =>
-      command.decide(records, data, { actor, facts, now, madeAt, seq, newId: idsFrom(id) }),
+    decide({ now, seq, facts, isPartial }) {
+      const context = { actor, facts, now, madeAt, seq, newId: idsFrom(id) };
+      const decision = command.decide(records, data, context);
+      return isRefusal(decision) || isPartial ? decision : followedUp(records, decision, context);
+    },
   };
 }

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { accountCommands } from '../account/commands';
 import { adviceCommands } from '../advice/commands';
+import { experienceCommands } from '../experiences/commands';
 import { legCommands } from '../flights/legCommands';
 import { transferCommands } from '../flights/transferCommands';
 import { groupCommands } from '../groups/commands';
@@ -9,6 +10,8 @@ import { itemCommands } from '../itinerary/commands';
 import { orderCommands } from '../itinerary/orderCommands';
 import { tellOfChange } from '../itinerary/tellCommand';
 import { mapCommands } from '../map/commands';
+import { packageCommands } from '../packages/commands';
+import { passCommands } from '../passes/commands';
 import { peopleCommands } from '../people/commands';
 import { roomCommands } from '../rooms/commands';
 import { tripCommands } from '../trips/commands';
@@ -30,6 +33,9 @@ export const commands = {
   ...itemCommands,
   ...orderCommands,
   'item.tell': tellOfChange,
+  ...packageCommands,
+  ...passCommands,
+  ...experienceCommands,
   ...legCommands,
   ...transferCommands,
   ...updateCommands,

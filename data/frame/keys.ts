@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** A member holds keys, and a record lists the keys that may read it. */
-export type Key = 'all' | 'admins' | `member:${string}` | `group:${string}`;
+export type Key = 'all' | 'admins' | `member:${string}` | `group:${string}` | `package:${string}`;
 
 export const EVERYONE: Key = 'all';
 export const ADMINS: Key = 'admins';
@@ -9,9 +9,12 @@ export const ADMINS: Key = 'admins';
 export const memberKey = (memberId: string): Key => `member:${memberId}`;
 export const groupKey = (groupId: string): Key => `group:${groupId}`;
 
+export const packageKey = (packageId: string): Key => `package:${packageId}`;
+
 export const keySchema = z.custom<Key>(
   (value) =>
-    typeof value === 'string' && /^(all|admins|(member|group):[0-9a-f-]{1,64})$/.test(value),
+    typeof value === 'string' &&
+    /^(all|admins|(member|group|package):[0-9a-f-]{1,64})$/.test(value),
 );
 
 export const opens = (keys: readonly Key[], readers: readonly Key[]): boolean =>

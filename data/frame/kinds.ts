@@ -1,9 +1,12 @@
 import { adviceKinds } from '../advice/kinds';
+import { experienceKinds } from '../experiences/kinds';
 import { flightKinds } from '../flights/kinds';
 import { groupKinds } from '../groups/kinds';
 import { itineraryKinds } from '../itinerary/kinds';
 import { joiningKinds } from '../joining/kinds';
 import { noticeKinds } from '../notices/kinds';
+import { packageKinds } from '../packages/kinds';
+import { passKinds } from '../passes/kinds';
 import { peopleKinds } from '../people/kinds';
 import { roomKinds } from '../rooms/kinds';
 import { tripKinds } from '../trips/kinds';
@@ -20,6 +23,9 @@ const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
   ...groupKinds,
   ...roomKinds,
   ...itineraryKinds,
+  ...packageKinds,
+  ...passKinds,
+  ...experienceKinds,
   ...flightKinds,
   ...updateKinds,
   ...noticeKinds,

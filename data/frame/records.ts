@@ -1,8 +1,11 @@
 import { type Advice, noAdviceRecords } from '../advice/records';
+import { type ExperiencesRecord, noExperiencesRecords } from '../experiences/records';
 import { type FlightsRecord, noFlightsRecords } from '../flights/records';
 import { type GroupRecord, noGroupRecords } from '../groups/records';
 import { type ItineraryRecord, noItineraryRecords } from '../itinerary/records';
 import { type JoiningRecord, noJoiningRecords } from '../joining/records';
+import { noPackagesRecords, type PackagesRecord } from '../packages/records';
+import { noPassesRecords, type PassesRecord } from '../passes/records';
 import { noPeopleRecords, type PeopleRecord } from '../people/records';
 import { noRoomsRecords, type RoomsRecord } from '../rooms/records';
 import { noTripsRecords, type TripsRecord } from '../trips/records';
@@ -17,6 +20,9 @@ export type TripRecord =
   | GroupRecord
   | RoomsRecord
   | ItineraryRecord
+  | PackagesRecord
+  | PassesRecord
+  | ExperiencesRecord
   | FlightsRecord
   | UpdatesRecord;
 
@@ -47,6 +53,9 @@ export const noRecords: TripRecords = {
   ...noGroupRecords,
   ...noRoomsRecords,
   ...noItineraryRecords,
+  ...noPackagesRecords,
+  ...noPassesRecords,
+  ...noExperiencesRecords,
   ...noFlightsRecords,
   ...noUpdatesRecords,
 };

@@ -1,9 +1,12 @@
+import { describeExperienceFields } from '../experiences/words';
 import { describeLegFields, legName } from '../flights/words';
 import type { Description } from '../frame/command';
 import type { TripRecords } from '../frame/records';
 import { describeGroupFields, groupName } from '../groups/words';
 import { titleOf } from '../itinerary/saving';
 import { describeItemFields } from '../itinerary/words';
+import { describePackageFields, packageName } from '../packages/words';
+import { allotmentName, describeAllotmentFields } from '../passes/words';
 import { describeDetails } from '../people/details';
 import { nameOf } from '../people/members';
 import {
@@ -34,6 +37,9 @@ export const subjects = {
   hotel: { name: hotelName, typed: describeHotelFields },
   room: { name: roomNameOf, typed: describeRoomFields },
   roomNeeds: { name: needsName, typed: describeRoomNeeds },
+  package: { name: packageName, typed: describePackageFields },
+  allotment: { name: allotmentName, typed: describeAllotmentFields },
+  experience: { name: titleOf, typed: describeExperienceFields },
 };
 
 export type Subject = { kind: keyof typeof subjects; id: string };

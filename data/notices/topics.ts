@@ -1,4 +1,5 @@
 import { describeAdviceChange } from '../advice/words';
+import { describePlaceNews } from '../experiences/news';
 import { describeFlightNews } from '../flights/words';
 import { describeChased } from '../updates/chaseWords';
 import { describeOverruled } from './overruled';
@@ -9,6 +10,7 @@ export const topics = {
   chased: describeChased,
   flight: describeFlightNews,
   overruled: describeOverruled,
+  place: describePlaceNews,
   role: describeRoleNews,
   advice: describeAdviceChange,
 };

@@ -1,4 +1,5 @@
-import { ADMINS, EVERYONE, groupKey, type Key, memberKey } from '../frame/keys';
+import { byTables } from '../frame/byTables';
+import { ADMINS, EVERYONE, groupKey, type Key, memberKey, packageKey } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
 import type { TripStatus } from '../trips/records';
 import { isEnd } from '../trips/status';
@@ -15,14 +16,20 @@ export type Access = {
   tripEnd: TripStatus | null;
 };
 
-/** The tables that say who holds which keys. */
-export type Roster = Pick<TripRecords, 'member' | 'group' | 'placing'>;
+export const rosterTables = ['member', 'group', 'placing', 'package', 'holding'] as const;
 
-export const keysOf = ({ id, role }: Member, { placing }: Roster): Key[] => [
+/** The tables that say who holds which keys. */
+export type Roster = Pick<TripRecords, (typeof rosterTables)[number]>;
+
+/** The very same object until one of those tables changes. */
+export const rosterOf = byTables(rosterTables, (roster): Roster => roster);
+
+export const keysOf = ({ id, role }: Member, { placing, holding }: Roster): Key[] => [
   EVERYONE,
   memberKey(id),
   ...(isAdmin(role) ? [ADMINS] : []),
   ...(placing[id]?.groupIds ?? []).map(groupKey),
+  ...(holding[id] ? [packageKey(holding[id].packageId)] : []),
 ];
 
 export function accessByUser(records: TripRecords): Map<string, Access> {

@@ -1,7 +1,16 @@
 import { difference, partition, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
-import { ADMINS, EVERYONE, groupKey, type Key, keySchema, memberKey } from '../frame/keys';
+import {
+  ADMINS,
+  EVERYONE,
+  groupKey,
+  type Key,
+  keySchema,
+  memberKey,
+  packageKey,
+} from '../frame/keys';
+import { packagesInOrder } from '../packages/packages';
 import { listed, listedBriefly } from '../text/join';
 import { countOf, countOfPeople } from '../text/plural';
 import { keysOf, type Roster } from './access';
@@ -21,11 +30,13 @@ export function peopleIn(audience: readonly Key[], roster: Roster): Member[] {
   );
 }
 
-/** People who can be chosen by one name, such as a group. */
+/** People who can be chosen by one name: a group or a package. */
 export type NamedSet = { key: Key; name: string };
 
-export const namedSets = ({ group }: Roster): NamedSet[] =>
-  byName(Object.values(group)).map(({ id, name }) => ({ key: groupKey(id), name }));
+export const namedSets = (roster: Roster): NamedSet[] => [
+  ...byName(Object.values(roster.group)).map(({ id, name }) => ({ key: groupKey(id), name })),
+  ...packagesInOrder(roster).map(({ id, name }) => ({ key: packageKey(id), name })),
+];
 
 /** The names of an audience's sets, and the people who are in none of them. */
 function partsOf(audience: Key[], roster: Roster): [setNames: string[], others: Member[]] {

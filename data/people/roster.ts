@@ -3,12 +3,14 @@ import { compact, keyBy, partition, union } from 'es-toolkit';
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
 import { describeGroups, groupLists } from '../groups/groups';
+import { packageLists, packageOf } from '../packages/packages';
 import { lodgingTables } from '../rooms/nights';
 import { withoutRoom } from '../rooms/unhoused';
 import { describeRoom } from '../rooms/words';
 import { dotted } from '../text/join';
 import { opening } from '../text/opening';
 import { searchBy } from '../text/search';
+import { rosterTables } from './access';
 import { byName, isAdmin, roleNames } from './members';
 import type { Member } from './records';
 
@@ -16,7 +18,7 @@ export type RosterRow = { member: Member; detail: string; searchText: string; ph
 
 export type RosterFilter = { id: string; label: string; rows: RosterRow[] };
 
-const rowTables = [...lodgingTables, 'contact', 'stay', 'group', 'placing'] as const;
+const rowTables = [...lodgingTables, ...rosterTables, 'contact', 'stay'] as const;
 
 export const rosterRows = byTables(rowTables, (records): RosterRow[] =>
   byName(Object.values(records.member)).map((member) => {
@@ -28,7 +30,14 @@ export const rosterRows = byTables(rowTables, (records): RosterRow[] =>
       member,
       phoneE164,
       detail: dotted(places, opening(diet)),
-      searchText: dotted(name, places, diet, isAdmin(role) && roleNames[role], email),
+      searchText: dotted(
+        name,
+        places,
+        packageOf(records, id)?.name,
+        diet,
+        isAdmin(role) && roleNames[role],
+        email,
+      ),
     };
   }),
 );
@@ -57,10 +66,13 @@ export function rosterFilters(records: TripRecords, forAdmin: boolean): RosterFi
       'No emergency contact',
       ({ id }) => forAdmin && !records.emergency[id]?.phoneE164,
     ),
-    ...groupLists(records).map(({ group, people }) => ({
-      id: group.id,
-      label: group.name,
-      rows: compact(people.map(({ id }) => rowOf[id])),
+    ...[
+      ...groupLists(records).map(({ group, people }) => ({ ...group, people })),
+      ...packageLists(records),
+    ].map((set) => ({
+      id: set.id,
+      label: set.name,
+      rows: compact(set.people.map(({ id }) => rowOf[id])),
     })),
   ];
 }

@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 
+import { rosterOf } from '@/data/people/access';
 import { type Readership, readershipOf } from '@/data/updates/readership';
 import type { Announcement, ReadMarker } from '@/data/updates/records';
 import { type Live, useLive, type Watch } from '@/hooks/useLive';
@@ -19,9 +20,9 @@ export function useReadership(
   announcement: Announcement,
   markers: ReadMarker[] | undefined,
 ): Readership | undefined {
-  const { member, group, placing } = useTrip().records;
+  const roster = rosterOf(useTrip().records);
   return useMemo(
-    () => markers && readershipOf(announcement, { member, group, placing }, markers),
-    [announcement, member, group, placing, markers],
+    () => markers && readershipOf(announcement, roster, markers),
+    [announcement, roster, markers],
   );
 }

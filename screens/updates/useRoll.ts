@@ -1,6 +1,7 @@
 import { keyBy } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 
+import { rosterOf } from '@/data/people/access';
 import { byName, membersAmong } from '@/data/people/members';
 import { peopleCounted } from '@/data/updates/recipients';
 import type { Answer, Headcount, RollLine, Tally } from '@/data/updates/records';
@@ -18,7 +19,8 @@ const NO_ANSWERS: Answer[] = [];
 /** A headcount as admins see it. A closed one has its tally stored, and is read only for names. */
 export function useRoll(headcount: Headcount, { withNames }: { withNames: boolean }): Roll {
   const { tripId, records } = useTrip();
-  const { member, group, placing, marks } = records;
+  const { member, marks } = records;
+  const roster = rosterOf(records);
   const { id: headcountId, isRollCall } = headcount;
   const result = records.headcountResult[headcountId];
   const isOnline = useAppState(selectIsOnline);
@@ -40,13 +42,13 @@ export function useRoll(headcount: Headcount, { withNames }: { withNames: boolea
   const lines = useMemo(() => {
     const all = result
       ? filed.value
-      : answers && linesFor(peopleCounted(headcount, { member, group, placing }), answers);
+      : answers && linesFor(peopleCounted(headcount, roster), answers);
     const lineOf = all && keyBy(all, ({ memberId }) => memberId);
     return (
       lineOf &&
       byName(membersAmong({ member }, Object.keys(lineOf))).flatMap(({ id }) => lineOf[id] ?? [])
     );
-  }, [result, filed.value, answers, headcount, member, group, placing]);
+  }, [result, filed.value, answers, headcount, roster]);
 
   const roll = useMemo(
     () => lines && rollOf(withMarks(lines, marksIn(marks, headcountId)), member),

@@ -64,6 +64,8 @@ describe('the people picker', () => {
     member: keyBy(people, ({ id }) => id),
     group: { a: { id: 'a', name: 'Coach A' } },
     placing: { m7: { groupIds: ['a'] }, m8: { groupIds: ['a'] } },
+    package: {},
+    holding: {},
   };
 
   beforeEach(() => {

@@ -7,6 +7,7 @@ import { LoadFailed } from '@/components/ui/LoadFailed';
 import { LoadingRows } from '@/components/ui/LoadingRows';
 import { Page } from '@/components/ui/Page';
 import { TitleBar } from '@/components/ui/TitleBar';
+import { rosterOf } from '@/data/people/access';
 import { describeAudience } from '@/data/people/audience';
 import { byName, membersAmong } from '@/data/people/members';
 import { dotted, listed } from '@/data/text/join';
@@ -34,16 +35,13 @@ type Props = { headcount: Headcount; onRunAgain: (headcountId: string) => void }
 export function CountBoard({ headcount, onRunAgain }: Props): ReactElement {
   const now = useNow();
   const { trip, records, canEdit } = useTrip();
-  const { member, group, placing } = records;
+  const roster = rosterOf(records);
   const sheets = useSheets<'ask'>();
   const { roll, tally, ...connection } = useRoll(headcount, { withNames: true });
   const held = useHeldRows(roll ?? []);
   const { id, audience, closedAt, startedAt, isRollCall } = headcount;
   const isOpen = closedAt === null;
-  const who = useMemo(
-    () => describeAudience(audience, { member, group, placing }),
-    [audience, member, group, placing],
-  );
+  const who = useMemo(() => describeAudience(audience, roster), [audience, roster]);
   const state = isOpen
     ? `Open ${formatDuration(Math.max(0, now - startedAt))}`
     : `Closed ${formatMomentFrom(now, closedAt, trip.timeZone)}`;

@@ -1,0 +1,26 @@
+import { ADMINS } from '../frame/keys';
+import type { KindRules } from '../frame/kind';
+import { belongsTo, type Mention } from '../frame/mentions';
+import { itineraryKinds } from '../itinerary/kinds';
+import { holderAndAdmins } from '../passes/kinds';
+import type { Claim, Experience } from './records';
+
+const experience: KindRules<Experience> = {
+  readers({ id }, records) {
+    const item = records.item[id];
+    return item ? itineraryKinds.item.readers(item, records) : [ADMINS];
+  },
+};
+
+/** A substitute has yet to hear of the place. */
+const toldOfIt: Mention<Claim> = {
+  tie: 'booking',
+  pass: (held, heirs) => (heirs.get(held.memberId) === null ? { ...held, isTold: false } : held),
+};
+
+const claim: KindRules<Claim> = {
+  readers: holderAndAdmins,
+  mentions: [toldOfIt, belongsTo('memberId', 'place')],
+};
+
+export const experienceKinds = { experience, claim };

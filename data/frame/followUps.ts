@@ -1,0 +1,30 @@
+import { settleExperiences } from '../experiences/settling';
+import { mergeDecisions } from '../flights/news';
+import type { Member } from '../people/records';
+import type { Context, Decision } from './command';
+import { applyChanges, type TripRecords } from './records';
+
+export type AnyonesContext = Context<Member | undefined>;
+
+/** Puts right what a command has left, given the trip after and before it. It cannot refuse. */
+export type FollowUp = (
+  records: TripRecords,
+  before: TripRecords,
+  context: AnyonesContext,
+) => Decision;
+
+const followUps: FollowUp[] = [settleExperiences];
+
+/** Adds what must follow whichever command ran, so that no command can forget it. */
+export const followedUp = (
+  before: TripRecords,
+  decision: Decision,
+  context: AnyonesContext,
+): Decision =>
+  followUps.reduce(
+    (soFar, step) => ({
+      ...soFar,
+      ...mergeDecisions(soFar, step(applyChanges(before, soFar), before, context)),
+    }),
+    decision,
+  );

@@ -1,0 +1,89 @@
+import { inRange } from 'es-toolkit';
+import { z } from 'zod';
+
+import { offlineCommand } from '../frame/command';
+import { recordIdSchema } from '../frame/ids';
+import { refuse } from '../frame/refusal';
+import { itemGone, titleOf } from '../itinerary/saving';
+import { MAX_MEMBERS, nameOf } from '../people/members';
+import { listedBriefly } from '../text/join';
+import { countOf } from '../text/plural';
+import { allotmentCommands, saveAllotments } from './allotmentCommands';
+import { assignSeats, seatsGone } from './assigning';
+import { referenceSchema, seatMoveSchema, seatNumberSchema } from './schema';
+import { allotmentName, countOfPasses } from './words';
+
+const assign = offlineCommand({
+  input: z.object({ itemId: recordIdSchema, moves: z.array(seatMoveSchema).max(MAX_MEMBERS) }),
+  who: 'admin',
+  decide(records, { itemId, moves }) {
+    const item = records.item[itemId];
+    return item ? assignSeats(records, item, moves) : itemGone;
+  },
+  describe: (records, { itemId, moves }) => ({
+    title: `Change ${countOfPasses(moves.length)} for ${titleOf(records, itemId)}`,
+    typed: [
+      {
+        label: 'People',
+        text: listedBriefly(moves.map(({ memberId }) => nameOf(records, memberId))),
+      },
+    ],
+  }),
+});
+
+// It names seat and holder, so a tick that waited offline marks no pass that has changed hands since.
+const handOver = offlineCommand({
+  input: z.object({ passId: recordIdSchema, memberId: recordIdSchema, isHandedOver: z.boolean() }),
+  who: 'admin',
+  decide(records, { passId, memberId, isHandedOver }) {
+    const pass = records.pass[passId];
+    return pass?.memberId === memberId
+      ? { put: [{ ...pass, isHandedOver }] }
+      : refuse(`That pass is no longer with ${nameOf(records, memberId)}`);
+  },
+  describe: (records, { memberId, isHandedOver }) => ({
+    title: `Mark the ticket of ${nameOf(records, memberId)} as ${isHandedOver ? '' : 'not '}handed over`,
+    typed: [],
+  }),
+});
+
+const setReferences = offlineCommand({
+  input: z.object({
+    allotmentId: recordIdSchema,
+    /** The seat of the first reference. The rest are for the seats that follow it. */
+    number: seatNumberSchema,
+    references: z
+      .array(referenceSchema)
+      .min(1)
+      .max(MAX_MEMBERS, `Enter at most ${MAX_MEMBERS} at once`),
+  }),
+  who: 'admin',
+  decide(records, { allotmentId, number, references: typed }) {
+    const held = records.allotment[allotmentId];
+    if (!held || !inRange(number, held.first, held.last + 1)) return seatsGone;
+    const seats = held.last - number + 1;
+    if (typed.length > seats) {
+      return refuse(
+        `That is ${typed.length} references for ${countOf(seats, 'seat')}`,
+        'references',
+      );
+    }
+    const entered = Object.fromEntries(
+      typed.map((reference, index) => [number + index, reference]),
+    );
+    return saveAllotments(records, held.itemId, [
+      { ...held, references: { ...held.references, ...entered } },
+    ]);
+  },
+  describe: (records, { allotmentId, references }) => ({
+    title: `Enter ticket references for ${allotmentName(records, allotmentId)}`,
+    typed: [{ label: 'References', text: references.join('\n') }],
+  }),
+});
+
+export const passCommands = {
+  ...allotmentCommands,
+  'pass.assign': assign,
+  'pass.handOver': handOver,
+  'pass.setReferences': setReferences,
+};
