@@ -7,16 +7,17 @@ import { MAX_ANNOUNCEMENT_LENGTH } from '@/data/updates/announcementCommands';
 import { correctionSchema } from '@/data/updates/followUpCommands';
 import type { Announcement, Scheduled } from '@/data/updates/records';
 import { useFields } from '@/hooks/useFields';
+import type { SheetState } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import { askServer } from '@/store/tripRequests';
 
 import { FormFooter } from '../../shared/FormFooter';
 
-type Props = { news: Announcement | Scheduled; onClose: () => void };
+type Props = SheetState & { news: Announcement | Scheduled };
 
-export function CorrectSheet({ news, onClose }: Props): ReactElement {
+export function CorrectSheet({ news, ...sheet }: Props): ReactElement {
   const { tripId } = useTrip();
-  const [was] = useState(news.body);
+  const [was, setWas] = useState(news.body);
   const form = useFields({
     schema: correctionSchema,
     initial: { body: was },
@@ -26,16 +27,18 @@ export function CorrectSheet({ news, onClose }: Props): ReactElement {
         { name: 'announcement.correct', input: { announcementId: news.id, body, was: news.body } },
         id,
       ),
-    onDone: onClose,
+    onDone(_id, { body }) {
+      setWas(body);
+      sheet.onClose();
+    },
   });
   const effect = `It shows as edited, and is unread again.${news.urgent ? ' Its people are alerted again.' : ''}`;
 
   return (
     <Sheet
-      visible
+      {...sheet}
       title="Correct it"
       footer={<FormFooter form={form} label="Save correction" />}
-      onClose={onClose}
     >
       {news.body !== was && !form.busy && (
         <Callout tone="alarm" title="Someone else has just changed it" detail={news.body} />

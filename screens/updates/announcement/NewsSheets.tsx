@@ -27,7 +27,7 @@ export function NewsSheets({ news, sheets, onWithdrawn }: Props): ReactElement {
   const toast = useToast();
   const input = { announcementId: news.id };
   const isSent = news.kind === 'announcement';
-  const correcting = sheets.props('correct');
+
   const pinning = useAttempt(
     (isPinned: boolean, id) =>
       askServer(tripId, { name: 'announcement.pin', input: { ...input, isPinned } }, id),
@@ -51,7 +51,7 @@ export function NewsSheets({ news, sheets, onWithdrawn }: Props): ReactElement {
   return (
     <>
       <MenuSheet {...sheets.props('menu')} title="Announcement" actions={actions} />
-      {correcting.visible && <CorrectSheet news={news} onClose={correcting.onClose} />}
+      <CorrectSheet {...sheets.props('correct')} news={news} />
       <ConfirmCommand
         {...sheets.props('withdraw')}
         title="Withdraw this announcement?"

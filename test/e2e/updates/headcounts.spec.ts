@@ -54,7 +54,7 @@ test('two admins, one with no signal, count a coach of 52 to the last person', a
   ]);
   const back = callum.page;
 
-  await setSignal(callum, false);
+  callum.cutOff();
   for (const door of [front, back]) {
     await tap(door, 'Count');
     await tap(door, 'Roll call of Coach A');
@@ -69,6 +69,8 @@ test('two admins, one with no signal, count a coach of 52 to the last person', a
   expect(await button(front, 'Tick off Guest 2').boundingBox()).toEqual(place);
   await tap(front, 'Undo Guest 1');
   await expect(tally(front, '0 Here')).toBeVisible();
+
+  await setSignal(callum, false);
 
   // Guest 1 is ticked at both doors.
   const queues = partition(names, (_, index) => index % 2 === 0);
@@ -117,10 +119,10 @@ test('a headcount stays true when either side loses its signal', async ({ openTr
   const { page } = admin;
   await tap(page, 'Count');
   await textBox(page, 'What it is for').fill('Leaving the hotel');
-  await setSignal(admin, false);
+  admin.cutOff();
   await tap(page, 'Ask 3 people');
   await expect(sheet(page)).toContainText('This needs a connection');
-  await setSignal(admin, true);
+  admin.reconnect();
   await tap(page, 'Ask 3 people');
   await tap(mira.page, 'Not with group');
   await expect(tally(page, '1 Away')).toBeVisible();
