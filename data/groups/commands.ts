@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { offlineCommand } from '../frame/command';
 import { decideEdit, editSchema } from '../frame/decideEdit';
 import { recordIdSchema } from '../frame/ids';
+import { groupKey } from '../frame/keys';
 import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
 import { isRefusal, type Refusal, refuse } from '../frame/refusal';
 import { MAX_MEMBERS } from '../people/members';
@@ -35,7 +36,7 @@ function checkName(records: TripRecords, name: string, ownId?: string): Refusal 
 }
 
 /** Puts people in groups by name, making those that do not exist. */
-export function fillGroups(
+function fillGroups(
   records: TripRecords,
   wanted: NewGroup[],
   newId: () => string,
@@ -146,7 +147,7 @@ const remove = offlineCommand({
     const emptied = placePeople(records, leaving(id, memberIds));
     if (isRefusal(emptied)) return emptied;
     return mergeChanges(emptied, {
-      put: keptForItsPeople(records, id),
+      put: keptForItsPeople(records, groupKey(id)),
       remove: [{ kind: 'group', id }],
     });
   },

@@ -1,14 +1,13 @@
 import { without } from 'es-toolkit';
 
-import { groupKey, type Key } from '../frame/keys';
+import type { Key } from '../frame/keys';
 import { rulesFor } from '../frame/kinds';
 import { allRecords, type TripRecord, type TripRecords } from '../frame/records';
 import { peopleIn, withPeople } from '../people/audience';
 import { countOf } from '../text/plural';
 
-/** Whatever is for a group, of any kind, with the group's people named in its place. */
-export function keptForItsPeople(records: TripRecords, groupId: string): TripRecord[] {
-  const key = groupKey(groupId);
+/** Whatever is for a named set such as a group, of any kind, with its people named in its place. */
+export function keptForItsPeople(records: TripRecords, key: Key): TripRecord[] {
   const memberIds = peopleIn([key], records).map(({ id }) => id);
   const rename = (audience: Key[]): Key[] =>
     audience.includes(key) ? withPeople(without(audience, key), memberIds, records) : audience;

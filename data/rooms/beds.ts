@@ -1,4 +1,4 @@
-import { groupBy, keyBy, sortBy } from 'es-toolkit';
+import { groupBy, keyBy, mapValues, sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
 import { byName } from '../people/members';
@@ -8,17 +8,26 @@ import type { Room } from './records';
 
 export type RoomList = { room: Room; people: Member[] };
 
-const roomIndex = byTables(['bed', 'room', 'member'], ({ bed, room, member }) => {
-  const beds = groupBy(Object.values(bed), ({ roomId }) => roomId);
+const sleepersByRoom = byTables(['bed', 'member'], ({ bed, member }) =>
+  mapValues(
+    groupBy(Object.values(bed), ({ roomId }) => roomId),
+    (beds) => byName(beds.flatMap(({ memberId }) => member[memberId] ?? [])),
+  ),
+);
+
+export const sleepersIn = (records: Pick<Lodgings, 'bed' | 'member'>, roomId: string): Member[] =>
+  sleepersByRoom(records)[roomId] ?? [];
+
+const roomIndex = byTables(['room', 'bed', 'member'], (records) => {
   const inOrder = byName(
-    Object.values(room).map((each) => ({
+    Object.values(records.room).map((each) => ({
       id: each.id,
       name: each.number || `~${each.serial}`,
       each,
     })),
   ).map(({ id, each }): RoomList => ({
     room: each,
-    people: byName((beds[id] ?? []).flatMap(({ memberId }) => member[memberId] ?? [])),
+    people: sleepersIn(records, id),
   }));
   return {
     byId: keyBy(inOrder, (list) => list.room.id),
@@ -42,7 +51,7 @@ export const roomsOf = (records: Lodgings, memberId: string): Room[] =>
   );
 
 export const roomMates = (records: Lodgings, roomId: string, memberId: string): Member[] =>
-  roomListOf(records, roomId)?.people.filter(({ id }) => id !== memberId) ?? [];
+  sleepersIn(records, roomId).filter(({ id }) => id !== memberId);
 
 /** From its first arrival to its last departure. Nothing for a room that nobody sleeps in. */
 export function nightsNeeded(records: Lodgings, { room, people }: RoomList): Nights | undefined {

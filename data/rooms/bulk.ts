@@ -9,7 +9,7 @@ import { fold } from '../text/search';
 import { type RoomFields, roomTypes } from './records';
 import { MAX_ROOMS_AT_ONCE, roomFieldsSchema, TOO_MANY_AT_ONCE, usualCapacity } from './schema';
 
-export type RoomShape = Omit<RoomFields, 'number'>;
+type RoomShape = Omit<RoomFields, 'number'>;
 
 const TYPE_WORD =
   /(?:^|\s)(single|double|twin|triple|famil(?:y|ie)|suite|room)(s?(?: rooms?)?)(?=$|[\s:])/i;

@@ -10,7 +10,7 @@ import { nameOrCount, namesOfPeople } from '../groups/words';
 import { MAX_MEMBERS } from '../people/members';
 import { listed, listedBriefly } from '../text/join';
 import { countOf, countOfPeople } from '../text/plural';
-import { roomListOf, roomLists } from './beds';
+import { roomLists, sleepersIn } from './beds';
 import { hotelCommands, hotelGone } from './hotelCommands';
 import { type BedMove, checkNoSurprise, moveBeds, roomGone } from './moves';
 import { setRoomNeeds } from './needsCommand';
@@ -25,7 +25,7 @@ function checkRooms(records: TripRecords, rooms: Room[]): Refusal | undefined {
   const repeated = withRepeatedNumbers(all);
   for (const room of rooms) {
     if (repeated.has(room.id)) return refuse(numberTaken(room.number), 'number');
-    const sleepers = roomListOf(records, room.id)?.people.length ?? 0;
+    const sleepers = sleepersIn(records, room.id).length;
     if (sleepers > room.capacity) {
       return refuse(
         `${roomName(room)} has ${countOfPeople(sleepers)} in it. Move someone out first.`,

@@ -29,7 +29,7 @@ export type Filling = {
   hasStrangers: boolean;
 };
 
-export type FillProposal = { fillings: Filling[]; leftOut: string[][] };
+type FillProposal = { fillings: Filling[]; leftOut: string[][] };
 
 type Options = { hotelId: string; pairsStrangers: boolean; only?: string[] };
 

@@ -4,7 +4,7 @@ import { ADMINS, EVERYONE, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, type Heirs, inList, type Mention } from '../frame/mentions';
 import { everyoneOnceJoined } from '../people/kinds';
-import { roomListOf } from './beds';
+import { sleepersIn } from './beds';
 import { bedsOnNightsOf } from './nights';
 import type { Bed, Hotel, Room, RoomNeeds } from './records';
 
@@ -29,7 +29,10 @@ const bed: KindRules<Bed> = {
     const readers = everyoneOnceJoined({ id: memberId }, records);
     if (readers.includes(EVERYONE)) return readers;
     // Whatever else is hidden, people know who they share with.
-    return union(readers, roomListOf(records, roomId)?.people.map(({ id }) => memberKey(id)) ?? []);
+    return union(
+      readers,
+      sleepersIn(records, roomId).map(({ id }) => memberKey(id)),
+    );
   },
   mentions: [makingWay, belongsTo('memberId', 'place')],
 };

@@ -6,7 +6,7 @@ import { type Refusal, refuse } from '../frame/refusal';
 import { checkIsComing } from '../groups/placing';
 import { OVERRULED, overruledNotices } from '../notices/overruled';
 import { countOf } from '../text/plural';
-import { freeBeds, roomListOf } from './beds';
+import { freeBeds, roomListOf, sleepersIn } from './beds';
 import { bedsOf, bedsOnNightsOf, hotelsClash, type Lodgings } from './nights';
 import type { Bed, Room } from './records';
 import { roomName, roomNameOf } from './words';
@@ -48,8 +48,8 @@ export const bedMovesBack = (moves: BedMove[]): BedMove[] =>
 /** Everyone in the rooms that these moves touch, as the mover sees them. */
 export const sleepersSeen = (records: Lodgings, moves: BedMove[]): string[] =>
   uniq(
-    compact(moves.flatMap(({ from, to }) => [from, to])).flatMap(
-      (roomId) => roomListOf(records, roomId)?.people.map(({ id }) => id) ?? [],
+    compact(moves.flatMap(({ from, to }) => [from, to])).flatMap((roomId) =>
+      sleepersIn(records, roomId).map(({ id }) => id),
     ),
   );
 
@@ -61,7 +61,7 @@ export function checkNoSurprise(
 ): Refusal | undefined {
   const seen = new Set(seenIds);
   for (const roomId of roomIds) {
-    const unseen = roomListOf(records, roomId)?.people.find(({ id }) => !seen.has(id));
+    const unseen = sleepersIn(records, roomId).find(({ id }) => !seen.has(id));
     if (unseen) return refuse(`${unseen.name} has since been given ${roomNameOf(records, roomId)}`);
   }
   return undefined;

@@ -9,7 +9,7 @@ import type { Services } from '@/functions/src/services';
 
 import { runAs, type StagedTrip } from './stage';
 
-export type StagedRoom = [number: string, type: RoomType, ...memberIds: string[]];
+type StagedRoom = [number: string, type: RoomType, ...memberIds: string[]];
 
 export async function stageHotel(
   services: Services,

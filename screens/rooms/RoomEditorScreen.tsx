@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { TextField } from '@/components/fields/TextField';
 import { Panel } from '@/components/ui/Panel';
 import { editBetween } from '@/data/frame/edit';
-import { roomListOf } from '@/data/rooms/beds';
+import { sleepersIn } from '@/data/rooms/beds';
 import type { Room } from '@/data/rooms/records';
 import { roomFieldsSchema } from '@/data/rooms/schema';
 import { hotelName, roomName } from '@/data/rooms/words';
@@ -50,7 +50,7 @@ function RoomForm({ room }: { room: Room }): ReactElement {
         <RoomRow
           list={{
             room: { ...room, ...form.values },
-            people: roomListOf(records, room.id)?.people ?? [],
+            people: sleepersIn(records, room.id),
           }}
           hairline={false}
         />

@@ -90,9 +90,9 @@ test('every kind with an audience is kept for a deleted group’s people', () =>
     id: newId(),
     audience: [keyOf('Golfers')],
   }));
-  expect(
-    keptForItsPeople(applyChanges(trip.records, { put }), trip.group('Golfers').id),
-  ).toMatchObject(put.map(({ kind }) => ({ kind, audience: [mira.key] })));
+  expect(keptForItsPeople(applyChanges(trip.records, { put }), keyOf('Golfers'))).toMatchObject(
+    put.map(({ kind }) => ({ kind, audience: [mira.key] })),
+  );
 });
 
 test('an item that waited offline for a group that has gone is refused, not left with nobody', () => {

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 
 import { TypingBox } from '@/components/fields/TypingBox';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { GroupLabel } from '@/components/ui/GroupLabel';
 import { KeyboardClear } from '@/components/ui/KeyboardClear';
 import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
@@ -83,11 +84,9 @@ export function RoomNumbersScreen({ route }: ScreenProps<'RoomNumbers'>): ReactE
   return (
     <KeyboardClear>
       <PlainPage
-        eyebrow={hotelName(records, hotelId)}
+        eyebrow={`${numbered} of ${rows.length} saved`}
         title="Room numbers"
-        detail={`${numbered} of ${rows.length} saved`}
         scroll={false}
-        pinned={<ProgressLine label="Rooms with a number" value={numbered} total={rows.length} />}
         footer={<ActionButton label="Done" onPress={useGoBack()} />}
       >
         <LongList
@@ -95,6 +94,12 @@ export function RoomNumbersScreen({ route }: ScreenProps<'RoomNumbers'>): ReactE
           rows={rows}
           keyOf={({ room }) => room.id}
           renderRow={renderRow}
+          header={
+            <>
+              <ProgressLine label="Rooms with a number" value={numbered} total={rows.length} />
+              <GroupLabel label={hotelName(records, hotelId)} />
+            </>
+          }
           empty={
             <NothingYet
               icon={BedDouble}
