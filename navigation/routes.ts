@@ -7,6 +7,7 @@ import { type FlightsRoutes, flightsScreens } from './areas/flights';
 import { type ItineraryRoutes, itineraryScreens } from './areas/itinerary';
 import { type PeopleRoutes, peopleScreens } from './areas/people';
 import { type RoomsRoutes, roomsScreens } from './areas/rooms';
+import { type SportRoutes, sportScreens } from './areas/sport';
 import { type TripsRoutes, tripsScreens } from './areas/trips';
 import { type UpdatesRoutes, updatesScreens } from './areas/updates';
 import type { ScreenTable } from './screenTable';
@@ -15,6 +16,7 @@ export type Routes = TripsRoutes &
   AccountRoutes &
   AdviceRoutes &
   ItineraryRoutes &
+  SportRoutes &
   PeopleRoutes &
   RoomsRoutes &
   FlightsRoutes &
@@ -27,6 +29,7 @@ export const screens: ScreenTable<Routes> = {
   ...accountScreens,
   ...adviceScreens,
   ...itineraryScreens,
+  ...sportScreens,
   ...peopleScreens,
   ...roomsScreens,
   ...flightsScreens,

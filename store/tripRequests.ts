@@ -2,11 +2,10 @@ import { invariant } from 'es-toolkit';
 
 import type { CountRef } from '@/api/backend';
 import { Refused } from '@/api/failure';
-import type { Order, ServerCommandName } from '@/data/frame/commands';
+import type { InputOf, Order, ServerCommandName } from '@/data/frame/commands';
 import type { InviteCall } from '@/data/joining/mails';
 import { SECOND } from '@/data/time/instant';
 import type { Joined } from '@/data/trips/invite';
-import type { TripFields } from '@/data/trips/records';
 import type { Reply } from '@/data/updates/records';
 
 import { request } from './request';
@@ -62,8 +61,17 @@ export const askAfterOutbox: typeof askServer = (tripId, order, id) => async (di
   return dispatch(askServer(tripId, order, id));
 };
 
-export const createTrip = (input: TripFields, operationId: string): Thunk<Promise<string>> =>
-  askServer(operationId, { name: 'trip.create', input }, operationId);
+export const createTrip = (
+  input: InputOf<'trip.create'>,
+  operationId: string,
+): Thunk<Promise<string>> => askServer(operationId, { name: 'trip.create', input }, operationId);
+
+export const createCopy =
+  (input: InputOf<'trip.copy'>, operationId: string): Thunk<Promise<string>> =>
+  async (dispatch) => {
+    await dispatch(untilSent(input.fromTripId));
+    return dispatch(askServer(operationId, { name: 'trip.copy', input }, operationId));
+  };
 
 export const joinTrip =
   (code: string, operationId: string): Thunk<Promise<Joined>> =>

@@ -18,7 +18,7 @@ const standingTones: Record<Standing, TagTone> = {
   Changed: 'plain',
 };
 
-type Props = Pick<ListRowProps, 'trailing' | 'hairline' | 'onPress'> & {
+type Props = Pick<ListRowProps, 'detail' | 'trailing' | 'hairline' | 'onPress'> & {
   entry: Entry;
   roster: Roster;
   zone: string;

@@ -18,6 +18,8 @@ export type Outside = {
   caller(): Promise<Person | undefined>;
   profile: (uid: string) => Promise<Profile | undefined>;
   unusedInviteCode(): Promise<string>;
+  /** Another trip's records, or nothing unless the caller is one of its admins. */
+  tripRunByCaller(tripId: string): Promise<TripRecords | undefined>;
   answers(headcountId: string): Promise<Answer[]>;
   readMarkers(): Promise<ReadMarker[]>;
   /** Whether settings name a push provider. */

@@ -14,6 +14,7 @@ import { packageCommands } from '../packages/commands';
 import { passCommands } from '../passes/commands';
 import { peopleCommands } from '../people/commands';
 import { roomCommands } from '../rooms/commands';
+import { copyTrip } from '../sport/copying/copyCommand';
 import { tripCommands } from '../trips/commands';
 import { editTrip } from '../trips/editCommand';
 import { ownerCommands } from '../trips/ownerCommands';
@@ -23,6 +24,7 @@ import { updateCommands } from '../updates/commands';
 export const commands = {
   ...tripCommands,
   'trip.edit': editTrip,
+  'trip.copy': copyTrip,
   ...ownerCommands,
   ...mapCommands,
   ...adviceCommands,

@@ -1,6 +1,9 @@
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import ICAL from 'ical.js';
 
+import { isFixture } from '../sport/fixtures/fixtures';
+import { describeGates } from '../sport/fixtures/gates';
+import { describeRules } from '../sport/fixtures/words';
 import { addDays, type Day } from '../time/day';
 import { type Instant, SECOND } from '../time/instant';
 import { dayAt } from '../time/zoned';
@@ -45,6 +48,13 @@ function propertiesOf(item: Item, trip: Trip): Property[] {
   const about = compact([
     item.meetAt === null ? meeting : `${meeting} (${trip.city} time)`,
     item.dressCode && `Dress code: ${item.dressCode}`,
+    ...(isFixture(item)
+      ? [
+          upperFirst(describeGates(item, trip.timeZone)),
+          describeRules(item),
+          item.afterPoint && `Afterwards: ${item.afterPoint}`,
+        ]
+      : []),
     item.notes,
   ]);
   return compact([

@@ -13,7 +13,7 @@ import { dueAt } from './schedule';
 export type Clash = { other: Item; people: number; from: Instant };
 
 /** Nobody has to be in their hotel or their free time. A draft counts, since it is meant to happen. */
-const takesUpTime = ({ type, state, timing }: SharedFields): boolean =>
+export const takesUpTime = ({ type, state, timing }: SharedFields): boolean =>
   type !== 'hotel' && type !== 'free' && state !== 'cancelled' && timing !== 'unknown';
 
 const overAt = ({ startAt, endAt }: SharedFields): Instant => endAt ?? startAt + MINUTE;

@@ -22,7 +22,7 @@ export type Entry = {
 
 export type PlannedDay = { day: Day; entries: Entry[] };
 
-function entriesOf(item: Item, zone: string): Entry[] {
+export function entriesOf(item: Item, zone: string): Entry[] {
   const { startAt, endAt } = item;
   const day = dayAt(startAt, zone);
   // To end at midnight is not to run past it, though a check-out then is on the new day.

@@ -3,16 +3,17 @@ import { z } from 'zod';
 import { serverCommand } from '../frame/command';
 import { refuse } from '../frame/refusal';
 import { newMember, withProfile } from '../people/person';
+import { newTripSchema } from '../sport/templates/newTrip';
+import { templateItems } from '../sport/templates/templateItems';
 import { newInvite } from './invite';
-import { tripFieldsSchema } from './schema';
 import { statusAt, statusByClock } from './status';
 import { findTrip, TRIP_REF, tripOf } from './trip';
 
 const create = serverCommand({
-  input: tripFieldsSchema,
+  input: newTripSchema,
   who: 'anyone',
   gather: (outside) => Promise.all([outside.caller(), outside.unusedInviteCode()]),
-  decide(records, fields, { facts: [person, code], now, newId }) {
+  decide(records, { template, ...fields }, { facts: [person, code], now, newId }) {
     if (findTrip(records)) return refuse('That trip already exists');
     if (!person) return refuse('Finish your profile first');
     return {
@@ -29,6 +30,7 @@ const create = serverCommand({
         },
         newInvite(code, now),
         ...withProfile(records, newMember(newId(), person, 'owner'), person),
+        ...(template ? templateItems(fields, template, { now, newId }) : []),
       ],
     };
   },

@@ -3,6 +3,7 @@ import { MONACO } from '@/test/support/samples';
 
 export default [
   ['trip.create', ANYONE, MONACO],
+  ['trip.copy', ANYONE, { ...MONACO, fromTripId: someId, withPeople: false }],
   ['trip.advance', NO_PHONE, {}],
   ['trip.edit', ORGANISERS, { from: {}, to: {}, items: 'keep' }, 'offline'],
   ['trip.archive', OWNER, {}, 'archived'],

@@ -3,7 +3,10 @@ import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import type { Profile } from '@/data/account/profile';
 import type { SignedInUser } from '@/data/account/signIn';
 import type { Outside } from '@/data/frame/command';
+import { catchUp, emptyCopy, type RecordDocument } from '@/data/frame/copy';
 import { paths } from '@/data/frame/paths';
+import type { Access } from '@/data/people/access';
+import { isAdmin } from '@/data/people/members';
 import type { Answer, ReadMarker } from '@/data/updates/records';
 
 import type { Services } from '../services';
@@ -31,6 +34,18 @@ export const outsideOf = (
   eraseTrip: () => eraseTrip(services.db, tripId),
 
   hasPush: async () => (await services.push()) !== undefined,
+
+  async tripRunByCaller(otherId) {
+    const access =
+      user &&
+      ((await services.db.doc(paths.access(user.uid, otherId)).get()).data() as Access | undefined);
+    if (!access || !isAdmin(access.role)) return undefined;
+    const { docs } = await services.db.collection(paths.records(otherId)).get();
+    return catchUp(
+      emptyCopy,
+      docs.map((record) => record.data() as RecordDocument),
+    ).records;
+  },
 
   async readMarkers() {
     const { docs } = await services.db.collection(paths.readMarkers(tripId)).get();

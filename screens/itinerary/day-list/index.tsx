@@ -13,6 +13,7 @@ import type { Day } from '@/data/time/day';
 import { useTrip } from '@/hooks/useTrip';
 
 import { Spotlight } from '../../desk/Spotlight';
+import { MatchDayLink } from '../../sport/match-day/MatchDayLink';
 import { DayBlock } from './DayBlock';
 import { useDayList } from './useDayList';
 
@@ -47,7 +48,12 @@ export function ItinerarySection({ day, onDayInView }: Props): ReactElement {
             noteScroll(contentOffset.y);
             onScroll(contentOffset.y);
           }}
-          header={<Spotlight />}
+          header={
+            <>
+              <MatchDayLink />
+              <Spotlight />
+            </>
+          }
           empty={
             <NothingYet
               icon={CalendarDays}

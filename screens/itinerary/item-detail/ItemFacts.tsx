@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { SearchableList } from '@/components/sheets/SearchableList';
@@ -21,9 +21,9 @@ import { countOfPeople } from '@/data/text/plural';
 import { formatDuration } from '@/data/time/words';
 import type { Trip } from '@/data/trips/records';
 
-type Props = { item: Item; trip: Trip; roster: Roster };
+type Props = { item: Item; trip: Trip; roster: Roster; children: ReactNode };
 
-export function ItemFacts({ item, trip, roster }: Props): ReactElement {
+export function ItemFacts({ item, trip, roster, children }: Props): ReactElement {
   const [isListing, setListing] = useState(false);
   const people = useMemo(() => byName(peopleIn(item.audience, roster)), [item.audience, roster]);
   const meeting = describeMeeting(item, trip.timeZone);
@@ -44,6 +44,7 @@ export function ItemFacts({ item, trip, roster }: Props): ReactElement {
           detail={lead > 0 ? `${formatDuration(lead)} before it starts` : 'Meeting point'}
         />
       )}
+      {children}
       {item.dressCode !== '' && <FactRow icon={Shirt} title={item.dressCode} detail="Dress code" />}
       <FactRow
         icon={Users}

@@ -8,7 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
-import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { type MenuAction, MenuSheet } from '@/components/sheets/MenuSheet';
 import { fieldsOf } from '@/data/itinerary/fields';
 import { itemsStartingOn } from '@/data/itinerary/order';
 import { planSeenIn } from '@/data/itinerary/planMoves';
@@ -28,13 +28,20 @@ import { useItemEdit } from './useItemEdit';
 
 export type ItemSheet = 'menu' | 'move' | 'repeat';
 
+type Props = {
+  item: Item;
+  sheets: Sheets<ItemSheet>;
+  /** A fixture has its own ways to move, and to be called off or put back on. */
+  onMove?: () => void;
+  stateActions?: MenuAction[];
+};
+
 export function ItemMenu({
   item,
   sheets,
-}: {
-  item: Item;
-  sheets: Sheets<ItemSheet>;
-}): ReactElement {
+  onMove = () => sheets.open('move'),
+  stateActions,
+}: Props): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, trip, records } = useTrip();
   const [queue, toast, goBack, edit] = [useQueue(), useToast(), useGoBack(), useItemEdit(item)];
@@ -75,18 +82,21 @@ export function ItemMenu({
             onPress: () => navigate('ItemEditor', { tripId, copyOf: itemId }),
           },
           { icon: Repeat, label: 'Repeat on other days', onPress: () => sheets.open('repeat') },
-          { icon: CalendarClock, label: 'Move to another day', onPress: () => sheets.open('move') },
+          { icon: CalendarClock, label: 'Move to another day', onPress: onMove },
           ...stepsFor(itemId, (message) => toast({ message })),
-          state === 'published' && {
-            icon: Ban,
-            label: 'Cancel item',
-            onPress: () => edit({ state: 'cancelled' }, 'Cancelled, and still shown'),
-          },
-          state === 'cancelled' && {
-            icon: Undo,
-            label: 'Put it back on',
-            onPress: () => edit({ state: 'published' }, 'Back on'),
-          },
+          ...(stateActions ?? [
+            state === 'published' && {
+              icon: Ban,
+              label: 'Cancel item',
+              onPress: () =>
+                edit({ state: 'cancelled', isPostponed: false }, 'Cancelled, and still shown'),
+            },
+            state === 'cancelled' && {
+              icon: Undo,
+              label: 'Put it back on',
+              onPress: () => edit({ state: 'published', isPostponed: false }, 'Back on'),
+            },
+          ]),
           { icon: Trash, label: 'Delete', danger: true, onPress: remove },
         ])}
       />

@@ -21,6 +21,7 @@ export function ItemNews({ item }: { item: Item }): ReactElement {
   const edit = useItemEdit(item);
   const lines = changeLines(item, trip.timeZone);
   const isCancelled = item.state === 'cancelled';
+  const whyOff = item.isPostponed ? 'This is postponed' : 'This is not going ahead';
 
   return (
     <>
@@ -38,7 +39,7 @@ export function ItemNews({ item }: { item: Item }): ReactElement {
       )}
       {(isCancelled || lines.length > 0) && (
         <Panel>
-          <CardHead title={isCancelled ? 'This is not going ahead' : 'What changed'}>
+          <CardHead title={isCancelled ? whyOff : 'What changed'}>
             {amAdmin && item.change?.isTold && <StateTag label="People told" />}
           </CardHead>
           {lines.map(({ label, was, now }) => (

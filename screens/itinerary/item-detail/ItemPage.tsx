@@ -5,12 +5,9 @@ import type { ReactElement } from 'react';
 
 import { sportArt } from '@/components/art/sportArt';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { GroupLabel } from '@/components/ui/GroupLabel';
 import { HeaderBand } from '@/components/ui/HeaderBand';
 import { Page } from '@/components/ui/Page';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { Words } from '@/components/ui/Words';
-import { VenueMap } from '@/components/venue-map';
 import { standingOf } from '@/data/itinerary/entryWords';
 import type { Item, ItemState } from '@/data/itinerary/records';
 import { itemTypeNames } from '@/data/itinerary/words';
@@ -19,16 +16,15 @@ import { formatDay } from '@/data/time/words';
 import { wallTimeAt } from '@/data/time/zoned';
 import { dayNumberOf } from '@/data/trips/status';
 import { useNow } from '@/hooks/useNow';
-import { useReach } from '@/hooks/useReach';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
 import { SyncLine } from '../../desk/SyncLine';
 import { useGoBack } from '../../shared/useGoBack';
-import { ItemFacts } from './ItemFacts';
+import { TiedTo } from '../../sport/fixture/TiedTo';
+import { ItemAbout } from './ItemAbout';
 import { ItemMenu, type ItemSheet } from './ItemMenu';
 import { ItemNews } from './ItemNews';
-import { SupplierPanel } from './SupplierPanel';
 
 const tagTones = {
   published: 'lime',
@@ -38,11 +34,9 @@ const tagTones = {
 
 export function ItemPage({ item }: { item: Item }): ReactElement {
   const { navigate } = useNavigation();
-  const { tripId, trip, records, canEdit } = useTrip();
-  const [now, reach, goBack, sheets] = [useNow(), useReach(), useGoBack(), useSheets<ItemSheet>()];
+  const { tripId, trip, canEdit } = useTrip();
+  const [now, goBack, sheets] = [useNow(), useGoBack(), useSheets<ItemSheet>()];
   const start = wallTimeAt(item.startAt, trip.timeZone);
-  const supplier = records.supplier[item.id];
-  const venue = { name: item.venueName || item.title, place: item.place };
 
   return (
     <Page
@@ -79,17 +73,9 @@ export function ItemPage({ item }: { item: Item }): ReactElement {
     >
       <SyncLine tripId={tripId} />
       <ItemNews item={item} />
-      <ItemFacts item={item} trip={trip} roster={records} />
-      {item.place && (
-        <VenueMap form="small" countryCode={trip.countryCode} venues={[venue]} chosen={venue} />
-      )}
-      {item.notes !== '' && (
-        <>
-          <GroupLabel label="Notes" />
-          <Words selectable>{item.notes}</Words>
-        </>
-      )}
-      {supplier && <SupplierPanel supplier={supplier} onCall={reach.call} />}
+      <ItemAbout item={item}>
+        <TiedTo item={item} />
+      </ItemAbout>
       {canEdit && <ItemMenu item={item} sheets={sheets} />}
     </Page>
   );

@@ -8,10 +8,15 @@ import { itemTypes } from '@/data/itinerary/records';
 import { venuesUsed } from '@/data/itinerary/venues';
 import { itemTypeNames } from '@/data/itinerary/words';
 import type { Venue } from '@/data/map/place';
+import { canFollow, isFixture } from '@/data/sport/fixtures/fixtures';
+import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { FormPage } from '../../shared/FormPage';
+import { FollowSheet } from '../../sport/fixture/FollowSheet';
+import { FixtureFields } from '../../sport/fixture-fields/FixtureFields';
+import { TieFields } from '../../sport/fixture-fields/TieFields';
 import { ClashWarning } from '../ClashWarning';
 import { ItemGone } from '../ItemGone';
 import { OtherFields } from './OtherFields';
@@ -27,7 +32,8 @@ const typeChoices = itemTypes.map((type) => ({
 export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElement {
   const { itemId } = screen.route.params;
   const { trip, records } = useTrip();
-  const { form, isGone, foreseen, saveAndAddAnother } = useItemForm(screen);
+  const { form, isGone, foreseen, saveAndAddAnother, knockOn } = useItemForm(screen);
+  const sheets = useSheets<'follow'>();
   const used = useMemo(() => venuesUsed(records.item), [records.item]);
   const { field, values } = form;
   if (isGone) return <ItemGone />;
@@ -41,14 +47,15 @@ export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElemen
     <FormPage
       eyebrow={`${trip.city} time`}
       title={itemId ? 'Edit item' : 'New item'}
-      form={form}
-      warning={foreseen && <ClashWarning items={[{ ...foreseen, id: itemId }]} />}
+      form={knockOn ? { ...form, submit: () => sheets.open('follow') } : form}
+      warning={foreseen && !knockOn && <ClashWarning items={[{ ...foreseen, id: itemId }]} />}
       secondAction={itemId ? undefined : { label: 'Save, add another', onPress: saveAndAddAnother }}
-      submitLabel="Save item"
+      submitLabel={knockOn ? 'See what moves' : 'Save item'}
     >
       <TextField {...field('title')} label="Title" placeholder="What is happening?" />
       <ChoiceChips {...field('type')} label="Type" options={typeChoices} />
       <WhenFields form={form} trip={trip} />
+      {canFollow(values) && <TieFields form={form} itemId={itemId} foreseen={foreseen} />}
       <VenueField
         label="Venue"
         countryCode={trip.countryCode}
@@ -57,7 +64,9 @@ export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElemen
         error={field('venueName').error}
         onChange={chooseVenue}
       />
+      {isFixture(values) && <FixtureFields form={form} />}
       <OtherFields form={form} trip={trip} roster={records} startsOpen={itemId !== undefined} />
+      {knockOn && <FollowSheet {...sheets.props('follow')} {...knockOn} />}
     </FormPage>
   );
 }

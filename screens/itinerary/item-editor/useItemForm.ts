@@ -1,12 +1,13 @@
 import { useRef, useState } from 'react';
 
 import type { OfflineCommandName, Order } from '@/data/frame/commands';
-import { editBetween } from '@/data/frame/edit';
+import { type Edit, editBetween } from '@/data/frame/edit';
 import { fieldsOf } from '@/data/itinerary/fields';
 import { blankItemForm, type ItemForm, itemFormOf, itemFormSchema } from '@/data/itinerary/form';
 import { planSeenIn } from '@/data/itinerary/planMoves';
-import type { ItemFields } from '@/data/itinerary/records';
+import type { Item, ItemFields } from '@/data/itinerary/records';
 import { dayToPlan } from '@/data/itinerary/times';
+import { type Following, knockOnsOf } from '@/data/sport/fixtures/following';
 import { dayAt } from '@/data/time/zoned';
 import { type Fields, useFields } from '@/hooks/useFields';
 import { useNow } from '@/hooks/useNow';
@@ -23,6 +24,8 @@ type ItemEditing = {
   /** The item as it would be saved, once its times are in order. */
   foreseen: ItemFields | undefined;
   saveAndAddAnother: () => void;
+  /** Set while saving would also change the items that are tied to this one. */
+  knockOn?: { fixture: Item; edit: Edit<ItemFields>; onConfirm: (following: Following) => void };
 };
 
 export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): ItemEditing {
@@ -30,6 +33,7 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
   const { tripId, trip, records } = useTrip();
   const [now, toast, goBack] = [useNow(), useToast(), useGoBack()];
   const wantsAnother = useRef(false);
+  const following = useRef<Following>({});
 
   // An edit is measured from the item as it was when opened, whatever arrives in the meantime.
   const [opened] = useState((): ItemFields | undefined => {
@@ -42,7 +46,10 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
   const seen = planSeenIn(trip);
   const orderFor = (fields: ItemFields): Order<OfflineCommandName> =>
     itemId && opened
-      ? { name: 'item.edit', input: { itemId, seen, ...editBetween(opened, fields) } }
+      ? {
+          name: 'item.edit',
+          input: { itemId, seen, ...editBetween(opened, fields), ...following.current },
+        }
       : { name: 'item.add', input: { ...fields, seen } };
 
   const form = useFields({
@@ -61,15 +68,29 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
     },
   });
 
-  function save(another: boolean): void {
+  function save(another: boolean, chosen: Following = {}): void {
     wantsAnother.current = another;
+    following.current = chosen;
     form.submit();
   }
+
+  const foreseen = schema.safeParse({
+    ...form.values,
+    title: form.values.title || 'Untitled',
+  }).data;
+  const [was, edit] = [
+    records.item[itemId ?? ''],
+    opened && foreseen && editBetween(opened, foreseen),
+  ];
 
   return {
     form: { ...form, submit: () => save(false) },
     isGone: (itemId ?? copyOf) !== undefined && !opened,
-    foreseen: schema.safeParse({ ...form.values, title: form.values.title || 'Untitled' }).data,
+    foreseen,
+    knockOn:
+      was && edit && knockOnsOf(records, { was, now: { ...was, ...edit.to } }).length > 0
+        ? { fixture: was, edit, onConfirm: (chosen) => save(false, chosen) }
+        : undefined,
     saveAndAddAnother: () => save(true),
   };
 }

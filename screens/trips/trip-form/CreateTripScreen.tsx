@@ -1,24 +1,29 @@
 import type { ReactElement } from 'react';
 
-import { blankTripForm, tripFieldsSchema } from '@/data/trips/schema';
+import { newTripSchema } from '@/data/sport/templates/newTrip';
+import { blankTripForm } from '@/data/trips/schema';
 import { useFields } from '@/hooks/useFields';
 import type { ScreenProps } from '@/navigation/routes';
 import { createTrip } from '@/store/tripRequests';
 
 import { FormPage } from '../../shared/FormPage';
+import { EarlierTrips } from './EarlierTrips';
+import { TemplateFields } from './TemplateFields';
 import { TripFields } from './TripFields';
 
 export function CreateTripScreen({ navigation }: ScreenProps<'CreateTrip'>): ReactElement {
   const form = useFields({
-    schema: tripFieldsSchema,
-    initial: blankTripForm,
+    schema: newTripSchema,
+    initial: { ...blankTripForm, template: null },
     send: createTrip,
     onDone: (tripId) => navigation.replace('TripHome', { tripId }),
   });
 
   return (
     <FormPage eyebrow="New trip" title="Where to?" form={form} submitLabel="Save trip">
+      <EarlierTrips />
       <TripFields form={form} />
+      <TemplateFields form={form} />
     </FormPage>
   );
 }

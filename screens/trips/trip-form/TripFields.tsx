@@ -8,7 +8,7 @@ import { SelectField } from '@/components/fields/SelectField';
 import { TextField } from '@/components/fields/TextField';
 import { ZoneField } from '@/components/fields/ZoneField';
 import { SideBySide } from '@/components/ui/SideBySide';
-import type { Day } from '@/data/time/day';
+import { addDays, type Day } from '@/data/time/day';
 import { allCountries, otherCountryNames } from '@/data/trips/countries';
 import { endFollowing, type TripForm } from '@/data/trips/schema';
 import { sportNames, sports } from '@/data/trips/sports';
@@ -23,7 +23,13 @@ const countryChoices = allCountries().map(({ code, name }) => ({
   detail: otherCountryNames[code],
 }));
 
-export function TripFields({ form: { field, values } }: { form: Fields<TripForm> }): ReactElement {
+type Props = {
+  form: Fields<TripForm>;
+  /** The trip's length, where that is known before its dates are. */
+  days?: number;
+};
+
+export function TripFields({ form: { field, values }, days }: Props): ReactElement {
   function chooseCountry(countryCode: string): void {
     if (countryCode === values.countryCode) return;
     field('countryCode').onChange(countryCode);
@@ -32,7 +38,9 @@ export function TripFields({ form: { field, values } }: { form: Fields<TripForm>
 
   function chooseStart(startDate: Day): void {
     field('startDate').onChange(startDate);
-    field('endDate').onChange(endFollowing(values, startDate));
+    field('endDate').onChange(
+      days ? addDays(startDate, days - 1) : endFollowing(values, startDate),
+    );
   }
 
   function typeCity(city: string): void {

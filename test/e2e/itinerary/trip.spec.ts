@@ -50,7 +50,7 @@ test('new dates show what happens, tell everyone, and move along what was added 
   callum.reconnect();
   await expect(rows(mira)).toHaveText([/^19:00Welcome drinks/, /The match/]);
   await tap(mira, /^15:00 The match/);
-  await expect(shown(mira, 'Match or event · Sat 3 Apr')).toBeVisible();
+  await expect(shown(mira, 'Rugby · Sat 3 Apr')).toBeVisible();
 });
 
 test('items kept through a new zone and shorter dates still show, and can be edited', async ({

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Copy from 'lucide-react-native/icons/copy';
 import Crown from 'lucide-react-native/icons/crown';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eye from 'lucide-react-native/icons/eye';
@@ -45,6 +46,11 @@ export function useMenuActions({ open }: TripSheets): MenuAction[] {
       onPress: () => navigation.navigate('TravelAdvice', { tripId }),
     },
     { icon: CalendarPlus, label: 'Add to calendar', onPress: shareCalendar },
+    amAdmin && {
+      icon: Copy,
+      label: 'Copy to new dates',
+      onPress: () => navigation.navigate('CopyTrip', { tripId }),
+    },
     amOwner &&
       members.length > 1 && {
         icon: Crown,
