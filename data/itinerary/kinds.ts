@@ -2,7 +2,7 @@ import { ADMINS } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { inAudience, inList } from '../frame/mentions';
 import { audienceAndAdmins } from '../people/audience';
-import { itemCopied } from '../sport/copying/itemCopied';
+import { itemCopied, supplierCopied } from '../sport/copying/itemCopied';
 import type { Item, Supplier } from './records';
 
 const item: KindRules<Item> = {
@@ -13,8 +13,7 @@ const item: KindRules<Item> = {
 
 const supplier: KindRules<Supplier> = {
   readers: () => [ADMINS],
-  copy: (record) =>
-    record.supplierName || record.supplierPhone ? { ...record, bookingReference: '' } : null,
+  copy: supplierCopied,
 };
 
 export const itineraryKinds = { item, supplier };

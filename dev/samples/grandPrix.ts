@@ -12,10 +12,19 @@ import { guests } from './people';
 import { announcing, ordersFor, type Planned } from './plan';
 import { stageHotel } from './rooms';
 import { bringIn, earlier, runAs, signUp, stageTrip } from './stage';
+import { stageTies } from './ties';
 
 const airport = { venueName: 'Nice Airport, Terminal 2', place: { lat: 43.6598, lng: 7.2051 } };
 const hotel = { venueName: 'Hôtel du Rocher', place: { lat: 43.7392, lng: 7.4273 } };
 const yacht = { venueName: 'Aboard Mistral, Port Hercule', place: { lat: 43.7355, lng: 7.4235 } };
+
+const session = {
+  competition: 'Formula 1',
+  gatesLead: 240,
+  bagRule: 'No glass or hard cases',
+  bring: 'sun cream and a hat',
+  afterPoint: 'the tender dock',
+};
 
 // prettier-ignore
 const plan: Planned[] = [
@@ -23,9 +32,10 @@ const plan: Planned[] = [
   [1, '15:00', '11:00', 'hotel', hotel.venueName, { ...hotel, endDay: 5 }],
   [1, '20:00', '22:30', 'meal', 'Dinner on the terrace', hotel],
   [2, '10:00', '11:00', 'experience', 'Pit lane walk', { timing: 'pencilled', meetPoint: 'the paddock gate', dressCode: 'Closed shoes' }],
-  [2, '13:30', '18:00', 'event', 'Practice', { venueName: 'Grandstand K', place: { lat: 43.7366, lng: 7.4219 } }],
-  [3, '16:00', '17:00', 'event', 'Qualifying', yacht],
-  [4, '15:00', '17:00', 'event', 'Monaco Grand Prix', { ...yacht, meet: '13:15', meetPoint: 'tender dock', notes: 'The last tender leaves at 13:30. Ear defenders are on board.' }],
+  [2, '13:30', '18:00', 'event', 'Practice', { ...session, lineUp: 'First and second practice', venueName: 'Grandstand K', place: { lat: 43.7366, lng: 7.4219 } }],
+  [3, '16:00', '17:00', 'event', 'Qualifying', { ...yacht, ...session, timing: 'pencilled' }],
+  [4, '13:30', '14:45', 'meal', 'Lunch on deck', yacht],
+  [4, '15:00', '17:00', 'event', 'Monaco Grand Prix', { ...yacht, ...session, lineUp: 'Race', dressCode: 'Soft soles on deck', meet: '13:15', meetPoint: 'tender dock', notes: 'The last tender leaves at 13:30. Ear defenders are on board.' }],
   [4, '22:30', '01:30', 'experience', 'After-party', { endDay: 5, venueName: 'La Rascasse', place: { lat: 43.7325, lng: 7.4227 }, dressCode: 'Cocktail' }],
   [5, '11:30', '12:15', 'transfer', 'Cars to Nice Airport', { ...hotel, meet: '11:20', meetPoint: 'hotel entrance' }],
 ];
@@ -69,4 +79,5 @@ export async function stageGrandPrix(
       'The berth is confirmed: first row, by the swimming pool section. Check that your passports are in date.',
     ),
   ]);
+  await stageTies(theOtherDay, staged, ['Pit lane walk', 'Lunch on deck', 'After-party']);
 }

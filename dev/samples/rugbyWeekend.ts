@@ -14,6 +14,7 @@ import { announcing, ordersFor, type Planned } from './plan';
 import { lodgeGroup } from './rooms';
 import { stageRugbyFlights } from './rugbyFlights';
 import { bringIn, earlier, runAs, signUp, type StagedMember, stageTrip } from './stage';
+import { stageTies } from './ties';
 import { stageMatchMorning } from './updates';
 
 const airport = { venueName: 'Fiumicino, Terminal 3', place: { lat: 41.7953, lng: 12.2507 } };
@@ -25,6 +26,15 @@ const coaches = {
   supplierPhone: '+442079460950',
 };
 
+const match = {
+  competition: 'Six Nations',
+  gatesLead: 130,
+  dressCode: 'Smart casual',
+  bagRule: 'Bags up to A4',
+  needsId: true,
+  afterPoint: 'the obelisk, south end',
+};
+
 // prettier-ignore
 const plan = (suite: Key[], pitchside: Key[]): Planned[] => [
   [1, '13:30', '14:30', 'transfer', 'Coaches from the airport', { ...airport, ...coaches, notes: 'Look for the Northgate signs after customs.' }],
@@ -32,8 +42,9 @@ const plan = (suite: Key[], pitchside: Key[]): Planned[] => [
   [1, '19:30', '22:30', 'meal', 'Welcome dinner', { venueName: 'Terrazza del Pincio', place: { lat: 41.9113, lng: 12.4784 }, dressCode: 'Smart casual' }],
   [2, '11:30', '12:10', 'transfer', 'Coaches to the stadium', { ...hotel, ...coaches, meet: '11:15', meetPoint: 'hotel lobby', notes: 'Bags no larger than A4. Bring photo ID, as tickets are named.' }],
   [2, '12:30', '14:00', 'meal', 'Lunch in the suite', { ...stadium, meetPoint: 'Suite 4', dressCode: 'Jacket, no tie', audience: suite }],
-  [2, '15:10', '17:00', 'event', 'Italy v Scotland', { ...stadium, notes: 'Gate 14 opens at 13:00. Afterwards we meet at the obelisk, at the south end.' }],
+  [2, '15:10', '17:00', 'event', 'Italy v Scotland', { ...stadium, ...match }],
   [2, '17:30', '18:15', 'experience', 'Pitchside with the captain', { ...stadium, meet: '17:15', meetPoint: 'players’ tunnel', audience: pitchside }],
+  [2, '18:45', '19:15', 'transfer', 'Coaches to the hotel', { ...stadium, ...coaches, meet: '18:30', meetPoint: 'the obelisk' }],
   [2, '20:00', null, 'meal', 'Team dinner', { timing: 'pencilled', state: 'draft', supplierName: 'Osteria del Ponte', supplierPhone: '+442079460951' }],
   [3, '09:30', '12:00', 'experience', 'Colosseum before the crowds', { venueName: 'Colosseum', place: { lat: 41.8902, lng: 12.4922 }, meet: '09:00', meetPoint: 'hotel lobby', dressCode: 'Flat shoes' }],
   [3, '13:00', '18:00', 'free', 'Afternoon in Rome'],
@@ -75,6 +86,12 @@ export async function stageRugbyWeekend(
     ),
   ]);
 
+  await stageTies(lastWeek, staged, [
+    'Coaches to the stadium',
+    'Lunch in the suite',
+    'Pitchside with the captain',
+    'Coaches to the hotel',
+  ]);
   await stagePings(services, tripId, [staged.owner, ...group.slice(2, 20)], hotel.place);
   await lodgeGroup(
     lastWeek,

@@ -1,7 +1,7 @@
 import { byTables } from '../../frame/byTables';
 import type { Copying } from '../../frame/kind';
 import { movedAlong } from '../../itinerary/planMoves';
-import type { Item } from '../../itinerary/records';
+import type { Item, Supplier } from '../../itinerary/records';
 import { isFixture } from '../fixtures/fixtures';
 
 const airportRuns = byTables(
@@ -26,4 +26,10 @@ export function itemCopied(item: Item, { source, move, now }: Copying): Item | n
     edits: {},
     updatedAt: now,
   };
+}
+
+export function supplierCopied(supplier: Supplier, { source }: Copying): Supplier | null {
+  const isWorthKeeping =
+    supplier.supplierName + supplier.supplierPhone !== '' && !airportRuns(source).has(supplier.id);
+  return isWorthKeeping ? { ...supplier, bookingReference: '' } : null;
 }

@@ -36,7 +36,16 @@ export async function signIn(page: Page, email: string) {
   await textBox(page, 'Sign-in code').fill(code);
 }
 
-const openPicker = (page: Page, label: string) => tap(page, new RegExp(`^${label}(,|$)`));
+async function openPicker(page: Page, label: string) {
+  await tap(page, new RegExp(`^${label}(,|$)`));
+  await expect(page.getByRole('dialog', { name: label, exact: true })).toBeVisible();
+}
+
+/** A picker may lie over another sheet, which stays. */
+async function finishPicker(page: Page, label: string, name: string) {
+  await tap(sheet(page), name);
+  await expect(page.getByRole('dialog', { name: label, exact: true })).toBeHidden();
+}
 
 export async function pickDay(page: Page, label: string, day: Day) {
   await openPicker(page, label);
@@ -48,7 +57,7 @@ export async function pickDay(page: Page, label: string, day: Day) {
     await tap(sheet(page), parse(month, 'MMMM yyyy', 0) < wanted ? 'Next month' : 'Previous month');
     await expect(button(sheet(page), month)).toBeHidden();
   }
-  await finishSheet(page, String(wanted.getDate()));
+  await finishPicker(page, label, String(wanted.getDate()));
 }
 
 export async function pickTime(page: Page, label: string, time: string) {
@@ -56,7 +65,7 @@ export async function pickTime(page: Page, label: string, time: string) {
   await tap(sheet(page), 'Type the time');
   await textBox(page, 'Hour').fill(time.slice(0, 2));
   await textBox(page, 'Minute').fill(time.slice(3));
-  await finishSheet(page, `Set ${time}`);
+  await finishPicker(page, label, `Set ${time}`);
 }
 
 export async function pickOption(page: Page, label: string, option: string) {
