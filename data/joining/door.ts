@@ -4,14 +4,14 @@ import type { TripRecords } from '../frame/records';
 import { inviteOf } from '../trips/trip';
 import type { Admits, Door } from './records';
 
-export const admitsWords: Record<Admits, { label: string; detail: string }> = {
-  anyone: { label: 'Anyone with the code', detail: 'They join at once' },
+export const admitsWords: Record<Admits, { title: string; detail: string }> = {
+  anyone: { title: 'Anyone with the code', detail: 'They join at once' },
   approved: {
-    label: 'Anyone, once approved',
+    title: 'Anyone, once approved',
     detail: 'Those not on the roster wait for an organiser',
   },
   roster: {
-    label: 'Only people on the roster',
+    title: 'Only people on the roster',
     detail: 'They sign in with the e-mail you have for them',
   },
 };

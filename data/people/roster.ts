@@ -3,7 +3,7 @@ import { compact, keyBy, partition, union } from 'es-toolkit';
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
 import { describeGroups, groupLists } from '../groups/groups';
-import { packageLists, packageOf } from '../packages/packages';
+import { packageOf } from '../packages/packages';
 import { lodgingTables } from '../rooms/nights';
 import { withoutRoom } from '../rooms/unhoused';
 import { describeRoom } from '../rooms/words';
@@ -57,23 +57,21 @@ export function rosterFilters(records: TripRecords, forAdmin: boolean): RosterFi
     { id: 'all', label: 'All', rows: all },
     filter('joined', 'Joined', ({ rsvp }) => rsvp === 'joined'),
     filter('invited', 'Invited', ({ rsvp }) => rsvp === 'invited'),
-    { id: 'declined', label: 'Declined', rows: declined },
+
     filter('noRoom', 'No room', ({ id }) => forAdmin && withoutRoom(records).has(id)),
     filter('diet', 'Diets', ({ id }) => records.stay[id]?.dietary),
+    ...groupLists(records).map(({ group, people }) => ({
+      id: group.id,
+      label: group.name,
+      rows: compact(people.map(({ id }) => rowOf[id])),
+    })),
+    { id: 'declined', label: 'Declined', rows: declined },
     filter('organisers', 'Organisers', ({ role }) => isAdmin(role)),
     filter(
       'noKin',
       'No emergency contact',
       ({ id }) => forAdmin && !records.emergency[id]?.phoneE164,
     ),
-    ...[
-      ...groupLists(records).map(({ group, people }) => ({ ...group, people })),
-      ...packageLists(records),
-    ].map((set) => ({
-      id: set.id,
-      label: set.name,
-      rows: compact(set.people.map(({ id }) => rowOf[id])),
-    })),
   ];
 }
 

@@ -15,7 +15,9 @@ import { useRoster } from './roster/useRoster';
 
 export function PeopleSection(): ReactElement {
   const { navigate } = useNavigation();
-  const { tripId, amAdmin, canEdit } = useTrip();
+  const { tripId, records, amAdmin, canEdit } = useTrip();
+  const hasHotel = Object.keys(records.hotel).length > 0;
+  const tallied = ['joined', 'invited', amAdmin && hasHotel ? 'noRoom' : 'diet'];
   const view = useRoster();
   const select = (memberId?: string): void =>
     navigate('SelectPeople', { tripId, filter: view.filterId, query: view.query, memberId });
@@ -25,10 +27,10 @@ export function PeopleSection(): ReactElement {
       view={view}
       header={
         <>
-          <RosterTallies view={view} />
+          <RosterTallies view={view} tallied={tallied} />
           {amAdmin && <RosterTools onSelect={select} />}
           {canEdit && <RosterNotices />}
-          <RosterSearch view={view} />
+          <RosterSearch view={view} tallied={tallied} />
         </>
       }
       renderRow={(row) => (

@@ -65,11 +65,11 @@ export function AddContactsScreen(): ReactElement {
     <FormPage
       scroll={false}
       title="Add from contacts"
-      form={
-        isEmpty
-          ? { ...form, submit: book.open, busy: Boolean(book.busy), hasFieldErrors: false }
-          : form
-      }
+      form={{
+        ...form,
+        hasFieldErrors: false,
+        ...(isEmpty && { submit: book.open, busy: Boolean(book.busy) }),
+      }}
       submitLabel={isEmpty ? addressBook.label : `Save ${countOfPeople(count)}`}
       secondAction={isEmpty ? undefined : { label: 'Choose more', onPress: book.open }}
       warning={

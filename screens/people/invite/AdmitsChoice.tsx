@@ -1,12 +1,9 @@
-import CircleIcon from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
-import { Glyph } from '@/components/ui/Glyph';
 import { GroupLabel } from '@/components/ui/GroupLabel';
-import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
+import { RadioRow } from '@/components/ui/RadioRow';
 import { admitsWords, doorOf } from '@/data/joining/door';
 import { type Admits, admitsChoices } from '@/data/joining/records';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -26,19 +23,10 @@ export function AdmitsChoice(): ReactElement {
       {setting.problem && <Callout tone="alarm" title={setting.problem.message} />}
       <Panel rows>
         {admitsChoices.map((admits) => (
-          <ListRow
+          <RadioRow
             key={admits}
-            role="radio"
-            aria-checked={admits === chosen}
-            title={admitsWords[admits].label}
-            detail={admitsWords[admits].detail}
-            mark={
-              <Glyph
-                icon={admits === chosen ? CircleCheck : CircleIcon}
-                tone={admits === chosen ? 'text' : 'quiet'}
-                size="large"
-              />
-            }
+            {...admitsWords[admits]}
+            chosen={admits === chosen}
             hairline={admits !== admitsChoices.at(-1)}
             onPress={() => setting.run(admits)}
           />

@@ -9,7 +9,6 @@ import { Callout } from '@/components/ui/Callout';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
-import { Monogram } from '@/components/ui/Monogram';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { Words } from '@/components/ui/Words';
 import type { JoinRequest } from '@/data/joining/records';
@@ -46,6 +45,7 @@ export function JoinRequestsScreen(): ReactElement {
       scroll={false}
       eyebrow={trip.name}
       title="Requests to join"
+      detail="They have the code, but their address is not on the roster."
       pinned={approving.problem && <Callout tone="alarm" title={approving.problem.message} />}
       footer={
         requests.length > 1 && (
@@ -62,7 +62,6 @@ export function JoinRequestsScreen(): ReactElement {
         keyOf={({ id }) => id}
         renderRow={(request) => (
           <ListRow
-            leading={<Monogram name={request.name} />}
             title={request.name}
             detail={request.email}
             trailing={

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { MemberTag } from '@/components/cards/MemberTag';
@@ -5,7 +6,6 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { ListRow } from '@/components/ui/ListRow';
-import { Monogram } from '@/components/ui/Monogram';
 import { Panel } from '@/components/ui/Panel';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Words } from '@/components/ui/Words';
@@ -15,7 +15,6 @@ import { detailsOf } from '@/data/people/person';
 import { displayPhone } from '@/data/people/phone';
 import type { Member } from '@/data/people/records';
 import { describeRoom } from '@/data/rooms/words';
-import { dotted } from '@/data/text/join';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { SheetState } from '@/hooks/useSheets';
 import { useToast } from '@/hooks/useToast';
@@ -77,9 +76,13 @@ export function MergeSheet({ pair, onKeepBoth, onDone, ...sheet }: Props): React
           return (
             <ListRow
               key={member.id}
-              leading={<Monogram name={member.name} />}
+
               title={member.name}
-              detail={dotted(email, displayPhone(phoneE164), describeRoom(records, member.id))}
+              detail={compact([
+                email,
+                displayPhone(phoneE164),
+                describeRoom(records, member.id),
+              ]).join('\n')}
               status={<MemberTag member={member} />}
               hairline={member.id === memberId}
             />

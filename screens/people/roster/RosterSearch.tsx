@@ -10,11 +10,17 @@ import type { RosterView } from './useRoster';
 /** A party this small is read at a glance. */
 const MOST_WITHOUT_SEARCH = 8;
 
-export function RosterSearch({ view }: { view: RosterView }): ReactElement {
+/** A filter that has a tally needs no chip until it is on. */
+type Props = { view: RosterView; tallied?: string[] };
+
+export function RosterSearch({ view, tallied = [] }: Props): ReactElement {
   const { filters, filterId, query } = view;
   const total = filters[0]?.rows.length ?? 0;
   const useful = filters.filter(
-    ({ id, rows }) => id === 'all' || id === filterId || (rows.length > 0 && rows.length < total),
+    ({ id, rows }) =>
+      id === 'all' ||
+      id === filterId ||
+      (rows.length > 0 && rows.length < total && !tallied.includes(id)),
   );
 
   return (

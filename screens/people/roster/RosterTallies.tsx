@@ -2,22 +2,19 @@ import type { ReactElement } from 'react';
 
 import { TallyRow } from '@/components/ui/TallyRow';
 import { TallyTile } from '@/components/ui/TallyTile';
-import { useTrip } from '@/hooks/useTrip';
 
 import type { RosterView } from './useRoster';
 
+type Props = { view: RosterView; tallied: string[] };
+
 export function RosterTallies({
   view: { filters, filterId, setFilterId },
-}: {
-  view: RosterView;
-}): ReactElement {
-  const { records, amAdmin } = useTrip();
-  const third = amAdmin && Object.keys(records.hotel).length > 0 ? 'noRoom' : 'diet';
-
+  tallied,
+}: Props): ReactElement {
   return (
     <TallyRow>
       {filters
-        .filter(({ id }) => ['joined', 'invited', third].includes(id))
+        .filter(({ id }) => tallied.includes(id))
         .map(({ id, label, rows }) => (
           <TallyTile
             key={id}

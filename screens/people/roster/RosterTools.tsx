@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import BedDouble from 'lucide-react-native/icons/bed-double';
-import Boxes from 'lucide-react-native/icons/boxes';
+import Bus from 'lucide-react-native/icons/bus';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
@@ -23,7 +23,7 @@ export function RosterTools({ onSelect }: { onSelect: () => void }): ReactElemen
           label: 'Add people',
           onPress: () => navigate('PersonEditor', { tripId }),
         },
-        { icon: Boxes, label: 'Groups', onPress: () => navigate('Groups', { tripId }) },
+        { icon: Bus, label: 'Groups', onPress: () => navigate('Groups', { tripId }) },
         { icon: BedDouble, label: 'Rooms', onPress: () => navigate('Rooms', { tripId }) },
         canEdit && { icon: SquareCheck, label: 'Select', onPress: onSelect },
       ])}

@@ -1,5 +1,5 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
-import Boxes from 'lucide-react-native/icons/boxes';
+import Bus from 'lucide-react-native/icons/bus';
 import Mail from 'lucide-react-native/icons/mail';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
@@ -17,7 +17,7 @@ import { InviteSheet } from '../invite/InviteSheet';
 import { RemoveSheet } from '../leaving/RemoveSheet';
 
 const actions = [
-  { sheet: 'group', icon: Boxes, label: 'Group' },
+  { sheet: 'group', icon: Bus, label: 'Group' },
   { sheet: 'room', icon: BedDouble, label: 'Room' },
   { sheet: 'invite', icon: Mail, label: 'Invite' },
   { sheet: 'remove', icon: UserMinus, label: 'Remove' },

@@ -57,10 +57,10 @@ export function TravellerScreen({ route, navigation }: ScreenProps<'Traveller'>)
           detail="Until someone joins, only the organisers have their details."
         />
       )}
+      {amAdmin && <AdminFacts details={details} reach={reach} />}
       <RoomPanel member={member} />
       <GroupsPanel member={member} />
       <PersonFlights memberId={memberId} />
-      {amAdmin && <AdminFacts details={details} reach={reach} />}
     </PlainPage>
   );
 }

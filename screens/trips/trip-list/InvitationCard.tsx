@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sportArt } from '@/components/art/sportArt';
-import { ChoiceChips } from '@/components/fields/ChoiceChips';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
+import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Headline } from '@/components/ui/Headline';
 import { Panel } from '@/components/ui/Panel';
+import { RadioRow } from '@/components/ui/RadioRow';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Words } from '@/components/ui/Words';
 import type { Order } from '@/data/frame/commands';
@@ -51,7 +52,11 @@ export function InvitationCard({
   }
 
   return (
-    <Panel variant="navy" art={sportArt[trip.sport]} style={styles.card}>
+    <Panel
+      variant="navy"
+      art={rows.length > 1 ? undefined : sportArt[trip.sport]}
+      style={styles.card}
+    >
       <Headline
         variant="heading"
         eyebrow={rows.length > 0 ? `${organiser} invites you` : 'Waiting for approval'}
@@ -63,15 +68,17 @@ export function InvitationCard({
         )}
       />
       {rows.length > 1 && (
-        <ChoiceChips
-          label="Which of these are you?"
-          options={rows.map(({ id, name, rsvp }) => ({
-            value: id,
-            label: dotted(name, rsvp === 'declined' && 'declined'),
-          }))}
-          value={chosenId}
-          onChange={setChosenId}
-        />
+        <View>
+          <GroupLabel label="Which of these are you?" />
+          {rows.map(({ id, name, rsvp }) => (
+            <RadioRow
+              key={id}
+              title={dotted(name, rsvp === 'declined' && 'declined')}
+              chosen={id === chosenId}
+              onPress={() => setChosenId(id)}
+            />
+          ))}
+        </View>
       )}
       {replying.problem && <Callout tone="alarm" title={replying.problem.message} />}
       {rows.length > 0 ? (
