@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { frameAround, openingFrame } from '@/data/map/framing';
 import { metresBetween } from '@/data/map/globe';
-import type { Sighting } from '@/data/map/pings';
+import type { SharedLocation } from '@/data/map/pings';
 import type { Place, Venue } from '@/data/map/place';
 import { distinctVenues, isPinned, isSameVenue, spotAt, venueKey } from '@/data/map/venues';
 import { countOf, countOfPeople } from '@/data/text/plural';
@@ -19,17 +19,17 @@ import { ZoomButtons } from './ZoomButtons';
 
 type Props = Pick<VenueMapProps, 'countryCode' | 'venues'> & {
   next?: Venue;
-  sightings: Sighting[];
+  locations: SharedLocation[];
   /** Each gets one, or several that zooming in would not part. */
   onOpenVenues: (venues: Venue[]) => void;
-  onOpenPeople: (sightings: Sighting[]) => void;
+  onOpenPeople: (locations: SharedLocation[]) => void;
 };
 
 const ONE_SPOT_METRES = 80;
 /** About 200 m, in degrees of latitude. */
 const CLOSEST_SPAN = 0.002;
 
-function wordsFor(people: Sighting[]): Pick<Badge, 'kind' | 'text' | 'label'> {
+function wordsFor(people: SharedLocation[]): Pick<Badge, 'kind' | 'text' | 'label'> {
   const [first, ...others] = people;
   if (people.some(({ isSelf }) => isSelf)) {
     return others.length === 0
@@ -50,7 +50,7 @@ export function TripMap({
   countryCode,
   venues,
   next,
-  sightings,
+  locations,
   onOpenVenues,
   onOpenPeople,
 }: Props): ReactElement {
@@ -66,8 +66,8 @@ export function TripMap({
     [others],
   );
   const peopleAt = useMemo(
-    () => clustering(sightings, ({ ping }) => ping, size.touch),
-    [sightings],
+    () => clustering(locations, ({ ping }) => ping, size.touch),
+    [locations],
   );
   const [crowded, alone] = partition(venuesAt(zoom), ({ things }) => things.length > 1);
 
@@ -106,7 +106,7 @@ export function TripMap({
 
   const showAll = (): void =>
     camera.current?.show(
-      openingFrame(countryCode, [...venues, ...sightings.map(({ ping }) => spotAt(ping))]),
+      openingFrame(countryCode, [...venues, ...locations.map(({ ping }) => spotAt(ping))]),
     );
 
   return (

@@ -1,18 +1,29 @@
 import { compact, union } from 'es-toolkit';
 
 import { removing } from '../frame/handOver';
+import { rulesFor } from '../frame/kinds';
 import { documentName } from '../frame/paths';
 import { allRecords, type TripRecord, type TripRecords } from '../frame/records';
 import type { Member } from '../people/records';
 import { recordsSeenBy } from '../people/viewAs';
 
-/** The records that a member may read and that are theirs, name them or were written by them. */
+const idsIn = (record: TripRecord): unknown[] =>
+  Object.entries(record).flatMap(([field, value]) => (/Ids?$/.test(field) ? value : []));
+
+/**
+ * What a member may read that is theirs, names them or was written by them, with the things that
+ * it points to, such as the room of their bed.
+ */
 export function recordsAbout(member: Member, records: TripRecords): TripRecord[] {
   const { put, remove } = removing(records, [member.id]);
   const naming = new Set([...put, ...remove].map(documentName));
-  const readable = allRecords(recordsSeenBy(member, records)).filter(
+  const readable = allRecords(recordsSeenBy(member, records));
+  const theirs = readable.filter(
     (record) =>
       naming.has(documentName(record)) || ('createdBy' in record && record.createdBy === member.id),
   );
-  return compact(union(readable, [records.emergency[member.id]]));
+  const pointedTo = new Set(theirs.flatMap(idsIn));
+  const things = readable.filter((record) => pointedTo.has(record.id) && !rulesFor(record).own);
+
+  return compact(union(theirs, [...things, records.emergency[member.id]]));
 }

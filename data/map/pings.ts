@@ -32,19 +32,19 @@ export const freshPings = (
     ({ memberId }) => memberId,
   );
 
-export type Sighting = { member: Member; ping: Ping; isSelf: boolean };
+export type SharedLocation = { member: Member; ping: Ping; isSelf: boolean };
 
 /** The user first, and then whoever was seen most lately. */
-export function sightingsFrom(
+export function locationsFrom(
   pings: Partial<Record<string, Ping>>,
   members: Table<Member>,
   ownId: string,
-): Sighting[] {
-  const sightings = Object.values(members).flatMap((member) => {
+): SharedLocation[] {
+  const locations = Object.values(members).flatMap((member) => {
     const ping = pings[member.id];
     return ping ? { member, ping, isSelf: member.id === ownId } : [];
   });
-  return orderBy(sightings, ['isSelf', ({ ping }) => ping.at], ['desc', 'desc']);
+  return orderBy(locations, ['isSelf', ({ ping }) => ping.at], ['desc', 'desc']);
 }
 
 /** A fix that may be out by more than this is said to be rough. */
@@ -57,8 +57,8 @@ function describeGap(from: Place, to: Place): string {
 }
 
 /** "12 min ago · 350 m from you". */
-export const describeSighting = (
-  { ping, isSelf }: Sighting,
+export const describeLocation = (
+  { ping, isSelf }: SharedLocation,
   own: Ping | undefined,
   now: Instant,
 ): string =>

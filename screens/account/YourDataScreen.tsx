@@ -41,7 +41,7 @@ const holdings = [
     icon: Luggage,
     title: 'Your trips',
     what: 'Your groups, plans, room and flights, your headcount answers, and which updates you have read.',
-    who: 'The organisers. Other travellers can see your groups and room, and what you share with them',
+    who: 'The organisers. Other travellers see your room, and the groups and flights that you share',
     howLong: 'Until you leave the trip or it is deleted',
   },
   {

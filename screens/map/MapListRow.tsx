@@ -7,7 +7,7 @@ import { Monogram } from '@/components/ui/Monogram';
 import { StateTag } from '@/components/ui/StateTag';
 import { TimeTile } from '@/components/ui/TimeTile';
 import { tileOf } from '@/data/itinerary/entryWords';
-import { describeSighting, type Ping } from '@/data/map/pings';
+import { describeLocation, type Ping } from '@/data/map/pings';
 import type { Visit } from '@/data/map/visits';
 import { venueLabel } from '@/data/map/venues';
 import { dotted } from '@/data/text/join';
@@ -43,13 +43,13 @@ export function MapListRow({
     );
   }
 
-  if (row.type === 'sighting') {
-    const { member, isSelf } = row.sighting;
+  if (row.type === 'location') {
+    const { member, isSelf } = row.location;
     return (
       <ListRow
         leading={<Monogram name={member.name} />}
         title={member.name}
-        detail={describeSighting(row.sighting, ownPing, now)}
+        detail={describeLocation(row.location, ownPing, now)}
         status={isSelf && <StateTag label="You" />}
         onPress={() => onOpenPerson(member.id)}
       />

@@ -14,7 +14,7 @@ import { QuietLine } from '@/components/ui/QuietLine';
 import { useCanDrawMap } from '@/components/venue-map/settings';
 import { TripMap } from '@/components/venue-map/TripMap';
 import { tileOf } from '@/data/itinerary/entryWords';
-import { describeSighting, type Sighting } from '@/data/map/pings';
+import { describeLocation, type SharedLocation } from '@/data/map/pings';
 import type { Venue } from '@/data/map/place';
 import { isSameVenue, venueLabel } from '@/data/map/venues';
 import { dotted, listedBriefly } from '@/data/text/join';
@@ -39,7 +39,7 @@ export function MapSection(): ReactElement {
   const canDrawMap = useCanDrawMap();
   const permission = usePermission(locationPermission);
   const { pings, staleSince } = useLastPings(permission.state === 'granted');
-  const { days, day, chooseDay, visits, venues, next, sightings, rows } = useMapSection(pings, now);
+  const { days, day, chooseDay, visits, venues, next, locations, rows } = useMapSection(pings, now);
   const { offer, sheet } = usePinChoice();
   const openItem = (itemId: string): void => navigate('ItemDetail', { tripId, itemId });
   const openPerson = (memberId: string): void => navigate('Traveller', { tripId, memberId });
@@ -57,13 +57,13 @@ export function MapSection(): ReactElement {
     });
   }
 
-  const openPeople = (tapped: Sighting[]): void =>
+  const openPeople = (tapped: SharedLocation[]): void =>
     offer({
       title: `${countOfPeople(tapped.length)} here`,
-      options: tapped.map((sighting) => ({
-        value: sighting.member.id,
-        label: sighting.member.name,
-        detail: describeSighting(sighting, pings[me.id], now),
+      options: tapped.map((location) => ({
+        value: location.member.id,
+        label: location.member.name,
+        detail: describeLocation(location, pings[me.id], now),
       })),
       open: openPerson,
     });
@@ -92,7 +92,7 @@ export function MapSection(): ReactElement {
           countryCode={trip.countryCode}
           venues={venues}
           next={next?.venue}
-          sightings={sightings}
+          locations={locations}
           onOpenVenues={openVenues}
           onOpenPeople={openPeople}
         />

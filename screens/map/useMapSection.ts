@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { type Sighting, sightingsFrom } from '@/data/map/pings';
+import { type SharedLocation, locationsFrom } from '@/data/map/pings';
 import type { Venue } from '@/data/map/place';
 import { nextVisit, ownVisits, type Visit } from '@/data/map/visits';
 import { keysOf } from '@/data/people/access';
@@ -16,7 +16,7 @@ import { useTrip } from '@/hooks/useTrip';
 export type MapRow =
   | { type: 'label'; key: string; label: string; note?: string }
   | { type: 'visit'; key: string; visit: Visit }
-  | { type: 'sighting'; key: string; sighting: Sighting };
+  | { type: 'location'; key: string; location: SharedLocation };
 
 type MapSection = {
   days: Day[];
@@ -26,7 +26,7 @@ type MapSection = {
   visits: Visit[];
   venues: Venue[];
   next: Visit | undefined;
-  sightings: Sighting[];
+  locations: SharedLocation[];
   rows: MapRow[];
 };
 
@@ -43,8 +43,8 @@ export function useMapSection(pings: LastPings['pings'], now: Instant): MapSecti
   const day = all.find((each) => each.day === chosen)?.day ?? null;
   const shown = useMemo(() => all.filter((each) => day === null || each.day === day), [all, day]);
   const visits = useMemo(() => shown.flatMap((each) => each.visits), [shown]);
-  const sightings = useMemo(
-    () => sightingsFrom(pings, records.member, me.id),
+  const locations = useMemo(
+    () => locationsFrom(pings, records.member, me.id),
     [pings, records.member, me.id],
   );
 
@@ -61,18 +61,18 @@ export function useMapSection(pings: LastPings['pings'], now: Instant): MapSecti
       visit,
     })),
   ]);
-  if (sightings.length > 0) {
+  if (locations.length > 0) {
     rows.push(
       {
         type: 'label',
         key: 'people',
         label: 'Last shared locations',
-        note: countOfPeople(sightings.length),
+        note: countOfPeople(locations.length),
       },
-      ...sightings.map((sighting): MapRow => ({
-        type: 'sighting',
-        key: sighting.member.id,
-        sighting,
+      ...locations.map((location): MapRow => ({
+        type: 'location',
+        key: location.member.id,
+        location,
       })),
     );
   }
@@ -84,7 +84,7 @@ export function useMapSection(pings: LastPings['pings'], now: Instant): MapSecti
     visits,
     venues: useMemo(() => visits.map(({ venue }) => venue), [visits]),
     next: nextVisit(all, now),
-    sightings,
+    locations,
     rows,
   };
 }

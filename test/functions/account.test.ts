@@ -80,6 +80,14 @@ beforeEach(async () => {
   await done(trip, 'announcement.post', announcing('Coach at 10', true).input);
   const headcountId = await done(trip, 'headcount.open', { label: 'Coach', audience: ['all'] });
   await answerAs(services, { tripId: trip.tripId, headcountId }, [zofia], 'here');
+  await done(trip, 'headcount.mark', { headcountId, memberId, presence: 'here' });
+  await done(
+    trip,
+    'headcount.mark',
+    { headcountId, memberId: tom.memberId, presence: 'here' },
+    { as: zofia },
+  );
+  await done(trip, 'headcount.close', { headcountId });
   await pingAs(services, trip.tripId, zofia, PLACE);
   const { refusal } = await trip.send('member.setRsvp', { memberId, rsvp: 'declined' });
   expect(refusal).toContain(ZOFIA.displayName);

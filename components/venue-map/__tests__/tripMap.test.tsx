@@ -35,7 +35,7 @@ beforeEach(() => {
       countryCode="IT"
       venues={[stadium, hotel, bar, cafe]}
       next={hotel}
-      sightings={[me, mira, ...crowd]}
+      locations={[me, mira, ...crowd]}
       onOpenVenues={opened}
       onOpenPeople={opened}
     />,

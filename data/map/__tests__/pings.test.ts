@@ -2,7 +2,7 @@ import { pureTrip } from '@/test/support/pureTrip';
 import { june } from '@/test/support/samples';
 
 import { DAY, HOUR, MINUTE } from '../../time/instant';
-import { describeSighting, freshPings } from '../pings';
+import { describeLocation, freshPings } from '../pings';
 
 const HARBOUR = { lat: 43.735, lng: 7.425, accuracyM: 10 };
 
@@ -43,6 +43,6 @@ test.each([
   [12 * MINUTE, { lat: 43.738 }, '12 min ago · 330 m from you'],
   [HOUR, { lat: 43.78, accuracyM: 2000 }, '1 h ago · 5 km from you · give or take 2 km'],
   [HOUR, { lat: -43.735, lng: -172.575 }, '1 h ago · 20,015 km from you'],
-])('a sighting %i ms old at %j', (age, fix, words) => {
-  expect(describeSighting({ ping: pingOf(tom, age, fix) }, pingOf(mira, 0), trip.now)).toBe(words);
+])('a location %i ms old at %j', (age, fix, words) => {
+  expect(describeLocation({ ping: pingOf(tom, age, fix) }, pingOf(mira, 0), trip.now)).toBe(words);
 });

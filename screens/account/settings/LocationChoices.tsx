@@ -1,6 +1,9 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 
 import { CheckRow } from '@/components/ui/CheckRow';
+import { Glyph } from '@/components/ui/Glyph';
 import { WHEN_PINGS_GO, WHO_SEES_PINGS } from '@/data/map/pings';
 import { dotted } from '@/data/text/join';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -27,6 +30,9 @@ function TripChoice({ tripId, dates, onTurnOn }: ChoiceProps): ReactElement | nu
 
   return (
     <CheckRow
+      leading={
+        <Glyph icon={open.me.shareLocation ? LocateFixed : LocateOff} tone="accent" size="medium" />
+      }
       title={open.trip.name}
       alert={sharing.problem?.message}
       detail={dotted(open.me.shareLocation ? 'Sharing' : 'Not sharing', dates)}

@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '@/components/ui/Glyph';
+import { FactRow } from '@/components/ui/FactRow';
 import { Monogram } from '@/components/ui/Monogram';
 import { Panel } from '@/components/ui/Panel';
 import { Words } from '@/components/ui/Words';
@@ -25,10 +25,7 @@ export function ProfileCard({ onPress }: { onPress: () => void }): ReactElement 
         </View>
       </View>
       <View style={styles.edit}>
-        <Glyph icon={Pencil} tone="accent" size="small" />
-        <Words variant="label" tone="accent">
-          Edit profile
-        </Words>
+        <FactRow icon={Pencil} title="Edit profile" chevron hairline={false} />
       </View>
     </Panel>
   );
@@ -37,5 +34,5 @@ export function ProfileCard({ onPress }: { onPress: () => void }): ReactElement 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
-  edit: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
+  edit: { marginBottom: -space.md },
 });
