@@ -43,12 +43,12 @@ function widthOf(text: string, variant: TypeVariant): number {
 }
 
 /** The corners that the buttons, the scale and the credit lie over. */
-const coveredIn = ({ width, height }: Size, still: boolean): Box[] => [
+const coveredIn = ({ width, height }: Size, still: boolean, hasSights: boolean): Box[] => [
   { x: width - 56, y: 0, width: 56, height: still ? 48 : 146 },
   { x: 0, y: height - 34, width: 108, height: 34 },
-  still
-    ? { x: width - 116, y: height - 22, width: 116, height: 22 }
-    : { x: width - 164, y: height - 78, width: 164, height: 78 },
+  hasSights
+    ? { x: width - 164, y: height - 78, width: 164, height: 78 }
+    : { x: width - 116, y: height - 22, width: 116, height: 22 },
 ];
 
 const sightsIn = ({ width, height }: Size): Box => ({
@@ -61,7 +61,8 @@ const sightsIn = ({ width, height }: Size): Box => ({
 function boxOfBadge(viewport: Viewport, badge: Badge): Box {
   const { x, y } = viewport.pointOf(badge.place);
   const width = widthOf(badge.text, 'label') + BADGE_HEIGHT;
-  return { x: x - width / 2, y: y - riseOf(badge) - BADGE_HEIGHT / 2, width, height: BADGE_HEIGHT };
+  const above = riseOf(badge) + BADGE_HEIGHT / 2;
+  return { x: x - width / 2, y: y - above, width, height: Math.max(above, BADGE_HEIGHT) };
 }
 
 const from = (dot: Dot, box: Box): Box => ({ ...box, x: box.x - dot.x, y: box.y - dot.y });
@@ -111,7 +112,7 @@ export function layOut(
     };
   });
   const covered = [
-    ...coveredIn(viewport, still),
+    ...coveredIn(viewport, still, hasSights),
     ...badges.map((badge) => boxOfBadge(viewport, badge)),
   ];
   const sights = hasSights ? [sightsIn(viewport)] : [];
