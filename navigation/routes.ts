@@ -5,6 +5,7 @@ import { type AdviceRoutes, adviceScreens } from './areas/advice';
 import { type DeskRoutes, deskScreens } from './areas/desk';
 import { type FlightsRoutes, flightsScreens } from './areas/flights';
 import { type ItineraryRoutes, itineraryScreens } from './areas/itinerary';
+import { type PassesRoutes, passesScreens } from './areas/passes';
 import { type PeopleRoutes, peopleScreens } from './areas/people';
 import { type RoomsRoutes, roomsScreens } from './areas/rooms';
 import { type SportRoutes, sportScreens } from './areas/sport';
@@ -19,6 +20,7 @@ export type Routes = TripsRoutes &
   SportRoutes &
   PeopleRoutes &
   RoomsRoutes &
+  PassesRoutes &
   FlightsRoutes &
   UpdatesRoutes &
   DeskRoutes;
@@ -32,6 +34,7 @@ export const screens: ScreenTable<Routes> = {
   ...sportScreens,
   ...peopleScreens,
   ...roomsScreens,
+  ...passesScreens,
   ...flightsScreens,
   ...updatesScreens,
   ...deskScreens,

@@ -28,7 +28,14 @@ type Props = Pick<ListRowProps, 'detail' | 'trailing' | 'hairline' | 'onPress'> 
 const ROOMY_WIDTH = 375;
 const SHORT_TITLE = 32;
 
-export function ItemRow({ entry, roster, zone, now, ...row }: Props): ReactElement {
+export function ItemRow({
+  entry,
+  roster,
+  zone,
+  now,
+  detail = describeEntry(entry, zone, roster),
+  ...row
+}: Props): ReactElement {
   const { item, part } = entry;
   // The later rows of a stay repeat its tag only to say that it is not going ahead.
   const standing =
@@ -43,7 +50,7 @@ export function ItemRow({ entry, roster, zone, now, ...row }: Props): ReactEleme
       title={item.title}
       tone={isCancelled ? 'quiet' : 'text'}
       struck={isCancelled}
-      detail={describeEntry(entry, zone, roster)}
+      detail={detail}
       status={fitsBeside && tag}
       {...row}
     >

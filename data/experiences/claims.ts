@@ -2,7 +2,7 @@ import { groupBy, sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
 import { type Key, memberKey, opens } from '../frame/keys';
-import type { TripRecords } from '../frame/records';
+import type { Changes, TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
 import { checkIsComing } from '../groups/placing';
 import type { Item, SharedFields } from '../itinerary/records';
@@ -78,3 +78,8 @@ export function checkIsOpen(item: Item, experience: Experience, now: Instant): R
   if (!experience.isClaimable) return refuse('The organisers give out these places');
   return now >= closesAt(item, experience) ? refuse('Claims have closed') : undefined;
 }
+
+/** For an item that repeats another: the same terms, with every place free. */
+export const sameLimitOn = (id: string, experience: Experience | undefined): Changes => ({
+  put: experience ? [{ ...experience, id, taken: 0, edits: {} }] : [],
+});

@@ -6,11 +6,12 @@ import { recordIdSchema } from '../frame/ids';
 import { mergeChanges, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
 import type { TimedOrder } from '../frame/timedWork';
-import { checkGroupsStand } from '../groups/groups';
 import type { Item } from '../itinerary/records';
 import { itemGone, titleOf } from '../itinerary/saving';
-import { currentAudience } from '../people/audience';
+import { checkSetsStand, currentAudience } from '../people/audience';
+import { fixtureFollowedBy } from '../sport/fixtures/fixtures';
 import { countOfPeople } from '../text/plural';
+import type { Instant } from '../time/instant';
 import { findTrip } from '../trips/trip';
 import { claimsOn, revealsAt } from './claims';
 import { noLimit, placeCommands } from './placeCommands';
@@ -48,7 +49,7 @@ const edit = offlineCommand({
     };
     return (
       checkTerms(experience) ??
-      checkGroupsStand(records, audience) ??
+      checkSetsStand(records, audience) ??
       mergeChanges(
         { put: [experience, isDraft ? { ...shown, state: 'draft', change: null } : shown] },
         notices,
@@ -71,25 +72,29 @@ const lift = offlineCommand({
   }),
 });
 
+/** A surprise waits while its fixture is off, or its trip is archived. */
+function revealDueAt(records: TripRecords, id: string): Instant | undefined {
+  const [item, experience] = [records.item[id], records.experience[id]];
+  if (!item || !experience || findTrip(records)?.status === 'archived') return undefined;
+  return fixtureFollowedBy(item, records)?.state === 'cancelled'
+    ? undefined
+    : revealsAt(item, experience);
+}
+
 export const surprisesToReveal = (records: TripRecords): TimedOrder[] =>
-  findTrip(records)?.status === 'archived'
-    ? []
-    : Object.values(records.experience).flatMap((experience) => {
-        const item = records.item[experience.id];
-        const dueAt = item && revealsAt(item, experience);
-        return dueAt === undefined
-          ? []
-          : { name: 'experience.reveal', input: { id: experience.id }, dueAt };
-      });
+  Object.keys(records.experience).flatMap((id) => {
+    const dueAt = revealDueAt(records, id);
+    return dueAt === undefined ? [] : { name: 'experience.reveal', input: { id }, dueAt };
+  });
 
 const reveal = serverCommand({
   input: z.object({ id: recordIdSchema }),
   who: 'server',
   decide(records, { id }, { now }) {
-    const [item, experience] = [records.item[id], records.experience[id]];
+    const item = records.item[id];
     // It may have been put off since this was found to be due.
-    const isDue = item && experience && (revealsAt(item, experience) ?? Infinity) <= now;
-    return isDue ? { put: [{ ...item, state: 'published' }] } : {};
+    const isDue = (revealDueAt(records, id) ?? Infinity) <= now;
+    return item && isDue ? { put: [{ ...item, state: 'published' }] } : {};
   },
 });
 

@@ -10,6 +10,7 @@ const experience: KindRules<Experience> = {
     const item = records.item[id];
     return item ? itineraryKinds.item.readers(item, records) : [ADMINS];
   },
+  copy: (terms) => ({ ...terms, taken: 0, edits: {} }),
 };
 
 /** A substitute has yet to hear of the place. */

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { TripRecords } from '../frame/records';
-import { typedPlacesSchema } from '../groups/schema';
 import type { Item } from '../itinerary/records';
 import { audienceSchema } from '../people/audience';
+import { MAX_MEMBERS } from '../people/members';
 import { DAY } from '../time/instant';
 import type { Experience, ExperienceFields } from './records';
 
@@ -13,7 +13,7 @@ const leadSchema = z
   .max(3650 * DAY, 'Choose a later day');
 
 export const experienceFieldsSchema = z.object({
-  places: typedPlacesSchema.out,
+  places: z.int().min(0).max(MAX_MEMBERS),
   isClaimable: z.boolean(),
   closesBefore: leadSchema,
   revealsBefore: leadSchema.nullable(),

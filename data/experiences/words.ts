@@ -22,6 +22,7 @@ import {
   claimsOn,
   closesAt,
   hasPlace,
+  lapsedClaims,
   placesLeft,
   revealsAt,
 } from './claims';
@@ -94,8 +95,9 @@ export function describePlacesFor(
     : describePlacesLeft(experience);
 }
 
-/** "Mira Holt would lose their place or turn at Garage tour", or nothing. */
-export function describeLapses(records: TripRecords, lapsed: Claim[]): string | undefined {
+/** For the trip as a change would leave it: "Mira Holt would lose their place at Garage tour". */
+export function describeLapses(records: TripRecords, now: Instant): string | undefined {
+  const lapsed = Object.values(records.item).flatMap((item) => lapsedClaims(records, item, now));
   if (lapsed.length === 0) return undefined;
   const who = nameOrCount(records, uniq(lapsed.map(({ memberId }) => memberId)));
   const titles = listedBriefly(uniq(lapsed.map(({ itemId }) => titleOf(records, itemId))));

@@ -1,7 +1,8 @@
 import { sortBy, uniq } from 'es-toolkit';
 
+import { attendeesOf } from '../experiences/claims';
 import type { TripRecords } from '../frame/records';
-import { peopleIn } from '../people/audience';
+import type { Member } from '../people/records';
 import { listedBriefly } from '../text/join';
 import { countOf } from '../text/plural';
 import { fold } from '../text/search';
@@ -25,15 +26,19 @@ const isOnePlace = (one: SharedFields, other: SharedFields): boolean =>
   ![one.type, other.type].includes('transfer');
 
 /** The items that would put some of this one's people in two places at once. */
-export function clashesOf(item: SharedFields & { id?: string }, records: TripRecords): Clash[] {
+export function clashesOf(
+  item: SharedFields & { id?: string },
+  records: TripRecords,
+  going: Member[] = attendeesOf(item, records),
+): Clash[] {
   if (!takesUpTime(item)) return [];
-  const itsPeople = new Set(peopleIn(item.audience, records));
+  const itsPeople = new Set(going);
   const clashes = Object.values(records.item)
     .filter((other) => other.id !== item.id && takesUpTime(other) && !isOnePlace(item, other))
     .filter((other) => dueAt(other) < overAt(item) && dueAt(item) < overAt(other))
     .map((other) => ({
       other,
-      people: peopleIn(other.audience, records).filter((one) => itsPeople.has(one)).length,
+      people: attendeesOf(other, records).filter((one) => itsPeople.has(one)).length,
       from: Math.max(dueAt(item), dueAt(other)),
     }));
   return sortBy(

@@ -1,12 +1,13 @@
 import { isEqual, omit, omitBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
+import { sameLimitOn } from '../experiences/claims';
 import { offlineCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
 import { type Changes, mergeChanges } from '../frame/records';
 import { isRefusal } from '../frame/refusal';
-import { checkGroupsStand } from '../groups/groups';
 import { blameFor, overruledNotices } from '../notices/overruled';
+import { checkSetsStand } from '../people/audience';
 import { followingSchema, withFollowers } from '../sport/fixtures/following';
 import { listed } from '../text/join';
 import { daySchema } from '../time/day';
@@ -37,7 +38,7 @@ const add = offlineCommand({
     const fields = timesMovedAlong(typed, moveSince(trip, seen));
     return (
       checkTimes(trip, fields) ??
-      checkGroupsStand(records, fields.audience) ??
+      checkSetsStand(records, fields.audience) ??
       checkRoomFor(1, records) ??
       saveByTime(records, newItem(newId(), fields, madeAt))
     );
@@ -66,7 +67,7 @@ const edit = offlineCommand({
     const asked = editMovedAlong(typed, item, moveSince(trip, seen));
     const merged = mergeItemEdit(whole, asked, { at: madeAt, by: actor.id }, trip.timeZone);
     const edited = { ...whole, ...merged.values, edits: merged.edits };
-    const fault = checkTimes(trip, edited, item) ?? checkGroupsStand(records, edited.audience);
+    const fault = checkTimes(trip, edited, item) ?? checkSetsStand(records, edited.audience);
     if (fault) return blameFor(fault, merged);
 
     const change = changeAfter(item, edited, actor.id, records);
@@ -113,7 +114,10 @@ const repeat = offlineCommand({
         state,
         fixtureId: null,
       };
-      copies.push(saveByTime(records, newItem(newId(), fields, madeAt)));
+      const copy = newItem(newId(), fields, madeAt);
+      copies.push(
+        mergeChanges(saveByTime(records, copy), sameLimitOn(copy.id, records.experience[itemId])),
+      );
     }
     return checkRoomFor(copies.length, records) ?? mergeChanges(...copies);
   },

@@ -1,9 +1,9 @@
 import type { Key } from '../frame/keys';
-import type { Table } from '../frame/records';
+import type { TripRecords } from '../frame/records';
 import { dotted } from '../text/join';
 import { type Instant, MINUTE } from '../time/instant';
 import { clockAt } from '../time/zoned';
-import type { Trip } from '../trips/records';
+import { tripOf } from '../trips/trip';
 import type { Item } from './records';
 import { dueAt, isScheduled, ownItems } from './schedule';
 import { describeMeeting } from './words';
@@ -16,15 +16,15 @@ export type Reminder = { at: Instant; title: string; body: string };
 const canBeMissed = ({ type, meetAt }: Item): boolean =>
   meetAt !== null || (type !== 'hotel' && type !== 'free');
 
-export const remindersFor = (trip: Trip, items: Table<Item>, keys: Key[]): Reminder[] =>
-  ownItems(items, keys)
+export const remindersFor = (records: TripRecords, keys: Key[]): Reminder[] =>
+  ownItems(records, keys)
     .filter((item) => isScheduled(item) && canBeMissed(item))
     .map((item) => ({
       at: dueAt(item) - REMINDER_LEAD,
       title: item.title,
       body: dotted(
-        item.meetAt === null && `Starts ${clockAt(item.startAt, trip.timeZone)}`,
-        describeMeeting(item, trip.timeZone) || item.venueName,
+        item.meetAt === null && `Starts ${clockAt(item.startAt, tripOf(records).timeZone)}`,
+        describeMeeting(item, tripOf(records).timeZone) || item.venueName,
         item.timing === 'pencilled' && 'time to be confirmed',
       ),
     }));

@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit';
 
+import { keysGoingTo } from '../experiences/claims';
 import { type Key, opens } from '../frame/keys';
 import type { Table, TripRecords } from '../frame/records';
 import { DAY, type Instant, MINUTE } from '../time/instant';
@@ -40,5 +41,7 @@ export function hasMoreToCome(records: TripRecords, now: Instant): boolean {
 }
 
 /** A person's own itinerary. An admin holds other people's items too, and drafts. */
-export const ownItems = (items: Table<Item>, keys: Key[]): Item[] =>
-  Object.values(items).filter(({ state, audience }) => state !== 'draft' && opens(keys, audience));
+export const ownItems = (records: TripRecords, keys: Key[]): Item[] =>
+  Object.values(records.item).filter(
+    (item) => item.state !== 'draft' && opens(keys, keysGoingTo(item, records)),
+  );

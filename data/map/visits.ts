@@ -1,9 +1,8 @@
 import { keyBy } from 'es-toolkit';
 
 import type { Key } from '../frame/keys';
-import type { Table } from '../frame/records';
+import type { TripRecords } from '../frame/records';
 import { type Entry, plannedDays } from '../itinerary/days';
-import type { Item } from '../itinerary/records';
 import { nextItem, ownItems } from '../itinerary/schedule';
 import type { Day } from '../time/day';
 import type { Instant } from '../time/instant';
@@ -16,8 +15,8 @@ export type Visit = { entry: Entry; venue: Venue };
 export type DayOfVisits = { day: Day; visits: Visit[] };
 
 /** A person's own venues, on the days that have any. */
-export function ownVisits(items: Table<Item>, keys: Key[], trip: Trip): DayOfVisits[] {
-  const own = ownItems(items, keys).filter(
+export function ownVisits(records: TripRecords, keys: Key[], trip: Trip): DayOfVisits[] {
+  const own = ownItems(records, keys).filter(
     ({ state, venueName, place }) => state !== 'cancelled' && (venueName !== '' || place !== null),
   );
   return plannedDays(

@@ -4,8 +4,10 @@ import { z } from 'zod';
 import { offlineCommand } from '../frame/command';
 import { decideEdit, editSchema } from '../frame/decideEdit';
 import { recordIdSchema } from '../frame/ids';
+import { packageKey } from '../frame/keys';
 import { mergeChanges, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
+import { keptForItsPeople } from '../groups/dissolving';
 import { nameOrCount } from '../groups/words';
 import { MAX_MEMBERS, nameOf } from '../people/members';
 import { listed } from '../text/join';
@@ -85,6 +87,7 @@ const remove = offlineCommand({
   who: 'admin',
   decide: (records, { id }) => ({
     put: [
+      ...keptForItsPeople(records, packageKey(id)),
       ...Object.values(records.allotment)
         .filter(({ packageId }) => packageId === id)
         .map((allotment) => ({ ...allotment, packageId: null })),

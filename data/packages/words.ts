@@ -9,7 +9,7 @@ import type { PackageFields } from './records';
 export const packageName = (records: TripRecords, packageId: string): string =>
   records.package[packageId]?.name ?? 'a package';
 
-export const inclusionsOf = ({ includes }: PackageFields): string[] =>
+export const inclusionsOf = ({ includes }: Pick<PackageFields, 'includes'>): string[] =>
   uniq(compact(includes.split('\n').map((line) => line.replace(/^\s*[-•*]\s/, '').trim())));
 
 /** "Gold package", or nothing. */

@@ -17,7 +17,7 @@ import { packageGone } from '../packages/giving';
 import { MAX_MEMBERS, nameOf } from '../people/members';
 import { nameKey } from '../text/sameName';
 import { seatsGone } from './assigning';
-import { allotmentsOf, passesIn, passFor, seatCount } from './passes';
+import { allotmentsOf, hasSeat, passesIn, passFor, seatCount } from './passes';
 import { admissions, type Allotment } from './records';
 import { allotmentFieldsSchema, MAX_ALLOTMENTS, MAX_SEATS, TOO_MANY_SEATS } from './schema';
 import { allotmentName, describeAllotment, describeAllotmentFields, describeSeat } from './words';
@@ -62,7 +62,7 @@ export function saveAllotments(
   const put: TripRecord[] = [...saved];
   for (const held of saved) {
     for (const pass of passesIn(records, held)) {
-      if (!inRange(pass.number, held.first, held.last + 1)) {
+      if (!hasSeat(held, pass.number)) {
         return refuse(
           `Move ${nameOf(records, pass.memberId)}, or take back their pass, first`,
           field,

@@ -1,11 +1,11 @@
-import { compact, inRange, pick, uniqBy } from 'es-toolkit';
+import { compact, pick, uniqBy } from 'es-toolkit';
 
 import { checkIsFor } from '../experiences/claims';
 import type { Changes, TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
 import type { Item } from '../itinerary/records';
 import { nameOf } from '../people/members';
-import { passFor, passOf, seatId, seatsIn } from './passes';
+import { hasSeat, passFor, passOf, seatId, seatsIn } from './passes';
 import type { Pass, SeatRef } from './records';
 import type { SeatMove } from './schema';
 import { areaName, describeSeat } from './words';
@@ -36,8 +36,7 @@ export function assignSeats(
   for (const { memberId, seat: wanted, isHandedOver = false } of moves) {
     if (!wanted) continue;
     const held = records.allotment[wanted.allotmentId];
-    if (held?.itemId !== item.id || !inRange(wanted.number, held.first, held.last + 1))
-      return seatsGone;
+    if (held?.itemId !== item.id || !hasSeat(held, wanted.number)) return seatsGone;
     const fault = checkMayHoldPass(records, item, memberId);
     if (fault) return fault;
 

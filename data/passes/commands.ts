@@ -1,4 +1,3 @@
-import { inRange } from 'es-toolkit';
 import { z } from 'zod';
 
 import { offlineCommand } from '../frame/command';
@@ -10,7 +9,8 @@ import { listedBriefly } from '../text/join';
 import { countOf } from '../text/plural';
 import { allotmentCommands, saveAllotments } from './allotmentCommands';
 import { assignSeats, seatsGone } from './assigning';
-import { referenceSchema, seatMoveSchema, seatNumberSchema } from './schema';
+import { hasSeat } from './passes';
+import { referencesSchema, seatMoveSchema, seatNumberSchema } from './schema';
 import { allotmentName, countOfPasses } from './words';
 
 const assign = offlineCommand({
@@ -52,15 +52,12 @@ const setReferences = offlineCommand({
     allotmentId: recordIdSchema,
     /** The seat of the first reference. The rest are for the seats that follow it. */
     number: seatNumberSchema,
-    references: z
-      .array(referenceSchema)
-      .min(1)
-      .max(MAX_MEMBERS, `Enter at most ${MAX_MEMBERS} at once`),
+    references: referencesSchema,
   }),
   who: 'admin',
   decide(records, { allotmentId, number, references: typed }) {
     const held = records.allotment[allotmentId];
-    if (!held || !inRange(number, held.first, held.last + 1)) return seatsGone;
+    if (!held || !hasSeat(held, number)) return seatsGone;
     const seats = held.last - number + 1;
     if (typed.length > seats) {
       return refuse(

@@ -5,7 +5,7 @@ import { typedPlacesSchema } from '../groups/schema';
 import { optionalText } from '../text/schemas';
 import { readSeatRanges } from './ranges';
 import { admissions, type Allotment, type AllotmentFields, type SeatRange } from './records';
-import { allotmentFieldsSchema } from './schema';
+import { allotmentFieldsSchema, referencesSchema } from './schema';
 import { describeRange } from './words';
 
 const typedSchema = allotmentFieldsSchema.pick({ area: true, gate: true }).extend({
@@ -43,4 +43,11 @@ export const allotmentFormOf = (held: Allotment | undefined, packageId = ''): Al
   seats: held ? describeRange(held) : '',
   places: held ? String(held.last) : '',
   packageId: held ? (held.packageId ?? '') : packageId,
+});
+
+export const referencesFormSchema = z.object({
+  references: z
+    .string()
+    .transform((typed) => typed.trimEnd().split('\n'))
+    .pipe(referencesSchema),
 });

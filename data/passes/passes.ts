@@ -14,6 +14,9 @@ export const seatId = ({ allotmentId, number }: SeatRef): string => `${allotment
 
 export const seatCount = ({ first, last }: SeatRange): number => last - first + 1;
 
+export const hasSeat = ({ first, last }: SeatRange, number: number): boolean =>
+  number >= first && number <= last;
+
 export const seatsIn = ({ id: allotmentId, first, last }: Allotment): SeatRef[] =>
   range(first, last + 1).map((number) => ({ allotmentId, number }));
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { recordIdSchema } from '../frame/ids';
+import { MAX_MEMBERS } from '../people/members';
 import { countOf } from '../text/plural';
 import { optionalText } from '../text/schemas';
 import type { AllotmentFields } from './records';
@@ -12,7 +13,10 @@ export const TOO_MANY_SEATS = `A fixture holds at most ${countOf(MAX_SEATS, 'sea
 const NO_SUCH_SEAT = 'Seat numbers run from 1 to 99,999';
 export const seatNumberSchema = z.int(NO_SUCH_SEAT).min(1, NO_SUCH_SEAT).max(99_999, NO_SUCH_SEAT);
 
-export const referenceSchema = optionalText(120);
+export const referencesSchema = z
+  .array(optionalText(120))
+  .min(1)
+  .max(MAX_MEMBERS, `Enter at most ${MAX_MEMBERS} at once`);
 
 export const allotmentFieldsSchema = z.object({
   block: optionalText(20),

@@ -10,6 +10,7 @@ import {
   memberKey,
   packageKey,
 } from '../frame/keys';
+import { type Refusal, refuse } from '../frame/refusal';
 import { packagesInOrder } from '../packages/packages';
 import { listed, listedBriefly } from '../text/join';
 import { countOf, countOfPeople } from '../text/plural';
@@ -95,3 +96,15 @@ export function withoutPeople(audience: Key[], memberIds: string[], roster: Rost
 /** The readers of a record that reaches its audience and the admins. */
 export const audienceAndAdmins = ({ audience }: { audience: Key[] }): Key[] =>
   isForEveryone(audience) ? [EVERYONE] : uniq([ADMINS, ...audience]);
+
+/** A set can go while something for it waits offline, which would then reach none of its people. */
+export const checkSetsStand = (roster: Roster, audience: Key[]): Refusal | undefined =>
+  difference(
+    audience,
+    namedSets(roster).map(({ key }) => key),
+  ).some((key) => /^(group|package):/.test(key))
+    ? refuse(
+        'A group or package that you chose has been deleted. Choose its people again.',
+        'audience',
+      )
+    : undefined;

@@ -1,10 +1,10 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, keyBy, sortBy } from 'es-toolkit';
 
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
-import { nextItem } from '../itinerary/schedule';
+import { nextItem, ownItems } from '../itinerary/schedule';
 import type { Access } from '../people/access';
-import { roleNames } from '../people/members';
+import { isAdmin, roleNames } from '../people/members';
 import type { Instant } from '../time/instant';
 import { formatDayRange } from '../time/words';
 import { dayAt } from '../time/zoned';
@@ -41,7 +41,10 @@ export function summarise(
     role: roleNames[access.role],
     unread: timelineOf(records).filter((update) => isUnread(update, access.memberId, seenUpTo))
       .length,
-    next: nextItem(records.item, now),
+    next: nextItem(
+      isAdmin(access.role) ? records.item : keyBy(ownItems(records, access.keys), ({ id }) => id),
+      now,
+    ),
   };
 }
 

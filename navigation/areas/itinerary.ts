@@ -6,7 +6,7 @@ import type { InTrip, ScreenTable } from '../screenTable';
 
 export type ItineraryRoutes = {
   ItemDetail: InTrip<{ itemId: string }>;
-  ItemEditor: InTrip<{ itemId?: string; copyOf?: string; day?: Day }>;
+  ItemEditor: InTrip<{ itemId?: string; copyOf?: string; day?: Day; then?: 'places' }>;
 };
 
 export const itineraryScreens: ScreenTable<ItineraryRoutes> = {

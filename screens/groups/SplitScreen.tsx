@@ -46,7 +46,7 @@ export function SplitScreen(): ReactElement {
   const form = useFields({
     schema: splitSchema,
     initial: { word: 'Coach', places: '49', audience: [EVERYONE], dealsAfresh: false },
-    send: (): Thunk<Promise<void>> =>
+    send: (): Thunk<Promise<string>> =>
       queueCommand(tripId, { name: 'group.split', input: { groups } }),
     onDone() {
       goBack();

@@ -12,6 +12,6 @@ export function useCalendarShare(): () => Promise<void> {
     shareFile({
       name: 'itinerary.ics',
       mimeType: 'text/calendar',
-      text: calendarOf(tripId, trip, ownItems(records.item, keysOf(me, records)), Date.now()),
+      text: calendarOf(tripId, trip, ownItems(records, keysOf(me, records)), Date.now()),
     }).catch(() => toast({ message: 'This device could not share the calendar file' }));
 }

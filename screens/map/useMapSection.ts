@@ -33,10 +33,7 @@ type MapSection = {
 export function useMapSection(pings: LastPings['pings'], now: Instant): MapSection {
   const { trip, records, me } = useTrip();
   const today = dayAt(now, trip.timeZone);
-  const all = useMemo(
-    () => ownVisits(records.item, keysOf(me, records), trip),
-    [records, me, trip],
-  );
+  const all = useMemo(() => ownVisits(records, keysOf(me, records), trip), [records, me, trip]);
   const [chosen, chooseDay] = useState<Day | null>(() =>
     statusAt(trip, now) === 'active' ? (nextVisit(all, now)?.entry.day ?? today) : null,
   );

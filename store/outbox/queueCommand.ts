@@ -11,9 +11,9 @@ import type { Thunk } from '../store';
 import { decideOnPhone, selectRecords } from '../tripView';
 import { queued } from './outboxSlice';
 
-/** Decides a command here and now, and resolves once it is safe in the outbox. */
+/** Decides a command here and now, and gives its id, which is that of what it makes, once it is in the outbox. */
 export const queueCommand =
-  (tripId: string, { name, input }: Order<OfflineCommandName>): Thunk<Promise<void>> =>
+  (tripId: string, { name, input }: Order<OfflineCommandName>): Thunk<Promise<string>> =>
   async (dispatch, getState, tools) => {
     const session = tools.session.current;
     const records = selectRecords(getState(), tripId);
@@ -39,4 +39,5 @@ export const queueCommand =
     await session.shelf.saveEntry(entry, show).catch(() => {
       throw new Refused('This phone is out of room. Free some, then save again.');
     });
+    return operation.id;
   };

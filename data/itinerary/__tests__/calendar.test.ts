@@ -17,8 +17,8 @@ beforeEach(() => (trip = pureTrip()));
 
 /** The owner's own file. */
 function file() {
-  const { item, member } = trip.records;
-  const items = ownItems(item, keysOf(member[trip.owner.id], trip.records));
+  const { member } = trip.records;
+  const items = ownItems(trip.records, keysOf(member[trip.owner.id], trip.records));
   return calendarOf('abc123', tripOf(trip.records), items, trip.now);
 }
 

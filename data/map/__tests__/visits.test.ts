@@ -16,7 +16,7 @@ at('Casino', june(6, '10:00'), { state: 'draft' });
 at('', june(6, '08:00'));
 
 const daysOf = ({ id }) =>
-  ownVisits(trip.records.item, keysOf(trip.records.member[id], trip.records), tripOf(trip.records));
+  ownVisits(trip.records, keysOf(trip.records.member[id], trip.records), tripOf(trip.records));
 
 test('an admin’s venues are their own, by day, with a hotel on each day of the stay', () => {
   expect(

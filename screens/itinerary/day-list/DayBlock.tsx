@@ -10,6 +10,7 @@ import { Callout } from '@/components/ui/Callout';
 import { DragList } from '@/components/ui/DragList';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import type { DragPage } from '@/components/ui/useDragScroll';
+import { describePlacesFor } from '@/data/experiences/words';
 import { type Entry, type PlannedDay, startingItems } from '@/data/itinerary/days';
 import { isInTimeOrder } from '@/data/itinerary/order';
 import { planSeenIn } from '@/data/itinerary/planMoves';
@@ -34,7 +35,7 @@ export const DayBlock = memo(function DayBlock({
   page,
 }: Props): ReactElement {
   const { navigate } = useNavigation();
-  const { tripId, trip, records, canEdit } = useTrip();
+  const { tripId, trip, records, me, canEdit } = useTrip();
   const [now, queue, sheets] = [useNow(), useQueue(), useSheets<'steps'>()];
   const items = startingItems(entries);
   const { moveTo, stepsFor } = useReorder(day, items);
@@ -46,6 +47,7 @@ export const DayBlock = memo(function DayBlock({
       roster={records}
       zone={trip.timeZone}
       now={now}
+      detail={describePlacesFor(me, entry.item, records, now)}
       trailing={handle}
       hairline={entry !== entries.at(-1)}
       onPress={() => navigate('ItemDetail', { tripId, itemId: entry.item.id })}

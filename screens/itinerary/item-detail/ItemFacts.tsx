@@ -11,9 +11,9 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { FactRow } from '@/components/ui/FactRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Monogram } from '@/components/ui/Monogram';
+import type { TripRecords } from '@/data/frame/records';
 import type { Item } from '@/data/itinerary/records';
 import { describeLength, describeMeeting, describeSpan } from '@/data/itinerary/words';
-import type { Roster } from '@/data/people/access';
 import { describeAudience, isForEveryone, peopleIn } from '@/data/people/audience';
 import { byName } from '@/data/people/members';
 import { dotted, listedBriefly } from '@/data/text/join';
@@ -21,11 +21,12 @@ import { countOfPeople } from '@/data/text/plural';
 import { formatDuration } from '@/data/time/words';
 import type { Trip } from '@/data/trips/records';
 
-type Props = { item: Item; trip: Trip; roster: Roster; children: ReactNode };
+type Props = { item: Item; trip: Trip; roster: TripRecords; children: ReactNode };
 
 export function ItemFacts({ item, trip, roster, children }: Props): ReactElement {
   const [isListing, setListing] = useState(false);
   const people = useMemo(() => byName(peopleIn(item.audience, roster)), [item.audience, roster]);
+  const isLimited = item.id in roster.experience;
   const meeting = describeMeeting(item, trip.timeZone);
   const lead = item.startAt - (item.meetAt ?? item.startAt);
 
@@ -50,8 +51,8 @@ export function ItemFacts({ item, trip, roster, children }: Props): ReactElement
         icon={Users}
         title={describeAudience(item.audience, roster)}
         detail={
-          isForEveryone(item.audience)
-            ? countOfPeople(people.length)
+          isForEveryone(item.audience) || isLimited
+            ? `${isLimited ? 'Open to ' : ''}${countOfPeople(people.length)}`
             : listedBriefly(people.map(({ name }) => name))
         }
         onPress={people.length > 0 ? () => setListing(true) : undefined}
@@ -64,7 +65,7 @@ export function ItemFacts({ item, trip, roster, children }: Props): ReactElement
         visible={isListing}
         scroll={false}
         eyebrow={item.title}
-        title="Who is going"
+        title={isLimited ? 'Who it is open to' : 'Who is going'}
         onClose={() => setListing(false)}
       >
         <SearchableList

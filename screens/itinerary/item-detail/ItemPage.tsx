@@ -20,6 +20,8 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
 import { SyncLine } from '../../desk/SyncLine';
+import { ClaimButton } from '../../experiences/ClaimButton';
+import { PlacesPanel } from '../../experiences/PlacesPanel';
 import { useGoBack } from '../../shared/useGoBack';
 import { TiedTo } from '../../sport/fixture/TiedTo';
 import { ItemAbout } from './ItemAbout';
@@ -34,7 +36,8 @@ const tagTones = {
 
 export function ItemPage({ item }: { item: Item }): ReactElement {
   const { navigate } = useNavigation();
-  const { tripId, trip, canEdit } = useTrip();
+  const { tripId, trip, records, amAdmin, canEdit } = useTrip();
+  const experience = records.experience[item.id];
   const [now, goBack, sheets] = [useNow(), useGoBack(), useSheets<ItemSheet>()];
   const start = wallTimeAt(item.startAt, trip.timeZone);
 
@@ -54,25 +57,30 @@ export function ItemPage({ item }: { item: Item }): ReactElement {
         />
       }
       footer={
-        canEdit && (
-          <SideBySide>
-            <ActionButton
-              variant="outline"
-              icon={Ellipsis}
-              label="Actions"
-              onPress={() => sheets.open('menu')}
-            />
-            <ActionButton
-              icon={Pencil}
-              label="Edit"
-              onPress={() => navigate('ItemEditor', { tripId, itemId: item.id })}
-            />
-          </SideBySide>
+        experience && !amAdmin ? (
+          <ClaimButton item={item} experience={experience} />
+        ) : (
+          canEdit && (
+            <SideBySide>
+              <ActionButton
+                variant="outline"
+                icon={Ellipsis}
+                label="Actions"
+                onPress={() => sheets.open('menu')}
+              />
+              <ActionButton
+                icon={Pencil}
+                label="Edit"
+                onPress={() => navigate('ItemEditor', { tripId, itemId: item.id })}
+              />
+            </SideBySide>
+          )
         )
       }
     >
       <SyncLine tripId={tripId} />
       <ItemNews item={item} />
+      <PlacesPanel item={item} />
       <ItemAbout item={item}>
         <TiedTo item={item} />
       </ItemAbout>

@@ -9,10 +9,12 @@ import { venuesUsed } from '@/data/itinerary/venues';
 import { itemTypeNames } from '@/data/itinerary/words';
 import type { Venue } from '@/data/map/place';
 import { canFollow, isFixture } from '@/data/sport/fixtures/fixtures';
+import { dotted } from '@/data/text/join';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { LapseWarning } from '../../experiences/LapseWarning';
 import { FormPage } from '../../shared/FormPage';
 import { FollowSheet } from '../../sport/fixture/FollowSheet';
 import { FixtureFields } from '../../sport/fixture-fields/FixtureFields';
@@ -30,7 +32,7 @@ const typeChoices = itemTypes.map((type) => ({
 }));
 
 export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElement {
-  const { itemId } = screen.route.params;
+  const { itemId, then } = screen.route.params;
   const { trip, records } = useTrip();
   const { form, isGone, foreseen, saveAndAddAnother, knockOn } = useItemForm(screen);
   const sheets = useSheets<'follow'>();
@@ -45,12 +47,19 @@ export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElemen
 
   return (
     <FormPage
-      eyebrow={`${trip.city} time`}
-      title={itemId ? 'Edit item' : 'New item'}
+      eyebrow={dotted(then && 'Step 1 of 2', `${trip.city} time`)}
+      title={itemId ? 'Edit item' : `New ${then ? 'experience' : 'item'}`}
       form={knockOn ? { ...form, submit: () => sheets.open('follow') } : form}
-      warning={foreseen && !knockOn && <ClashWarning items={[{ ...foreseen, id: itemId }]} />}
-      secondAction={itemId ? undefined : { label: 'Save, add another', onPress: saveAndAddAnother }}
-      submitLabel={knockOn ? 'See what moves' : 'Save item'}
+      warning={
+        <>
+          {foreseen && !knockOn && !then && <ClashWarning items={[{ ...foreseen, id: itemId }]} />}
+          <LapseWarning itemId={itemId} audience={values.audience} />
+        </>
+      }
+      secondAction={
+        itemId || then ? undefined : { label: 'Save, add another', onPress: saveAndAddAnother }
+      }
+      submitLabel={knockOn ? 'See what moves' : then ? 'Next: the places' : 'Save item'}
     >
       <TextField {...field('title')} label="Title" placeholder="What is happening?" />
       <ChoiceChips {...field('type')} label="Type" options={typeChoices} />

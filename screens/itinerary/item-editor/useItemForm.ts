@@ -29,7 +29,7 @@ type ItemEditing = {
 };
 
 export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): ItemEditing {
-  const { itemId, copyOf, day: askedDay } = route.params;
+  const { itemId, copyOf, day: askedDay, then } = route.params;
   const { tripId, trip, records } = useTrip();
   const [now, toast, goBack] = [useNow(), useToast(), useGoBack()];
   const wantsAnother = useRef(false);
@@ -44,13 +44,14 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
   const schema = itemFormSchema(trip, itemId ? opened : undefined);
 
   const seen = planSeenIn(trip);
+  // It may be about to become a surprise, so it is a draft until it has its places.
   const orderFor = (fields: ItemFields): Order<OfflineCommandName> =>
     itemId && opened
       ? {
           name: 'item.edit',
           input: { itemId, seen, ...editBetween(opened, fields), ...following.current },
         }
-      : { name: 'item.add', input: { ...fields, seen } };
+      : { name: 'item.add', input: { ...fields, state: then ? 'draft' : fields.state, seen } };
 
   const form = useFields({
     schema,
@@ -58,8 +59,10 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
       ? itemFormOf(opened, trip.timeZone)
       : blankItemForm(dayToPlan(trip, askedDay, now)),
     send: (fields) => queueCommand(tripId, orderFor(fields)),
-    onDone(_, { title, startAt }) {
+    onDone(addedId, { title, startAt }) {
       if (itemId) return goBack();
+      if (then)
+        return navigation.replace('PlacesEditor', { tripId, itemId: addedId, step: 'last' });
       const day = dayAt(startAt, trip.timeZone);
       if (!wantsAnother.current)
         return navigation.popTo('TripHome', { tripId, section: 'itinerary', day });

@@ -36,7 +36,7 @@ export function AddContactsScreen(): ReactElement {
   const { tripId, records } = useTrip();
   const [goBack, toast, book] = [useGoBack(), useToast(), useAddressBook()];
   const [correcting, setCorrecting] = useState<PickedContact>();
-  const form = useFields<ContactsForm, PersonDetails[], void>({
+  const form = useFields<ContactsForm, PersonDetails[], string>({
     schema: contactsFormSchema(records),
     initial: { country: homeCountry(), contacts: [] },
     send: (people) => queueCommand(tripId, { name: 'member.add', input: { people } }),

@@ -26,7 +26,7 @@ export function MatchDayScreen({ navigation, route }: ScreenProps<'MatchDay'>): 
   const fixture = findFixture(records, route.params.fixtureId);
   if (!fixture) return <ItemGone />;
 
-  const own = new Set(ownItems(records.item, keysOf(me, records)));
+  const own = new Set(ownItems(records, keysOf(me, records)));
   const isShown = (item: Item): boolean => item === fixture || own.has(item);
   const plan = dayPlanOf(fixture, records).filter(isShown);
   const fixtures = fixturesOf(records).filter(isShown);

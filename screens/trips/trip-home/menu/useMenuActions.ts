@@ -7,11 +7,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import Crown from 'lucide-react-native/icons/crown';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eye from 'lucide-react-native/icons/eye';
+import Gem from 'lucide-react-native/icons/gem';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { MenuAction } from '@/components/sheets/MenuSheet';
+import { packageOf } from '@/data/packages/packages';
 import { countryName } from '@/data/trips/countries';
 import { useTrip } from '@/hooks/useTrip';
 
@@ -24,6 +26,7 @@ export function useMenuActions({ open }: TripSheets): MenuAction[] {
   const shareCalendar = useCalendarShare();
   const members = Object.values(records.member);
   const amOwner = amAdmin && me.role === 'owner';
+  const ownPackage = amAdmin ? undefined : packageOf(records, me.id);
   const isArchived = trip.status === 'archived';
 
   return compact([
@@ -39,6 +42,17 @@ export function useMenuActions({ open }: TripSheets): MenuAction[] {
         detail: 'See what one traveller sees',
         onPress: () => open('viewAs'),
       },
+    amAdmin && {
+      icon: Gem,
+      label: 'Packages',
+      onPress: () => navigation.navigate('Packages', { tripId }),
+    },
+    ownPackage && {
+      icon: Gem,
+      label: 'Your package',
+      detail: ownPackage.name,
+      onPress: () => navigation.navigate('Package', { tripId, packageId: ownPackage.id }),
+    },
     {
       icon: ShieldAlert,
       label: 'Travel advice',

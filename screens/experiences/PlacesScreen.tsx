@@ -1,0 +1,201 @@
+import { useNavigation } from '@react-navigation/native';
+import { difference } from 'es-toolkit';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { LongList } from '@/components/ui/LongList';
+import { Monogram } from '@/components/ui/Monogram';
+import { NothingYet } from '@/components/ui/NothingYet';
+import { ProgressLine } from '@/components/ui/ProgressLine';
+import { TallyRow } from '@/components/ui/TallyRow';
+import { TallyTile } from '@/components/ui/TallyTile';
+import { claimsOn, hasPlace, placesLeft } from '@/data/experiences/claims';
+import type { Claim, Experience } from '@/data/experiences/records';
+import {
+  describeClaim,
+  describeClosing,
+  describePlacesLeft,
+  describeSurprise,
+} from '@/data/experiences/words';
+import { memberKey } from '@/data/frame/keys';
+import type { Item } from '@/data/itinerary/records';
+import { describePackage } from '@/data/packages/words';
+import { peopleIn } from '@/data/people/audience';
+import { byName, membersAmong, nameOf } from '@/data/people/members';
+import { dotted } from '@/data/text/join';
+import { formatMoment } from '@/data/time/words';
+import { useNow } from '@/hooks/useNow';
+import { useQueue } from '@/hooks/useQueue';
+import { useSheets } from '@/hooks/useSheets';
+import { useTrip } from '@/hooks/useTrip';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { ConfirmDelete } from '../groups/ConfirmDelete';
+import { ListHeading } from '../groups/ListHeading';
+import { DeadEnd } from '../shared/DeadEnd';
+import { PlainPage } from '../shared/PlainPage';
+import { useGoBack } from '../shared/useGoBack';
+import { type ClaimSheet, ClaimSheets } from './ClaimSheets';
+
+export function PlacesScreen({ route: { params } }: ScreenProps<'Places'>): ReactElement {
+  const { records } = useTrip();
+  const [item, experience] = [records.item[params.itemId], records.experience[params.itemId]];
+  return item && experience ? (
+    <PlacesPage item={item} experience={experience} chosenIds={params.people?.split(',') ?? []} />
+  ) : (
+    <DeadEnd
+      title="These places have gone"
+      detail="An organiser has deleted the item, or lifted its limit."
+    />
+  );
+}
+
+type Props = { item: Item; experience: Experience; chosenIds: string[] };
+
+function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const { tripId, trip, records, canEdit } = useTrip();
+  const [now, queue, goBack] = [useNow(), useQueue(), useGoBack()];
+  const sheets = useSheets<'menu' | 'lift' | ClaimSheet>();
+  const [isPicking, setPicking] = useState(chosenIds.length > 0);
+  const [opened, setOpened] = useState<Claim>();
+  const itemId = item.id;
+  const [claims, left] = [claimsOn(records, itemId), placesLeft(experience)];
+  const others = useMemo(
+    () =>
+      byName(
+        difference(
+          peopleIn(item.audience, records),
+          membersAmong(
+            records,
+            claims.map(({ memberId }) => memberId),
+          ),
+        ),
+      ),
+    [item.audience, records, claims],
+  );
+
+  const renderRow = (claim: Claim, index: number): ReactElement => (
+    <>
+      {index === 0 && hasPlace(claim) && <ListHeading label="Have a place" />}
+      {claim.position === 1 && <ListHeading label="Waiting list" note="Moves up by itself" />}
+      <ListRow
+        leading={<Monogram name={nameOf(records, claim.memberId)} />}
+        title={nameOf(records, claim.memberId)}
+        detail={dotted(
+          !hasPlace(claim) && describeClaim(claim),
+          describePackage(records, claim.memberId),
+        )}
+        onPress={
+          canEdit
+            ? () => {
+                setOpened(claim);
+                sheets.open('person');
+              }
+            : undefined
+        }
+      />
+    </>
+  );
+
+  return (
+    <PlainPage
+      eyebrow={dotted('Places', formatMoment(item.startAt, trip.timeZone))}
+      title={item.title}
+      detail={
+        describeSurprise(item, experience, trip.timeZone) ??
+        describeClosing(item, experience, trip.timeZone, now)
+      }
+      scroll={false}
+      action={
+        canEdit
+          ? { icon: Ellipsis, label: 'Actions', onPress: () => sheets.open('menu') }
+          : undefined
+      }
+      footer={
+        canEdit && (
+          <ActionButton
+            icon={UserPlus}
+            label={left > 0 ? 'Give places' : 'Add to the waiting list'}
+            onPress={() => setPicking(true)}
+          />
+        )
+      }
+    >
+      <LongList
+        rows={claims}
+        keyOf={({ id }) => id}
+        renderRow={renderRow}
+        header={
+          <>
+            <TallyRow>
+              <TallyTile value={experience.taken} label="Taken" />
+              <TallyTile value={left} label="Left" />
+              <TallyTile value={claims.length - experience.taken} label="Waiting" />
+            </TallyRow>
+            <ProgressLine label="Places taken" value={experience.taken} total={experience.places} />
+          </>
+        }
+        empty={
+          <NothingYet
+            icon={Sparkles}
+            title="Nobody has a place yet"
+            detail={
+              experience.isClaimable
+                ? 'Names appear as travellers claim, or you can give places yourself.'
+                : 'Give the places, and each person is told.'
+            }
+          />
+        }
+      />
+      <PeoplePickerSheet
+        visible={isPicking}
+        eyebrow={describePlacesLeft(experience)}
+        title={item.title}
+        roster={records}
+        people={others}
+        most={left || null}
+        value={chosenIds.map(memberKey)}
+        onChange={(_audience, memberIds) =>
+          memberIds.length > 0 &&
+          queue({ name: 'place.give', input: { itemId, memberIds, mayWait: left === 0 } })
+        }
+        onClose={() => setPicking(false)}
+      />
+      {opened && <ClaimSheets claim={opened} sheets={sheets} />}
+      <MenuSheet
+        {...sheets.props('menu')}
+        title={item.title}
+        actions={[
+          {
+            icon: Pencil,
+            label: 'Change the places',
+            detail: 'How many, who for, and when',
+            onPress: () => navigate('PlacesEditor', { tripId, itemId }),
+          },
+          {
+            icon: Trash,
+            label: 'Lift the limit',
+            danger: true,
+            onPress: () => sheets.open('lift'),
+          },
+        ]}
+      />
+      <ConfirmDelete
+        {...sheets.props('lift')}
+        name="the limit"
+        consequence={`Forgets who has a place and who is waiting. ${item.title} becomes an ordinary item for all whom it is open to.`}
+        order={{ name: 'experience.lift', input: { id: itemId } }}
+        onConfirm={goBack}
+      />
+    </PlainPage>
+  );
+}

@@ -1,0 +1,101 @@
+import { uniq } from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Sheet } from '@/components/sheets/Sheet';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Callout } from '@/components/ui/Callout';
+import { Glyph } from '@/components/ui/Glyph';
+import { ListRow } from '@/components/ui/ListRow';
+import { describeLapses } from '@/data/experiences/words';
+import { applyChanges } from '@/data/frame/records';
+import { isRefusal } from '@/data/frame/refusal';
+import { thoseComing } from '@/data/groups/placing';
+import { nameOrCount } from '@/data/groups/words';
+import { givePackages, toPackage } from '@/data/packages/giving';
+import { packageLists } from '@/data/packages/packages';
+import { dotted } from '@/data/text/join';
+import { useNow } from '@/hooks/useNow';
+import { useTrip } from '@/hooks/useTrip';
+
+import type { PlacingSheetProps } from '../groups/PutInGroupSheet';
+import { usePackageMoves } from './usePackageMoves';
+
+/** Gives, upgrades or takes away a package, after saying what that would cost anyone. */
+export function GivePackageSheet({
+  visible,
+  memberIds,
+  onClose,
+  onDone,
+}: PlacingSheetProps): ReactElement {
+  const { records } = useTrip();
+  const [now, move] = [useNow(), usePackageMoves()];
+  const [chosenId, setChosenId] = useState<string | null>();
+  const ids = thoseComing(records, memberIds);
+  const held = uniq(ids.map((id) => records.holding[id]?.packageId ?? null));
+  const heldId = held.length === 1 ? held[0] : undefined;
+  const packageId = chosenId === undefined ? heldId : chosenId;
+
+  const changes = packageId === undefined ? {} : givePackages(records, toPackage(packageId, ids));
+  const refusal = isRefusal(changes) ? changes.refusal : undefined;
+  const warning = isRefusal(changes)
+    ? refusal
+    : describeLapses(applyChanges(records, changes), now);
+
+  const options = [
+    ...packageLists(records).map(({ id, name, people, bought }) => ({
+      id,
+      name,
+      detail: dotted(
+        `${people.length} of ${bought} given`,
+        people.length === bought && 'None left',
+      ),
+    })),
+    { id: null, name: 'No package', detail: undefined },
+  ];
+
+  function close(): void {
+    setChosenId(undefined);
+    onClose();
+  }
+
+  async function save(): Promise<void> {
+    close();
+    if (packageId !== undefined && (await move(packageId, ids))) onDone?.();
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      eyebrow={nameOrCount(records, ids)}
+      title="Choose a package"
+      onClose={close}
+      footer={
+        <>
+          {warning && <Callout tone="alarm" title={warning} />}
+          <ActionButton
+            label="Save package"
+            disabled={packageId === heldId || refusal !== undefined}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      <View role="radiogroup">
+        {options.map(({ id, name, detail }) => (
+          <ListRow
+            key={id}
+            role="radio"
+            aria-checked={id === packageId}
+            title={name}
+            detail={detail}
+            mark={id === packageId && <Glyph icon={Check} size="medium" />}
+            hairline={id !== null}
+            onPress={() => setChosenId(id)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

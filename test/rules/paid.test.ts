@@ -1,0 +1,83 @@
+import { keyBy } from 'es-toolkit';
+import { deleteDoc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
+
+import { packageKey } from '@/data/frame/keys';
+import { documentName } from '@/data/frame/paths';
+import { allRecords } from '@/data/frame/records';
+import { accessByUser } from '@/data/people/access';
+import { HOUR } from '@/data/time/instant';
+
+import { hospitalityTrip } from '../support/hospitalityTrip';
+import { docAs, setUpRules, store, verdict } from './support/rules';
+import { TRIP } from './support/world';
+
+setUpRules();
+
+const trip = hospitalityTrip();
+const [mira, tom] = [trip.join('Mira'), trip.join('Tom')];
+const packageId = trip.addPackage('Platinum', 2, [mira]);
+trip.hold({ seats: 'Row A, seats 1-2', packageId });
+trip.seatEveryone();
+trip.claim(trip.addExperience({ places: 1 }), mira);
+const surpriseId = trip.addExperience({ places: 1, revealsBefore: HOUR }, { state: 'draft' });
+
+const pathOf = (stored) => `${TRIP}/records/${documentName(stored)}`;
+const first = (kind) => Object.values(trip.records[kind])[0];
+
+// The records and keys are those that the real commands made.
+beforeEach(() =>
+  store({
+    ...keyBy(allRecords(trip.records), pathOf),
+    ...Object.fromEntries(
+      [...accessByUser(trip.records)].map(([uid, held]) => [`users/${uid}/${TRIP}`, held]),
+    ),
+  }),
+);
+
+async function thoseAllowed(request) {
+  const people = ['niamh', 'mira', 'tom'];
+  const verdicts = await Promise.all(people.map((person) => verdict(request(person))));
+  return people.filter((_person, index) => verdicts[index] === 'allowed');
+}
+
+describe.each([
+  ['package', ['niamh', 'mira']],
+  ['holding', ['niamh', 'mira']],
+  ['allotment', ['niamh']],
+  ['pass', ['niamh', 'mira']],
+  ['experience', ['niamh', 'mira', 'tom']],
+  ['claim', ['niamh', 'mira']],
+])('a stored %s', (kind, readers) => {
+  const stored = first(kind);
+
+  test(`is read by ${readers}`, async () => {
+    expect(await thoseAllowed((person) => getDoc(docAs(person, pathOf(stored))))).toEqual(readers);
+  });
+
+  test('cannot be made, changed or deleted from a phone, even the owner’s', async () => {
+    const own = { ...stored, id: tom.id, memberId: tom.id, readers: [tom.key] };
+    expect(await thoseAllowed((person) => setDoc(docAs(person, pathOf(own)), own))).toEqual([]);
+    expect(
+      await thoseAllowed((person) =>
+        updateDoc(docAs(person, pathOf(stored)), { memberId: tom.id }),
+      ),
+    ).toEqual([]);
+    expect(await thoseAllowed((person) => deleteDoc(docAs(person, pathOf(stored))))).toEqual([]);
+  });
+});
+
+test('nobody can add a package’s key to their own', async () => {
+  const keys = ['all', packageKey(packageId)];
+  expect(
+    await thoseAllowed((person) => updateDoc(docAs(person, `users/${person}/${TRIP}`), { keys })),
+  ).toEqual([]);
+});
+
+test.each(['item', 'experience'])(
+  'a surprise’s %s is closed to travellers who know its id',
+  async (kind) => {
+    expect(
+      await thoseAllowed((person) => getDoc(docAs(person, pathOf({ kind, id: surpriseId })))),
+    ).toEqual(['niamh']);
+  },
+);
