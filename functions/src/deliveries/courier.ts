@@ -1,6 +1,8 @@
+import { filterAsync } from 'es-toolkit';
+
 import { mutedBy } from '../account/muted';
 import type { Services } from '../services';
-import type { Message } from './storedDelivery';
+import type { StoredDelivery } from './storedDelivery';
 
 /** Takes a message to one recipient, so that each succeeds or fails alone. */
 export type Courier = (recipient: string) => Promise<void>;
@@ -8,7 +10,7 @@ export type Courier = (recipient: string) => Promise<void>;
 /** Gives nothing where the message's channel has no provider. */
 export async function courierFor(
   services: Services,
-  { channel, topic, title, body, urgent }: Message,
+  { channel, topic, title, body, urgent, unsent }: StoredDelivery,
 ): Promise<Courier | undefined> {
   if (channel === 'mail') {
     const mail = await services.mail();
@@ -16,8 +18,10 @@ export async function courierFor(
   }
   const push = await services.push();
   if (!push) return undefined;
+  const unwilling = await filterAsync(unsent, async (uid) =>
+    (await mutedBy(services.db, uid)).includes(topic),
+  );
   return async (uid) => {
-    const muted = await mutedBy(services.db, uid);
-    if (!muted.includes(topic)) await push.send([uid], title, body, urgent);
+    if (!unwilling.includes(uid)) await push.send([uid], title, body, urgent);
   };
 }

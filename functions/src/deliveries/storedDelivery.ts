@@ -5,7 +5,7 @@ import type { Instant } from '@/data/time/instant';
 
 export const DELIVERIES = 'deliveries';
 
-export type Message = Omit<Delivery, 'recipients'>;
+type Message = Omit<Delivery, 'recipients'>;
 
 export type StoredDelivery = Message & {
   tripId: string;
