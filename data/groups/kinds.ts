@@ -4,10 +4,14 @@ import { everyoneOnceJoined } from '../people/kinds';
 import { type Group, MAX_GROUPS_EACH, type Placing } from './records';
 import { withGroups } from './series';
 
-const group: KindRules<Group> = { readers: ({ id }) => [ADMINS, groupKey(id)] };
+const group: KindRules<Group> = {
+  readers: ({ id }) => [ADMINS, groupKey(id)],
+  copy: (record) => ({ ...record, edits: {} }),
+};
 
 const placing: KindRules<Placing> = {
   readers: everyoneOnceJoined,
+  copy: (record) => record,
   own: {
     tie: 'place',
     join: (heirs, leavers, records) => ({

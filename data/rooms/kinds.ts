@@ -5,12 +5,18 @@ import type { KindRules } from '../frame/kind';
 import { belongsTo, type Heirs, inList, type Mention } from '../frame/mentions';
 import { everyoneOnceJoined } from '../people/kinds';
 import { sleepersIn } from './beds';
-import { bedsOnNightsOf } from './nights';
+import { bedsOnNightsOf, withDaysMoved } from './nights';
 import type { Bed, Hotel, Room, RoomNeeds } from './records';
 
-const hotel: KindRules<Hotel> = { readers: () => [EVERYONE] };
+const hotel: KindRules<Hotel> = {
+  readers: () => [EVERYONE],
+  copy: (record, { move }) => ({ ...withDaysMoved(record, move.days), edits: {} }),
+};
 
-const room: KindRules<Room> = { readers: () => [EVERYONE] };
+const room: KindRules<Room> = {
+  readers: () => [EVERYONE],
+  copy: (record) => ({ ...record, number: '', edits: {} }),
+};
 
 /** An heir gives up a bed of their own for one that they take over on the same nights. */
 const makingWay: Mention<Bed> = {
@@ -35,6 +41,7 @@ const bed: KindRules<Bed> = {
     );
   },
   mentions: [makingWay, belongsTo('memberId', 'place')],
+  copy: (record) => record,
 };
 
 const withoutSelf = (needs: RoomNeeds, heirs: Heirs): RoomNeeds => {
@@ -48,6 +55,7 @@ const roomNeeds: KindRules<RoomNeeds> = {
   readers: ({ id }) => [ADMINS, memberKey(id)],
   own: { tie: 'detail' },
   mentions: [inList('shareWith', 'booking'), { tie: 'booking', pass: withoutSelf }],
+  copy: (record) => ({ ...record, arrival: null, departure: null, edits: {} }),
 };
 
 export const roomKinds = { hotel, room, bed, roomNeeds };
