@@ -18,6 +18,7 @@ import { firstItemFor, itemsToCome } from './suggestions';
 export type CountChoice = Pick<Headcount, 'audience' | 'label' | 'occasionId'> & { name: string };
 
 const SOON = 3 * HOUR;
+const MOST_ABOVE_GROUPS = 2;
 
 export const countChoiceOf = (name: string, audience: Key[], coming: Item[]): CountChoice => ({
   name,
@@ -52,7 +53,7 @@ export function countChoices(records: TripRecords, now: Instant): CountChoice[] 
   const distance = ({ at }: { at: Instant }): number => Math.abs(at - now);
   const [soon, later] = partition(
     sortBy(occasions, [distance]),
-    (occasion) => distance(occasion) <= SOON,
+    (occasion, index) => index < MOST_ABOVE_GROUPS && distance(occasion) <= SOON,
   );
   return [
     countChoiceOf('Everyone', [EVERYONE], coming),

@@ -48,10 +48,8 @@ export function openingsFor(
 
   return compact([
     meetPoint && `Leaving ${place} in ${wait}.`,
-    place
-      ? `${title}: meet at ${place} ${when(dueAt(item))}.`
-      : `${title} starts ${when(item.startAt)}.`,
-    `${title} is running late.`,
+    place ? `Meet at ${place} ${when(dueAt(item))}.` : `Next: ${title}, ${when(item.startAt)}.`,
+    `Running late: ${title}.`,
     dressCode && `Dress code for ${title}: ${dressCode}.`,
   ]);
 }

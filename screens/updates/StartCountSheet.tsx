@@ -24,7 +24,8 @@ import { selectIsOnline } from '@/store/sync/connection';
 
 import { useStartCount } from './useStartCount';
 
-const MOST_SHOWN = 6;
+const MOST_SHOWN = 16;
+const MOST_WITHOUT_SEARCH = 6;
 
 export function StartCountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { navigate } = useNavigation();
@@ -39,6 +40,7 @@ export function StartCountSheet({ onClose }: { onClose: () => void }): ReactElem
   });
 
   const choices = useMemo(() => countChoices(records, now), [records, now]);
+  const usualLabel = typed.trim() || choices[0]?.label;
   const shown = searchBy(choices, query, ({ name }) => name)
     .slice(0, MOST_SHOWN)
     .map((choice) => ({
@@ -69,7 +71,7 @@ export function StartCountSheet({ onClose }: { onClose: () => void }): ReactElem
       <ListRow
         key={key}
         title={name}
-        detail={dotted(countOfPeople(size), label !== name && label)}
+        detail={dotted(countOfPeople(size), label !== name && label !== usualLabel && label)}
         hairline={choice !== shown.at(-1)}
         trailing={
           <>
@@ -96,12 +98,12 @@ export function StartCountSheet({ onClose }: { onClose: () => void }): ReactElem
         <>
           <TextField
             label="What it is for"
-            placeholder="Leave blank for what is next"
+            placeholder={usualLabel}
             maxLength={MAX_COUNT_LABEL_LENGTH}
             value={typed}
             onChange={setTyped}
           />
-          {choices.length > MOST_SHOWN && (
+          {choices.length > MOST_WITHOUT_SEARCH && (
             <SearchField label="Find a group, item or flight" value={query} onChange={setQuery} />
           )}
           <View>{shown.map(renderChoice)}</View>

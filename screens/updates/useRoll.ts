@@ -46,7 +46,7 @@ export function useRoll(headcount: Headcount, { withNames }: { withNames: boolea
     const lineOf = all && keyBy(all, ({ memberId }) => memberId);
     return (
       lineOf &&
-      byName(membersAmong({ member }, Object.keys(lineOf))).flatMap(({ id }) => lineOf[id] ?? [])
+      byName(membersAmong(roster, Object.keys(lineOf))).flatMap(({ id }) => lineOf[id] ?? [])
     );
   }, [result, filed.value, answers, headcount, roster]);
 

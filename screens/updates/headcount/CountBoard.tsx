@@ -11,6 +11,7 @@ import { rosterOf } from '@/data/people/access';
 import { describeAudience } from '@/data/people/audience';
 import { byName, membersAmong } from '@/data/people/members';
 import { dotted, listed } from '@/data/text/join';
+import { MINUTE } from '@/data/time/instant';
 import { formatDuration, formatMomentFrom } from '@/data/time/words';
 import { countKindName } from '@/data/updates/counts';
 import type { Headcount } from '@/data/updates/records';
@@ -43,7 +44,7 @@ export function CountBoard({ headcount, onRunAgain }: Props): ReactElement {
   const isOpen = closedAt === null;
   const who = useMemo(() => describeAudience(audience, roster), [audience, roster]);
   const state = isOpen
-    ? `Open ${formatDuration(Math.max(0, now - startedAt))}`
+    ? `Open ${formatDuration(Math.max(MINUTE, now - startedAt))}`
     : `Closed ${formatMomentFrom(now, closedAt, trip.timeZone)}`;
 
   return (

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +13,7 @@ import { clockAt } from '@/data/time/zoned';
 import { isMissing, type RollEntry } from '@/data/updates/roll';
 import { describeSighting } from '@/data/updates/whereabouts';
 import { useTrip } from '@/hooks/useTrip';
-import { size } from '@/theme';
+import { corner, size, Surface } from '@/theme';
 
 import { CallButton } from '../CallButton';
 import type { Clues } from './useClues';
@@ -46,7 +45,7 @@ export function RollRow({
 
   // Another admin's tick may land just before the thumb does, so it gets no button here.
   function control(): ReactNode {
-    if (!marking) return isFound && <Found />;
+    if (!marking) return null;
     if (!sighting || !isFound) {
       return (
         <IconButton
@@ -57,7 +56,7 @@ export function RollRow({
         />
       );
     }
-    if (!isMark || sighting.by !== me.id) return <Found />;
+    if (!isMark || sighting.by !== me.id) return <View style={styles.slot} />;
     return (
       <IconButton
         variant="outline"
@@ -70,7 +69,7 @@ export function RollRow({
 
   return (
     <ListRow
-      leading={<Monogram name={member.name} />}
+      leading={sighting?.presence === 'here' ? <HereMark /> : <Monogram name={member.name} />}
       title={member.name}
       trailing={
         <>
@@ -94,10 +93,19 @@ export function RollRow({
   );
 }
 
-const Found = (): ReactElement => (
-  <View style={styles.slot}>
-    <Glyph icon={CircleCheck} tone="accent" size="large" />
-  </View>
+const HereMark = (): ReactElement => (
+  <Surface name="inverse" style={styles.disc}>
+    <Glyph icon={Check} size="medium" />
+  </Surface>
 );
 
-const styles = StyleSheet.create({ slot: { width: size.touch, alignItems: 'center' } });
+const styles = StyleSheet.create({
+  slot: { width: size.touch },
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.round,
+  },
+});
