@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
 import { offWord } from '@/data/itinerary/words';
+import { passOf } from '@/data/passes/passes';
 import { fixturesOf } from '@/data/sport/fixtures/fixtures';
 import { fixtureAtHand } from '@/data/sport/fixtures/matchDay';
 import { describeStart } from '@/data/sport/fixtures/words';
@@ -19,7 +20,7 @@ import { useTrip } from '@/hooks/useTrip';
 /** Trip home's way in to the fixture at hand: one tap to a person's own pass, or to the fixture for an admin. */
 export function MatchDayLink(): ReactElement | null {
   const { navigate } = useNavigation();
-  const { tripId, trip, records, canEdit } = useTrip();
+  const { tripId, trip, records, me, canEdit } = useTrip();
   const now = useNow();
   const fixture = fixtureAtHand(records, now);
   if (!fixture) return null;
@@ -46,7 +47,9 @@ export function MatchDayLink(): ReactElement | null {
   ) : (
     <Callout
       icon={Ticket}
-      title={`${matchDay.label} and your pass`}
+      title={
+        passOf(records, fixture.id, me.id) ? `${matchDay.label} and your pass` : matchDay.label
+      }
       detail={dotted(which, start)}
       onPress={matchDay.onPress}
     />

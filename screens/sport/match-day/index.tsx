@@ -1,3 +1,4 @@
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -5,8 +6,11 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Page } from '@/components/ui/Page';
+import { QuietLine } from '@/components/ui/QuietLine';
+import { claimOf } from '@/data/experiences/claims';
 import type { Item } from '@/data/itinerary/records';
 import { ownItems } from '@/data/itinerary/schedule';
+import { passOf } from '@/data/passes/passes';
 import { keysOf } from '@/data/people/access';
 import { findFixture, fixturesOf } from '@/data/sport/fixtures/fixtures';
 import { dayPlanOf, rideBackIn } from '@/data/sport/fixtures/matchDay';
@@ -15,6 +19,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { ItemNotes } from '../../itinerary/item-detail/ItemNotes';
 import { ItemGone } from '../../itinerary/ItemGone';
+import { OwnPass } from '../../passes/OwnPass';
 import { GoingFacts } from '../fixture/GoingFacts';
 import { PlanRows } from '../fixture/PlanRows';
 import { Countdown } from './Countdown';
@@ -27,7 +32,8 @@ export function MatchDayScreen({ navigation, route }: ScreenProps<'MatchDay'>): 
   if (!fixture) return <ItemGone />;
 
   const own = new Set(ownItems(records, keysOf(me, records)));
-  const isShown = (item: Item): boolean => item === fixture || own.has(item);
+  const isShown = (item: Item): boolean =>
+    item === fixture || own.has(item) || claimOf(records, item.id, me.id) !== undefined;
   const plan = dayPlanOf(fixture, records).filter(isShown);
   const fixtures = fixturesOf(records).filter(isShown);
 
@@ -46,6 +52,11 @@ export function MatchDayScreen({ navigation, route }: ScreenProps<'MatchDay'>): 
         </ChipRow>
       )}
       <Countdown fixture={fixture} />
+      {passOf(records, fixture.id, me.id) ? (
+        <OwnPass fixture={fixture} />
+      ) : (
+        <QuietLine icon={Ticket} label="Your gate and seat show here once you have a pass" />
+      )}
       <View>
         <GoingFacts
           fixture={fixture}
