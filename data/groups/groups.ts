@@ -1,8 +1,4 @@
-import { difference } from 'es-toolkit';
-
 import { byTables } from '../frame/byTables';
-import { groupKey, type Key } from '../frame/keys';
-import { type Refusal, refuse } from '../frame/refusal';
 import type { Roster } from '../people/access';
 import { byName } from '../people/members';
 import type { Member } from '../people/records';
@@ -45,9 +41,3 @@ export const describeGroups = (roster: Roster, memberId: string): string =>
 
 export const freePlaces = ({ group, people }: GroupList): number =>
   (group.capacity ?? Infinity) - people.length;
-
-/** A group can go while something for it waits offline, which would then reach none of its people. */
-export const checkGroupsStand = ({ group }: Roster, audience: Key[]): Refusal | undefined =>
-  difference(audience, Object.keys(group).map(groupKey)).some((key) => key.startsWith(groupKey('')))
-    ? refuse('A group that you chose has been deleted. Choose its people again.', 'audience')
-    : undefined;

@@ -8,6 +8,7 @@ import { dayAt } from '@/data/time/zoned';
 import type { TripFields } from '@/data/trips/records';
 import type { Services } from '@/functions/src/services';
 
+import { stageMonacoPasses } from './packages';
 import { guests } from './people';
 import { announcing, ordersFor, type Planned } from './plan';
 import { stageHotel } from './rooms';
@@ -79,5 +80,6 @@ export async function stageGrandPrix(
       'The berth is confirmed: first row, by the swimming pool section. Check that your passports are in date.',
     ),
   ]);
+  await stageMonacoPasses(theOtherDay, staged, pairs.flat());
   await stageTies(theOtherDay, staged, ['Pit lane walk', 'Lunch on deck', 'After-party']);
 }

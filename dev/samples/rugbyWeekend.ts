@@ -1,5 +1,4 @@
 import type { Person } from '@/data/account/profile';
-import { type Key, memberKey } from '@/data/frame/keys';
 import { addDays } from '@/data/time/day';
 import { DAY, MINUTE } from '@/data/time/instant';
 import { dayAt } from '@/data/time/zoned';
@@ -8,12 +7,13 @@ import type { Services } from '@/functions/src/services';
 
 import type { DeskClient } from '../desk/client';
 import { stageInvitees } from './invitees';
+import { stageRugbyPackages } from './packages';
 import { guests } from './people';
 import { stagePings } from './pings';
 import { announcing, ordersFor, type Planned } from './plan';
 import { lodgeGroup } from './rooms';
 import { stageRugbyFlights } from './rugbyFlights';
-import { bringIn, earlier, runAs, signUp, type StagedMember, stageTrip } from './stage';
+import { bringIn, earlier, runAs, signUp, stageTrip } from './stage';
 import { stageTies } from './ties';
 import { stageMatchMorning } from './updates';
 
@@ -36,24 +36,22 @@ const match = {
 };
 
 // prettier-ignore
-const plan = (suite: Key[], pitchside: Key[]): Planned[] => [
+const plan: Planned[] = [
   [1, '13:30', '14:30', 'transfer', 'Coaches from the airport', { ...airport, ...coaches, notes: 'Look for the Northgate signs after customs.' }],
   [1, '15:00', '11:00', 'hotel', hotel.venueName, { ...hotel, endDay: 4, bookingReference: 'NORTHGATE-62', notes: 'Breakfast is from 07:00 on the terrace. Bring your passport to the desk.' }],
   [1, '19:30', '22:30', 'meal', 'Welcome dinner', { venueName: 'Terrazza del Pincio', place: { lat: 41.9113, lng: 12.4784 }, dressCode: 'Smart casual' }],
   [2, '11:30', '12:10', 'transfer', 'Coaches to the stadium', { ...hotel, ...coaches, meet: '11:15', meetPoint: 'hotel lobby', notes: 'Bags no larger than A4. Bring photo ID, as tickets are named.' }],
-  [2, '12:30', '14:00', 'meal', 'Lunch in the suite', { ...stadium, meetPoint: 'Suite 4', dressCode: 'Jacket, no tie', audience: suite }],
+  [2, '12:30', '14:00', 'meal', 'Lunch in the suite', { ...stadium, meetPoint: 'Suite 4', dressCode: 'Jacket, no tie' }],
   [2, '15:10', '17:00', 'event', 'Italy v Scotland', { ...stadium, ...match }],
-  [2, '17:30', '18:15', 'experience', 'Pitchside with the captain', { ...stadium, meet: '17:15', meetPoint: 'players’ tunnel', audience: pitchside }],
+  [2, '17:30', '18:15', 'experience', 'Pitchside with the captain', { ...stadium, meet: '17:15', meetPoint: 'players’ tunnel' }],
   [2, '18:45', '19:15', 'transfer', 'Coaches to the hotel', { ...stadium, ...coaches, meet: '18:30', meetPoint: 'the obelisk' }],
   [2, '20:00', null, 'meal', 'Team dinner', { timing: 'pencilled', state: 'draft', supplierName: 'Osteria del Ponte', supplierPhone: '+442079460951' }],
   [3, '09:30', '12:00', 'experience', 'Colosseum before the crowds', { venueName: 'Colosseum', place: { lat: 41.8902, lng: 12.4922 }, meet: '09:00', meetPoint: 'hotel lobby', dressCode: 'Flat shoes' }],
   [3, '13:00', '18:00', 'free', 'Afternoon in Rome'],
   [3, '16:00', '17:30', 'experience', 'Boat on the Tiber', { state: 'cancelled', notes: 'The river is too high.' }],
   [3, '19:30', '22:00', 'meal', 'Farewell supper', { venueName: 'Trastevere', place: { lat: 41.8894, lng: 12.4701 } }],
+  [3, '22:15', '23:30', 'experience', 'Nightcap with a Lions legend', hotel],
 ];
-
-const keysOf = (members: StagedMember[]): Key[] =>
-  members.map(({ memberId }) => memberKey(memberId));
 
 /** A corporate weekend of 125, on its second day, with a count open. */
 export async function stageRugbyWeekend(
@@ -80,7 +78,7 @@ export async function stageRugbyWeekend(
   const group = await bringIn(lastWeek, tripId, [coadmin, guest, ...others]);
   await runAs(lastWeek, tripId, owner, [
     { name: 'member.setRole', input: { memberId: group[0]?.memberId ?? '', role: 'coadmin' } },
-    ...ordersFor(trip, plan(keysOf(group.slice(2, 26)), keysOf(group.slice(0, 12)))),
+    ...ordersFor(trip, plan),
     announcing(
       'Welcome to Northgate’s weekend in Rome. The whole plan is in Itinerary, and it works without a signal.',
     ),
@@ -93,13 +91,9 @@ export async function stageRugbyWeekend(
     'Coaches to the hotel',
   ]);
   await stagePings(services, tripId, [staged.owner, ...group.slice(2, 20)], hotel.place);
-  await lodgeGroup(
-    lastWeek,
-    staged,
-    { name: hotel.venueName, startDate },
-    [staged.owner, ...group].map(({ memberId }) => memberId),
-  );
-
+  const everyoneIds = [staged.owner, ...group].map(({ memberId }) => memberId);
+  await lodgeGroup(lastWeek, staged, { name: hotel.venueName, startDate }, everyoneIds);
+  await stageRugbyPackages(lastWeek, staged, everyoneIds);
   await stageMatchMorning(services, staged, group);
 
   const memberIds = group.map(({ memberId }) => memberId);

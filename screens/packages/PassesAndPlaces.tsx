@@ -29,7 +29,10 @@ export function PassesAndPlaces({ member }: { member: Member }): ReactNode {
         icon: Ticket,
         title: describeSeat(pass),
         detail: dotted(title, pass.gate && `Gate ${pass.gate}`),
-        onPress: amAdmin ? () => navigate('Seat', seatRoute(tripId, pass)) : openItem,
+        onPress: () =>
+          amAdmin
+            ? navigate('Seat', seatRoute(tripId, pass))
+            : navigate('MatchDay', { tripId, fixtureId: itemId }),
       },
       claim && {
         id: claim.id,
