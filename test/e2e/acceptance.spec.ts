@@ -1,8 +1,13 @@
+import { deskClient } from '@/dev/desk/client';
+import { flightAnswers } from '@/dev/desk/flightAnswers';
 import { pingAs } from '@/dev/samples/pings';
+import { runAs } from '@/dev/samples/stage';
+import { stackFor } from '@/dev/stack/layout';
 
 import {
   addItem,
   button,
+  choose,
   dayFromNow,
   drag,
   expect,
@@ -11,8 +16,10 @@ import {
   joinWith,
   newAddress,
   openSection,
+  pushesTo,
   rows,
   savedOn,
+  setAdvice,
   setScene,
   shareCode,
   shown,
@@ -22,8 +29,6 @@ import {
   tap,
   test,
   textBox,
-  choose,
-  setAdvice,
 } from './support';
 
 test('1. a new user who completes the profile sees "No trips yet"', async ({ openPhone }) => {
@@ -106,6 +111,30 @@ test('5. an item dragged above another stays there', async ({ openTrip, services
   await page.reload();
   await expect(rows(page)).toHaveText([/Pit walk/, /Brunch/]);
   await expect(rows((await openTrip(travellers[0]!)).page)).toHaveText([/Pit walk/, /Brunch/]);
+});
+
+test('6. a flight that the source calls cancelled shows so, and its traveller gets a push', async ({
+  openTrip,
+  services,
+}) => {
+  const { tripId, trip, owner, travellers } = await setScene(services, {
+    travellers: ['Mira Holt'],
+  });
+  const [mira, date] = [travellers[0]!, trip.startDate];
+  await runAs(services, tripId, owner, [
+    {
+      name: 'leg.add',
+      input: { number: 'BA117', date, direction: 'in', memberIds: [mira.memberId], typed: {} },
+    },
+  ]);
+  await deskClient(stackFor('test').url('desk'))
+    .source('flights')
+    .change({ answers: flightAnswers([{ flightIata: 'BA117', date, status: 'cancelled' }]) });
+
+  const { page } = await openTrip(mira);
+  await openSection(page, 'Flights');
+  await expect(button(page, /^BA 117/)).toContainText('Cancelled');
+  await expect.poll(() => pushesTo(mira.email)).toMatchObject([{ title: 'BA 117 is cancelled' }]);
 });
 
 test('7. two of three travellers tap "I\'m here"', async ({ openTrip, services }) => {

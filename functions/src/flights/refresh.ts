@@ -1,6 +1,5 @@
+import { chunk, memoize } from 'es-toolkit';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { chunk, forEachAsync, memoize } from 'es-toolkit';
-import * as logger from 'firebase-functions/logger';
 
 import type { SignedInUser } from '@/data/account/signIn';
 import type { Leg } from '@/data/flights/records';
@@ -17,9 +16,9 @@ import { readersOf } from '@/data/frame/kinds';
 import { accessByUser } from '@/data/people/access';
 
 import { refusal } from '../refusal';
-import { TRIPS } from '../runner/firestoreLedger';
 import { runnerFor } from '../runner/runnerFor';
 import type { Services } from '../services';
+import { forDueTrips } from '../trips/dueTrips';
 import { unlessBeaten } from '../unlessBeaten';
 import { askSource } from './askSource';
 import { claimChecks } from './claimChecks';
@@ -83,18 +82,5 @@ async function watchTrip(
 const TRIPS_AT_ONCE = 20;
 
 /** Apart from other timed work, which therefore never waits for the source. */
-export async function watchFlights(services: Services): Promise<void> {
-  const { docs: due } = await services.db
-    .collection(TRIPS)
-    .where('flightsDueAt', '<=', services.now())
-    .select()
-    .get();
-  await forEachAsync(
-    due,
-    (trip) =>
-      watchTrip(services, trip).catch((error: unknown) =>
-        logger.error(`Flights were not checked on trip ${trip.id}`, error),
-      ),
-    { concurrency: TRIPS_AT_ONCE },
-  );
-}
+export const watchFlights = (services: Services): Promise<void> =>
+  forDueTrips(services, 'flightsDueAt', (trip) => watchTrip(services, trip), TRIPS_AT_ONCE);
