@@ -9,7 +9,7 @@ import { factsOf, noFacts } from './facts';
 import type { Airport, Direction, FlightFacts, Leg, LegFields } from './records';
 import { type NewLeg, newLegSchema } from './schema';
 
-export type TimeChoice = Omit<MomentChoice, 'day'>;
+type TimeChoice = Omit<MomentChoice, 'day'>;
 
 /** Holds only what an admin typed, and nothing that the source said. */
 export type LegForm = Omit<LegFields, 'schedDep' | 'schedArr' | 'estDep' | 'estArr'> & {

@@ -17,7 +17,7 @@ export type TransferRun = {
   passengers: Passenger[];
 };
 
-export type TransferPlan = {
+type TransferPlan = {
   runs: TransferRun[];
   /** Their flight is broken, has no airport or time yet, or lies outside the trip's dates. */
   leftOut: Passenger[];

@@ -1,19 +1,16 @@
 import { sortBy } from 'es-toolkit';
 
 import type { Table } from '../frame/records';
-import type { Day } from '../time/day';
-import { DAY, MINUTE } from '../time/instant';
-import { dayAt, startOfDay } from '../time/zoned';
+import { addDays, type Day } from '../time/day';
+import { MINUTE } from '../time/instant';
+import { startOfDay } from '../time/zoned';
 import type { Item } from './records';
 
 export const inOrder = (items: Item[]): Item[] => sortBy(items, ['sortIndex', 'id']);
 
 export function itemsStartingOn(day: Day, items: Table<Item>, zone: string): Item[] {
-  const from = startOfDay(day, zone);
-  const near = Object.values(items).filter(
-    ({ startAt }) => startAt >= from && startAt < from + 2 * DAY,
-  );
-  return inOrder(near.filter(({ startAt }) => dayAt(startAt, zone) === day));
+  const [from, until] = [startOfDay(day, zone), startOfDay(addDays(day, 1), zone)];
+  return inOrder(Object.values(items).filter(({ startAt }) => startAt >= from && startAt < until));
 }
 
 /** Where something at this time goes in a day: after the last thing that starts no later. */

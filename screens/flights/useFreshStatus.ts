@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { union } from 'es-toolkit';
+import { noop, union } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Leg } from '@/data/flights/records';
@@ -23,20 +23,18 @@ export function useFreshStatus(legs: (Leg & Partial<Stamp>)[]): Freshness {
   const stored = legs.filter(({ seq }) => seq !== undefined);
   const about = stored.map(checkName).sort().join();
 
-  const check = useEffectEvent(async () => {
+  const check = useEffectEvent(() => {
     const call = { tripId, legIds: stored.map(({ id }) => id) };
     // Each leg says how old its status is, which is all there is to say about a failed call.
-    const times = await dispatch(request((backend) => backend.refreshFlights(call))).catch(
-      () => ({}),
-    );
-    setChecked((last) => ({ ...last, ...times }));
-    setAnswered((last) => union(last, [about]));
+    void dispatch(request((backend) => backend.refreshFlights(call)))
+      .then((times) => setChecked((last) => ({ ...last, ...times })), noop)
+      .then(() => setAnswered((last) => union(last, [about])));
   });
 
   useEffect(() => {
     if (!isOnline || !isFocused || about === '') return undefined;
-    void check();
-    const timer = setInterval(() => void check(), FRESH_ON_OPENING + MINUTE);
+    check();
+    const timer = setInterval(() => check(), FRESH_ON_OPENING + MINUTE);
     return () => clearInterval(timer);
   }, [isOnline, isFocused, about]);
 

@@ -1,5 +1,5 @@
 import { sumBy, uniq } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { flown, flyingTrip, when } from '@/test/support/flights';
 

@@ -71,6 +71,7 @@ main,
 section,
 article {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   align-content: start;
   gap: 12px;
 }

@@ -25,7 +25,7 @@ type Choices = {
   tell: boolean;
 };
 
-export type Suggestion = { id: string; label: string; detail: string; isOn: boolean };
+type Suggestion = { id: string; label: string; detail: string; isOn: boolean };
 
 type Plan = { suggestions: Suggestion[]; alsoLegIds: string[]; offers: TransferOffer[] };
 
