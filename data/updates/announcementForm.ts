@@ -6,7 +6,7 @@ import { type MomentChoice, readMoment } from '../time/momentChoice';
 import { announcementSchema } from './announcementCommands';
 import type { News } from './records';
 
-export type AnnouncementForm = News & { isLater: boolean; sendAt: MomentChoice };
+type AnnouncementForm = News & { isLater: boolean; sendAt: MomentChoice };
 
 export const announcementFormSchema = (
   zone: string,

@@ -15,12 +15,12 @@ import type { Headcount } from './records';
 import { firstItemFor, itemsToCome } from './suggestions';
 
 /** Some people who can be counted in one tap, with the label suggested for them. */
-export type CountChoice = Pick<Headcount, 'audience' | 'label' | 'occasionId'> & { name: string };
+type CountChoice = Pick<Headcount, 'audience' | 'label' | 'occasionId'> & { name: string };
 
 const SOON = 3 * HOUR;
 const MOST_ABOVE_GROUPS = 2;
 
-export const countChoiceOf = (name: string, audience: Key[], coming: Item[]): CountChoice => ({
+const countChoiceOf = (name: string, audience: Key[], coming: Item[]): CountChoice => ({
   name,
   audience,
   label: firstItemFor(audience, coming)?.title ?? 'Is everyone here?',

@@ -37,7 +37,7 @@ const startSchema = z.object({
   afterIds: z.array(recordIdSchema).max(MOST_RECENT_COUNTS).optional(),
 });
 
-export type CountStart = z.infer<typeof startSchema>;
+type CountStart = z.infer<typeof startSchema>;
 
 /** A new roll call, or the count that another admin has started at the other door. */
 function started(

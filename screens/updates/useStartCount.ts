@@ -9,7 +9,7 @@ import { askServer } from '@/store/tripRequests';
 
 type Start = Pick<Headcount, 'label' | 'audience' | 'occasionId' | 'isRollCall'>;
 
-export type CountStarter = Pick<Attempt<Start>, 'busy' | 'problem'> & {
+type CountStarter = Pick<Attempt<Start>, 'busy' | 'problem'> & {
   start: (count: Start) => void;
 };
 
