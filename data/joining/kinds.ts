@@ -1,5 +1,9 @@
 import { ADMINS, type Key } from '../frame/keys';
+import type { KindRules } from '../frame/kind';
+import type { Door } from './records';
 
 const adminsOnly = { readers: (): Key[] => [ADMINS] };
 
-export const joiningKinds = { door: adminsOnly, joinRequest: adminsOnly };
+const door: KindRules<Door> = { ...adminsOnly, copy: (record) => ({ ...record, bars: [] }) };
+
+export const joiningKinds = { door, joinRequest: adminsOnly };

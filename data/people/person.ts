@@ -5,7 +5,7 @@ import { noRecords, type Table, type TripRecord, type TripRecords } from '../fra
 import type { PersonDetails } from './details';
 import type { Member, Memo, Role } from './records';
 
-const invitedMember = (id: string, name: string): Member => ({
+export const invitedMember = (id: string, name: string): Member => ({
   kind: 'member',
   id,
   uid: null,

@@ -22,14 +22,16 @@ const rowTables = [...lodgingTables, ...rosterTables, 'contact', 'stay'] as cons
 
 export const rosterRows = byTables(rowTables, (records): RosterRow[] =>
   byName(Object.values(records.member)).map((member) => {
-    const { id, name, role } = member;
+    const { id, name, role, rsvp } = member;
     const { email, phoneE164 = '' } = records.contact[id] ?? {};
     const places = dotted(describeRoom(records, id), describeGroups(records, id));
     const diet = records.stay[id]?.dietary ?? '';
+    // An organiser's role is on their tag, where a traveller has their RSVP.
+    const standing = rsvp === 'joined' && !isAdmin(role) && roleNames[role];
     return {
       member,
       phoneE164,
-      detail: dotted(places, opening(diet)),
+      detail: dotted(places || standing, opening(diet)),
       searchText: dotted(
         name,
         places,
