@@ -50,8 +50,8 @@ export function ItinerarySection({ day, onDayInView }: Props): ReactElement {
           }}
           header={
             <>
-              <MatchDayLink />
               <Spotlight />
+              <MatchDayLink />
             </>
           }
           empty={
