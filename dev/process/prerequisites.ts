@@ -3,7 +3,11 @@ import which from 'which';
 
 import { Problem } from './problem';
 
+/** Chromium with no window of its own to draw, which opens a page in half the time. */
+const HEADLESS_CHROMIUM = 'chromium-headless-shell';
+
 const BROWSERS = [
+  HEADLESS_CHROMIUM,
   'chromium',
   'chromium-browser',
   'google-chrome',
@@ -28,7 +32,7 @@ export function findChromium(): string | undefined {
 }
 
 export function requireChromium(): void {
-  if (findChromium() || (installFromDebian('chromium') && findChromium())) return;
+  if (findChromium() || (installFromDebian(HEADLESS_CHROMIUM) && findChromium())) return;
   throw new Problem('Install Chromium or Google Chrome, or give its place in CHROMIUM_PATH.');
 }
 
