@@ -33,6 +33,12 @@ export function spacesBeside({ x, y, radius, label }: Dot, row = 0, reach = 0): 
   return [x + out, x - out - label.width].map((left) => ({ x: left, y: top, ...label }));
 }
 
+const spaceInLine = ({ x, y, label }: Dot, row: number): Box => ({
+  x: x - label.width / 2,
+  y: y - label.height / 2 + row * (label.height + GAP),
+  ...label,
+});
+
 export const firstFree = (spaces: Box[], view: Size, taken: Box[]): Box | undefined =>
   spaces.find((space) => isWithin(space, view) && !taken.some((box) => overlaps(box, space)));
 
@@ -41,7 +47,11 @@ export function placeLabels(dots: Dot[], view: Size, covered: Box[]): (Box | und
   const taken = [...covered, ...dots.map(boxOfDot)];
   return dots.map((dot) => {
     if (!overlaps(boxOfDot(dot), { x: 0, y: 0, ...view })) return undefined;
-    const spaces = [...spacesBeside(dot), ...ROWS.flatMap((row) => spacesBeside(dot, row, REACH))];
+    const spaces = [
+      ...spacesBeside(dot),
+      ...ROWS.flatMap((row) => spacesBeside(dot, row, REACH)),
+      ...ROWS.map((row) => spaceInLine(dot, row)),
+    ];
     const space = firstFree(spaces, view, taken);
     if (space) taken.push(space);
     return space;

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
@@ -9,9 +10,9 @@ import { boxStyle, discStyle, PIN } from './shapes';
 
 type Props = { name: string; isChosen: boolean; label?: Box };
 
-/** A line from the pin to the near end of its label. */
+/** A line from the pin to the nearest part of its label. */
 function leaderStyle(label: Box): ViewStyle {
-  const x = label.x > 0 ? label.x : label.x + label.width;
+  const x = clamp(0, label.x, label.x + label.width);
   const y = label.y + label.height / 2;
   return { width: Math.hypot(x, y), transform: [{ rotate: `${Math.atan2(y, x)}rad` }] };
 }

@@ -31,3 +31,10 @@ test.each([
 ])('at %d metres to a point, the scale reads %s', (metresPerPoint, words) => {
   expect(distanceWords(scaleMetres(metresPerPoint))).toBe(words);
 });
+
+test('a label with no room on either side goes above its dot', () => {
+  const dot = { x: 60, y: 100, radius: 9, label: { width: 100, height: 24 } };
+  expect(placeLabels([dot], { width: 120, height: 200 }, [])).toEqual([
+    { x: 10, y: 61, ...dot.label },
+  ]);
+});
