@@ -2,6 +2,8 @@ import type { z } from 'zod';
 
 import { accountCommands } from '../account/commands';
 import { adviceCommands } from '../advice/commands';
+import { bookingCommands } from '../clients/bookingCommands';
+import { guestCommands } from '../clients/guestCommands';
 import { experienceCommands } from '../experiences/commands';
 import { legCommands } from '../flights/legCommands';
 import { transferCommands } from '../flights/transferCommands';
@@ -11,8 +13,10 @@ import { orderCommands } from '../itinerary/orderCommands';
 import { tellOfChange } from '../itinerary/tellCommand';
 import { mapCommands } from '../map/commands';
 import { packageCommands } from '../packages/commands';
+import { partyCommands } from '../parties/commands';
 import { passCommands } from '../passes/commands';
 import { peopleCommands } from '../people/commands';
+import { questionCommands } from '../questions/commands';
 import { roomCommands } from '../rooms/commands';
 import { copyTrip } from '../sport/copying/copyCommand';
 import { tripCommands } from '../trips/commands';
@@ -41,6 +45,10 @@ export const commands = {
   ...legCommands,
   ...transferCommands,
   ...updateCommands,
+  ...bookingCommands,
+  ...guestCommands,
+  ...partyCommands,
+  ...questionCommands,
 };
 
 type Commands = typeof commands;

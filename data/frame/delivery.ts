@@ -1,6 +1,7 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, union, uniq } from 'es-toolkit';
 
 import type { AlertTopic } from '../account/topics';
+import { carerIdOf } from '../parties/parties';
 import type { Alert } from './command';
 import type { TripRecords } from './records';
 
@@ -14,7 +15,12 @@ export type Delivery = {
   urgent: boolean;
 };
 
-export function deliveriesFor({ memberIds, ...message }: Alert, records: TripRecords): Delivery[] {
+/** What is for someone with no account goes to their party's lead as well. */
+export function deliveriesFor(
+  { memberIds: named, ...message }: Alert,
+  records: TripRecords,
+): Delivery[] {
+  const memberIds = union(named, compact(named.map((id) => carerIdOf(records, id))));
   const uids = memberIds.map((id) => records.member[id]?.uid);
   const addresses = message.urgent ? memberIds.map((id) => records.contact[id]?.email) : [];
   const deliveries: Delivery[] = [

@@ -1,5 +1,7 @@
+import { settleHosts } from '../clients/briefing';
 import { settleExperiences } from '../experiences/settling';
 import { mergeDecisions } from '../flights/news';
+import { settleParties } from '../parties/settling';
 import type { Member } from '../people/records';
 import type { Context, Decision } from './command';
 import { applyChanges, type TripRecords } from './records';
@@ -13,7 +15,7 @@ export type FollowUp = (
   context: AnyonesContext,
 ) => Decision;
 
-const followUps: FollowUp[] = [settleExperiences];
+const followUps: FollowUp[] = [settleParties, settleExperiences, settleHosts];
 
 /** Adds what must follow whichever command ran, so that no command can forget it. */
 export const followedUp = (

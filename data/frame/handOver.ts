@@ -18,7 +18,7 @@ type Estate = Record<Tie, Heirs>;
 
 const isBlank = (value: unknown): boolean => value === '' || value === null || isEqual(value, []);
 
-const fillBlanks = (heirs: TripRecord, leavers: TripRecord): TripRecord =>
+const fillBlanks = (heirs: object, leavers: object): TripRecord =>
   ({ ...heirs, ...leavers, ...omitBy(heirs, isBlank) }) as TripRecord;
 
 function passMentions(records: TripRecords, estate: Estate): Required<Changes> {

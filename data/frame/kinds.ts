@@ -1,4 +1,5 @@
 import { adviceKinds } from '../advice/kinds';
+import { clientKinds } from '../clients/kinds';
 import { experienceKinds } from '../experiences/kinds';
 import { flightKinds } from '../flights/kinds';
 import { groupKinds } from '../groups/kinds';
@@ -6,8 +7,11 @@ import { itineraryKinds } from '../itinerary/kinds';
 import { joiningKinds } from '../joining/kinds';
 import { noticeKinds } from '../notices/kinds';
 import { packageKinds } from '../packages/kinds';
+import { withCarers } from '../parties/care';
+import { partyKinds } from '../parties/kinds';
 import { passKinds } from '../passes/kinds';
 import { peopleKinds } from '../people/kinds';
+import { questionKinds } from '../questions/kinds';
 import { roomKinds } from '../rooms/kinds';
 import { tripKinds } from '../trips/kinds';
 import { updateKinds } from '../updates/kinds';
@@ -27,6 +31,9 @@ const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
   ...passKinds,
   ...experienceKinds,
   ...flightKinds,
+  ...clientKinds,
+  ...partyKinds,
+  ...questionKinds,
   ...updateKinds,
   ...noticeKinds,
 };
@@ -34,4 +41,4 @@ const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
 export const rulesFor = (record: TripRecord): KindRules<TripRecord> => kinds[record.kind];
 
 export const readersOf = (record: TripRecord, records: TripRecords): Key[] =>
-  rulesFor(record).readers(record, records);
+  withCarers(rulesFor(record).readers(record, records), records);

@@ -1,12 +1,15 @@
 import { type Advice, noAdviceRecords } from '../advice/records';
+import { type ClientsRecord, noClientsRecords } from '../clients/records';
 import { type ExperiencesRecord, noExperiencesRecords } from '../experiences/records';
 import { type FlightsRecord, noFlightsRecords } from '../flights/records';
 import { type GroupRecord, noGroupRecords } from '../groups/records';
 import { type ItineraryRecord, noItineraryRecords } from '../itinerary/records';
 import { type JoiningRecord, noJoiningRecords } from '../joining/records';
 import { noPackagesRecords, type PackagesRecord } from '../packages/records';
+import { type Companion, noPartyRecords } from '../parties/records';
 import { noPassesRecords, type PassesRecord } from '../passes/records';
 import { noPeopleRecords, type PeopleRecord } from '../people/records';
+import { noQuestionsRecords, type QuestionsRecord } from '../questions/records';
 import { noRoomsRecords, type RoomsRecord } from '../rooms/records';
 import { noTripsRecords, type TripsRecord } from '../trips/records';
 import { noUpdatesRecords, type UpdatesRecord } from '../updates/records';
@@ -24,6 +27,9 @@ export type TripRecord =
   | PassesRecord
   | ExperiencesRecord
   | FlightsRecord
+  | ClientsRecord
+  | Companion
+  | QuestionsRecord
   | UpdatesRecord;
 
 export type Kind = TripRecord['kind'];
@@ -57,6 +63,9 @@ export const noRecords: TripRecords = {
   ...noPassesRecords,
   ...noExperiencesRecords,
   ...noFlightsRecords,
+  ...noClientsRecords,
+  ...noPartyRecords,
+  ...noQuestionsRecords,
   ...noUpdatesRecords,
 };
 

@@ -1,6 +1,6 @@
+import { groupOrSelf } from '../clients/privacy';
 import { ADMINS, groupKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
-import { everyoneOnceJoined } from '../people/kinds';
 import { type Group, MAX_GROUPS_EACH, type Placing } from './records';
 import { withGroups } from './series';
 
@@ -10,7 +10,7 @@ const group: KindRules<Group> = {
 };
 
 const placing: KindRules<Placing> = {
-  readers: everyoneOnceJoined,
+  readers: groupOrSelf,
   copy: (record) => record,
   own: {
     tie: 'place',

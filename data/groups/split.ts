@@ -2,6 +2,7 @@ import { cloneDeep, intersection, maxBy, sortBy, union } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { TripRecords } from '../frame/records';
+import { partyOf } from '../parties/parties';
 import type { Roster } from '../people/access';
 import { audienceSchema, peopleIn } from '../people/audience';
 import { byName } from '../people/members';
@@ -90,11 +91,15 @@ export function proposeSplit(
   return even.length > tight.length ? tight : even;
 }
 
-/** Those whom a split would part from a room-mate, as it must when there is no place beside them. */
+/** Those whom a split would part from a room-mate or their party, as it must when there is no place beside them. */
 export function partedBy(records: TripRecords, groups: NewGroup[]): string[] {
   const groupOf = new Map(groups.flatMap((group) => group.memberIds.map((id) => [id, group])));
   return [...groupOf].flatMap(([id, group]) => {
     const mates = bedsOf(records, id).flatMap(({ roomId }) => roomMates(records, roomId, id));
-    return mates.some((mate) => (groupOf.get(mate.id) ?? group) !== group) ? id : [];
+    return [...mates, ...partyOf(records, id)].some(
+      (mate) => (groupOf.get(mate.id) ?? group) !== group,
+    )
+      ? id
+      : [];
   });
 }

@@ -1,17 +1,33 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { partition, sortBy, uniq } from 'es-toolkit';
 
+import { isChild, partyOf } from '../parties/parties';
 import { roomMates } from '../rooms/beds';
 import { bedsOf, type Lodgings, needsOf } from '../rooms/nights';
 import type { RoomNeeds } from '../rooms/records';
 
 type Bond = [memberId: string, otherId: string];
 
-export const hasSharingWish = ({ shareWith, wishedType }: RoomNeeds): boolean =>
+const hasSharingWish = ({ shareWith, wishedType }: RoomNeeds): boolean =>
   shareWith.length > 0 || wishedType === 'single';
+
+export const sharesWithAnyone = (records: Lodgings, id: string): boolean =>
+  !hasSharingWish(needsOf(records, id)) && partyOf(records, id).length === 0;
+
+/** Children come first, so where a party must split, each goes with their own adult or another of its. */
+function partyBonds(records: Lodgings, memberIds: string[]): [children: Bond[], adults: Bond[]] {
+  const bonds = memberIds.flatMap((id) =>
+    partyOf(records, id)
+      .filter((other) => other.id !== id && !isChild(records, other.id))
+      .map((adult): Bond => [id, adult.id]),
+  );
+  return partition(bonds, ([id]) => isChild(records, id));
+}
 
 /** Strongest first. A wish that is not returned counts unless the other person has one of their own. */
 function bondsAmong(records: Lodgings, memberIds: string[], within: 'room' | 'seats'): Bond[] {
-  const isEasy = (id: string): boolean => !hasSharingWish(needsOf(records, id));
+  const isEasy = (id: string): boolean => sharesWithAnyone(records, id);
+  const [children, adults] = partyBonds(records, memberIds);
+  const willing = adults.filter((bond) => !bond.some((id) => hasSharingWish(needsOf(records, id))));
   const wishes = memberIds.flatMap((id) =>
     needsOf(records, id).shareWith.map((other): Bond => [id, other]),
   );
@@ -25,8 +41,8 @@ function bondsAmong(records: Lodgings, memberIds: string[], within: 'room' | 'se
     ),
   );
   return within === 'seats'
-    ? [...sharing, ...wished]
-    : [...wished, ...sharing.filter((bond) => bond.every(isEasy))];
+    ? [...children, ...adults, ...sharing, ...wished]
+    : [...children, ...wished, ...willing, ...sharing.filter((bond) => bond.every(isEasy))];
 }
 
 /**

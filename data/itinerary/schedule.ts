@@ -3,6 +3,7 @@ import { minBy } from 'es-toolkit';
 import { keysGoingTo } from '../experiences/claims';
 import { type Key, opens } from '../frame/keys';
 import type { Table, TripRecords } from '../frame/records';
+import { withWardKeys } from '../parties/care';
 import { DAY, type Instant, MINUTE } from '../time/instant';
 import { isOver } from '../trips/status';
 import { findTrip } from '../trips/trip';
@@ -40,8 +41,10 @@ export function hasMoreToCome(records: TripRecords, now: Instant): boolean {
   );
 }
 
-/** A person's own itinerary. An admin holds other people's items too, and drafts. */
-export const ownItems = (records: TripRecords, keys: Key[]): Item[] =>
-  Object.values(records.item).filter(
+/** The itinerary of one person and those in their care. An admin holds other items too, and drafts. */
+export function ownItems(records: TripRecords, ownKeys: Key[]): Item[] {
+  const keys = withWardKeys(ownKeys, records);
+  return Object.values(records.item).filter(
     (item) => item.state !== 'draft' && opens(keys, keysGoingTo(item, records)),
   );
+}

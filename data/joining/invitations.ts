@@ -1,6 +1,9 @@
 import { groupBy, isEqual, sortBy, union } from 'es-toolkit';
 
+import { bookingOf, organisationOf } from '../clients/booking';
+import type { Privacy } from '../clients/records';
 import type { TripRecords } from '../frame/records';
+import { isChild } from '../parties/parties';
 import { byName } from '../people/members';
 import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
@@ -15,6 +18,8 @@ export type Invitation = {
   email: string;
   trip: TripFields;
   organiser: string;
+  organisation: string;
+  privacy: Privacy;
   /** The people on the roster who have this address and no account. */
   rows: Pick<Member, 'id' | 'name' | 'rsvp'>[];
   hasAsked: boolean;
@@ -24,9 +29,10 @@ export type StoredInvitation = Invitation & { tripId: string };
 
 export type InvitationChange = { email: string; invitation: Invitation | undefined };
 
-/** The rows that each address can claim. A member's can claim none, nor that of someone removed. */
+/** The adults' rows that each address can claim. A member's can claim none, nor that of someone removed. */
 export function rowsByAddress(records: TripRecords): Map<string, Member[]> {
-  const addressOf = ({ id }: Member): string => records.contact[id]?.email ?? '';
+  const addressOf = ({ id }: Member): string =>
+    (!isChild(records, id) && records.contact[id]?.email) || '';
   const barOn = barsOf(records);
   const sharers = Object.entries(
     groupBy(Object.values(records.member).filter(addressOf), addressOf),
@@ -41,7 +47,12 @@ export function invitationsByAddress(records: TripRecords): Map<string, Invitati
   if (!owner) return new Map();
 
   const trip = tripOf(records);
-  const shared = { trip: tripFieldsOf(trip), organiser: owner.name };
+  const shared = {
+    trip: tripFieldsOf(trip),
+    organiser: owner.name,
+    organisation: organisationOf(records),
+    privacy: bookingOf(records).privacy,
+  };
   const claimable =
     trip.status === 'archived' ? new Map<string, Member[]>() : rowsByAddress(records);
   const askers = new Set(Object.values(records.joinRequest).map(({ email }) => email));

@@ -1,6 +1,7 @@
 import { compact, difference, partition, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
+import { organisationOf } from '../clients/booking';
 import type { Delivery } from '../frame/delivery';
 import { operationIdSchema } from '../frame/ids';
 import type { TripRecords } from '../frame/records';
@@ -53,8 +54,9 @@ export function invitationMails(
 ): Delivery[] {
   const { name, eventName, city, startDate, endDate, timeZone } = tripOf(records);
   const code = doorOf(records).admits !== 'roster' && liveCode(records, now);
+  const organisation = organisationOf(records);
   const paragraphs = compact([
-    `${from} has a place for you on ${name}.`,
+    `${from}${organisation && ` of ${organisation}`} has a place for you on ${name}.`,
     dotted(eventName, city, formatDayRange(startDate, endDate, dayAt(now, timeZone))),
     `Sign in to Awayside with this e-mail address to accept or decline:\n${appUrl}`,
     code && `If you sign in with another address, choose “Join with code” and enter ${code}`,

@@ -1,3 +1,4 @@
+import { describeAffiliationFields, describeBookingFields } from '../clients/words';
 import { describeExperienceFields } from '../experiences/words';
 import { describeLegFields, legName } from '../flights/words';
 import type { Description } from '../frame/command';
@@ -9,6 +10,7 @@ import { describePackageFields, packageName } from '../packages/words';
 import { allotmentName, describeAllotmentFields } from '../passes/words';
 import { describeDetails } from '../people/details';
 import { nameOf } from '../people/members';
+import { describeAnswerFields, describeQuestionFields, questionName } from '../questions/words';
 import {
   describeHotelFields,
   describeRoomFields,
@@ -37,6 +39,10 @@ export const subjects = {
   hotel: { name: hotelName, typed: describeHotelFields },
   room: { name: roomNameOf, typed: describeRoomFields },
   roomNeeds: { name: needsName, typed: describeRoomNeeds },
+  booking: { name: () => 'the booking', typed: describeBookingFields },
+  affiliation: { name: nameOf, typed: describeAffiliationFields },
+  question: { name: questionName, typed: describeQuestionFields },
+  questionAnswer: { name: () => 'an answer', typed: describeAnswerFields },
   package: { name: packageName, typed: describePackageFields },
   allotment: { name: allotmentName, typed: describeAllotmentFields },
   experience: { name: titleOf, typed: describeExperienceFields },

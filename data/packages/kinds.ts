@@ -1,4 +1,5 @@
-import { ADMINS, packageKey } from '../frame/keys';
+import { isShielded } from '../clients/privacy';
+import { ADMINS, memberKey, packageKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import type { Holding, Package } from './records';
 
@@ -8,7 +9,10 @@ const bundle: KindRules<Package> = {
 };
 
 const holding: KindRules<Holding> = {
-  readers: ({ packageId }) => [ADMINS, packageKey(packageId)],
+  readers: ({ id, packageId }, records) => [
+    ADMINS,
+    isShielded(records, id) ? memberKey(id) : packageKey(packageId),
+  ],
   own: { tie: 'place', join: (_heirs, leavers) => leavers },
   copy: (held) => held,
 };

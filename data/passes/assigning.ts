@@ -1,5 +1,6 @@
 import { compact, pick, uniqBy } from 'es-toolkit';
 
+import { checkIsCleared } from '../clients/register';
 import { checkIsFor } from '../experiences/claims';
 import type { Changes, TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
@@ -17,7 +18,7 @@ export const checkMayHoldPass = (
   records: TripRecords,
   item: Item,
   memberId: string,
-): Refusal | undefined => checkIsFor(records, item, memberId);
+): Refusal | undefined => checkIsFor(records, item, memberId) ?? checkIsCleared(records, memberId);
 
 /** Makes all of the moves or none, so two people can swap. */
 export function assignSeats(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { checkIsCleared } from '../clients/register';
 import { offlineCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
 import { refuse } from '../frame/refusal';
@@ -36,7 +37,8 @@ const handOver = offlineCommand({
   input: z.object({ passId: recordIdSchema, memberId: recordIdSchema, isHandedOver: z.boolean() }),
   who: 'admin',
   decide(records, { passId, memberId, isHandedOver }) {
-    const pass = records.pass[passId];
+    const [pass, fault] = [records.pass[passId], isHandedOver && checkIsCleared(records, memberId)];
+    if (fault) return fault;
     return pass?.memberId === memberId
       ? { put: [{ ...pass, isHandedOver }] }
       : refuse(`That pass is no longer with ${nameOf(records, memberId)}`);

@@ -1,3 +1,5 @@
+import { hostKeys } from '../clients/privacy';
+import { checkIsCleared } from '../clients/register';
 import { ADMINS, type Key, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, type Mention } from '../frame/mentions';
@@ -33,7 +35,12 @@ const onePassEach: Mention<Pass> = {
 };
 
 const pass: KindRules<Pass> = {
-  readers: holderAndAdmins,
+  readers(held, records) {
+    // Their seat is kept while an approval is owed, but the pass comes off their phone.
+    if (checkIsCleared(records, held.memberId)) return [ADMINS];
+    const readers = holderAndAdmins(held, records);
+    return readers.length > 1 ? [...readers, ...hostKeys(records, held.memberId)] : readers;
+  },
   mentions: [paperTicket, onePassEach, belongsTo('memberId', 'place')],
 };
 

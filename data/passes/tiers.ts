@@ -1,5 +1,6 @@
 import { compact, groupBy, sumBy, uniq } from 'es-toolkit';
 
+import { checkIsCleared } from '../clients/register';
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
 import { packagesInOrder } from '../packages/packages';
@@ -43,6 +44,7 @@ export function doubtAbout(
   item: Item,
   { memberId, allotmentId }: Pass,
 ): string | undefined {
+  if (checkIsCleared(records, memberId)) return 'Held until approved';
   if (checkMayHoldPass(records, item, memberId)) return 'No longer going';
   const meantFor = records.allotment[allotmentId]?.packageId;
   return meantFor && meantFor !== records.holding[memberId]?.packageId

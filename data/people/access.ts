@@ -1,6 +1,9 @@
+import { isDiscreet } from '../clients/booking';
+import { guestsHostedBy } from '../clients/hosts';
 import { byTables } from '../frame/byTables';
 import { ADMINS, EVERYONE, groupKey, type Key, memberKey, packageKey } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
+import { wardsOf } from '../parties/parties';
 import type { TripStatus } from '../trips/records';
 import { isEnd } from '../trips/status';
 import { isAdmin } from './members';
@@ -12,6 +15,12 @@ export type Access = {
   role: Role;
   keys: Key[];
   sharesLocation: boolean;
+  /** False for a traveller on a discreet trip, who gets only their own. */
+  seesPings: boolean;
+  /** The keys of each person whom they answer headcounts for, by member id. */
+  wards: Record<string, Key[]>;
+  /** The guests whom they host, and whose answers they may read. */
+  guestIds: string[];
   /** Phones do not listen to a trip that is over, so they hear by this that it is archived or back. */
   tripEnd: TripStatus | null;
 };
@@ -42,6 +51,11 @@ export function accessByUser(records: TripRecords): Map<string, Access> {
       role: member.role,
       keys: keysOf(member, records),
       sharesLocation: member.shareLocation && tripEnd === null,
+      seesPings: isAdmin(member.role) || !isDiscreet(records),
+      wards: Object.fromEntries(
+        wardsOf(records, member.id).map((ward) => [ward.id, keysOf(ward, records)]),
+      ),
+      guestIds: guestsHostedBy(records, member.id).map(({ id }) => id),
       tripEnd,
     });
   }

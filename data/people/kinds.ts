@@ -1,37 +1,38 @@
 import { compact, uniq } from 'es-toolkit';
 
-import { ADMINS, EVERYONE, type Key } from '../frame/keys';
+import { contactReaders, groupOrSelfAndHost } from '../clients/privacy';
+import { ADMINS, EVERYONE, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { inList } from '../frame/mentions';
-import type { TripRecords } from '../frame/records';
+import { partyAndAdmins } from '../parties/kinds';
+import { carerIdOf, isChild } from '../parties/parties';
 import { invitedMember } from './person';
 import type { Contact, Emergency, Member, Memo, Stay } from './records';
 
-export const everyoneOnceJoined = ({ id }: { id: string }, records: TripRecords): Key[] =>
-  records.member[id]?.rsvp === 'joined' ? [EVERYONE] : [ADMINS];
-
 const member: KindRules<Member> = {
-  readers: () => [EVERYONE],
+  readers: (record, records) =>
+    isChild(records, record.id) ? partyAndAdmins(record, records) : [EVERYONE],
   // So that neither a role nor an account ever passes on.
   own: { tie: 'detail', join: (heirs) => heirs },
   copy: ({ id, name }) => invitedMember(id, name),
 };
 
 const contact: KindRules<Contact> = {
-  readers: everyoneOnceJoined,
+  readers: contactReaders,
   own: { tie: 'detail' },
   copy: (record) => ({ ...record, isOwn: false }),
 };
 
 const stay: KindRules<Stay> = {
-  readers: everyoneOnceJoined,
+  readers: groupOrSelfAndHost,
   own: { tie: 'detail' },
   // What a profile supplied is for this trip. It reaches a copy when they join that.
   copy: (record) => (record.isOwn ? { ...record, isOwn: false, dietary: '' } : record),
 };
 
 const emergency: KindRules<Emergency> = {
-  readers: () => [ADMINS],
+  // A lead fills it in for those who have no profile of their own.
+  readers: ({ id }, records) => [ADMINS, ...compact([carerIdOf(records, id)]).map(memberKey)],
   copy: (record) => (record.isOwn ? { ...record, isOwn: false, name: '', phoneE164: '' } : record),
   own: {
     tie: 'detail',

@@ -7,6 +7,7 @@ import { recordIdSchema } from '../frame/ids';
 import { applyChanges, mergeChanges, type TripRecords } from '../frame/records';
 import { refuse } from '../frame/refusal';
 import { doorAfter } from '../joining/door';
+import { checkChildMerge } from '../parties/checks';
 import { detailsSchema } from './details';
 import { inMergeOrder } from './duplicates';
 import { memberIdsSchema, membersAmong, NOT_ON_TRIP } from './members';
@@ -51,7 +52,7 @@ const merge = serverCommand({
     const [heir, leaver] = inMergeOrder(membersAmong(records, [memberId, otherId]));
     if (!heir || !leaver) return refuse(NOT_ON_TRIP);
     if (leaver.rsvp === 'joined') return refuse('Both have joined, so remove one instead');
-    return merging(records, leaver.id, heir.id);
+    return checkChildMerge(records, [heir, leaver]) ?? merging(records, leaver.id, heir.id);
   },
 });
 

@@ -3,6 +3,7 @@ import { compact, countBy, uniq } from 'es-toolkit';
 import { freeing } from '../frame/handOver';
 import type { TripRecords } from '../frame/records';
 import { groupsOf } from '../groups/groups';
+import { describeChildrenLeft } from '../parties/settling';
 import { roomsOf } from '../rooms/beds';
 import { roomName } from '../rooms/words';
 import { listed } from '../text/join';
@@ -38,6 +39,7 @@ export function describeRemoval(records: TripRecords, members: Member[]): string
     members.some(({ uid }) => uid !== null) && 'The trip is erased from their phone.',
     members.some(({ id }) => records.contact[id]?.email) &&
       'The invite code will not let them back in.',
+    describeChildrenLeft(records, members),
     'This cannot be undone.',
   ]).join(' ');
 }

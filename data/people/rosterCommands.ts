@@ -8,6 +8,7 @@ import { mergeChanges } from '../frame/records';
 import { refuse } from '../frame/refusal';
 import { doorAfter } from '../joining/door';
 import { overruledNotices } from '../notices/overruled';
+import { checkAdultIsComing } from '../parties/checks';
 import { dotted, listedBriefly } from '../text/join';
 import { declining } from './declining';
 import { describeDetails, detailsSchema, type PersonDetails } from './details';
@@ -80,7 +81,8 @@ const setRsvp = offlineCommand({
     const member = records.member[memberId];
     if (!member) return refuse(NOT_ON_TRIP);
     if (member.rsvp === 'joined') return refuse(`${member.name} has already joined`);
-    return rsvp === 'declined' ? declining(records, member) : { put: [{ ...member, rsvp }] };
+    if (rsvp === 'declined') return declining(records, member);
+    return checkAdultIsComing(records, memberId) ?? { put: [{ ...member, rsvp }] };
   },
   describe: (records, { memberId, rsvp }) => ({
     title: `Mark ${nameOf(records, memberId)} as ${rsvp}`,

@@ -10,8 +10,9 @@ import {
   xor,
 } from 'es-toolkit';
 
-import { hasSharingWish, setsWhoStayTogether } from '../groups/together';
+import { setsWhoStayTogether, sharesWithAnyone } from '../groups/together';
 import { namesOfPeople } from '../groups/words';
+import { isChild } from '../parties/parties';
 import { listed } from '../text/join';
 import { roomLists, roomsOf } from './beds';
 import type { BedMove } from './moves';
@@ -109,8 +110,8 @@ export function proposeFill(
   }
 
   const isEasy = memoize((id: string): boolean => {
-    const needs = needsOf(records, id);
-    return !hasSharingWish(needs) && needs.wishedType !== 'double' && needs.wishedType !== 'suite';
+    const { wishedType } = needsOf(records, id);
+    return sharesWithAnyone(records, id) && wishedType !== 'double' && wishedType !== 'suite';
   });
   const mayPair = (set: string[]): boolean =>
     pairsStrangers && set.length === 1 && set.every(isEasy);
@@ -133,7 +134,8 @@ export function proposeFill(
     (ids) => Number(mayPair(ids)),
   ])) {
     const shared = mayPair(set) ? fillings.find(takesAStranger) : undefined;
-    const filling = shared ?? bestEmptyRoom(records, fillings, set);
+    const hasAdult = set.some((id) => !isChild(records, id));
+    const filling = shared ?? (hasAdult && bestEmptyRoom(records, fillings, set));
     if (shared) shared.hasStrangers = true;
     if (filling) filling.newcomers.push(...set);
     else leftOut.push(set);

@@ -1,10 +1,9 @@
-import { union, without } from 'es-toolkit';
+import { without } from 'es-toolkit';
 
+import { bedReaders } from '../clients/privacy';
 import { ADMINS, EVERYONE, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, type Heirs, inList, type Mention } from '../frame/mentions';
-import { everyoneOnceJoined } from '../people/kinds';
-import { sleepersIn } from './beds';
 import { bedsOnNightsOf, withDaysMoved } from './nights';
 import type { Bed, Hotel, Room, RoomNeeds } from './records';
 
@@ -31,15 +30,7 @@ const makingWay: Mention<Bed> = {
 };
 
 const bed: KindRules<Bed> = {
-  readers({ memberId, roomId }, records) {
-    const readers = everyoneOnceJoined({ id: memberId }, records);
-    if (readers.includes(EVERYONE)) return readers;
-    // Whatever else is hidden, people know who they share with.
-    return union(
-      readers,
-      sleepersIn(records, roomId).map(({ id }) => memberKey(id)),
-    );
-  },
+  readers: bedReaders,
   mentions: [makingWay, belongsTo('memberId', 'place')],
   copy: (record) => record,
 };

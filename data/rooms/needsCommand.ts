@@ -7,6 +7,7 @@ import { mergeChanges } from '../frame/records';
 import { refusalFor, refuse } from '../frame/refusal';
 import { checkIsComing, thoseComing } from '../groups/placing';
 import { moveSince, planSeenSchema } from '../itinerary/planMoves';
+import { speaksFor } from '../parties/parties';
 import { isAdmin } from '../people/members';
 import { tripOf } from '../trips/trip';
 import { bedsOf, checkNights, needsOf, nightsBetween, withDaysMoved } from './nights';
@@ -21,7 +22,8 @@ export const setRoomNeeds = offlineCommand({
     const { days } = moveSince(tripOf(records), seen);
     const asked = mapValues(typed, (side) => withDaysMoved(side, days));
     const { actor } = context;
-    const isOwnWish = id === actor.id && isEqual(omit(asked.to, ['shareWith', 'wishedType']), {});
+    const isOwnWish =
+      speaksFor(records, actor, id) && isEqual(omit(asked.to, ['shareWith', 'wishedType']), {});
     if (!isAdmin(actor.role) && !isOwnWish) return refuse('Only organisers can do that');
     const absent = checkIsComing(records, id);
     if (absent) return absent;

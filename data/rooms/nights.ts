@@ -13,7 +13,15 @@ import type { Bed, Hotel, RoomNeeds, RoomNeedsFields } from './records';
 /** The tables that say who sleeps where, and when. */
 export type Lodgings = Pick<TripRecords, (typeof lodgingTables)[number]>;
 
-export const lodgingTables = ['bed', 'room', 'hotel', 'roomNeeds', 'member', 'trip'] as const;
+export const lodgingTables = [
+  'bed',
+  'room',
+  'hotel',
+  'roomNeeds',
+  'member',
+  'companion',
+  'trip',
+] as const;
 
 /** From the day of checking in to the day of checking out. */
 export type Nights = { from: Day; to: Day };

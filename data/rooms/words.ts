@@ -109,7 +109,8 @@ export function describeAskers(records: Lodgings, memberIds: string[]): string {
   const askers = memberIds.filter(
     (id) => intersection(needsOf(records, id).shareWith, memberIds).length > 0,
   );
-  if (askers.length === 0) return 'Share at another hotel';
+  if (askers.length === 0)
+    return memberIds.some((id) => records.companion[id]) ? 'One party' : 'Share at another hotel';
   return askers.length === memberIds.length
     ? 'Asked to share'
     : `${listed(namesOfPeople(records, askers))} asked`;

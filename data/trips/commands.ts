@@ -1,5 +1,7 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
+import { corporateBooking } from '../clients/booking';
 import { serverCommand } from '../frame/command';
 import { refuse } from '../frame/refusal';
 import { newMember, withProfile } from '../people/person';
@@ -13,7 +15,7 @@ const create = serverCommand({
   input: newTripSchema,
   who: 'anyone',
   gather: (outside) => Promise.all([outside.caller(), outside.unusedInviteCode()]),
-  decide(records, { template, ...fields }, { facts: [person, code], now, newId }) {
+  decide(records, { template, organisation, ...fields }, { facts: [person, code], now, newId }) {
     if (findTrip(records)) return refuse('That trip already exists');
     if (!person) return refuse('Finish your profile first');
     return {
@@ -29,6 +31,7 @@ const create = serverCommand({
           edits: {},
         },
         newInvite(code, now),
+        ...compact([organisation]).map(corporateBooking),
         ...withProfile(records, newMember(newId(), person, 'owner'), person),
         ...(template ? templateItems(fields, template, { now, newId }) : []),
       ],

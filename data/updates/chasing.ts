@@ -2,6 +2,8 @@ import { compact, partition } from 'es-toolkit';
 
 import type { Alert } from '../frame/command';
 import type { TripRecords } from '../frame/records';
+import { carerIdOf } from '../parties/parties';
+import { membersAmong } from '../people/members';
 import type { Member } from '../people/records';
 import { listed } from '../text/join';
 import { countOfPeople } from '../text/plural';
@@ -11,13 +13,17 @@ import type { Chase } from './records';
 
 type Call = Omit<Alert, 'memberIds' | 'urgent'> & { id: string; hasPush: boolean; at: Instant };
 
-/** Pushes to those who can get a push, and e-mails the rest. */
+/** Pushes to those who can get a push, and e-mails the rest. A lead is chased for those in their care. */
 export function chasing(
   records: TripRecords,
   people: Member[],
   { id, hasPush, at, ...message }: Call,
 ): { put: Chase[]; alerts: Alert[] } {
-  const [pushed, others] = partition(people, (member) => hasPush && hasTheApp(member));
+  const chased = membersAmong(
+    records,
+    people.map((member) => carerIdOf(records, member.id) ?? member.id),
+  );
+  const [pushed, others] = partition(chased, (member) => hasPush && hasTheApp(member));
   const mailed = others.filter((member) => records.contact[member.id]?.email);
   const alertTo = (members: Member[], urgent: boolean): Alert[] =>
     members.length === 0

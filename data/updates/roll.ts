@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 
 import type { Table, TripRecords } from '../frame/records';
 import type { Member } from '../people/records';
@@ -14,8 +14,12 @@ export const marksIn = (marks: Table<Marks>, headcountId: string): Marks[] =>
 
 /** One line for each person counted, so an answer from someone who has gone counts for nothing. */
 export function linesFor(counted: Member[], answers: Answer[]): RollLine[] {
+  // Someone whose lead has changed can have two answers.
   const answerOf = new Map(
-    answers.map(({ memberId, answer, at }) => [memberId, { presence: answer, by: memberId, at }]),
+    sortBy(answers, ['at']).map(({ memberId, answer, at }) => [
+      memberId,
+      { presence: answer, by: memberId, at },
+    ]),
   );
   return counted.map(({ id }) => ({ memberId: id, answer: answerOf.get(id) ?? null, marks: [] }));
 }

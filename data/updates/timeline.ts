@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 
 import type { TripRecords } from '../frame/records';
 import type { Headcount, Update } from './records';
@@ -7,7 +7,11 @@ type UpdateTables = Pick<TripRecords, 'announcement' | 'headcount' | 'notice'>;
 
 /** Newest first. News that the phone has only foreseen waits until the server confirms it. */
 export function timelineOf({ announcement, headcount, notice }: UpdateTables): Update[] {
-  const news = [...Object.values(announcement), ...Object.values(notice)];
+  // A lead holds a flight's news once for each of their party who is on it.
+  const notices = uniqBy(Object.values(notice), (each) =>
+    each.topic === 'flight' ? [each.position, each.title, each.detail].join() : each.id,
+  );
+  const news = [...Object.values(announcement), ...notices];
   const updates: Update[] = [
     ...news.filter(({ seq }) => seq !== undefined),
     ...Object.values(headcount),

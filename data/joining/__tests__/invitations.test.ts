@@ -49,6 +49,8 @@ test('an invitation tells of the trip and her name, and nothing else that the ad
     email: mira.email,
     trip: MONACO,
     organiser: 'Niamh',
+    organisation: '',
+    privacy: 'open',
     rows: [{ id: row.id, name: 'Mira Holt', rsvp: 'invited' }],
     hasAsked: false,
   });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { NO_ORGANISATION } from '../../clients/schema';
+import { requiredText } from '../../text/schemas';
 import { addDays, daySchema } from '../../time/day';
 import type { ClockTime } from '../../time/instant';
 import { type MomentChoice, readMoment } from '../../time/momentChoice';
@@ -40,7 +42,11 @@ export const mainStartOf = (
 });
 
 export const newTripSchema = tripFieldsSchema
-  .safeExtend({ template: templateChoiceSchema.nullish() })
+  .safeExtend({
+    template: templateChoiceSchema.nullish(),
+    /** Given for a corporate trip. */
+    organisation: requiredText(80, NO_ORGANISATION).nullish(),
+  })
   .superRefine(({ template, ...trip }, context) => {
     if (!template || !tripFieldsSchema.safeParse(trip).success) return;
     const start = mainStartOf(template, trip);

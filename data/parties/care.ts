@@ -1,0 +1,34 @@
+import { union, uniq } from 'es-toolkit';
+
+import { byTables } from '../frame/byTables';
+import { EVERYONE, type Key, memberKey, opens } from '../frame/keys';
+import type { TripRecords } from '../frame/records';
+import { keysOf } from '../people/access';
+import { wardsOf } from './parties';
+
+const carersByKey = byTables(
+  ['companion', 'member', 'placing', 'holding', 'group', 'package'],
+  (records) => {
+    const carers = new Map<Key, Key[]>();
+    for (const leadId of uniq(Object.values(records.companion).map((each) => each.leadId)).sort()) {
+      for (const key of uniq(wardsOf(records, leadId).flatMap((ward) => keysOf(ward, records)))) {
+        carers.set(key, [...(carers.get(key) ?? []), memberKey(leadId)]);
+      }
+    }
+    carers.delete(EVERYONE);
+    return carers;
+  },
+);
+
+/** A lead reads whatever those in their care could, if they had a phone. */
+export function withCarers(readers: Key[], records: TripRecords): Key[] {
+  const carers = carersByKey(records);
+  const added = readers.flatMap((key) => carers.get(key) ?? []);
+  return added.length === 0 ? readers : union(readers, added);
+}
+
+/** One member's keys, with those of the people in their care. */
+export const withWardKeys = (keys: Key[], records: TripRecords): Key[] => [
+  ...keys,
+  ...[...carersByKey(records)].flatMap(([key, carers]) => (opens(keys, carers) ? key : [])),
+];
