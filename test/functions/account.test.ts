@@ -61,7 +61,24 @@ beforeEach(async () => {
   await services.db.doc(paths.notifications(zofia.uid)).set({ muted: ['headcounts'] });
   await done(trip, 'member.setRole', { memberId, role: 'coadmin' });
   await done(trip, 'member.edit', { memberId, from: { notes: '' }, to: { notes: 'Key client' } });
-  await done(trip, 'item.add', { ...RACE, audience: [memberKey(memberId)] }, { as: zofia });
+  const itemId = await done(
+    trip,
+    'item.add',
+    { ...RACE, audience: [memberKey(memberId)] },
+    { as: zofia },
+  );
+  const packageId = await done(trip, 'package.add', { name: 'Gold', includes: '', bought: 60 });
+  await done(trip, 'package.give', { moves: [{ memberId, packageId }] });
+  const seats = { area: '', gate: '', block: '7B', row: '22', first: 1, last: 30, packageId };
+  const allotmentId = await done(trip, 'allotment.add', {
+    itemId,
+    admission: 'seats',
+    allotments: [seats],
+  });
+  await done(trip, 'pass.assign', {
+    itemId,
+    moves: [{ memberId, seat: { allotmentId, number: 9 } }],
+  });
   await done(trip, 'group.add', { name: 'Coach A', capacity: 49, standsAlone: false, memberIds });
   await done(trip, 'leg.add', {
     number: 'BA1',
