@@ -57,11 +57,13 @@ export const experienceFormSchema = (
       return 0;
     }
     const isClaimable = allocation === 'claimed';
+    const closesEarly =
+      form.closesBefore.time !== '' || form.closesBefore.day !== dayAt(item.startAt, zone);
     return {
       ...form,
       isClaimable,
       isDraft: showing !== 'now',
-      closesBefore: isClaimable && form.closesBefore.time ? leadOf('closesBefore') : 0,
+      closesBefore: isClaimable && closesEarly ? leadOf('closesBefore') : 0,
       revealsBefore: showing === 'surprise' ? leadOf('revealsBefore', now) : null,
     };
   });

@@ -3,6 +3,7 @@ import { compact, countBy, uniq } from 'es-toolkit';
 import { freeing } from '../frame/handOver';
 import type { TripRecords } from '../frame/records';
 import { groupsOf } from '../groups/groups';
+import { packageOf } from '../packages/packages';
 import { describeChildrenLeft } from '../parties/settling';
 import { roomsOf } from '../rooms/beds';
 import { roomName } from '../rooms/words';
@@ -14,7 +15,14 @@ import type { Member } from './records';
 /** "2 flights, Room 311 and Coach A", read from the changes that freeing them would make. */
 export function describePlaces(records: TripRecords, members: Member[]): string {
   const ids = members.map(({ id }) => id);
-  const { item = 0, leg = 0 } = countBy(freeing(records, ids).put, ({ kind }) => kind);
+  const { put, remove } = freeing(records, ids);
+  const {
+    item = 0,
+    leg = 0,
+    pass = 0,
+    claim = 0,
+  } = countBy([...put, ...remove], ({ kind }) => kind);
+  const packages = uniq(compact(ids.map((id) => packageOf(records, id)?.name)));
   const rooms = uniq(ids.flatMap((id) => roomsOf(records, id))).map(roomName);
   const groups = uniq(ids.flatMap((id) => groupsOf(records, id))).map(({ name }) => name);
   const briefly = (names: string[], one: string): string[] =>
@@ -23,6 +31,9 @@ export function describePlaces(records: TripRecords, members: Member[]): string 
     compact([
       item > 0 && countOf(item, 'itinerary item'),
       leg > 0 && countOf(leg, 'flight'),
+      pass > 0 && countOf(pass, 'seat'),
+      claim > 0 && countOf(claim, 'experience'),
+      ...briefly(packages, 'package'),
       ...briefly(rooms, 'room'),
       ...briefly(groups, 'group'),
     ]),
@@ -45,7 +56,7 @@ export function describeRemoval(records: TripRecords, members: Member[]): string
 }
 
 export const describeReplacement = ({ name }: Member): string =>
-  `The substitute takes over the room, groups and itinerary items. ${name} comes off the trip, and their flights, details and role go with them.`;
+  `The substitute takes over the room, groups and itinerary items, and any package, passes and places. ${name} comes off the trip, and their flights, details and role go with them.`;
 
 export const mayKnowCode = (records: TripRecords, { id, uid }: Member): boolean =>
   uid !== null || memoOf(records, id).invitedAt !== null;

@@ -1,5 +1,6 @@
 import { partition, sortBy } from 'es-toolkit';
 
+import { keysGoingTo } from '../experiences/claims';
 import { endOf } from '../flights/facts';
 import { legsInOrder } from '../flights/journeys';
 import type { Leg } from '../flights/records';
@@ -46,7 +47,10 @@ function legOccasion(leg: Leg): Occasion {
 
 /** Everyone, then what is about to happen, the groups, and what is further off. */
 export function countChoices(records: TripRecords, now: Instant): CountChoice[] {
-  const coming = itemsToCome(records.item, now);
+  const coming = itemsToCome(records.item, now).map((item) => ({
+    ...item,
+    audience: keysGoingTo(item, records),
+  }));
   const occasions = [...coming.map(itemOccasion), ...legsInOrder(records).map(legOccasion)].filter(
     ({ audience }) => !isForEveryone(audience),
   );

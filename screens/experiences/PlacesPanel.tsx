@@ -20,7 +20,6 @@ import {
 import { clashesOf, describeClashes } from '@/data/itinerary/clashes';
 import type { Item } from '@/data/itinerary/records';
 import { dotted } from '@/data/text/join';
-import { countOf } from '@/data/text/plural';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 
@@ -60,9 +59,7 @@ export function PlacesPanel({ item }: { item: Item }): ReactNode {
         onPress={amAdmin ? () => navigate('Places', here) : undefined}
       >
         <CardHead
-          eyebrow={
-            describeSurprise(item, experience, trip.timeZone) ?? countOf(experience.places, 'place')
-          }
+          eyebrow={describeSurprise(item, experience, trip.timeZone) ?? 'Limited places'}
           title={title}
           detail={dotted(aside, describeClosing(item, experience, trip.timeZone, now))}
         >

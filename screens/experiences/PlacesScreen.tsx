@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { difference } from 'es-toolkit';
+import { difference, sortBy } from 'es-toolkit';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -83,13 +83,18 @@ function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
     [item.audience, records, claims],
   );
 
-  const renderRow = (claim: Claim, index: number): ReactElement => (
+  const rows = sortBy(
+    byName(claims.map((claim) => ({ ...claim, name: nameOf(records, claim.memberId) }))),
+    ['position'],
+  );
+
+  const renderRow = (claim: (typeof rows)[number], index: number): ReactElement => (
     <>
       {index === 0 && hasPlace(claim) && <ListHeading label="Have a place" />}
       {claim.position === 1 && <ListHeading label="Waiting list" note="Moves up by itself" />}
       <ListRow
-        leading={<Monogram name={nameOf(records, claim.memberId)} />}
-        title={nameOf(records, claim.memberId)}
+        leading={<Monogram name={claim.name} />}
+        title={claim.name}
         detail={dotted(
           !hasPlace(claim) && describeClaim(claim),
           describePackage(records, claim.memberId),
@@ -131,7 +136,7 @@ function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
       }
     >
       <LongList
-        rows={claims}
+        rows={rows}
         keyOf={({ id }) => id}
         renderRow={renderRow}
         header={
@@ -183,7 +188,7 @@ function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
           },
           {
             icon: Trash,
-            label: 'Lift the limit',
+            label: 'Delete the limit',
             danger: true,
             onPress: () => sheets.open('lift'),
           },

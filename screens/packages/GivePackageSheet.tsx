@@ -1,8 +1,10 @@
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { SelectField } from '@/components/fields/SelectField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
@@ -32,12 +34,23 @@ export function GivePackageSheet({
   const { records } = useTrip();
   const [now, move] = [useNow(), usePackageMoves()];
   const [chosenId, setChosenId] = useState<string | null>();
+  const [partnerId, setPartnerId] = useState('');
   const ids = thoseComing(records, memberIds);
   const held = uniq(ids.map((id) => records.holding[id]?.packageId ?? null));
   const heldId = held.length === 1 ? held[0] : undefined;
   const packageId = chosenId === undefined ? heldId : chosenId;
 
-  const changes = packageId === undefined ? {} : givePackages(records, toPackage(packageId, ids));
+  // One person can take a package that has none left by swapping with someone who has it.
+  const full = packageLists(records).find(
+    ({ id, people, bought }) =>
+      ids.length === 1 && id === packageId && id !== heldId && people.length === bought,
+  );
+  const partner = full?.people.find(({ id }) => id === partnerId);
+  const moves =
+    packageId === undefined
+      ? []
+      : [...toPackage(packageId, ids), ...toPackage(heldId ?? null, compact([partner?.id]))];
+  const changes = givePackages(records, moves);
   const refusal = isRefusal(changes) ? changes.refusal : undefined;
   const warning = isRefusal(changes)
     ? refusal
@@ -57,12 +70,13 @@ export function GivePackageSheet({
 
   function close(): void {
     setChosenId(undefined);
+    setPartnerId('');
     onClose();
   }
 
   async function save(): Promise<void> {
     close();
-    if (packageId !== undefined && (await move(packageId, ids))) onDone?.();
+    if (await move(moves)) onDone?.();
   }
 
   return (
@@ -96,6 +110,15 @@ export function GivePackageSheet({
           />
         ))}
       </View>
+      {full && (
+        <SelectField
+          label="Swap with"
+          icon={ArrowLeftRight}
+          options={full.people.map(({ id, name }) => ({ value: id, label: name }))}
+          value={partner?.id}
+          onChange={setPartnerId}
+        />
+      )}
     </Sheet>
   );
 }

@@ -12,6 +12,7 @@ import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { TallyRow } from '@/components/ui/TallyRow';
 import { TallyTile } from '@/components/ui/TallyTile';
+import { toPackage } from '@/data/packages/giving';
 import { type PackageList, packageLists, withoutPackage } from '@/data/packages/packages';
 import { describeRoom } from '@/data/rooms/words';
 import { countOfPeople } from '@/data/text/plural';
@@ -112,7 +113,7 @@ function PackagePage({ list }: { list: PackageList }): ReactElement {
         people={without}
         most={left}
         value={[]}
-        onChange={(_audience, chosen) => chosen.length > 0 && move(id, chosen)}
+        onChange={(_audience, chosen) => chosen.length > 0 && move(toPackage(id, chosen))}
       />
       <MenuSheet
         {...sheets.props('menu')}

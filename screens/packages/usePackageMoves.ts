@@ -1,22 +1,19 @@
 import { nameOrCount } from '@/data/groups/words';
-import { packageMovesBack, toPackage } from '@/data/packages/giving';
-import { packageName } from '@/data/packages/words';
+import { type PackageMove, packageMovesBack } from '@/data/packages/giving';
 import { useTrip } from '@/hooks/useTrip';
 import { useUndoable } from '@/hooks/useUndoable';
 
 /** Changes people's packages at once, and says so with a way to undo it. */
-export function usePackageMoves(): (
-  packageId: string | null,
-  memberIds: string[],
-) => Promise<boolean> {
+export function usePackageMoves(): (moves: PackageMove[]) => Promise<boolean> {
   const { records } = useTrip();
   const queue = useUndoable();
-  return (packageId, memberIds) => {
-    const [moves, who] = [toPackage(packageId, memberIds), nameOrCount(records, memberIds)];
-    return queue(
+  return (moves) =>
+    queue(
       { name: 'package.give', input: { moves } },
-      packageId ? `Gave ${who} ${packageName(records, packageId)}` : `Left ${who} with no package`,
+      `Changed the package of ${nameOrCount(
+        records,
+        moves.map(({ memberId }) => memberId),
+      )}`,
       { name: 'package.give', input: { moves: packageMovesBack(records, moves) } },
     );
-  };
 }

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +9,6 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { IconButton } from '@/components/ui/IconButton';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import type { Item } from '@/data/itinerary/records';
@@ -97,14 +94,15 @@ function SeatsPage({
         title={holder ?? 'Free'}
         tone={pass ? 'text' : 'quiet'}
         alert={doubt}
-        detail={dotted(pass?.isHandedOver && 'Handed over', held.references[seat.number])}
+        detail={pass?.isHandedOver ? 'Handed over' : held.references[seat.number]}
         trailing={
           pass &&
           canEdit && (
-            <IconButton
-              variant={pass.isHandedOver ? 'outline' : 'lime'}
-              icon={pass.isHandedOver ? Undo : Check}
-              label={`${pass.isHandedOver ? 'Not handed' : 'Hand'} over to ${holder}`}
+            <ActionButton
+              variant={pass.isHandedOver ? 'quiet' : 'outline'}
+              compact
+              label={pass.isHandedOver ? 'Undo' : 'Hand over'}
+              spokenLabel={`${pass.isHandedOver ? 'Undo handing' : 'Hand'} over to ${holder}`}
               onPress={() => handOver(pass, !pass.isHandedOver)}
             />
           )
@@ -118,7 +116,7 @@ function SeatsPage({
     <PlainPage
       eyebrow={fixture.title}
       title={(tier !== undefined && tiers[0]?.name) || 'All seats'}
-      detail="Tick a ticket or wristband as you hand it over."
+      detail="Mark each ticket or wristband as you hand it over."
       scroll={false}
       pinned={
         <SearchField placeholder="Name, seat or reference" value={query} onChange={setQuery} />

@@ -2,9 +2,10 @@ import { pick } from 'es-toolkit';
 
 import { decideOnPhone } from '@/store/tripView';
 import { hospitalityTrip } from '@/test/support/hospitalityTrip';
-import { june, newId, RACE } from '@/test/support/samples';
+import { june, MONACO, newId, RACE } from '@/test/support/samples';
 
 import { packageKey } from '../../frame/keys';
+import { refusalFor } from '../../frame/refusal';
 import { clashesOf } from '../../itinerary/clashes';
 import { remindersFor } from '../../itinerary/reminders';
 import { ownItems } from '../../itinerary/schedule';
@@ -12,8 +13,11 @@ import { describeNotice } from '../../notices/describe';
 import { keysOf } from '../../people/access';
 import { recordsSeenBy } from '../../people/viewAs';
 import { DAY } from '../../time/instant';
+import { countChoices } from '../../updates/countChoices';
 import { claimOf } from '../claims';
+import { experienceFormOf, experienceFormSchema } from '../form';
 import { HAS_PLACE } from '../records';
+import { wholeExperience } from '../schema';
 import { describePlacesFor, describeTakeUp } from '../words';
 
 let trip, guests, mira, tom, gold, itemId;
@@ -190,4 +194,26 @@ test('only those with a place have it in their reminders, calendar and clashes',
   expect(clashesOf({ ...brunch, audience: [mira.key] }, trip.records)).toEqual([]);
   dropOut();
   expect(titles(mira)).toEqual(['Race,Garage tour', 'Race,Garage tour']);
+});
+
+test('a count for it asks only those who have a place', () => {
+  const { audience } = countChoices(trip.records, trip.now).find(
+    ({ name }) => name === 'Garage tour',
+  );
+  expect(audience.sort()).toEqual(guests.map(({ key }) => key).sort());
+});
+
+test('a repeat on another day has the same limit, with every place free', () => {
+  const { id } = trip.send('item.repeat', { itemId, days: ['2027-06-04'], pass: null });
+  expect(describeTakeUp(trip.records, trip.records.experience[id])).toBe('0 of 8 places');
+});
+
+test('a closing day with no time is asked about, not ignored', () => {
+  const item = trip.records.item[itemId];
+  const form = experienceFormOf(wholeExperience(trip.records, item), item, MONACO.timeZone);
+  const { error } = experienceFormSchema(item, MONACO.timeZone, trip.now).safeParse({
+    ...form,
+    closesBefore: { ...form.closesBefore, time: '' },
+  });
+  expect(refusalFor(error)).toEqual({ refusal: 'Choose a time', field: 'closesBefore' });
 });

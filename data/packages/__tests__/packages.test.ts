@@ -3,6 +3,7 @@ import { hospitalityTrip } from '@/test/support/hospitalityTrip';
 import { editBetween } from '../../frame/edit';
 import { packageKey } from '../../frame/keys';
 import { describeAudience } from '../../people/audience';
+import { describePlaces } from '../../people/removal';
 import { rosterFilters } from '../../people/roster';
 import { packageMovesBack, toPackage } from '../giving';
 import { packageLists, packageOf } from '../packages';
@@ -86,5 +87,14 @@ test('deleting a package leaves its people their places and passes, and opens it
   expect(trip.seating()).toEqual(['A1 Mira', 'A2 Ola', 'A3 Tom']);
   expect(trip.editItem(tour, { audience: [packageKey(gold)] }).refusal).toContain(
     'has been deleted',
+  );
+});
+
+test('a removal names the seat, the place and the package that it frees', () => {
+  trip.claim(trip.addExperience({ places: 1 }), mira);
+  trip.hold({ seats: 'Row A, seats 1-3' });
+  trip.seatEveryone();
+  expect(describePlaces(trip.records, [trip.records.member[mira.id]])).toBe(
+    '1 seat, 1 experience and Gold',
   );
 });

@@ -12,6 +12,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { PersonFlights } from '../../flights/person/PersonFlights';
 import { GroupsPanel } from '../../groups/GroupsPanel';
+import { PackagePanel } from '../../packages/PackagePanel';
 import { RoomPanel } from '../../rooms/RoomPanel';
 import { PlainPage } from '../../shared/PlainPage';
 import { DuplicateOffer } from '../leaving/DuplicateOffer';
@@ -60,6 +61,7 @@ export function TravellerScreen({ route, navigation }: ScreenProps<'Traveller'>)
       {amAdmin && <AdminFacts details={details} reach={reach} />}
       <RoomPanel member={member} />
       <GroupsPanel member={member} />
+      <PackagePanel member={member} />
       <PersonFlights memberId={memberId} />
     </PlainPage>
   );
