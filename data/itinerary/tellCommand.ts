@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { serverCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
+import { followersOf } from '../sport/fixtures/fixtures';
+import { tellOnce } from '../sport/fixtures/telling';
 import { tripOf } from '../trips/trip';
 import { announce } from '../updates/announcementCommands';
 import { changeMessage } from './changes';
@@ -14,6 +16,9 @@ export const tellOfChange = serverCommand({
   decide(records, { itemId }, context) {
     const item = records.item[itemId];
     if (!item) return itemGone;
+    const followers = followersOf(records, itemId);
+    if (followers.length > 0) return tellOnce(records, [item, ...followers], context);
+
     const body = changeMessage(item, tripOf(records).timeZone);
     if (!body || !item.change || item.change.isTold) return {};
 

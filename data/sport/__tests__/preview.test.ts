@@ -78,3 +78,12 @@ test('a move that would be refused still lists what can be unticked', () => {
   expect(fault).toBe('Coaches would fall outside the trip’s dates');
   expect(steps.map(({ was }) => was.title)).toEqual(['Coaches', 'Lunch']);
 });
+
+test('a clash that a move only eases is not called new', () => {
+  const trip = raceDay();
+  trip.addLeg('BA342', [trip.tom], flown('LHR NCE', '6 12:00', '6 14:00'), { date: '2027-06-06' });
+
+  expect(preview(trip, from(6, '17:30')).clashes).toMatchObject([
+    { title: 'Still clashes with a flight in' },
+  ]);
+});

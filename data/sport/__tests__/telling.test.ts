@@ -84,3 +84,12 @@ test('a long day is cut to fit an announcement, and says where the rest is', () 
   expect(message.length).toBeLessThanOrEqual(1000);
   expect(message).toMatch(/^Race: [^]*Sitting[^]*Check your itinerary for the rest of your day\.$/);
 });
+
+test('telling of a fixture’s move afterwards is one message too', () => {
+  const trip = raceDay();
+  trip.change(from(6, '17:30'));
+
+  expect(messagesTo(trip.tom, trip.send('item.tell', { itemId: trip.race }))).toEqual([
+    `${RACE_LINE}\n${COACHES_LINE}`,
+  ]);
+});

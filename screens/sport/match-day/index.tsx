@@ -8,12 +8,16 @@ import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Page } from '@/components/ui/Page';
 import { QuietLine } from '@/components/ui/QuietLine';
 import { claimOf } from '@/data/experiences/claims';
+import { describePlacesFor } from '@/data/experiences/words';
 import type { Item } from '@/data/itinerary/records';
 import { ownItems } from '@/data/itinerary/schedule';
+import { describeMeeting } from '@/data/itinerary/words';
 import { passOf } from '@/data/passes/passes';
 import { keysOf } from '@/data/people/access';
 import { findFixture, fixturesOf } from '@/data/sport/fixtures/fixtures';
 import { dayPlanOf, rideBackIn } from '@/data/sport/fixtures/matchDay';
+import { dotted } from '@/data/text/join';
+import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -28,6 +32,7 @@ import { MatchDayHeader } from './MatchDayHeader';
 /** All that one person needs at the ground, from records that are already on their phone. */
 export function MatchDayScreen({ navigation, route }: ScreenProps<'MatchDay'>): ReactElement {
   const { trip, records, me } = useTrip();
+  const now = useNow();
   const fixture = findFixture(records, route.params.fixtureId);
   if (!fixture) return <ItemGone />;
 
@@ -36,6 +41,11 @@ export function MatchDayScreen({ navigation, route }: ScreenProps<'MatchDay'>): 
     item === fixture || own.has(item) || claimOf(records, item.id, me.id) !== undefined;
   const plan = dayPlanOf(fixture, records).filter(isShown);
   const fixtures = fixturesOf(records).filter(isShown);
+  const describe = (item: Item): string =>
+    dotted(
+      describePlacesFor(me, item, records, now),
+      describeMeeting(item, trip.timeZone) || item.venueName,
+    );
 
   return (
     <Page surface="band" headerScrolls header={<MatchDayHeader fixture={fixture} />}>
@@ -67,7 +77,7 @@ export function MatchDayScreen({ navigation, route }: ScreenProps<'MatchDay'>): 
       {plan.length > 1 && (
         <View>
           <GroupLabel label="Your day" note={`${trip.city} time`} />
-          <PlanRows fixture={fixture} plan={plan} />
+          <PlanRows fixture={fixture} plan={plan} describe={describe} />
         </View>
       )}
       <ItemNotes item={fixture} />
