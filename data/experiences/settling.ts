@@ -1,4 +1,4 @@
-import { difference, differenceBy, isEqual, partition, uniqBy } from 'es-toolkit';
+import { difference, differenceBy, isEqual, isNotNil, partition, uniqBy } from 'es-toolkit';
 
 import { mergeDecisions } from '../flights/news';
 import type { Decision } from '../frame/command';
@@ -42,7 +42,7 @@ function settle(
   const claims = queue.map((claim) =>
     isShown && hasPlace(claim) ? { ...claim, isTold: true } : claim,
   );
-  const wasSurprise = experience.revealsBefore !== null && before.item[item.id]?.state === 'draft';
+  const wasSurprise = isNotNil(before.experience[item.id]?.revealsBefore);
   const settled: TripRecord[] = [
     {
       ...experience,

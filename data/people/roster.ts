@@ -3,7 +3,7 @@ import { compact, keyBy, partition, union } from 'es-toolkit';
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
 import { describeGroups, groupLists } from '../groups/groups';
-import { packageOf } from '../packages/packages';
+import { packageLists, packageOf } from '../packages/packages';
 import { lodgingTables } from '../rooms/nights';
 import { withoutRoom } from '../rooms/unhoused';
 import { describeRoom } from '../rooms/words';
@@ -54,6 +54,11 @@ export function rosterFilters(records: TripRecords, forAdmin: boolean): RosterFi
     rows: coming.filter(({ member }) => holds(member)),
   });
   const rowOf = keyBy(all, ({ member }) => member.id);
+  const setFilter = (set: { id: string; name: string; people: Member[] }): RosterFilter => ({
+    id: set.id,
+    label: set.name,
+    rows: compact(set.people.map(({ id }) => rowOf[id])),
+  });
 
   return [
     { id: 'all', label: 'All', rows: all },
@@ -62,11 +67,8 @@ export function rosterFilters(records: TripRecords, forAdmin: boolean): RosterFi
 
     filter('noRoom', 'No room', ({ id }) => forAdmin && withoutRoom(records).has(id)),
     filter('diet', 'Diets', ({ id }) => records.stay[id]?.dietary),
-    ...groupLists(records).map(({ group, people }) => ({
-      id: group.id,
-      label: group.name,
-      rows: compact(people.map(({ id }) => rowOf[id])),
-    })),
+    ...groupLists(records).map(({ group, people }) => setFilter({ ...group, people })),
+    ...packageLists(records).map(setFilter),
     { id: 'declined', label: 'Declined', rows: declined },
     filter('organisers', 'Organisers', ({ role }) => isAdmin(role)),
     filter(

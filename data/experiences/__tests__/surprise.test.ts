@@ -86,3 +86,12 @@ test('its time must be to come, and before claims close', () => {
   );
   expect(trip.setPlaces(id, { revealsBefore: -1 }).refusal).toBe('Choose a time before it starts');
 });
+
+test.each([
+  ['its form', () => trip.setPlaces(id, { isDraft: false, revealsBefore: null })],
+  ['Publish', () => trip.editItem(id, { state: 'published' })],
+])('one revealed early by %s is told of too', (_how, act) => {
+  expect(act().alerts).toMatchObject([
+    { memberIds: [mira.id, tom.id], title: 'A surprise: Garage tour' },
+  ]);
+});
