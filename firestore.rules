@@ -97,7 +97,11 @@ service cloud.firestore {
 
       match /seen/{uid} {
         function isMarker(data) {
-          return hasExactly(data, ['memberId', 'upTo']) && data.upTo is int && data.upTo >= 0;
+          return hasExactly(data, ['memberId', 'upTo', 'ids'])
+            && data.upTo is int
+            && data.upTo >= 0
+            && data.ids is list
+            && isText(data.ids.join(''), 0, 200000);
         }
 
         // The user comes first, which spares them a billed look-up.
@@ -105,7 +109,8 @@ service cloud.firestore {
         allow list: if isAdmin();
         allow create: if writesAsSelf(uid) && isMarker(request.resource.data);
         allow update: if writesAsSelf(uid) && isMarker(request.resource.data)
-          && request.resource.data.upTo >= resource.data.upTo;
+          && request.resource.data.upTo >= resource.data.upTo
+          && request.resource.data.ids.hasAll(resource.data.ids);
       }
 
       match /headcounts/{headcountId}/answers/{uid} {

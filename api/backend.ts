@@ -63,8 +63,8 @@ export type TripsBackend = {
 export type CountRef = { tripId: string; headcountId: string };
 
 export type UpdatesBackend = {
-  watchSeen(tripId: string, uid: string, listener: Listener<number>): Stop;
-  saveSeen(tripId: string, uid: string, seen: { memberId: string; upTo: number }): Promise<void>;
+  watchSeen(tripId: string, uid: string, listener: Listener<ReadMarker | null>): Stop;
+  saveSeen(tripId: string, uid: string, seen: ReadMarker): Promise<void>;
   watchReadMarkers(tripId: string, listener: Listener<ReadMarker[]>): Stop;
   watchClosedRoll(count: CountRef, listener: Listener<RollLine[]>): Stop;
   watchAnswers(count: CountRef, listener: Listener<Answer[]>): Stop;

@@ -27,7 +27,7 @@ export function updatesBackend(firebase: Firebase): UpdatesBackend {
   return {
     watchSeen: (tripId, uid, listener) =>
       listenToDocument(doc(db, paths.seen(tripId, uid)), listener, (seen) =>
-        Number(seen.get('upTo') ?? 0),
+        seen.exists() ? (seen.data() as ReadMarker) : null,
       ),
 
     saveSeen: (tripId, uid, seen) => writeNow(firebase, paths.seen(tripId, uid), seen),

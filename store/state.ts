@@ -9,6 +9,7 @@ import type { Copy } from '@/data/frame/copy';
 import type { Key } from '@/data/frame/keys';
 import type { Operation } from '@/data/frame/protocol';
 import type { Access } from '@/data/people/access';
+import type { Seen } from '@/data/updates/records';
 
 /** A trip that the user has lost, kept until they have seen that. */
 export type Departure = { tripId: string; name: string };
@@ -35,8 +36,7 @@ export type HeldTrip = {
   copy: Copy;
   /** The keys that the copy was loaded with. Null while it holds at most the trip's own record. */
   copyKeys: Key[] | null;
-  /** The position of the last update that the user has read. */
-  seenUpTo: number;
+  seen: Seen;
 };
 
 export type OutboxEntry = {

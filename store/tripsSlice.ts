@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
 
 import { emptyCopy } from '@/data/frame/copy';
+import type { Seen } from '@/data/updates/records';
+import { covers, nothingSeen, seenInEither } from '@/data/updates/seen';
 
 import { copyChanged, type Holdings, sessionClosed, sessionOpened, tripsListed } from './state';
 
@@ -9,9 +11,10 @@ export const tripsSlice = createSlice({
   name: 'trips',
   initialState: {} as Holdings['trips'],
   reducers: {
-    updatesRead(trips, { payload }: PayloadAction<{ tripId: string; upTo: number }>) {
+    updatesRead(trips, { payload }: PayloadAction<{ tripId: string; seen: Seen }>) {
       const trip = trips[payload.tripId];
-      if (trip) trip.seenUpTo = Math.max(trip.seenUpTo, payload.upTo);
+      if (trip && !covers(trip.seen, payload.seen))
+        trip.seen = seenInEither(trip.seen, payload.seen);
     },
   },
   extraReducers: (builder) =>
@@ -21,7 +24,12 @@ export const tripsSlice = createSlice({
       .addCase(tripsListed, (trips, { payload }) => {
         for (const { tripId } of payload.lost) delete trips[tripId];
         for (const [tripId, access] of Object.entries(payload.access)) {
-          const trip = (trips[tripId] ??= { access, copy: emptyCopy, copyKeys: null, seenUpTo: 0 });
+          const trip = (trips[tripId] ??= {
+            access,
+            copy: emptyCopy,
+            copyKeys: null,
+            seen: nothingSeen,
+          });
           if (!isEqual(trip.access, access)) trip.access = access;
         }
       })

@@ -54,7 +54,7 @@ export function admit(
 
   return {
     actor,
-    gather: async (outside) => command.gather?.(outside, data),
+    gather: async (outside) => command.gather?.(outside, data, records),
     decide({ now, seq, facts, isPartial }) {
       const context = { actor, facts, now, madeAt, seq, newId: idsFrom(id) };
       const decision = command.decide(records, data, context);

@@ -22,8 +22,8 @@ export type Outside = {
   tripRunByCaller(tripId: string): Promise<TripRecords | undefined>;
   answers(headcountId: string): Promise<Answer[]>;
   readMarkers(): Promise<ReadMarker[]>;
-  /** Whether settings name a push provider. */
-  hasPush(): Promise<boolean>;
+  /** Those of these users who have left a topic on. Nobody, where there is no push provider. */
+  pushable(uids: string[], topic: AlertTopic): Promise<string[]>;
   eraseTrip(): Promise<void>;
 };
 
@@ -71,7 +71,7 @@ export type ServerCommand<Input = unknown, W extends Who = Who, Facts = unknown>
   Input,
   W,
   Facts
-> & { gather?(outside: Outside, input: Input): Promise<Facts> };
+> & { gather?(outside: Outside, input: Input, records: TripRecords): Promise<Facts> };
 
 export type OfflineCommand<Input = unknown, W extends Who = Who> = Command<Input, W> & {
   describe(records: TripRecords, input: Input): Description;

@@ -12,7 +12,7 @@ import { audienceSchema, checkSetsStand, currentAudience } from '../people/audie
 import { nameOf, NOT_ON_TRIP } from '../people/members';
 import { dotted } from '../text/join';
 import { tripOf } from '../trips/trip';
-import { chasing } from '../updates/chasing';
+import { chasing, pushableOn } from '../updates/chasing';
 import { recipientsOf } from '../updates/recipients';
 import {
   answersQuestion,
@@ -129,8 +129,8 @@ const answer = offlineCommand({
 const remind = serverCommand({
   input: whichQuestion,
   who: 'admin',
-  gather: (outside) => outside.hasPush(),
-  decide(records, { id }, { facts: hasPush, now }) {
+  gather: (outside, _input, records) => pushableOn(outside, records, 'personal'),
+  decide(records, { id }, { facts: pushable, now }) {
     const [question, trip] = [records.question[id], tripOf(records)];
     if (!question) return questionGone;
     const silent = askingsOf(records, question)
@@ -139,7 +139,7 @@ const remind = serverCommand({
     if (silent.length === 0) return refuse('Everyone has answered');
     return chasing(records, silent, {
       id,
-      hasPush,
+      pushable,
       at: now,
       topic: 'personal',
       title: `Your answer is needed: ${trip.name}`,

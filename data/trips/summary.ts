@@ -8,7 +8,9 @@ import { isAdmin, roleNames } from '../people/members';
 import type { Instant } from '../time/instant';
 import { formatDayRange } from '../time/words';
 import { dayAt } from '../time/zoned';
-import { isUnread, timelineOf } from '../updates/timeline';
+import type { Seen } from '../updates/records';
+import { isUnread } from '../updates/seen';
+import { timelineOf } from '../updates/timeline';
 import type { Trip, TripStatus } from './records';
 import { describeProgress, statusAt } from './status';
 import { tripOf } from './trip';
@@ -25,12 +27,9 @@ export type TripSummary = {
   next: Item | undefined;
 };
 
-type Holding = { tripId: string; records: TripRecords; access: Access; seenUpTo: number };
+type Holding = { tripId: string; records: TripRecords; access: Access; seen: Seen };
 
-export function summarise(
-  { tripId, records, access, seenUpTo }: Holding,
-  now: Instant,
-): TripSummary {
+export function summarise({ tripId, records, access, seen }: Holding, now: Instant): TripSummary {
   const trip = tripOf(records);
   return {
     tripId,
@@ -39,8 +38,7 @@ export function summarise(
     progress: describeProgress(trip, now),
     dates: formatDayRange(trip.startDate, trip.endDate, dayAt(now, trip.timeZone)),
     role: roleNames[access.role],
-    unread: timelineOf(records).filter((update) => isUnread(update, access.memberId, seenUpTo))
-      .length,
+    unread: timelineOf(records).filter((update) => isUnread(update, access.memberId, seen)).length,
     next: nextItem(
       isAdmin(access.role) ? records.item : keyBy(ownItems(records, access.keys), ({ id }) => id),
       now,

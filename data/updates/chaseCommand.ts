@@ -3,7 +3,7 @@ import { refuse } from '../frame/refusal';
 import type { Notice } from '../notices/records';
 import { tripOf } from '../trips/trip';
 import { chaseText } from './chaseWords';
-import { chasing } from './chasing';
+import { chasing, pushableOn } from './chasing';
 import { countClosed, whichCount } from './counts';
 import { postedBy } from './posted';
 import { hasTheApp } from './recipients';
@@ -12,14 +12,14 @@ import { stillMissing } from './roll';
 export const chaseMissing = serverCommand({
   input: whichCount,
   who: 'admin',
-  gather: (outside, { headcountId }) =>
-    Promise.all([outside.answers(headcountId), outside.hasPush()]),
+  gather: (outside, { headcountId }, records) =>
+    Promise.all([outside.answers(headcountId), pushableOn(outside, records, 'headcounts')]),
   decide(records, { headcountId }, context) {
     // Not by an alias, under which the answers would have been looked for in vain.
     const count = records.headcount[headcountId];
     if (!count) return refuse('That count is still catching up. Try again.');
     if (count.closedAt !== null) return countClosed;
-    const [answers, hasPush] = context.facts;
+    const [answers, pushable] = context.facts;
     const missing = stillMissing(count, records, answers).filter(
       ({ id }) => id !== context.actor.id,
     );
@@ -27,7 +27,7 @@ export const chaseMissing = serverCommand({
 
     const { put, alerts } = chasing(records, missing, {
       id: count.id,
-      hasPush,
+      pushable,
       at: context.now,
       topic: 'headcounts',
       title: `We are waiting for you: ${tripOf(records).name}`,

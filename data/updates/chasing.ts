@@ -1,6 +1,7 @@
 import { compact, partition } from 'es-toolkit';
 
-import type { Alert } from '../frame/command';
+import type { AlertTopic } from '../account/topics';
+import type { Alert, Outside } from '../frame/command';
 import type { TripRecords } from '../frame/records';
 import { carerIdOf } from '../parties/parties';
 import { membersAmong } from '../people/members';
@@ -11,26 +12,51 @@ import type { Instant } from '../time/instant';
 import { hasTheApp } from './recipients';
 import type { Chase } from './records';
 
-type Call = Omit<Alert, 'memberIds' | 'urgent'> & { id: string; hasPush: boolean; at: Instant };
+type Call = Omit<Alert, 'memberIds' | 'urgent'> & { id: string; pushable: string[]; at: Instant };
+
+/** The trip's users whom a push on this topic would be sent to. */
+export const pushableOn = (
+  outside: Outside,
+  { member }: TripRecords,
+  topic: AlertTopic,
+): Promise<string[]> =>
+  outside.pushable(
+    compact(
+      Object.values(member)
+        .filter(hasTheApp)
+        .map(({ uid }) => uid),
+    ),
+    topic,
+  );
 
 /** Pushes to those who can get a push, and e-mails the rest. A lead is chased for those in their care. */
 export function chasing(
   records: TripRecords,
   people: Member[],
-  { id, hasPush, at, ...message }: Call,
+  { id, pushable, at, ...message }: Call,
 ): { put: Chase[]; alerts: Alert[] } {
   const chased = membersAmong(
     records,
     people.map((member) => carerIdOf(records, member.id) ?? member.id),
   );
-  const [pushed, others] = partition(chased, (member) => hasPush && hasTheApp(member));
-  const mailed = others.filter((member) => records.contact[member.id]?.email);
+  const uids = new Set<string | null>(pushable);
+  const [pushed, others] = partition(chased, ({ uid }) => uids.has(uid));
+  const [mailed, missed] = partition(others, (member) => !!records.contact[member.id]?.email);
   const alertTo = (members: Member[], urgent: boolean): Alert[] =>
     members.length === 0
       ? []
       : [{ ...message, memberIds: members.map((member) => member.id), urgent }];
   return {
-    put: [{ kind: 'chase', id, at, pushed: pushed.length, mailed: mailed.length }],
+    put: [
+      {
+        kind: 'chase',
+        id,
+        at,
+        pushed: pushed.length,
+        mailed: mailed.length,
+        missed: missed.length,
+      },
+    ],
     alerts: [...alertTo(pushed, false), ...alertTo(mailed, true)],
   };
 }

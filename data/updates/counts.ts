@@ -1,11 +1,12 @@
-import { minBy, sortBy, xor } from 'es-toolkit';
+import { inRange, intersection, minBy, sortBy, xor } from 'es-toolkit';
 import { z } from 'zod';
 
 import { recordIdSchema } from '../frame/ids';
 import type { TripRecords } from '../frame/records';
 import { refuse } from '../frame/refusal';
+import { dueAt } from '../itinerary/schedule';
 import { peopleIn } from '../people/audience';
-import { MINUTE } from '../time/instant';
+import { HOUR, MINUTE } from '../time/instant';
 import type { Headcount } from './records';
 
 /** Long enough to walk to the other door, and too short for an old tick to pass as a new one. */
@@ -30,6 +31,17 @@ export const lastClosedIds = ({ headcount }: TripRecords): string[] =>
     .slice(-MOST_RECENT_COUNTS)
     .map(({ id }) => id);
 
+/** Whether two admins were each counting for one item as it came due, however long the doors stood open. */
+const areAtOneItem = (counts: [Headcount, Headcount], records: TripRecords): boolean =>
+  intersection(counts[0].counterIds, counts[1].counterIds).length === 0 &&
+  Object.values(records.item).some((item) =>
+    counts.every(
+      ({ occasionId, label, startedAt }) =>
+        (occasionId === item.id || label === item.title) &&
+        inRange(startedAt, dueAt(item) - HOUR, item.startAt + HOUR),
+    ),
+  );
+
 /** The count of the same people, for the same thing, that was running when this one was started. */
 export function twinOf(
   count: Headcount,
@@ -41,7 +53,7 @@ export function twinOf(
   const people = peopleIn(count.audience, records);
   const twins = Object.values(records.headcount).filter(
     (other) =>
-      gapTo(other) <= SAME_COUNT_WITHIN &&
+      (gapTo(other) <= SAME_COUNT_WITHIN || areAtOneItem([count, other], records)) &&
       count.startedAt < (other.closedAt ?? Infinity) &&
       !finished.includes(other) &&
       (other.label === count.label ||

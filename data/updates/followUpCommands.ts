@@ -11,7 +11,7 @@ import {
   urgentAlerts,
   whichAnnouncement,
 } from './announcementCommands';
-import { chasing } from './chasing';
+import { chasing, pushableOn } from './chasing';
 import { readershipOf } from './readership';
 import type { Announcement, Scheduled } from './records';
 
@@ -56,8 +56,9 @@ const withdraw = serverCommand({
 const remind = serverCommand({
   input: whichAnnouncement,
   who: 'admin',
-  gather: (outside) => Promise.all([outside.readMarkers(), outside.hasPush()]),
-  decide(records, { announcementId: id }, { actor, now, facts: [markers, hasPush] }) {
+  gather: (outside, _input, records) =>
+    Promise.all([outside.readMarkers(), pushableOn(outside, records, 'announcements')]),
+  decide(records, { announcementId: id }, { actor, now, facts: [markers, pushable] }) {
     const announcement = records.announcement[id];
     if (!announcement) return announcementGone;
     const { unread, offApp } = readershipOf(announcement, records, markers);
@@ -66,7 +67,7 @@ const remind = serverCommand({
     const title = `Reminder: ${tripOf(records).name}`;
     return chasing(records, people, {
       id,
-      hasPush,
+      pushable,
       at: now,
       topic: 'announcements',
       title,

@@ -4,7 +4,7 @@ import type { Roster } from '../people/access';
 import type { Member } from '../people/records';
 import { hasTheApp, recipientsOf } from './recipients';
 import type { Announcement, ReadMarker } from './records';
-import { newsPosition } from './timeline';
+import { hasRead } from './seen';
 
 export type Readership = { read: Member[]; unread: Member[]; offApp: Member[]; total: number };
 
@@ -13,9 +13,8 @@ export function readershipOf(
   roster: Roster,
   markers: ReadMarker[],
 ): Readership {
-  const position = newsPosition(announcement);
   const readers = new Set(
-    markers.filter(({ upTo }) => upTo >= position).map(({ memberId }) => memberId),
+    markers.filter((marker) => hasRead(marker, announcement)).map(({ memberId }) => memberId),
   );
   const recipients = recipientsOf(announcement, roster);
   const [read, others] = partition(recipients, ({ id }) => readers.has(id));

@@ -45,8 +45,15 @@ export type Reply = 'here' | 'away';
 /** Not a record: each traveller writes their own. */
 export type Answer = { memberId: string; answer: Reply; at: Instant };
 
-/** Not a record either: the position of the last update that a member has read. */
-export type ReadMarker = { memberId: string; upTo: number };
+export type Seen = {
+  /** The position of the last update that was read. */
+  upTo: number;
+  /** The announcements read that were not for everyone, since an old one can reach someone late. */
+  ids: string[];
+};
+
+/** Not a record either: each member writes their own. */
+export type ReadMarker = Seen & { memberId: string };
 
 export const presences = ['here', 'away', 'excused'] as const;
 export type Presence = (typeof presences)[number];
@@ -86,7 +93,14 @@ export type LastCounted = {
 };
 
 /** How the last chase of a count, or reminder of an announcement, went out. It has that one's id. */
-export type Chase = { kind: 'chase'; id: string; at: Instant; pushed: number; mailed: number };
+export type Chase = {
+  kind: 'chase';
+  id: string;
+  at: Instant;
+  pushed: number;
+  mailed: number;
+  missed: number;
+};
 
 export type Update = Announcement | Headcount | Notice;
 

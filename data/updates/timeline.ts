@@ -26,14 +26,3 @@ export function timelineOf({ announcement, headcount, notice }: UpdateTables): U
 
 export const isOpenCount = (update: Update): update is Headcount =>
   update.kind === 'headcount' && update.closedAt === null;
-
-/** How far someone must have read to know an update as it stands. */
-export const newsPosition = (update: Update): number =>
-  (update.kind === 'announcement' && update.correctedIn) || update.position;
-
-/** Nobody needs to read their own update, or a count that has closed. */
-export const isUnread = (update: Update, memberId: string, seenUpTo: number): boolean =>
-  newsPosition(update) > seenUpTo &&
-  (update.kind === 'headcount'
-    ? update.closedAt === null && !update.counterIds.includes(memberId)
-    : update.createdBy !== memberId);

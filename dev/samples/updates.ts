@@ -7,6 +7,8 @@ import { paths } from '@/data/frame/paths';
 import { groupsOf } from '@/data/groups/groups';
 import { peopleIn } from '@/data/people/audience';
 import { DAY, HOUR, MINUTE } from '@/data/time/instant';
+import { seenIn } from '@/data/updates/seen';
+import { timelineOf } from '@/data/updates/timeline';
 import { firestoreLedger } from '@/functions/src/runner/firestoreLedger';
 import type { Services } from '@/functions/src/services';
 
@@ -27,9 +29,9 @@ export async function stageMatchMorning(
     (await runAs(earlier(services, ago), tripId, as, [order])).join();
 
   async function readSoFar(readers: StagedMember[]): Promise<void> {
-    const [{ cursor: upTo }, batch] = [await read(), services.db.batch()];
+    const [seen, batch] = [seenIn(timelineOf((await read()).records)), services.db.batch()];
     for (const { uid, memberId } of readers)
-      batch.set(services.db.doc(paths.seen(tripId, uid)), { memberId, upTo });
+      batch.set(services.db.doc(paths.seen(tripId, uid)), { memberId, ...seen });
     await batch.commit();
   }
 

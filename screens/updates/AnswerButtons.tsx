@@ -1,31 +1,26 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Words } from '@/components/ui/Words';
 import { clockAt } from '@/data/time/zoned';
-import type { Answer, Reply } from '@/data/updates/records';
+import type { Reply } from '@/data/updates/records';
 import { replyNames } from '@/data/updates/roll';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useLive, type Watch } from '@/hooks/useLive';
 import { usePing } from '@/hooks/usePings';
 import { useTrip } from '@/hooks/useTrip';
 import { answerHeadcount } from '@/store/tripRequests';
+
+import { useOwnAnswer } from './useOwnAnswer';
 
 const replies: Reply[] = ['here', 'away'];
 
 /** Shows an answer as given only once the server has it, and then offers just the other one. */
 export function AnswerButtons({ headcountId }: { headcountId: string }): ReactElement {
-  const { tripId, trip, me, isViewingAs } = useTrip();
-  const watch = useCallback<Watch<Answer | null>>(
-    (backend, listener) => backend.watchOwnAnswer({ tripId, headcountId }, me.uid ?? '', listener),
-    [tripId, headcountId, me.uid],
-  );
-  const { value: stored, isUnavailable } = useLive(me.uid ? watch : undefined);
-  // Someone who was removed and has come back is a new member, who has not answered.
-  const given = stored?.memberId === me.id ? stored : undefined;
+  const { tripId, trip, isViewingAs } = useTrip();
+  const { value: given, isUnavailable } = useOwnAnswer(headcountId);
   const ping = usePing();
   const [tapped, setTapped] = useState<Reply>();
   const answering = useAttempt((reply: Reply) => answerHeadcount({ tripId, headcountId }, reply));

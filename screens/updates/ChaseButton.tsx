@@ -4,6 +4,8 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import type { Order } from '@/data/frame/commands';
+import { dotted } from '@/data/text/join';
+import { countOf } from '@/data/text/plural';
 import { MINUTE } from '@/data/time/instant';
 import { clockAt } from '@/data/time/zoned';
 import { describeChase } from '@/data/updates/chasing';
@@ -53,12 +55,18 @@ export function ChaseButton({ label, variant, order, last, ...sheet }: Props): R
     }
     if (busy || !last)
       return <Callout icon={Bell} title="Sending…" detail="A text can go meanwhile." />;
+    const wasSent = last.pushed + last.mailed > 0;
     return (
       <Callout
         icon={Bell}
         title={describeChase(last)}
-        detail={`At ${clockAt(last.at, trip.timeZone)}`}
-        action={last.pushed + last.mailed > 0 ? { label: 'Again', onPress: send } : undefined}
+        detail={dotted(
+          `At ${clockAt(last.at, trip.timeZone)}`,
+          wasSent &&
+            last.missed > 0 &&
+            `Only a text or a call can reach ${countOf(last.missed, 'other')}`,
+        )}
+        action={wasSent ? { label: 'Again', onPress: send } : undefined}
       />
     );
   }

@@ -12,7 +12,7 @@ import { describeNotice } from '@/data/notices/describe';
 import { formatDayFrom } from '@/data/time/words';
 import { clockAt, dayAt } from '@/data/time/zoned';
 import type { Scheduled, Update } from '@/data/updates/records';
-import { isUnread, newsPosition } from '@/data/updates/timeline';
+import { isUnread } from '@/data/updates/seen';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 import { useUpdates } from '@/hooks/useUpdates';
@@ -28,13 +28,13 @@ type Row = Update | Scheduled;
 const isPinned = (row: Row): boolean => row.kind === 'announcement' && row.isPinned;
 
 export function UpdatesSection(): ReactElement {
-  const { trip, records, me, canEdit } = useTrip();
-  const { timeline, seenUpTo } = useUpdates();
+  const { trip, records, me, canEdit, isViewingAs } = useTrip();
+  const { timeline, seen } = useUpdates();
   const markers = useReadMarkers(timeline.some(({ kind }) => kind === 'announcement'));
   // What was new on opening stays marked while the list is in view.
-  const [seenOnOpening] = useState(seenUpTo);
+  const [seenOnOpening] = useState(seen);
   const today = dayAt(useNow(), trip.timeZone);
-  useMarkRead(Math.max(0, ...timeline.map(newsPosition)));
+  useMarkRead(timeline);
 
   const rows = useMemo((): Row[] => {
     const [pinned, others] = partition(timeline, isPinned);
@@ -47,7 +47,7 @@ export function UpdatesSection(): ReactElement {
   }
 
   function cardOf(row: Row): ReactElement {
-    const isNew = row.kind !== 'scheduled' && isUnread(row, me.id, seenOnOpening);
+    const isNew = !isViewingAs && row.kind !== 'scheduled' && isUnread(row, me.id, seenOnOpening);
     switch (row.kind) {
       case 'headcount':
         return <HeadcountUpdate headcount={row} withTally />;

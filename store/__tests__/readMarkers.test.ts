@@ -12,11 +12,11 @@ beforeEach(async () => {
 });
 
 async function read(phone, upTo) {
-  phone.dispatch(updatesRead({ tripId: trip, upTo }));
+  phone.dispatch(updatesRead({ tripId: trip, seen: { upTo, ids: [`news${upTo}`] } }));
   await world.pass();
 }
 
-const markers = () => [tom, tablet].map(({ state }) => state.trips[trip].seenUpTo);
+const markers = () => [tom, tablet].map(({ state }) => state.trips[trip].seen.upTo);
 
 test('what is read on one device is read on the other', async () => {
   await read(tom, 4);
@@ -34,5 +34,14 @@ test.each([
   await world.pass(MINUTE);
 
   expect(markers()).toEqual([5, 5]);
-  expect(world.ledger.trip(trip).seen.get(tom.uid)).toBe(5);
+  const { upTo, ids } = world.ledger.trip(trip).seen.get(tom.uid);
+  expect([upTo, ids.toSorted()]).toEqual([5, ['news3', 'news5']]);
+});
+
+test('a marker left under an earlier member id is moved to the present one', async () => {
+  const { seen } = world.ledger.trip(trip);
+  seen.set(tom.uid, { memberId: 'gone', upTo: 4, ids: [] });
+  tom.restart();
+  await world.pass(MINUTE);
+  expect(seen.get(tom.uid)).toEqual({ memberId: tom.memberId(trip), upTo: 4, ids: [] });
 });

@@ -16,12 +16,14 @@ test.each([MARKER, ANSWER])('its user can read %s before it exists', async (path
 });
 
 test.each([
-  [6, 'allowed'],
-  [5, 'allowed'],
-  [4, 'refused'],
-])('moving a read marker from 5 to %i is %s', async (upTo, expected) => {
-  await store({ [MARKER]: { ...marker('traveller'), upTo: 5 } });
-  expect(await verdict(setDoc(mine(MARKER), { ...marker('traveller'), upTo }))).toBe(expected);
+  [{ upTo: 6 }, 'allowed'],
+  [{ upTo: 5 }, 'allowed'],
+  [{ upTo: 4 }, 'refused'],
+  [{ ids: ['a1', 'b2'] }, 'allowed'],
+  [{ ids: ['b2'] }, 'refused'],
+])('moving a read marker from 5 and a1 to %j is %s', async (change, expected) => {
+  await store({ [MARKER]: marker('traveller') });
+  expect(await verdict(setDoc(mine(MARKER), { ...marker('traveller'), ...change }))).toBe(expected);
 });
 
 describe.each([

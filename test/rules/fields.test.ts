@@ -61,6 +61,7 @@ const DOCUMENTS = [
     {
       memberId: MEMBER_IDS,
       upTo: { allowed: [0, 6, Date.UTC(2030, 0)], refused: [-1, 6.5, '6', null] },
+      ids: { allowed: [['a1']], refused: ['a1', null, ['a1', 'x'.repeat(200_000)]] },
     },
   ],
   [

@@ -4,6 +4,7 @@ import { Refused } from '@/api/failure';
 import { opens } from '@/data/frame/keys';
 import { commandCallSchema } from '@/data/frame/protocol';
 import { CODE_REFUSED } from '@/data/trips/invite';
+import { covers, nothingSeen } from '@/data/updates/seen';
 
 import { userNamed } from './samples';
 
@@ -45,7 +46,7 @@ export function memoryBackend({ ledger, runner }, line, signedInUser) {
   }
 
   const answersTo = ({ tripId, headcountId }) => ledger.trip(tripId).answersTo(headcountId);
-  const seenBy = (tripId, uid) => ledger.trip(tripId).seen.get(uid) ?? 0;
+  const seenBy = (tripId, uid) => ledger.trip(tripId).seen.get(uid) ?? null;
 
   const backend = {
     /** How many documents of records this phone has been sent. */
@@ -88,10 +89,10 @@ export function memoryBackend({ ledger, runner }, line, signedInUser) {
     reconnect: async () => undefined,
 
     watchSeen: (tripId, uid, listener) => line.listen(listener, () => seenBy(tripId, uid)),
-    saveSeen: (tripId, uid, { upTo }) =>
+    saveSeen: (tripId, uid, marker) =>
       write(() => {
-        invariant(upTo >= seenBy(tripId, uid), 'Permission denied');
-        ledger.trip(tripId).seen.set(uid, upTo);
+        invariant(covers(marker, seenBy(tripId, uid) ?? nothingSeen), 'Permission denied');
+        ledger.trip(tripId).seen.set(uid, marker);
       }),
     watchReadMarkers: (tripId, listener) => line.listen(listener, () => ledger.readMarkers(tripId)),
     watchClosedRoll: ({ tripId, headcountId }, listener) =>

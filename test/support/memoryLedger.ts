@@ -26,11 +26,7 @@ export function memoryLedger() {
       watchers.add(onChange);
       return () => watchers.delete(onChange);
     },
-    readMarkers: (tripId) =>
-      [...ledger.trip(tripId).seen].map(([uid, upTo]) => ({
-        memberId: ledger.accessOf(uid).get(tripId)?.memberId,
-        upTo,
-      })),
+    readMarkers: (tripId) => [...ledger.trip(tripId).seen.values()],
     announceChange: () => watchers.forEach((onChange) => onChange()),
 
     async lookUp(tripId, operationIds) {
@@ -64,7 +60,7 @@ export function memoryLedger() {
         return code;
       },
       eraseTrip: async () => void ledger.trip.cache.delete(tripId),
-      hasPush: async () => true,
+      pushable: async (uids) => uids,
       readMarkers: async () => ledger.readMarkers(tripId),
       answers: async (headcountId) => [...ledger.trip(tripId).answersTo(headcountId).values()],
     }),

@@ -1,6 +1,7 @@
 import { pureTrip } from '@/test/support/pureTrip';
 
-import { isUnread, timelineOf } from '../timeline';
+import { isUnread } from '../seen';
+import { timelineOf } from '../timeline';
 
 let trip, tom;
 beforeEach(() => {
@@ -34,8 +35,8 @@ test('updates go by their commits and not the clock, and are unread past the mar
   trip.now -= 1;
   post('Second');
   const timeline = timelineOf(trip.records);
-  const unreadBy = ({ id }, seenUpTo) =>
-    timeline.filter((update) => isUnread(update, id, seenUpTo)).map(({ body }) => body);
+  const unreadBy = ({ id }, upTo) =>
+    timeline.filter((update) => isUnread(update, id, { upTo, ids: [] })).map(({ body }) => body);
 
   expect(unreadBy(tom, 0)).toEqual(['Second', 'First']);
   expect(unreadBy(tom, position)).toEqual(['Second']);

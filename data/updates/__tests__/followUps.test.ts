@@ -1,6 +1,7 @@
 import { pureTrip } from '@/test/support/pureTrip';
 
 import { deliveriesFor } from '../../frame/delivery';
+import { groupKey } from '../../frame/keys';
 import { nextDueAt } from '../../frame/timedWork';
 import { recordsSeenBy } from '../../people/viewAs';
 import { HOUR } from '../../time/instant';
@@ -8,7 +9,8 @@ import { announcementsToRelease } from '../announcementCommands';
 import { announcementFormSchema } from '../announcementForm';
 import { describeChase } from '../chasing';
 import { describeReadership, readershipOf } from '../readership';
-import { isUnread, timelineOf } from '../timeline';
+import { isUnread, seenIn } from '../seen';
+import { timelineOf } from '../timeline';
 
 let trip, tom, ola, jonah;
 
@@ -37,14 +39,14 @@ test('a reminder goes to those who have not read it, by e-mail if they have no a
     documents: [announcement],
   } = post();
   const markers = [
-    { memberId: tom.id, upTo: announcement.position },
-    { memberId: ola.id, upTo: announcement.position - 1 },
+    { memberId: tom.id, upTo: announcement.position, ids: [] },
+    { memberId: ola.id, upTo: announcement.position - 1, ids: [] },
   ];
   expect(describeReadership(readershipOf(announcement, trip.records, markers))).toBe(
     'Read by 1 of 3',
   );
 
-  const { alerts } = run('remind', id, {}, [markers, true]);
+  const { alerts } = run('remind', id, {}, [markers, [tom.uid, ola.uid]]);
   expect(alerts.flatMap((alert) => deliveriesFor(alert, trip.records))).toMatchObject([
     { channel: 'push', recipients: [ola.uid] },
     { channel: 'mail', recipients: ['jonah@example.com'] },
@@ -52,6 +54,30 @@ test('a reminder goes to those who have not read it, by e-mail if they have no a
   expect(describeChase(trip.records.chase[id])).toBe(
     'Sent by push to 1 person and by e-mail to 1 person',
   );
+});
+
+test('someone who joins a group has not read its older announcements until they look', () => {
+  const { id: groupId } = trip.run(trip.owner, 'group.add', {
+    name: 'Coach A',
+    capacity: null,
+    standsAlone: false,
+    memberIds: [ola.id],
+  });
+  const { id } = post({ audience: [groupKey(groupId)] });
+  post({ body: 'Later, to everyone' });
+  const before = seenIn(timelineFor(tom));
+  trip.run(trip.owner, 'group.place', {
+    moves: [{ memberId: tom.id, join: [groupId], leave: [] }],
+  });
+  const standing = (seen) => [
+    describeReadership(
+      readershipOf(trip.records.announcement[id], trip.records, [{ ...seen, memberId: tom.id }]),
+    ),
+    timelineFor(tom).filter((update) => isUnread(update, tom.id, seen)).length,
+  ];
+
+  expect(standing(before)).toEqual(['Read by 0 of 2', 1]);
+  expect(standing(seenIn(timelineFor(tom)))).toEqual(['Read by 1 of 2', 0]);
 });
 
 test('a correction is unread again, alerts again if urgent, and overwrites no other', () => {
@@ -63,7 +89,7 @@ test('a correction is unread again, alerts again if urgent, and overwrites no ot
   expect(alerts).toMatchObject([
     { title: 'Correction: Monaco weekend', memberIds: [tom.id, ola.id, jonah.id] },
   ]);
-  expect(isUnread(trip.records.announcement[id], tom.id, position)).toBe(true);
+  expect(isUnread(trip.records.announcement[id], tom.id, { upTo: position, ids: [] })).toBe(true);
   expect(run('correct', id, { body: 'Coach at 8', was: 'Coach at 9' }).refusal).toBe(
     'Updated by someone else',
   );
@@ -91,9 +117,9 @@ describe('sending later', () => {
 
     trip.now = sendAt;
     expect([...release(), ...release()]).toHaveLength(1);
-    expect(timelineFor(tom).filter((update) => isUnread(update, tom.id, position))).toMatchObject([
-      { body: 'Coach at 9', createdAt: sendAt, createdBy: trip.owner.id },
-    ]);
+    expect(
+      timelineFor(tom).filter((update) => isUnread(update, tom.id, { upTo: position, ids: [] })),
+    ).toMatchObject([{ body: 'Coach at 9', createdAt: sendAt, createdBy: trip.owner.id }]);
   });
 
   test('refuses a time that has passed', () => {

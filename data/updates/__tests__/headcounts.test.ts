@@ -4,6 +4,7 @@ import { newId } from '@/test/support/samples';
 import { deliveriesFor } from '../../frame/delivery';
 import { documentName } from '../../frame/paths';
 import { allRecords } from '../../frame/records';
+import { MINUTE } from '../../time/instant';
 import { describeChase } from '../chasing';
 import { isAsked, peopleCounted } from '../recipients';
 import { missingFrom } from '../roll';
@@ -110,7 +111,7 @@ test('a traveller gets nothing of a count but its card', () => {
   const before = trip.readableBy(guests[0], allRecords(trip.records)).map(documentName);
   mark(guests[0]);
   const { documents } = mark(guests[1], 'away');
-  run('headcount.chase', {}, { facts: [[], true] });
+  run('headcount.chase', {}, { facts: [[], []] });
   run('headcount.close');
   result();
   expect(trip.readableBy(guests[0], documents)).toEqual([]);
@@ -127,7 +128,8 @@ test.each([
     say('here', guests[0]);
     mark(guests[1]);
     say('away', guests[2]);
-    const { alerts } = run('headcount.chase', {}, { facts: [answers(), hasPush] });
+    const pushable = hasPush ? guests.map(({ uid }) => uid) : [];
+    const { alerts } = run('headcount.chase', {}, { facts: [answers(), pushable] });
     expect(alerts).toMatchObject([{ memberIds: idsOf(guests.slice(2)) }]);
     expect(deliveriesFor(alerts[0], trip.records).at(-1).channel).toBe(channel);
     expect(describeChase(trip.records.chase[headcountId])).toBe(words);
@@ -142,4 +144,23 @@ test('a count needs a label and someone to count, and only a real one can be clo
   expect(opened.refusal).toBe('There is nobody to count yet');
   expect(run('headcount.open', { label: ' ' }).field).toBe('label');
   expect(run('headcount.close', { headcountId: newId() }).refusal).toContain('not on this trip');
+});
+
+test.each([
+  ['another admin, 40 minutes later', 50, 'mira', 1],
+  ['another admin, when the first was hours early', 180, 'mira', 2],
+  ['the same admin, 40 minutes later', 50, 'owner', 2],
+])('a second roll call for an item, by %s', (_, minutesEarly, second, counts) => {
+  const trip = pureTrip();
+  const admins = { owner: trip.owner, mira: trip.join('Mira', 'coadmin') };
+  const itemId = trip.addItem();
+  const { title: label, startAt } = trip.records.item[itemId];
+  for (const [admin, minutes] of [
+    [trip.owner, minutesEarly],
+    [admins[second], 10],
+  ]) {
+    trip.now = startAt - minutes * MINUTE;
+    trip.run(admin, 'headcount.callRoll', { id: newId(), label });
+  }
+  expect(Object.keys(trip.records.headcount)).toHaveLength(counts);
 });

@@ -1,6 +1,4 @@
-import { filterAsync } from 'es-toolkit';
-
-import { mutedBy } from '../account/muted';
+import { listeningTo } from '../account/muted';
 import type { Services } from '../services';
 import type { StoredDelivery } from './storedDelivery';
 
@@ -18,10 +16,8 @@ export async function courierFor(
   }
   const push = await services.push();
   if (!push) return undefined;
-  const unwilling = await filterAsync(unsent, async (uid) =>
-    (await mutedBy(services.db, uid)).includes(topic),
-  );
+  const willing = await listeningTo(services.db, topic, unsent);
   return async (uid) => {
-    if (!unwilling.includes(uid)) await push.send([uid], title, body, urgent);
+    if (willing.includes(uid)) await push.send([uid], title, body, urgent);
   };
 }

@@ -9,6 +9,7 @@ import type { Access } from '@/data/people/access';
 import { isAdmin } from '@/data/people/members';
 import type { Answer, ReadMarker } from '@/data/updates/records';
 
+import { listeningTo } from '../account/muted';
 import type { Services } from '../services';
 import { eraseTrip } from '../trips/eraseTrip';
 import { reserveInviteCode } from '../trips/inviteCodes';
@@ -33,7 +34,8 @@ export const outsideOf = (
 
   eraseTrip: () => eraseTrip(services.db, tripId),
 
-  hasPush: async () => (await services.push()) !== undefined,
+  pushable: async (uids, topic) =>
+    (await services.push()) ? listeningTo(services.db, topic, uids) : [],
 
   async tripRunByCaller(otherId) {
     const access =

@@ -43,7 +43,7 @@ export const profile = () => ({
   emergencyPhoneE164: '+12025550142',
 });
 
-export const marker = (person) => ({ memberId: memberIdOf(person), upTo: 5 });
+export const marker = (person) => ({ memberId: memberIdOf(person), upTo: 5, ids: ['a1'] });
 
 export const answer = (person) => ({
   memberId: memberIdOf(person),
