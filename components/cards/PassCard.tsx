@@ -1,3 +1,4 @@
+import { inRange } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -5,7 +6,6 @@ import { Line, Svg } from 'react-native-svg';
 
 import type { Pass } from '@/data/passes/records';
 import { areaName } from '@/data/passes/words';
-import { opening } from '@/data/text/opening';
 import { brand, corner, space, Surface, usePalette } from '@/theme';
 
 import { StateTag } from '../ui/StateTag';
@@ -15,12 +15,14 @@ import { CardHead } from './CardHead';
 type Props = { pass: Pass; holder: string; packageName?: string };
 
 const QR_SIZE = 132;
-const LONGEST_TAG = 14;
-const LONGEST_FIGURE = 5;
+const LONGEST_TAG = 10;
+const LONGEST_FIGURE = 10;
 
 /** Tells someone where they sit. It has a code only if an organiser entered the ticket's reference. */
 export function PassCard({ pass, holder, packageName = '' }: Props): ReactElement {
   const { hairline } = usePalette('white');
+  // A longer tag would leave the name a syllable to a line.
+  const fitsTag = inRange(packageName.length, 1, LONGEST_TAG + 1);
   const hasSeat = pass.admission === 'seats';
   const figures = Object.entries({
     Gate: pass.gate,
@@ -31,8 +33,12 @@ export function PassCard({ pass, holder, packageName = '' }: Props): ReactElemen
 
   return (
     <Surface name="white" style={styles.card}>
-      <CardHead title={holder} detail={hasSeat ? pass.area : 'No numbered seat'}>
-        {packageName !== '' && <StateTag label={opening(packageName, LONGEST_TAG)} tone="lime" />}
+      <CardHead
+        eyebrow={fitsTag ? undefined : packageName}
+        title={holder}
+        detail={hasSeat ? pass.area : 'No numbered seat'}
+      >
+        {fitsTag && <StateTag label={packageName} tone="lime" />}
       </CardHead>
       <View style={styles.figures}>
         {figures.map(([label, value]) => (
@@ -44,9 +50,7 @@ export function PassCard({ pass, holder, packageName = '' }: Props): ReactElemen
             style={styles.figure}
           >
             <Words variant="capitals">{label}</Words>
-            <Words variant={hasSeat && value.length > LONGEST_FIGURE ? 'heading' : 'title'}>
-              {value}
-            </Words>
+            <Words variant={value.length > LONGEST_FIGURE ? 'heading' : 'title'}>{value}</Words>
           </View>
         ))}
       </View>

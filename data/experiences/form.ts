@@ -18,7 +18,7 @@ const typedSchema = z.object({
   revealsBefore: z.custom<MomentChoice>(),
 });
 
-export type ExperienceForm = z.input<typeof typedSchema>;
+type ExperienceForm = z.input<typeof typedSchema>;
 
 export function experienceFormOf(
   fields: ExperienceFields,

@@ -18,7 +18,7 @@ const typedSchema = allotmentFieldsSchema.pick({ area: true, gate: true }).exten
 
 type AllotmentForm = z.input<typeof typedSchema>;
 
-export function rangesTyped({ admission, seats, places }: AllotmentForm): SeatRange[] | Refusal {
+function rangesTyped({ admission, seats, places }: AllotmentForm): SeatRange[] | Refusal {
   if (admission === 'seats') return readSeatRanges(seats);
   const { data: last, error } = typedPlacesSchema.safeParse(places);
   return error ? refusalFor(error) : [{ block: '', row: '', first: 1, last }];

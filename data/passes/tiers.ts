@@ -12,7 +12,7 @@ import type { Allotment, Pass } from './records';
 import { areaName } from './words';
 
 /** All that is held at a fixture for one package, or for anyone. */
-export type Tier = {
+type Tier = {
   packageId: string | null;
   name: string;
   detail: string;

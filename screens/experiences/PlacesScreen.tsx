@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { difference, sortBy } from 'es-toolkit';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -38,12 +35,11 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ConfirmDelete } from '../groups/ConfirmDelete';
 import { ListHeading } from '../groups/ListHeading';
 import { DeadEnd } from '../shared/DeadEnd';
 import { PlainPage } from '../shared/PlainPage';
-import { useGoBack } from '../shared/useGoBack';
 import { type ClaimSheet, ClaimSheets } from './ClaimSheets';
+import { PlacesMenu, type PlacesSheet } from './PlacesMenu';
 
 export function PlacesScreen({ route: { params } }: ScreenProps<'Places'>): ReactElement {
   const { records } = useTrip();
@@ -63,8 +59,8 @@ type Props = { item: Item; experience: Experience; chosenIds: string[] };
 function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, trip, records, canEdit } = useTrip();
-  const [now, queue, goBack] = [useNow(), useQueue(), useGoBack()];
-  const sheets = useSheets<'menu' | 'lift' | ClaimSheet>();
+  const [now, queue] = [useNow(), useQueue()];
+  const sheets = useSheets<PlacesSheet | ClaimSheet>();
   const [isPicking, setPicking] = useState(chosenIds.length > 0);
   const [opened, setOpened] = useState<Claim>();
   const itemId = item.id;
@@ -176,31 +172,7 @@ function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
         onClose={() => setPicking(false)}
       />
       {opened && <ClaimSheets claim={opened} sheets={sheets} />}
-      <MenuSheet
-        {...sheets.props('menu')}
-        title={item.title}
-        actions={[
-          {
-            icon: Pencil,
-            label: 'Change the places',
-            detail: 'How many, who for, and when',
-            onPress: () => navigate('PlacesEditor', { tripId, itemId }),
-          },
-          {
-            icon: Trash,
-            label: 'Delete the limit',
-            danger: true,
-            onPress: () => sheets.open('lift'),
-          },
-        ]}
-      />
-      <ConfirmDelete
-        {...sheets.props('lift')}
-        name="the limit"
-        consequence={`Forgets who has a place and who is waiting. ${item.title} becomes an ordinary item for all whom it is open to.`}
-        order={{ name: 'experience.lift', input: { id: itemId } }}
-        onConfirm={goBack}
-      />
+      <PlacesMenu item={item} sheets={sheets} />
     </PlainPage>
   );
 }

@@ -116,7 +116,7 @@ function SeatsPage({
     <PlainPage
       eyebrow={fixture.title}
       title={(tier !== undefined && tiers[0]?.name) || 'All seats'}
-      detail="Mark each ticket or wristband as you hand it over."
+
       scroll={false}
       pinned={
         <SearchField placeholder="Name, seat or reference" value={query} onChange={setQuery} />
