@@ -24,6 +24,7 @@ import { FlightsSection } from '../../flights/section';
 import { ItinerarySection } from '../../itinerary/day-list';
 import { MapSection } from '../../map';
 import { PeopleSection } from '../../people/PeopleSection';
+import { PendingCount } from '../../updates/PendingCount';
 import { UpdatesSection } from '../../updates/UpdatesSection';
 import { AdminBar } from './AdminBar';
 import { TripMenu } from './menu';
@@ -85,6 +86,7 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
             onChange={(value) => navigation.setParams({ section: value })}
           />
           <SyncLine tripId={tripId} />
+          {section.value !== 'itinerary' && section.value !== 'updates' && <PendingCount />}
         </>
       }
       footer={
