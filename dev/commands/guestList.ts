@@ -1,4 +1,4 @@
-import { attempt, groupBy, mapValues } from 'es-toolkit';
+import { attempt, groupBy, mapValues, omit } from 'es-toolkit';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -8,13 +8,13 @@ import { isRefusal, refusalFor } from '@/data/frame/refusal';
 import { guessLayout, hasNames, likeliestSheet, unusedColumns } from '@/data/lists/reading/layout';
 import { refuseFileSize } from '@/data/lists/reading/limits';
 import { readPeople, type RowProblem } from '@/data/lists/reading/people';
-import { readSheets } from '@/data/lists/reading/sheets';
+import { doubtfulSpellings, readSheets } from '@/data/lists/reading/sheets';
 import { opening } from '@/data/text/opening';
 import { daySchema } from '@/data/time/day';
 import { isCountryCode } from '@/data/trips/countries';
 
 const USAGE =
-  'Usage: npm run -s guest-list -- FILE --country GB --from 2027-03-05 --to 2027-03-08 [--sheet NAME]';
+  'Usage: npm run -s guest-list -- FILE --country GB --from 2027-03-05 --to 2027-03-08 [--sheet NAME] [--encoding NAME]';
 
 const argumentsSchema = z
   .object({
@@ -26,6 +26,7 @@ const argumentsSchema = z
     from: daySchema('--from takes a date such as 2027-03-05'),
     to: daySchema('--to takes a date such as 2027-03-08'),
     sheet: z.string().optional(),
+    encoding: z.string().optional(),
   })
   .refine(({ from, to }) => from <= to, '--to is before --from');
 
@@ -33,7 +34,7 @@ function readArguments(): z.infer<typeof argumentsSchema> {
   const text = { type: 'string' } as const;
   const { values, positionals: files } = parseArgs({
     allowPositionals: true,
-    options: { country: text, from: text, to: text, sheet: text },
+    options: { country: text, from: text, to: text, sheet: text, encoding: text },
   });
   const { data, error } = argumentsSchema.safeParse({ ...values, files });
   if (error) throw new Error(`${refusalFor(error).refusal}\n${USAGE}`);
@@ -44,10 +45,16 @@ const sentence = ({ message, written, reason }: RowProblem): string =>
   `${message}${written && ` (${opening(written)})`}. ${reason}`;
 
 function readList(): object {
-  const { files, country, from, to, sheet: wanted } = readArguments();
+  const { files, country, from, to, sheet: wanted, encoding } = readArguments();
   // npm runs scripts from the project's root, wherever it was called.
   const file = path.resolve(process.env.INIT_CWD ?? '', files[0]);
-  const sheets = refuseFileSize(statSync(file).size) ?? readSheets(readFileSync(file));
+  const tooLarge = refuseFileSize(statSync(file).size);
+  if (tooLarge) throw new Error(tooLarge.refusal);
+  const bytes = readFileSync(file);
+  const spellings = doubtfulSpellings(bytes);
+  const chosen = spellings.find((spelling) => spelling.encoding === encoding);
+  if (encoding && !chosen) throw new Error('--encoding takes a name from doubtfulAccents');
+  const sheets = readSheets(chosen?.text ?? bytes);
   if (isRefusal(sheets)) throw new Error(sheets.refusal);
 
   const sheet = wanted ? sheets.find(({ name }) => name === wanted) : likeliestSheet(sheets);
@@ -78,6 +85,7 @@ function readList(): object {
       message: faults.map(sentence).join(' '),
     })),
     unusedColumns: unusedColumns(sheet, layout),
+    doubtfulAccents: spellings.map((spelling) => omit(spelling, ['text'])),
   };
 }
 

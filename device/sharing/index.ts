@@ -9,9 +9,9 @@ export const shareText: ShareText = async (message) => {
   return 'shared';
 };
 
-export const shareFile: ShareFile = async ({ name, mimeType, text }) => {
+export const shareFile: ShareFile = async ({ name, mimeType, ...content }) => {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(text);
+  file.write('text' in content ? content.text : content.bytes);
   await shareAsync(file.uri, { mimeType });
 };

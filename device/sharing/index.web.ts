@@ -7,7 +7,9 @@ export const shareText: ShareText = async (text) => {
   return 'copied';
 };
 
-export const shareFile: ShareFile = async ({ name, mimeType, text }) => {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+export const shareFile: ShareFile = async ({ name, mimeType, ...content }) => {
+  const href = URL.createObjectURL(
+    new Blob(['text' in content ? content.text : content.bytes], { type: mimeType }),
+  );
   Object.assign(document.createElement('a'), { href, download: name }).click();
 };

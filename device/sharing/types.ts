@@ -1,6 +1,8 @@
 /** Says what it did, since a copy shows nothing by itself. */
 export type ShareText = (text: string) => Promise<'shared' | 'copied'>;
 
-export type SharedFile = { name: string; mimeType: string; text: string };
+export type SharedFile = { name: string; mimeType: string } & (
+  { text: string } | { bytes: Uint8Array<ArrayBuffer> }
+);
 
 export type ShareFile = (file: SharedFile) => Promise<void>;

@@ -18,6 +18,7 @@ export const listFieldLabels = {
   host: 'Host',
   hotel: 'Hotel',
   room: 'Room',
+  roomType: 'Room type',
   checkIn: 'Check-in date',
   checkOut: 'Check-out date',
   flightIn: 'Arrival flight',

@@ -1,11 +1,14 @@
-import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { compact, findKey, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { affiliationSchema } from '../../clients/schema';
 import { normaliseFlightNumber } from '../../flights/number';
 import type { Direction } from '../../flights/records';
 import { groupFieldsSchema } from '../../groups/schema';
+import { packageFieldsSchema } from '../../packages/schema';
 import { detailsSchema, type PersonDetails } from '../../people/details';
-import { roomFieldsSchema } from '../../rooms/schema';
+import type { RoomType } from '../../rooms/records';
+import { hotelFieldsSchema, roomFieldsSchema } from '../../rooms/schema';
 import { optionalText } from '../../text/schemas';
 import { fold } from '../../text/search';
 import type { Day } from '../../time/day';
@@ -21,6 +24,7 @@ export type ListedGuest = Omit<PersonDetails, 'notes'> & {
   host: string;
   hotel: string;
   room: string;
+  roomType: RoomType | '';
   checkIn: Day | '';
   checkOut: Day | '';
   flights: { number: string; date: Day; direction: Direction }[];
@@ -34,6 +38,17 @@ const MADE_A_DATE =
 const DECLINED =
   /^(n|no|non|nein|nee|false|0|cxl|no show|no,.*)$|declin|cancel|refund|regret|withdr|apolog|unable|(not|can.?t|no longer) (attend|com|go|travel|make)|abgesagt|storn|annul/;
 
+const ROOM_TYPES: Record<RoomType, RegExp> = {
+  suite: /suite/,
+  family: /famil/,
+  single: /single|singol|sgl|einzel|individual|\b(dus|dsu)\b/,
+  triple: /tripl|tpl|dreibett/,
+  twin: /twin|twn|zweibett/,
+  double: /dou?ble|dbl|king|queen|doppel|matrimonial/,
+};
+
+export const MAX_FLIGHTS_EACH_WAY = 6;
+
 const undamaged = z
   .string()
   .refine((text) => !/^#([A-Z/0]+[!?]|#{2,})$/.test(text), 'The cell holds a spreadsheet error.')
@@ -46,14 +61,18 @@ const because = (rule: z.ZodType<string, string>, reason: string): z.ZodType<str
 const flightNumbers = undamaged
   .transform((text) => text.replace(/\(\D*\)|\b\d\d?:\d\d\b/g, '').split(/[/,;+&]| then /))
   .transform((parts) => parts.filter((part) => part.trim()).map(normaliseFlightNumber))
-  .pipe(z.array(z.string('It is not a flight number, such as BA 553.')));
+  .pipe(
+    z
+      .array(z.string('It is not a flight number, such as BA 553.'))
+      .max(MAX_FLIGHTS_EACH_WAY, `Give at most ${MAX_FLIGHTS_EACH_WAY} flights.`),
+  );
 
 export function guestSchema(
   homeCountry: string,
   day: z.ZodType<Day | '', string>,
 ): z.ZodType<ListedGuest, Written> {
   const details = detailsSchema(homeCountry).shape;
-  const label = undamaged.pipe(optionalText(100));
+
   const phone = z
     .string()
     .refine(
@@ -75,8 +94,8 @@ export function guestSchema(
         .pipe(details.name),
       email: because(details.email, 'It is not one address, such as mira@example.com.'),
       phone,
-      company: label,
-      jobTitle: label,
+      company: undamaged.pipe(affiliationSchema.shape.company),
+      jobTitle: undamaged.pipe(affiliationSchema.shape.jobTitle),
       dietary: undamaged.pipe(details.dietary),
       emergencyName: undamaged.pipe(details.emergencyName),
       emergencyPhone: phone,
@@ -85,9 +104,14 @@ export function guestSchema(
         .pipe(optionalText(500))
         .transform((text) => uniqBy(compact(text.split(/\s*[;,]\s*/)), fold))
         .pipe(z.array(groupFieldsSchema.shape.name)),
-      package: label,
-      host: label,
-      hotel: label,
+      package: undamaged.pipe(optionalText(packageFieldsSchema.shape.name.maxLength ?? 0)),
+      host: undamaged.pipe(optionalText(100)),
+      hotel: undamaged.pipe(optionalText(hotelFieldsSchema.shape.name.maxLength ?? 0)),
+      roomType: z
+        .string()
+        .transform(
+          (text): RoomType | '' => findKey(ROOM_TYPES, (words) => words.test(fold(text))) ?? '',
+        ),
       room: undamaged
         .pipe(roomFieldsSchema.shape.number)
         .refine(

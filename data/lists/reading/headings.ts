@@ -47,6 +47,8 @@ const SURE = patterns({
   host: 'host(name|edby)?|invitedby|guestof|gastgeber',
   hotel: '(hotel|accommodation|property)(name)?|albergo',
   room: `(hotel)?(room|rm|zimmer|kamer)(${NUMBER}|allocation|assigned)|(n|no|numero)?(de|di)?(chambre|habitacion|camera|quarto)`,
+  roomType:
+    '(room|rm|bed)(type|category)|typeofroom|zimmer(typ|art|kategorie)|typedechambre|tipo(de|di)?(camera|habitacion)',
   checkIn: '(hotel)?checkin(date|day)?',
   checkOut: '(hotel)?checkout(date|day)?',
 });

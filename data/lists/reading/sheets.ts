@@ -6,7 +6,7 @@ import { countOf } from '../../text/plural';
 import { findHeader, rowsUnder } from './header';
 import { MAX_COLUMNS, MAX_ROWS, refuseFileSize } from './limits';
 import { filledRows, type Row, type Sheet } from './rows';
-import { type Source, textOf } from './text';
+import { type Source, type Spelling, spellingsOf, textOf } from './text';
 import { readContactCards } from './vcard';
 import { isWorkbook, readWorkbook } from './workbook';
 
@@ -68,4 +68,10 @@ export function readSheets(source: Source): [Sheet, ...Sheet[]] | Refusal {
   const [first, ...others] = parsed.filter(({ rows }) => rows.length > 0);
   if (!first) return refuse('This list is empty');
   return parsed.map(refuseShape).find(Boolean) ?? [first, ...others];
+}
+
+/** The ways to read a text file whose encoding is in doubt, for an admin to choose among. */
+export function doubtfulSpellings(source: Source): Spelling[] {
+  const spellings = typeof source === 'string' || isWorkbook(source) ? [] : spellingsOf(source);
+  return spellings.length > 1 ? spellings : [];
 }

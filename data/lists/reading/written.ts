@@ -17,6 +17,7 @@ const NOTHING =
   /^(na|no|none|nil|null|nan|0|x|pending|not (applicable|known|provided|required)|no (e-?mail|phone|mobile))\.?$/i;
 const NOT_FLYING =
   /^\D*\b(own|self|driv(e|es|ing)|car|train|rail|eurostar|coach|local|no flights?|not flying)\b\D*$/i;
+const NOT_YET_NUMBERED = /^tbc \d+$/i;
 const GOOGLES_OWN_LABEL = /^(\* |imported (on )?\d)/i;
 const NUMBER_IN_TEXT = /\(?\+?\d[\d ().,+E-]{5,}\d/;
 
@@ -84,7 +85,8 @@ export function writtenIn({ cells }: Row, { header, columns }: Layout): Written 
     package: one('package'),
     host: nameFrom({ whole: one('host'), first: '', middle: '', last: '' }),
     hotel: one('hotel'),
-    room: one('room'),
+    room: one('room').replace(NOT_YET_NUMBERED, ''),
+    roomType: one('roomType'),
     checkIn: one('checkIn'),
     checkOut: one('checkOut'),
     flightIn: one('flightIn').replace(NOT_FLYING, ''),

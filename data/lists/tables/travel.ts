@@ -1,0 +1,132 @@
+import { differenceBy, sortBy } from 'es-toolkit';
+
+import { boardOf } from '../../flights/boards';
+import { isBroken } from '../../flights/facts';
+import { withNoFlight } from '../../flights/journeys';
+import type { Leg, Side } from '../../flights/records';
+import { ridesOf } from '../../flights/transfers';
+import { clockAtAirport, legName, statusWords, terminalWords } from '../../flights/words';
+import { memberKey } from '../../frame/keys';
+import type { TripRecords } from '../../frame/records';
+import { groupLists, peopleComing } from '../../groups/groups';
+import type { Item } from '../../itinerary/records';
+import { describeSpan } from '../../itinerary/words';
+import { whoToCall } from '../../parties/parties';
+import { describeAudience, peopleIn } from '../../people/audience';
+import { byName, membersAmong, nameOf } from '../../people/members';
+import { displayPhone } from '../../people/phone';
+import { dotted, listed } from '../../text/join';
+import { countOfPeople } from '../../text/plural';
+import { formatDay } from '../../time/words';
+import { clockAt, dayAt } from '../../time/zoned';
+import { tripOf } from '../../trips/trip';
+import { dayCell, defineList, tallied, type TripList } from './table';
+
+const boards = {
+  arrival: { type: 'arrivals', title: 'Arrivals', way: 'in', time: 'Lands' },
+  departure: { type: 'departures', title: 'Departures', way: 'home', time: 'Leaves' },
+} as const;
+
+/** A child's number is never given out: their adult's is. */
+export const numberToCall = (records: TripRecords, id: string): string =>
+  records.member[id]
+    ? displayPhone(records.contact[whoToCall(records, records.member[id]).id]?.phoneE164 ?? '')
+    : '';
+
+export function flightList(records: TripRecords, side: Side): TripList {
+  const { way, time, ...cover } = boards[side];
+  const { timeZone } = tripOf(records);
+  const { length: waiting } = withNoFlight(records).filter(({ missing }) => missing.includes(way));
+  const entries = boardOf(records, side).flatMap(({ passengers, end, day }) =>
+    byName(
+      passengers.map(({ memberId: id, leg }) => ({ id, name: nameOf(records, id), leg, end, day })),
+    ),
+  );
+  const pickUp = (leg: Leg, id: string): string =>
+    listed(
+      ridesOf(leg, records, [id])
+        .filter((ride) => ride.side === side)
+        .map(({ item }) => clockAt(item.startAt, timeZone)),
+    );
+
+  return defineList({
+    ...cover,
+    reader: 'the airport greeter',
+    gap: waiting > 0 && `${countOfPeople(waiting)} with no flight ${way} yet`,
+    entries,
+    columns: [
+      ['Flight', ({ leg }) => dotted(legName(leg), isBroken(leg) && statusWords(leg)), 'plain'],
+      ['Date', ({ day }) => dayCell(day), 'plain'],
+      [time, ({ end, day }) => clockAtAirport(end.at, end.airport, day), 'plain'],
+      ['Airport', ({ end }) => dotted(end.airport?.code, terminalWords(end.terminal)), 'plain'],
+      ['Transfer', ({ leg, id }) => pickUp(leg, id), 'plain'],
+      ['Mobile', ({ id }) => numberToCall(records, id)],
+    ],
+    totals: () => tallied(entries.map(({ day }) => formatDay(day))),
+  });
+}
+
+/** A transfer for whole groups is one line, since the coach list has their names. */
+export function transferList(records: TripRecords): TripList {
+  const { timeZone } = tripOf(records);
+  const transfers = sortBy<Item>(
+    Object.values(records.item).filter(
+      ({ type, state }) => type === 'transfer' && state === 'published',
+    ),
+    ['startAt', 'id'],
+  );
+  const entries = transfers.flatMap((item) => {
+    const ids = item.audience.map((key) => key.replace(memberKey(''), ''));
+    const riders = ids.every((id) => records.member[id])
+      ? byName(membersAmong(records, ids)).map(({ id, name }) => ({ id, name, seats: 1 }))
+      : [
+          {
+            id: item.id,
+            name: describeAudience(item.audience, records),
+            seats: peopleIn(item.audience, records).length,
+          },
+        ];
+    const [day, time] = [
+      dayAt(item.startAt, timeZone),
+      describeSpan({ ...item, endAt: null }, timeZone),
+    ];
+    return riders.map((rider) => ({ ...rider, item, day, time }));
+  });
+
+  return defineList({
+    type: 'transfers',
+    title: 'Transfer list',
+    reader: 'the coach firm',
+    entries,
+    columns: [
+      ['Transfer', ({ item }) => item.title, 'plain'],
+      ['Date', ({ day }) => dayCell(day), 'plain'],
+      ['Time', ({ time }) => time, 'plain'],
+      ['Seats', ({ seats }) => seats, 'plain'],
+      ['Meeting point', ({ item }) => item.meetPoint, 'plain'],
+      ['Place', ({ item }) => item.venueName, 'plain'],
+    ],
+    totals: () => [{ label: 'Transfers', value: transfers.length }],
+  });
+}
+
+const VEHICLE = /\b(coach|(mini)?bus|shuttle|van|car)\b/i;
+
+export function coachList(records: TripRecords): TripList {
+  const entries = groupLists(records)
+    .filter(({ group }) => VEHICLE.test(group.name))
+    .flatMap(({ group, people }) =>
+      people.map(({ id, name }) => ({ id, name, coach: group.name })),
+    );
+  const { length: waiting } = differenceBy(peopleComing(records), entries, ({ id }) => id);
+
+  return defineList({
+    type: 'coaches',
+    title: 'Coach list',
+    reader: 'the drivers',
+    gap: waiting > 0 && `${countOfPeople(waiting)} with no coach yet`,
+    entries,
+    columns: [['Coach', ({ coach }) => coach, 'plain']],
+    totals: () => tallied(entries.map(({ coach }) => coach)),
+  });
+}
