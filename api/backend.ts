@@ -54,6 +54,7 @@ export type TripsBackend = {
   refreshAdvice(tripId: string): Promise<void>;
   joinTrip(call: JoinCall): Promise<Joined>;
   sendInvitations(call: InviteCall): Promise<{ visibleAt: number }>;
+  sendItineraries(call: InviteCall): Promise<{ visibleAt: number }>;
   watchInvitations(email: string, listener: Listener<StoredInvitation[]>): Stop;
   refreshFlights(call: RefreshCall): Promise<CheckTimes>;
   /** Cuts short Firestore's own wait, of up to a minute, before it next tries to connect. */

@@ -61,6 +61,7 @@ export function tripsBackend(firebase: Firebase): TripsBackend {
     joinTrip: (join) => call(firebase, 'joinTrip', join),
     refreshFlights: (legs) => call(firebase, 'refreshFlights', legs),
     sendInvitations: (invite) => call(firebase, 'sendInvitations', invite),
+    sendItineraries: (mailing) => call(firebase, 'sendItineraries', mailing),
 
     watchInvitations: (email, listener) =>
       listenToQuery(

@@ -81,13 +81,18 @@ export const joinTrip =
     return joined;
   };
 
-export const sendInvitations =
+const mailing =
+  (endpoint: 'sendInvitations' | 'sendItineraries') =>
   (call: InviteCall): Thunk<Promise<void>> =>
   async (dispatch) => {
     await dispatch(untilSent(call.tripId));
-    const { visibleAt } = await dispatch(request((backend) => backend.sendInvitations(call)));
+    const { visibleAt } = await dispatch(request((backend) => backend[endpoint](call)));
     await dispatch(untilVisible(call.tripId, visibleAt));
   };
+
+export const sendInvitations = mailing('sendInvitations');
+
+export const sendItineraries = mailing('sendItineraries');
 
 export const answerHeadcount =
   (count: CountRef, answer: Reply): Thunk<Promise<void>> =>

@@ -5,6 +5,7 @@ import { serverCommand } from '../frame/command';
 import { removing } from '../frame/handOver';
 import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
 import { requestsBy } from '../joining/entering';
+import { forgottenByLists } from '../lists/sent/leavers';
 import { isAdmin } from '../people/members';
 import { fold } from '../text/search';
 import type { Instant } from '../time/instant';
@@ -50,9 +51,12 @@ const erase = serverCommand({
       compact([actor, ...theirs]).map(({ id }) => id),
     );
 
+    const rest = applyChanges(records, removal);
+
     return mergeChanges(
       removal,
-      actor?.role === 'owner' ? succession(applyChanges(records, removal), now) : {},
+      forgottenByLists(rest, { email, name }),
+      actor?.role === 'owner' ? succession(rest, now) : {},
       {
         put: family.map((contact) => ({
           ...contact,

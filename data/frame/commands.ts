@@ -11,6 +11,7 @@ import { groupCommands } from '../groups/commands';
 import { itemCommands } from '../itinerary/commands';
 import { orderCommands } from '../itinerary/orderCommands';
 import { tellOfChange } from '../itinerary/tellCommand';
+import { listCommands } from '../lists/commands';
 import { mapCommands } from '../map/commands';
 import { packageCommands } from '../packages/commands';
 import { partyCommands } from '../parties/commands';
@@ -44,6 +45,7 @@ export const commands = {
   ...experienceCommands,
   ...legCommands,
   ...transferCommands,
+  ...listCommands,
   ...updateCommands,
   ...bookingCommands,
   ...guestCommands,

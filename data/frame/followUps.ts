@@ -1,6 +1,7 @@
 import { settleHosts } from '../clients/briefing';
 import { settleExperiences } from '../experiences/settling';
 import { mergeDecisions } from '../flights/news';
+import { keepLeavers } from '../lists/sent/leavers';
 import { settleParties } from '../parties/settling';
 import type { Member } from '../people/records';
 import type { Context, Decision } from './command';
@@ -15,7 +16,7 @@ export type FollowUp = (
   context: AnyonesContext,
 ) => Decision;
 
-const followUps: FollowUp[] = [settleParties, settleExperiences, settleHosts];
+const followUps: FollowUp[] = [settleParties, settleExperiences, settleHosts, keepLeavers];
 
 /** Adds what must follow whichever command ran, so that no command can forget it. */
 export const followedUp = (

@@ -5,6 +5,7 @@ import { flightKinds } from '../flights/kinds';
 import { groupKinds } from '../groups/kinds';
 import { itineraryKinds } from '../itinerary/kinds';
 import { joiningKinds } from '../joining/kinds';
+import { listKinds } from '../lists/kinds';
 import { noticeKinds } from '../notices/kinds';
 import { packageKinds } from '../packages/kinds';
 import { withCarers } from '../parties/care';
@@ -31,6 +32,7 @@ const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
   ...passKinds,
   ...experienceKinds,
   ...flightKinds,
+  ...listKinds,
   ...clientKinds,
   ...partyKinds,
   ...questionKinds,

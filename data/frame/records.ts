@@ -5,6 +5,7 @@ import { type FlightsRecord, noFlightsRecords } from '../flights/records';
 import { type GroupRecord, noGroupRecords } from '../groups/records';
 import { type ItineraryRecord, noItineraryRecords } from '../itinerary/records';
 import { type JoiningRecord, noJoiningRecords } from '../joining/records';
+import { type ListsRecord, noListsRecords } from '../lists/records';
 import { noPackagesRecords, type PackagesRecord } from '../packages/records';
 import { type Companion, noPartyRecords } from '../parties/records';
 import { noPassesRecords, type PassesRecord } from '../passes/records';
@@ -27,6 +28,7 @@ export type TripRecord =
   | PassesRecord
   | ExperiencesRecord
   | FlightsRecord
+  | ListsRecord
   | ClientsRecord
   | Companion
   | QuestionsRecord
@@ -63,6 +65,7 @@ export const noRecords: TripRecords = {
   ...noPassesRecords,
   ...noExperiencesRecords,
   ...noFlightsRecords,
+  ...noListsRecords,
   ...noClientsRecords,
   ...noPartyRecords,
   ...noQuestionsRecords,

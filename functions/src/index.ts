@@ -12,6 +12,7 @@ export const {
   runCommands,
   joinTrip,
   sendInvitations,
+  sendItineraries,
   refreshFlights,
   carryProfile,
   tickEachMinute,

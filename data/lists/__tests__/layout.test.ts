@@ -14,7 +14,7 @@ test.each([
   ['first_name,lastName,Contact number,Allergies?', 'firstName lastName phone dietary'],
   ['Forename(s),Surname,Phone (mobile),Email (assistant)', 'firstName lastName phone -'],
   ['Timestamp,What is your full name?,Any dietary requirements?', '- name dietary'],
-  ['Guest,Host name,Host e-mail,Hotel name,Hotel phone,Room type', 'name host - hotel - -'],
+  ['Guest,Host name,Host e-mail,Hotel name,Hotel phone,Room type', 'name host - hotel - roomType'],
   ['Name,Next of kin,Emergency contact no.,Package', 'name emergencyName emergencyPhone package'],
   [
     'Name,Emergency contact name,Emergency contact phone number',

@@ -20,6 +20,7 @@ test('reads every field, and no role', () => {
     'Arrival date': '5/3/27',
     'Departure flight': 'Own travel',
     'Departure date': '8/3/27',
+    'Room type': 'Superior TWN',
     Role: 'owner',
   });
   expect(person).toEqual({
@@ -38,6 +39,7 @@ test('reads every field, and no role', () => {
     host: 'Mira Holt',
     hotel: 'Excelsior',
     room: '0412',
+    roomType: 'twin',
     checkIn: '2027-03-04',
     checkOut: '2027-03-08',
     flights: [

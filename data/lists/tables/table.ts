@@ -3,7 +3,7 @@ import { compact, memoize, once } from 'es-toolkit';
 import { fold } from '../../text/search';
 import type { Day } from '../../time/day';
 import { formatDay } from '../../time/words';
-import type { Tally } from '../../updates/records';
+import type { Tally } from '../../documents/page';
 import { inBunches } from '../importing/making';
 
 export type ListCell = string | number;

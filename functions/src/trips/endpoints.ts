@@ -12,6 +12,7 @@ import { tick } from '../tick';
 import { carryProfile } from './carryProfile';
 import { sendInvitations } from './invitations';
 import { joinTrip } from './joinTrip';
+import { sendItineraries } from './mailMembers';
 
 const PROFILE = 'users/{uid}';
 
@@ -19,6 +20,7 @@ export type TripEndpoints = {
   runCommands: Callable<Outcome[]>;
   joinTrip: Callable<Joined>;
   sendInvitations: Callable<{ visibleAt: number }>;
+  sendItineraries: Callable<{ visibleAt: number }>;
   carryProfile: ReturnType<typeof onDocumentUpdated<typeof PROFILE>>;
   tickEachMinute: ScheduleFunction;
 };
@@ -32,6 +34,9 @@ export const tripEndpoints = (services: Services): TripEndpoints => ({
   ),
   sendInvitations: signedInCallable(services, inviteCallSchema, (call, user) =>
     sendInvitations(services, call, user),
+  ),
+  sendItineraries: signedInCallable(services, inviteCallSchema, (call, user) =>
+    sendItineraries(services, call, user),
   ),
   carryProfile: onDocumentUpdated<typeof PROFILE>(
     { document: PROFILE, retry: true },
