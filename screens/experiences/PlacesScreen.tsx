@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { difference, sortBy } from 'es-toolkit';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -57,8 +56,7 @@ export function PlacesScreen({ route: { params } }: ScreenProps<'Places'>): Reac
 type Props = { item: Item; experience: Experience; chosenIds: string[] };
 
 function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
-  const { navigate } = useNavigation();
-  const { tripId, trip, records, canEdit } = useTrip();
+  const { trip, records, canEdit } = useTrip();
   const [now, queue] = [useNow(), useQueue()];
   const sheets = useSheets<PlacesSheet | ClaimSheet>();
   const [isPicking, setPicking] = useState(chosenIds.length > 0);
