@@ -5,8 +5,8 @@ import { MAIL_FROM, PROJECT_ID, SIGN_IN_SECRET } from '@/dev/stack/settings';
 
 import type { readBundle } from './builds';
 
-// React Native itself names Metro's usual port, 8081, as a fallback.
-const LOCAL_ADDRESS = /(127\.0\.0\.1|10\.0\.2\.2|localhost)(:|["'],\s*)(?!8081\b)\d+/g;
+// Libraries name two ports themselves: Metro's usual 8081, and 8969 for Sentry's opt-in Spotlight.
+const LOCAL_ADDRESS = /(127\.0\.0\.1|10\.0\.2\.2|localhost)(:|["'],\s*)(?!(8081|8969)\b)\d+/g;
 
 export const NO_TRACES = { modules: [], addresses: [], settings: [], logins: [] };
 
