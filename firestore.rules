@@ -113,26 +113,39 @@ service cloud.firestore {
           && request.resource.data.ids.hasAll(resource.data.ids);
       }
 
-      match /headcounts/{headcountId}/answers/{uid} {
+      match /headcounts/{headcountId}/answers/{answerId} {
         function isAnswer(data) {
           return hasExactly(data, ['memberId', 'answer', 'at'])
             && data.answer in ['here', 'away']
             && data.at == request.time;
         }
 
-        function isBeingAsked() {
+        function isBeingAsked(keys) {
           let id = 'headcount.' + headcountId;
           let headcount = get(/databases/$(database)/documents/trips/$(tripId)/records/$(id)).data;
           return headcount.closedAt == null
-            && headcount.audience.hasAny(access().keys)
+            && headcount.audience.hasAny(keys)
             && !headcount.isRollCall
-            && !(access().memberId in headcount.counterIds);
+            && !(request.resource.data.memberId in headcount.counterIds);
         }
 
-        allow get: if isUser(uid) || isAdmin();
-        allow list: if isAdmin();
-        allow create, update: if writesAsSelf(uid) && isAnswer(request.resource.data)
-          && isBeingAsked();
+        // A lead's answer for someone in their care is a document of the lead's own.
+        function answersFor(wardId) {
+          return isSignedIn() && answerId == request.auth.uid + '.' + wardId
+            && isBeingAsked(access().wards[wardId]);
+        }
+
+        function looksAfter(memberId) {
+          return memberId == access().memberId
+            || memberId in access().wards.keys()
+            || memberId in access().guestIds;
+        }
+
+        allow get: if isUser(answerId) || isAdmin();
+        allow list: if isAdmin() || (isSignedIn() && looksAfter(resource.data.memberId));
+        allow create, update: if isAnswer(request.resource.data)
+          && ((writesAsSelf(answerId) && isBeingAsked(access().keys))
+            || answersFor(request.resource.data.memberId));
       }
 
       match /pings/{uid} {
@@ -149,7 +162,8 @@ service cloud.firestore {
             && data.at == request.time;
         }
 
-        allow read: if isSharing();
+        allow read: if isSharing()
+          && (access().seesPings || resource.data.memberId == access().memberId);
         allow create, update: if writesAsSelf(uid) && isPing(request.resource.data) && isSharing();
         allow delete: if isUser(uid) && !isDeleted();
       }

@@ -63,6 +63,8 @@ export type TripsBackend = {
 
 export type CountRef = { tripId: string; headcountId: string };
 
+export type AnswerRef = { headcountId: string; memberId: string };
+
 export type UpdatesBackend = {
   watchSeen(tripId: string, uid: string, listener: Listener<ReadMarker | null>): Stop;
   saveSeen(tripId: string, uid: string, seen: ReadMarker): Promise<void>;
@@ -70,15 +72,17 @@ export type UpdatesBackend = {
   watchClosedRoll(count: CountRef, listener: Listener<RollLine[]>): Stop;
   watchAnswers(count: CountRef, listener: Listener<Answer[]>): Stop;
   watchOwnAnswer(count: CountRef, uid: string, listener: Listener<Answer | null>): Stop;
+  watchAnswersOf(tripId: string, wanted: AnswerRef[], listener: Listener<Answer[]>): Stop;
+  /** An answer's id is its writer's uid, with a dot and a member id if it is for one of their party. */
   saveAnswer(
     count: CountRef,
-    uid: string,
+    answerId: string,
     answer: { memberId: string; answer: Reply },
   ): Promise<void>;
 };
 
 export type MapBackend = {
-  watchPings(tripId: string, listener: Listener<Ping[]>): Stop;
+  watchPings(tripId: string, listener: Listener<Ping[]>, onlyOf?: string): Stop;
   savePing(tripId: string, uid: string, ping: Omit<Ping, 'at'>): Promise<void>;
 };
 

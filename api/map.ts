@@ -9,10 +9,12 @@ import { listenToQuery } from './listen';
 import { writeNow } from './request';
 
 export const mapBackend = (firebase: Firebase): MapBackend => ({
-  watchPings(tripId, listener) {
+  watchPings(tripId, listener, onlyOf) {
     const recent = query(
       collection(firebase.db, paths.pings(tripId)),
-      where('at', '>', Timestamp.fromMillis(Date.now() - PING_LIFE)),
+      onlyOf
+        ? where('memberId', '==', onlyOf)
+        : where('at', '>', Timestamp.fromMillis(Date.now() - PING_LIFE)),
     );
     return listenToQuery(recent, listener, ({ docs }) =>
       docs.map((ping) => ({

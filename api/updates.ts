@@ -1,9 +1,12 @@
+import { chunk, groupBy } from 'es-toolkit';
 import {
   collection,
   doc,
   type DocumentSnapshot,
+  query,
   serverTimestamp,
   type Timestamp,
+  where,
 } from 'firebase/firestore';
 
 import { paths } from '@/data/frame/paths';
@@ -21,6 +24,9 @@ const answerIn = (snapshot: DocumentSnapshot): Answer => ({
   ...(snapshot.data() as Answer),
   at: (snapshot.get('at') as Timestamp).toMillis(),
 });
+
+/** A query can name 30 values. */
+const MOST_IN_QUERY = 30;
 
 export function updatesBackend(firebase: Firebase): UpdatesBackend {
   const { db } = firebase;
@@ -52,7 +58,31 @@ export function updatesBackend(firebase: Firebase): UpdatesBackend {
         answer.exists() ? answerIn(answer) : null,
       ),
 
-    saveAnswer: (count, uid, answer) =>
-      writeNow(firebase, `${answersPath(count)}/${uid}`, { ...answer, at: serverTimestamp() }),
+    watchAnswersOf(tripId, wanted, listener) {
+      const queries = Object.entries(groupBy(wanted, ({ headcountId }) => headcountId)).flatMap(
+        ([headcountId, refs]) =>
+          chunk(
+            refs.map(({ memberId }) => memberId),
+            MOST_IN_QUERY,
+          ).map((ids) =>
+            query(
+              collection(db, answersPath({ tripId, headcountId })),
+              where('memberId', 'in', ids),
+            ),
+          ),
+      );
+      const heard = new Map<number, Answer[]>();
+      const stops = queries.map((each, index) => {
+        function onValue(answers: Answer[]): void {
+          if (heard.set(index, answers).size === queries.length)
+            listener.onValue([...heard.values()].flat());
+        }
+        return listenToQuery(each, { ...listener, onValue }, ({ docs }) => docs.map(answerIn));
+      });
+      return () => stops.forEach((stop) => stop());
+    },
+
+    saveAnswer: (count, answerId, answer) =>
+      writeNow(firebase, `${answersPath(count)}/${answerId}`, { ...answer, at: serverTimestamp() }),
   };
 }

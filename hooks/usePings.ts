@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { AppState } from 'react-native';
 
+import { isDiscreet } from '@/data/clients/booking';
 import { freshPings, type Ping } from '@/data/map/pings';
 import { currentFix, locationPermission } from '@/device/location';
 import { selectIsSharing, sendPing } from '@/store/sharing';
@@ -42,11 +43,12 @@ export type LastPings = Omit<Live<unknown>, 'value'> & { pings: Partial<Record<s
 
 /** Where people last were, by member id. Only someone who shares their own location gets any. */
 export function useLastPings(isWanted = true): LastPings {
-  const { tripId, records } = useTrip();
+  const { tripId, records, me, amAdmin } = useTrip();
+  const onlyOf = isDiscreet(records) && !amAdmin ? me.id : undefined;
   const now = useNow();
   const watch = useCallback<Watch<Ping[]>>(
-    (backend, listener) => backend.watchPings(tripId, listener),
-    [tripId],
+    (backend, listener) => backend.watchPings(tripId, listener, onlyOf),
+    [tripId, onlyOf],
   );
   const { value, ...live } = useLive(useIsSharing() && isWanted ? watch : undefined);
   const pings = useMemo(

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import { type AccountRoutes, accountScreens } from './areas/account';
 import { type AdviceRoutes, adviceScreens } from './areas/advice';
+import { type ClientsRoutes, clientsScreens } from './areas/clients';
 import { type DeskRoutes, deskScreens } from './areas/desk';
 import { type FlightsRoutes, flightsScreens } from './areas/flights';
 import { type ItineraryRoutes, itineraryScreens } from './areas/itinerary';
@@ -20,6 +21,7 @@ export type Routes = TripsRoutes &
   SportRoutes &
   PeopleRoutes &
   RoomsRoutes &
+  ClientsRoutes &
   PassesRoutes &
   FlightsRoutes &
   UpdatesRoutes &
@@ -34,6 +36,7 @@ export const screens: ScreenTable<Routes> = {
   ...sportScreens,
   ...peopleScreens,
   ...roomsScreens,
+  ...clientsScreens,
   ...passesScreens,
   ...flightsScreens,
   ...updatesScreens,

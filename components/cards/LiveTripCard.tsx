@@ -27,7 +27,7 @@ export function LiveTripCard({ summary, now, onPress }: Props): ReactElement {
         {unread > 0 && <StateTag label={`${unread} unread`} tone="white" />}
       </View>
       <Headline
-        eyebrow={trip.eventName}
+        eyebrow={dotted(summary.organisation, trip.eventName)}
         title={trip.name}
         detail={dotted(dates, trip.city, role)}
       />

@@ -25,7 +25,7 @@ export function TripCard({ summary, onPress }: Props): ReactElement {
         <Words variant="rowTitle" numberOfLines={3}>
           {trip.name}
         </Words>
-        <Words variant="quiet">{dotted(trip.eventName, dates, role)}</Words>
+        <Words variant="quiet">{dotted(summary.organisation, trip.eventName, dates, role)}</Words>
         <View style={styles.tags}>
           <StateTag label={progress} />
           {unread > 0 && <StateTag label={`${unread} unread`} tone="lime" />}

@@ -17,8 +17,7 @@ export type RegisterLine = {
   member: Member;
   affiliation: Affiliation;
   companions: Member[];
-  /** What their package and their companions' come to. */
-  packagesValue: Money;
+  /** What their package and their companions' come to, unless it is overridden. */
   value: Money;
   isOfficial: boolean;
   /** Why an approval is owed, if one is. */
@@ -46,6 +45,14 @@ export function registrantId(
   return leadId && !affiliationOf(records, leadId).isStaff ? leadId : id;
 }
 
+type Priced = Pick<TripRecords, 'registerTerms' | 'holding' | 'affiliation'>;
+
+export const packagePrice = (records: Priced, memberId: string): Money =>
+  registerTermsOf(records).prices[records.holding[memberId]?.packageId ?? ''] ?? 0;
+
+export const companionValue = (records: Priced, memberId: string): Money =>
+  records.affiliation[memberId]?.ownValue ?? packagePrice(records, memberId);
+
 function causeOf(
   { value, isOfficial }: Pick<RegisterLine, 'value' | 'isOfficial'>,
   approval: Approval | undefined,
@@ -64,7 +71,6 @@ const register = byTables(
   ['affiliation', 'approval', 'registerTerms', 'booking', 'holding', 'companion', 'member'],
   (records) => {
     const terms = registerTermsOf(records);
-    const priceFor = (id: string): Money => terms.prices[records.holding[id]?.packageId ?? ''] ?? 0;
     const isGuest = ({ id, rsvp }: Member): boolean =>
       rsvp !== 'declined' && !affiliationOf(records, id).isStaff;
 
@@ -76,13 +82,14 @@ const register = byTables(
       const companions = companionsOf(records, member.id).filter(isGuest);
       const theirs = companions.map(({ id }) => affiliationOf(records, id));
       const packagesValue =
-        priceFor(member.id) + sumBy(theirs, ({ id, ownValue }) => ownValue ?? priceFor(id));
+        packagePrice(records, member.id) +
+        sumBy(companions, ({ id }) => companionValue(records, id));
       const worth = {
         value: affiliation.ownValue ?? packagesValue,
         isOfficial: [affiliation, ...theirs].some(({ isOfficial }) => isOfficial),
       };
       const [owed, grants] = [causeOf(worth, approval, terms), approval?.grants ?? []];
-      return { member, affiliation, companions, packagesValue, ...worth, owed, grants };
+      return { member, affiliation, companions, ...worth, owed, grants };
     }
 
     const lines = (isCorporate(records) ? peopleComing(records) : [])

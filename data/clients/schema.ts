@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { phoneSchema } from '../people/phone';
 import { optionalText, requiredText } from '../text/schemas';
 import { currencies, moneySchema, typedMoneySchema } from './money';
-import { type AffiliationFields, type BookingFields, clientTypes } from './records';
+import {
+  type AffiliationFields,
+  type BookingFields,
+  clientTypes,
+  type RegisterTerms,
+} from './records';
 
 export const NO_ORGANISATION = 'Name the organisation';
 
@@ -32,12 +37,16 @@ export const affiliationSchema = z.object({
 
 export const affiliationFormSchema = affiliationSchema.extend({ ownValue: typedMoneySchema });
 
+type Terms = Pick<RegisterTerms, 'currency' | 'limit' | 'prices'>;
+
+/** Each package's price is a field under its id, so that an error shows beside it. */
 export const termsFormSchema = z
-  .object({
-    currency: z.enum(currencies),
-    limit: typedMoneySchema,
-  })
-  .catchall(typedMoneySchema);
+  .object({ currency: z.enum(currencies), limit: typedMoneySchema })
+  .catchall(typedMoneySchema)
+  .transform(({ currency, limit, ...prices }) => ({ currency, limit, prices })) as z.ZodType<
+  Terms,
+  Record<string, string>
+>;
 
 export const grantSchema = z.object({
   approver: requiredText(80, 'Say who approved it'),

@@ -1,10 +1,15 @@
 import { capitalize } from 'es-toolkit';
 
 import type { Description } from '../frame/command';
+import type { TripRecords } from '../frame/records';
 import { typedLines } from '../frame/typedLines';
+import { authorName } from '../people/members';
 import { displayPhone } from '../people/phone';
-import { moneyAsTyped } from './money';
-import type { AffiliationFields, Booking, BookingFields } from './records';
+import { dotted } from '../text/join';
+import { formatMoment } from '../time/words';
+import { tripOf } from '../trips/trip';
+import { formatMoney, moneyAsTyped } from './money';
+import type { AffiliationFields, Booking, BookingFields, Grant, RegisterTerms } from './records';
 import type { RegisterLine } from './register';
 
 /** What someone is told about their own details, on joining and afterwards. */
@@ -45,3 +50,13 @@ export function registerStanding({ owed, grants }: RegisterLine): string {
   if (owed) return 'Needs approval';
   return grants.length > 0 ? 'Approved' : 'In limit';
 }
+
+export const describeLimit = ({ limit, currency }: RegisterTerms): string =>
+  limit === null ? 'No limit set' : `Limit ${formatMoney(limit, currency)} a guest`;
+
+export const describeGrant = (grant: Grant, records: TripRecords): string =>
+  dotted(
+    formatMoney(grant.value, grant.currency),
+    formatMoment(grant.at, tripOf(records).timeZone),
+    `recorded by ${authorName(records.member, grant.recordedBy)}`,
+  );

@@ -16,7 +16,8 @@ export type Ping = Fix & { memberId: string; at: Instant };
 
 export const PING_LIFE = DAY;
 
-export const WHO_SEES_PINGS = 'Only people on the trip who share theirs see it, for 24 hours.';
+export const WHO_SEES_PINGS =
+  'Only people on the trip who share theirs see it, for 24 hours. On a discreet trip, only organisers who do.';
 
 export const WHEN_PINGS_GO =
   'It is sent when you open the Map or say “I’m here”, never in the background.';

@@ -47,3 +47,14 @@ export function whoToCall(records: Parties & Pick<TripRecords, 'contact'>, membe
   const isReachable = !isChild(records, member.id) && records.contact[member.id]?.phoneE164;
   return (!isReachable && records.member[carerIdOf(records, member.id) ?? '']) || member;
 }
+
+export function placeInParty(records: Parties, id: string): string {
+  if (!records.companion[id]) return 'Lead traveller';
+  return isChild(records, id) ? 'Child' : 'Adult';
+}
+
+/** "Child with Mira Holt", or nothing for someone who is in nobody's party. */
+export function describeCompanion(records: Parties, id: string): string {
+  const lead = records.member[records.companion[id]?.leadId ?? ''];
+  return lead ? `${isChild(records, id) ? 'Child with' : 'With'} ${lead.name}` : '';
+}

@@ -55,8 +55,8 @@ export function describeRemoval(records: TripRecords, members: Member[]): string
   ]).join(' ');
 }
 
-export const describeReplacement = ({ name }: Member): string =>
-  `The substitute takes over the room, groups and itinerary items, and any package, passes and places. ${name} comes off the trip, and their flights, details and role go with them.`;
+export const describeReplacement = (records: TripRecords, leaver: Member): string =>
+  `The substitute takes over the room, groups and itinerary items, and any package, passes and places. ${leaver.name} comes off the trip, and their flights, details and role go with them. ${describeChildrenLeft(records, [leaver])}`.trim();
 
 export const mayKnowCode = (records: TripRecords, { id, uid }: Member): boolean =>
   uid !== null || memoOf(records, id).invitedAt !== null;

@@ -4,6 +4,7 @@ import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
 import { describeGroups, groupLists } from '../groups/groups';
 import { packageLists, packageOf } from '../packages/packages';
+import { describeCompanion } from '../parties/parties';
 import { lodgingTables } from '../rooms/nights';
 import { withoutRoom } from '../rooms/unhoused';
 import { describeRoom } from '../rooms/words';
@@ -18,7 +19,7 @@ export type RosterRow = { member: Member; detail: string; searchText: string; ph
 
 export type RosterFilter = { id: string; label: string; rows: RosterRow[] };
 
-const rowTables = [...lodgingTables, ...rosterTables, 'contact', 'stay'] as const;
+const rowTables = [...lodgingTables, ...rosterTables, 'contact', 'stay', 'affiliation'] as const;
 
 export const rosterRows = byTables(rowTables, (records): RosterRow[] =>
   byName(Object.values(records.member)).map((member) => {
@@ -31,11 +32,12 @@ export const rosterRows = byTables(rowTables, (records): RosterRow[] =>
     return {
       member,
       phoneE164,
-      detail: dotted(places || standing, opening(diet)),
+      detail: dotted(describeCompanion(records, id), places || standing, opening(diet)),
       searchText: dotted(
         name,
         places,
         packageOf(records, id)?.name,
+        records.affiliation[id]?.company,
         diet,
         isAdmin(role) && roleNames[role],
         email,

@@ -1,6 +1,7 @@
 import { compact, intersection, keyBy, sortBy, uniq } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
+import type { InputOf } from '../frame/commands';
 import { opens } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
 import { peopleComing } from '../groups/groups';
@@ -81,3 +82,16 @@ export const answerTotals = (
     choice,
     total: askings.filter(({ answer }) => answer === choice).length,
   }));
+
+/** It names the answer that it replaces, so that two people who answer at once meet as a conflict. */
+export const answerInput = (
+  records: TripRecords,
+  id: string,
+  memberId: string,
+  value: string,
+): InputOf<'question.answer'> => ({
+  id,
+  memberId,
+  was: storedAnswer(records, id, memberId)?.value ?? '',
+  value,
+});

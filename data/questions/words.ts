@@ -34,3 +34,10 @@ export const describeQuestionFields = (
 
 export const describeAnswerFields = (fields: { value?: string }): Description['typed'] =>
   typedLines<{ value: string }>(fields, { value: ['Answer'] });
+
+export const usualQuestions: Record<string, Pick<QuestionFields, 'text' | 'form' | 'choices'>> = {
+  'Shirt size': { text: 'What size of shirt?', form: 'choice', choices: 'XS\nS\nM\nL\nXL\nXXL' },
+  Menu: { text: 'Which main course?', form: 'choice', choices: 'Meat\nFish\nVegetarian' },
+  Access: { text: 'Any access needs?', form: 'text', choices: '' },
+  Terms: { text: 'Do you accept the booking terms?', form: 'yesNo', choices: '' },
+};

@@ -1,12 +1,14 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
+import { organisationOf } from '../clients/booking';
 import { operationIdSchema } from '../frame/ids';
 import type { TripRecords } from '../frame/records';
 import type { StoredInvitation } from '../joining/invitations';
 import { withoutSpaces } from '../text/spaces';
 import { DAY, type Instant } from '../time/instant';
-import type { Invite, Trip } from './records';
-import { inviteOf } from './trip';
+import type { Invite } from './records';
+import { inviteOf, tripOf } from './trip';
 
 export const INVITE_CODE_LENGTH = 6;
 /** Without 0, O, 1, I and L, which people misread. */
@@ -41,8 +43,10 @@ export function liveCode(records: TripRecords, now: Instant): string | undefined
   return invite && !hasExpired(invite, now) ? invite.code : undefined;
 }
 
-export const invitationText = (trip: Trip, code: string, link: string): string =>
-  `Join ${trip.name} on Awayside: ${link}\nOr open the app, choose “Join with code” and enter ${code}`;
+export function invitationText(records: TripRecords, code: string, link: string): string {
+  const trip = compact([tripOf(records).name, organisationOf(records)]).join(' with ');
+  return `Join ${trip} on Awayside: ${link}\nOr open the app, choose “Join with code” and enter ${code}`;
+}
 
 export const codeInLink = (link: string): string | undefined =>
   inviteCodeSchema.safeParse(/\/join\/(\w+)/.exec(link)?.[1]).data;

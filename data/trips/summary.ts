@@ -1,5 +1,6 @@
 import { groupBy, keyBy, sortBy } from 'es-toolkit';
 
+import { organisationOf } from '../clients/booking';
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
 import { nextItem, ownItems } from '../itinerary/schedule';
@@ -19,6 +20,7 @@ import { tripOf } from './trip';
 export type TripSummary = {
   tripId: string;
   trip: Trip;
+  organisation: string;
   status: TripStatus;
   progress: string;
   dates: string;
@@ -34,6 +36,7 @@ export function summarise({ tripId, records, access, seen }: Holding, now: Insta
   return {
     tripId,
     trip,
+    organisation: organisationOf(records),
     status: statusAt(trip, now),
     progress: describeProgress(trip, now),
     dates: formatDayRange(trip.startDate, trip.endDate, dayAt(now, trip.timeZone)),

@@ -8,6 +8,7 @@ import { isOpenCount } from '@/data/updates/timeline';
 import { useTrip } from '@/hooks/useTrip';
 import { useUpdates } from '@/hooks/useUpdates';
 
+import { ForYou } from '../clients/ForYou';
 import { HeadcountUpdate } from '../updates/HeadcountUpdate';
 import { LostEdit } from './LostEdit';
 
@@ -36,6 +37,7 @@ export function Spotlight(): ReactElement {
       {timeline.filter(isOpenCount).map((headcount) => (
         <HeadcountUpdate key={headcount.id} headcount={headcount} />
       ))}
+      <ForYou />
     </>
   );
 }

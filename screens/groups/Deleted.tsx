@@ -2,6 +2,6 @@ import type { ReactElement } from 'react';
 
 import { DeadEnd } from '../shared/DeadEnd';
 
-export function Deleted({ what }: { what: 'group' | 'hotel' | 'room' }): ReactElement {
+export function Deleted({ what }: { what: 'group' | 'hotel' | 'question' | 'room' }): ReactElement {
   return <DeadEnd title={`This ${what} has gone`} detail="An organiser has deleted it." />;
 }

@@ -1,11 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 
 import { MemberTag } from '@/components/cards/MemberTag';
+import { Callout } from '@/components/ui/Callout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Monogram } from '@/components/ui/Monogram';
+import { StateTag } from '@/components/ui/StateTag';
+import { isDiscreet } from '@/data/clients/booking';
+import { carerIdOf } from '@/data/parties/parties';
 import { useTrip } from '@/hooks/useTrip';
 
+import { YourParty } from '../parties/YourParty';
 import { RosterList } from './roster/RosterList';
 import { RosterNotices } from './roster/RosterNotices';
 import { RosterSearch } from './roster/RosterSearch';
@@ -27,9 +33,19 @@ export function PeopleSection(): ReactElement {
       view={view}
       header={
         <>
-          <RosterTallies view={view} tallied={tallied} />
+          {amAdmin || !isDiscreet(records) ? (
+            <RosterTallies view={view} tallied={tallied} />
+          ) : (
+            <Callout
+              icon={EyeOff}
+              title="This trip is discreet"
+              detail="The group sees only each other’s names."
+              onPress={() => navigate('Booking', { tripId })}
+            />
+          )}
           {amAdmin && <RosterTools onSelect={select} />}
           {canEdit && <RosterNotices />}
+          {!amAdmin && <YourParty />}
           <RosterSearch view={view} tallied={tallied} />
         </>
       }
@@ -37,7 +53,13 @@ export function PeopleSection(): ReactElement {
         <ListRow
           {...view.wordsOf(row)}
           leading={<Monogram name={row.member.name} />}
-          status={<MemberTag member={row.member} />}
+          status={
+            row.member.rsvp === 'invited' && carerIdOf(records, row.member.id) ? (
+              <StateTag label="In a party" />
+            ) : (
+              <MemberTag member={row.member} />
+            )
+          }
           onPress={() => navigate('Traveller', { tripId, memberId: row.member.id })}
           onLongPress={canEdit ? () => select(row.member.id) : undefined}
         />

@@ -13,6 +13,7 @@ import { memberKey } from '@/data/frame/keys';
 import { peopleComing } from '@/data/groups/groups';
 import { namesOfPeople } from '@/data/groups/words';
 import { planSeenIn } from '@/data/itinerary/planMoves';
+import { speaksFor } from '@/data/parties/parties';
 import { needsOf } from '@/data/rooms/nights';
 import { MAX_BEDS, roomNeedsSchema } from '@/data/rooms/schema';
 import { listed } from '@/data/text/join';
@@ -47,7 +48,7 @@ export function RoomNeedsScreen({ route }: ScreenProps<'RoomNeeds'>): ReactEleme
       }),
     onDone: useGoBack(),
   });
-  if (isViewingAs || (!amAdmin && me.id !== id)) {
+  if (isViewingAs || !speaksFor(records, me, id)) {
     return <DeadEnd title="Not yours to change" detail="Only they and the organisers can." />;
   }
 

@@ -7,6 +7,7 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import { FactRow } from '@/components/ui/FactRow';
 import { Panel } from '@/components/ui/Panel';
+import { speaksFor } from '@/data/parties/parties';
 import type { Member } from '@/data/people/records';
 import { roomsOf } from '@/data/rooms/beds';
 import { hotelsOf, needsOf, nightsBetween, nightsOf } from '@/data/rooms/nights';
@@ -32,8 +33,8 @@ export function RoomPanel({ member: { id, rsvp } }: { member: Member }): ReactNo
   const [moving, setMoving] = useState<{ hotelId?: string }>();
   const rooms = roomsOf(records, id);
   const { arrival, departure, staysElsewhere } = needsOf(records, id);
-  const knowsAll = (amAdmin || me.id === id) && hotelsOf(records).length > 0;
-  const canWish = canEdit || (me.id === id && !isViewingAs && trip.status !== 'archived');
+  const knowsAll = speaksFor(records, me, id) && hotelsOf(records).length > 0;
+  const canWish = speaksFor(records, me, id) && !isViewingAs && trip.status !== 'archived';
   const awaited = knowsAll ? hotelsAwaiting(records, id) : [];
   const nightsAt = ({ hotelId }: Room): string => describeNights(nightsOf(records, id, hotelId));
   const ifAdmin = (act: () => void): (() => void) | undefined => (canEdit ? act : undefined);

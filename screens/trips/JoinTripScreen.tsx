@@ -4,12 +4,15 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { CodeField } from '@/components/fields/CodeField';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
+import { isDiscreet } from '@/data/clients/booking';
 import type { StoredInvitation } from '@/data/joining/invitations';
 import { INVITE_CODE_LENGTH, inviteCodeSchema } from '@/data/trips/invite';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useAppState } from '@/hooks/useStore';
+import { useAppState, useAppStore } from '@/hooks/useStore';
+import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/navigation/routes';
 import { joinTrip } from '@/store/tripRequests';
+import { selectRecords } from '@/store/tripView';
 
 import { PlainPage } from '../shared/PlainPage';
 import { useGoBack } from '../shared/useGoBack';
@@ -23,7 +26,14 @@ export function JoinTripScreen({ navigation, route }: ScreenProps<'JoinTrip'>): 
   const code = typed.linked === linked ? typed.code : linked;
   const [pending, setPending] = useState<StoredInvitation>();
 
-  const open = ({ tripId }: { tripId: string }): void => navigation.replace('TripHome', { tripId });
+  const [store, toast] = [useAppStore(), useToast()];
+
+  function open({ tripId }: { tripId: string }): void {
+    const records = selectRecords(store.getState(), tripId);
+    navigation.replace('TripHome', { tripId });
+    if (records && isDiscreet(records))
+      toast({ message: 'This trip is discreet: the group sees only your name' });
+  }
   const joining = useAttempt(joinTrip, {
     onDone: (joined) => (joined.invitation ? setPending(joined.invitation) : open(joined)),
   });
@@ -78,7 +88,7 @@ export function JoinTripScreen({ navigation, route }: ScreenProps<'JoinTrip'>): 
       <Callout
         icon={Eye}
         title="What the group will see"
-        detail="Your name, number, e-mail and diet. Only organisers see your emergency contact."
+        detail="Your name, number, e-mail, room and diet, or on a discreet trip just your name. Only organisers see your emergency contact."
       />
     </PlainPage>
   );

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { Words } from '@/components/ui/Words';
 import { clockAt } from '@/data/time/zoned';
 import type { Reply } from '@/data/updates/records';
 import { replyNames } from '@/data/updates/roll';
@@ -14,6 +13,7 @@ import { useTrip } from '@/hooks/useTrip';
 import { answerHeadcount } from '@/store/tripRequests';
 
 import { useOwnAnswer } from './useOwnAnswer';
+import { AnswerTrouble } from './AnswerTrouble';
 
 const replies: Reply[] = ['here', 'away'];
 
@@ -55,17 +55,7 @@ export function AnswerButtons({ headcountId }: { headcountId: string }): ReactEl
             />
           ))}
       </SideBySide>
-      {answering.problem ? (
-        <Words role="alert" variant="label" tone="alarm">
-          Your answer was not sent. {answering.problem.message}
-        </Words>
-      ) : (
-        isUnavailable && (
-          <Words variant="quiet">
-            Answering needs a connection. Any answer that you gave still stands.
-          </Words>
-        )
-      )}
+      <AnswerTrouble problem={answering.problem} isUnavailable={isUnavailable} />
     </>
   );
 }

@@ -23,7 +23,7 @@ const JUST_SENT = 2 * MINUTE;
 
 type Props = Pick<ComponentProps<typeof ActionButton>, 'label' | 'variant'> &
   Pick<ComponentProps<typeof TextSheet>, 'title' | 'people' | 'text'> & {
-    order: Order<'headcount.chase' | 'announcement.remind'>;
+    order: Order<'headcount.chase' | 'announcement.remind' | 'question.remind'>;
     last: Chase | undefined;
   };
 

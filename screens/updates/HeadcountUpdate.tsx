@@ -5,6 +5,7 @@ import { CardHead } from '@/components/cards/CardHead';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Panel } from '@/components/ui/Panel';
 import { StateTag } from '@/components/ui/StateTag';
+import { selfAndWards } from '@/data/parties/parties';
 import { describeAudience, isForEveryone } from '@/data/people/audience';
 import { dotted } from '@/data/text/join';
 import { formatMomentFrom } from '@/data/time/words';
@@ -16,6 +17,7 @@ import { describeTally, expectedIn } from '@/data/updates/roll';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 
+import { PartyAnswers } from '../parties/PartyAnswers';
 import { AnswerButtons } from './AnswerButtons';
 import { ProgressRow } from './ProgressRow';
 import { useRoll } from './useRoll';
@@ -34,6 +36,7 @@ export function HeadcountUpdate({ headcount, withTally }: Props): ReactElement {
   const now = useNow();
   const { audience, label, createdAt, closedAt, isRollCall } = headcount;
   const isOpen = closedAt === null;
+  const asked = selfAndWards(records, me).filter((member) => isAsked(headcount, member, records));
 
   return (
     <Panel>
@@ -64,8 +67,10 @@ export function HeadcountUpdate({ headcount, withTally }: Props): ReactElement {
           ))}
       </CardHead>
       {amAdmin && withTally && <CountSoFar headcount={headcount} onPress={openCount} />}
-      {isAsked(headcount, me, records) && (
-        <AnswerButtons key={headcount.id} headcountId={headcount.id} />
+      {asked.some((member) => member !== me) ? (
+        <PartyAnswers key={headcount.id} headcountId={headcount.id} people={asked} />
+      ) : (
+        asked.length > 0 && <AnswerButtons key={headcount.id} headcountId={headcount.id} />
       )}
     </Panel>
   );

@@ -11,6 +11,7 @@ import { LongList } from '@/components/ui/LongList';
 import { Monogram } from '@/components/ui/Monogram';
 import { Panel } from '@/components/ui/Panel';
 import { Words } from '@/components/ui/Words';
+import { describeCompanion, whoToCall } from '@/data/parties/parties';
 import { displayPhone } from '@/data/people/phone';
 import type { Member } from '@/data/people/records';
 import { dotted } from '@/data/text/join';
@@ -23,19 +24,24 @@ type Props = SheetBasics & { people: Member[]; text: string; children: ReactNode
 
 /** A ready-written text, for each of some people or for all of them at once. */
 export function TextSheet({ people, text, children, ...sheet }: Props): ReactElement {
-  const { contact } = useTrip().records;
+  const { records } = useTrip();
+  const phoneFor = (member: Member): string | undefined =>
+    records.contact[whoToCall(records, member).id]?.phoneE164;
   const [hasFailed, setFailed] = useState(false);
-  const phones = uniq(compact(people.map(({ id }) => contact[id]?.phoneE164)));
+  const phones = uniq(compact(people.map(phoneFor)));
   const compose = (to: string[]): void => void composeText(to, text).catch(() => setFailed(true));
 
   function renderRow(member: Member): ReactElement {
-    const phone = contact[member.id]?.phoneE164;
+    const phone = phoneFor(member);
     return (
       <ListRow
         leading={<Monogram name={member.name} />}
         title={member.name}
         alert={phone ? undefined : 'No phone number'}
-        detail={dotted(phone && displayPhone(phone), !hasTheApp(member) && 'Not on the app')}
+        detail={dotted(
+          phone && displayPhone(phone),
+          !hasTheApp(member) && (describeCompanion(records, member.id) || 'Not on the app'),
+        )}
         trailing={
           phone ? (
             <IconButton

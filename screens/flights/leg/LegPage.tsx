@@ -19,10 +19,11 @@ import { ridesOf } from '@/data/flights/transfers';
 import {
   directionNames,
   journeyWords,
+  legDetailWords,
   legName,
   provenanceWords,
-  legDetailWords,
 } from '@/data/flights/words';
+import { speaksFor } from '@/data/parties/parties';
 import { byName, membersAmong } from '@/data/people/members';
 import { dotted } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
@@ -67,17 +68,19 @@ export function LegPage({ leg }: { leg: Leg }): ReactElement {
         />
       )}
       {amAdmin && <Consequences leg={leg} />}
-      {ridesOf(leg, records, amAdmin ? leg.travellerIds : [me.id]).map(
-        ({ item, itemId, memberIds }) => (
-          <RideRow
-            key={itemId}
-            item={item}
-            zone={trip.timeZone}
-            note={amAdmin ? countOfPeople(memberIds.length) : undefined}
-            onPress={() => navigate('ItemDetail', { tripId, itemId })}
-          />
-        ),
-      )}
+      {ridesOf(
+        leg,
+        records,
+        leg.travellerIds.filter((id) => speaksFor(records, me, id)),
+      ).map(({ item, itemId, memberIds }) => (
+        <RideRow
+          key={itemId}
+          item={item}
+          zone={trip.timeZone}
+          note={amAdmin ? countOfPeople(memberIds.length) : undefined}
+          onPress={() => navigate('ItemDetail', { tripId, itemId })}
+        />
+      ))}
       {amAdmin && <TwoAccounts leg={leg} now={now} checkedAt={checked[leg.id]} />}
       {amAdmin && <GroupLabel label="On this flight" note={countOfPeople(travellers.length)} />}
       {canEdit && (

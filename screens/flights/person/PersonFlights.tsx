@@ -7,6 +7,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import { journeysOf, missingWays } from '@/data/flights/journeys';
 import { ways } from '@/data/flights/records';
 import { noFlightWords } from '@/data/flights/words';
+import { speaksFor } from '@/data/parties/parties';
 import { listed } from '@/data/text/join';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
@@ -15,11 +16,11 @@ import { useFreshStatus } from '../useFreshStatus';
 import { JourneyBlock } from './JourneyBlock';
 import { PersonFlightMenu, type PersonSheet } from './PersonFlightMenu';
 
-/** One person's journeys, for them and for admins. Anyone else sees nothing. */
+/** One person's journeys, for them, their party's lead and admins. Anyone else sees nothing. */
 export function PersonFlights({ memberId }: { memberId: string }): ReactElement | null {
-  const { records, me, amAdmin, canEdit } = useTrip();
+  const { records, me, canEdit } = useTrip();
   const sheets = useSheets<PersonSheet>();
-  const maySee = amAdmin || memberId === me.id;
+  const maySee = speaksFor(records, me, memberId);
   const journeys = maySee ? journeysOf(records, memberId) : [];
   const freshness = useFreshStatus(journeys.flat());
   const member = records.member[memberId];

@@ -13,6 +13,7 @@ import { isMet, type Passenger } from '@/data/flights/boards';
 import type { Side } from '@/data/flights/records';
 import { ridesOf, ridesWords } from '@/data/flights/transfers';
 import { legName, operatorWords } from '@/data/flights/words';
+import { whoToCall } from '@/data/parties/parties';
 import type { Member } from '@/data/people/records';
 import { dotted } from '@/data/text/join';
 import { useReach } from '@/hooks/useReach';
@@ -32,7 +33,7 @@ export function PassengerRow({
   const [{ markMet }, reach] = [useFlightEdits(), useReach()];
   const { memberId, name, leg } = passenger;
   const wasMet = isMet(records, passenger, side);
-  const phone = records.contact[memberId]?.phoneE164;
+  const phone = records.contact[whoToCall(records, passenger).id]?.phoneE164;
   const rides = ridesOf(leg, records, [memberId]).filter((ride) => ride.side === side);
 
   return (

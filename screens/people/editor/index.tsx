@@ -54,7 +54,7 @@ export function PersonEditorScreen({
     : leaver
       ? {
           title: `Replace ${leaver.name}`,
-          detail: describeReplacement(leaver),
+          detail: describeReplacement(records, leaver),
           submitLabel: 'Replace',
         }
       : {

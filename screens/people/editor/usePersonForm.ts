@@ -25,6 +25,7 @@ import { useAfterRemoval } from '../leaving/useAfterRemoval';
 export function usePersonForm(
   member: Member | undefined,
   leaver: Member | undefined,
+  editCommand: 'member.edit' | 'party.editDetails' = 'member.edit',
 ): Fields<PersonForm> {
   const { tripId, records } = useTrip();
   const [goBack, toast] = [useGoBack(), useToast()];
@@ -48,7 +49,7 @@ export function usePersonForm(
         );
       if (member)
         return queueCommand(tripId, {
-          name: 'member.edit',
+          name: editCommand,
           input: { memberId: member.id, ...editBetween(before, details) },
         });
       return queueCommand(tripId, { name: 'member.add', input: { people: [details] } });

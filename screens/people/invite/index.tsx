@@ -57,7 +57,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElemen
   const copy = (text: string, message: string): Promise<void> =>
     copyText(text).then(() => toast({ message }));
   const share = async (): Promise<void> => {
-    const outcome = await shareText(invitationText(trip, invite.code, link));
+    const outcome = await shareText(invitationText(records, invite.code, link));
     if (outcome === 'copied') toast({ message: 'Invitation copied, ready to paste' });
   };
 

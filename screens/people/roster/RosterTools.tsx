@@ -2,17 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Bus from 'lucide-react-native/icons/bus';
+import Handshake from 'lucide-react-native/icons/handshake';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 
+import { isCorporate } from '@/data/clients/booking';
 import { useTrip } from '@/hooks/useTrip';
 
 import { ToolPanel } from '../ToolPanel';
 
 export function RosterTools({ onSelect }: { onSelect: () => void }): ReactElement {
   const { navigate } = useNavigation();
-  const { tripId, canEdit } = useTrip();
+  const { tripId, records, canEdit } = useTrip();
 
   return (
     <ToolPanel
@@ -22,6 +24,11 @@ export function RosterTools({ onSelect }: { onSelect: () => void }): ReactElemen
           icon: UserRoundPlus,
           label: 'Add people',
           onPress: () => navigate('PersonEditor', { tripId }),
+        },
+        isCorporate(records) && {
+          icon: Handshake,
+          label: 'Guests',
+          onPress: () => navigate('Guests', { tripId }),
         },
         { icon: Bus, label: 'Groups', onPress: () => navigate('Groups', { tripId }) },
         { icon: BedDouble, label: 'Rooms', onPress: () => navigate('Rooms', { tripId }) },

@@ -47,7 +47,7 @@ export function HandOverSheets({ member, sheets, onMerged }: Props): ReactElemen
       <ConfirmCommand
         {...sheets.props('replace')}
         title={`Replace ${member.name} with ${nameOf(records, otherId)}?`}
-        consequence={describeReplacement(member)}
+        consequence={describeReplacement(records, member)}
         confirmLabel="Replace"
         order={{ name: 'member.replace', input: { memberId: member.id, substitute: otherId } }}
         onDone={useAfterRemoval([member], 'Replaced')}

@@ -15,6 +15,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { type MenuAction, MenuSheet } from '@/components/sheets/MenuSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SideBySide } from '@/components/ui/SideBySide';
+import { describeChildrenLeft } from '@/data/parties/settling';
 import { mergeableWith } from '@/data/people/duplicates';
 import type { Member } from '@/data/people/records';
 import { describePlaces } from '@/data/people/removal';
@@ -90,7 +91,7 @@ export function MemberActions({ member, onMerged }: Props): ReactElement {
       <ConfirmSheet
         {...sheets.props('decline')}
         title={`${name} is not coming?`}
-        consequence={`They stay on the roster, and are left out of counts.${places ? ` They come out of ${places}.` : ''}`}
+        consequence={`They stay on the roster, and are left out of counts.${places ? ` They come out of ${places}.` : ''} ${describeChildrenLeft(records, [member])}`.trim()}
         confirmLabel="Mark as declined"
         onConfirm={decline}
       />

@@ -1,3 +1,4 @@
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
@@ -9,18 +10,41 @@ import type { ReactElement } from 'react';
 import { FactRow } from '@/components/ui/FactRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
-import type { PersonDetails } from '@/data/people/details';
+import { isChild, whoToCall } from '@/data/parties/parties';
+import { detailsOf } from '@/data/people/person';
 import { displayPhone } from '@/data/people/phone';
+import type { Member } from '@/data/people/records';
 import type { Reach } from '@/hooks/useReach';
+import { useTrip } from '@/hooks/useTrip';
 
-type Props = { details: PersonDetails; reach?: Reach };
+import { CallButton } from '../../updates/CallButton';
+
+type Props = { member: Member; reach?: Reach };
 
 export const NOT_GIVEN = 'None given';
 
-export function PersonFacts({
-  details: { name, phoneE164, email, dietary },
-  reach,
-}: Props): ReactElement {
+export function PersonFacts({ member, reach }: Props): ReactElement {
+  const { records, me } = useTrip();
+  const { name, phoneE164, email, dietary } = detailsOf(records, member);
+  const diet = member.id in records.stay && (
+    <FactRow icon={Salad} title={dietary || NOT_GIVEN} detail="Dietary notes" hairline={false} />
+  );
+
+  if (isChild(records, member.id)) {
+    const adult = whoToCall(records, member);
+    return (
+      <Panel rows>
+        <FactRow
+          icon={HeartHandshake}
+          title={adult.name}
+          detail="Named adult"
+          trailing={adult.id !== me.id && <CallButton member={member} />}
+        />
+        {diet}
+      </Panel>
+    );
+  }
+
   return (
     <Panel rows>
       <FactRow
@@ -51,6 +75,7 @@ export function PersonFacts({
         icon={Mail}
         title={email || NOT_GIVEN}
         detail="E-mail"
+        hairline={diet !== false}
         trailing={
           reach &&
           email !== '' && (
@@ -63,7 +88,7 @@ export function PersonFacts({
           )
         }
       />
-      <FactRow icon={Salad} title={dietary || NOT_GIVEN} detail="Dietary notes" hairline={false} />
+      {diet}
     </Panel>
   );
 }

@@ -1,7 +1,11 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
+import { ActionButton } from '@/components/ui/ActionButton';
 import { NothingYet } from '@/components/ui/NothingYet';
+import { isDiscreet } from '@/data/clients/booking';
+import { describeCompanion, isChild, wardsOf } from '@/data/parties/parties';
 import { likelyDuplicates } from '@/data/people/duplicates';
 import { roleNames, rsvpNames } from '@/data/people/members';
 import { detailsOf } from '@/data/people/person';
@@ -10,9 +14,11 @@ import { useReach } from '@/hooks/useReach';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { AffiliationPanel } from '../../clients/AffiliationPanel';
 import { PersonFlights } from '../../flights/person/PersonFlights';
 import { GroupsPanel } from '../../groups/GroupsPanel';
 import { PackagePanel } from '../../packages/PackagePanel';
+import { PartyPanel } from '../../parties/PartyPanel';
 import { RoomPanel } from '../../rooms/RoomPanel';
 import { PlainPage } from '../../shared/PlainPage';
 import { DuplicateOffer } from '../leaving/DuplicateOffer';
@@ -24,7 +30,7 @@ import { RsvpNote } from './RsvpNote';
 
 export function TravellerScreen({ route, navigation }: ScreenProps<'Traveller'>): ReactElement {
   const { memberId } = route.params;
-  const { records, me, amAdmin, canEdit } = useTrip();
+  const { tripId, records, me, amAdmin, canEdit, isViewingAs } = useTrip();
   const reach = useReach();
   const member = records.member[memberId];
   if (!member) return <PersonGone />;
@@ -32,15 +38,32 @@ export function TravellerScreen({ route, navigation }: ScreenProps<'Traveller'>)
   const isMe = member.id === me.id;
   const hasJoined = member.rsvp === 'joined';
   const details = detailsOf(records, member);
+  const fillsIn = wardsOf(records, me.id).includes(member) && !isViewingAs;
+  const awaitsWord = isChild(records, memberId) ? member.rsvp === 'declined' : !hasJoined;
   const showKept = (keptId: string): void => navigation.setParams({ memberId: keptId });
 
   return (
     <PlainPage
-      eyebrow={dotted(roleNames[member.role], rsvpNames[member.rsvp], isMe && 'You')}
+      eyebrow={
+        describeCompanion(records, memberId) ||
+        dotted(roleNames[member.role], rsvpNames[member.rsvp], isMe && 'You')
+      }
       title={member.name}
-      footer={canEdit && <MemberActions member={member} onMerged={showKept} />}
+      footer={
+        canEdit ? (
+          <MemberActions member={member} onMerged={showKept} />
+        ) : (
+          fillsIn && (
+            <ActionButton
+              icon={Pencil}
+              label="Edit details"
+              onPress={() => navigation.navigate('WardDetails', { tripId, memberId })}
+            />
+          )
+        )
+      }
     >
-      {canEdit && !hasJoined && <RsvpNote member={member} />}
+      {canEdit && awaitsWord && <RsvpNote member={member} />}
       {canEdit && (
         <DuplicateOffer
           duplicate={likelyDuplicates(records).find(({ waiting, joined }) =>
@@ -49,17 +72,23 @@ export function TravellerScreen({ route, navigation }: ScreenProps<'Traveller'>)
           onMerged={showKept}
         />
       )}
-      {amAdmin || hasJoined ? (
-        <PersonFacts details={details} reach={isMe ? undefined : reach} />
+      {records.contact[memberId] ? (
+        <PersonFacts member={member} reach={isMe ? undefined : reach} />
       ) : (
         <NothingYet
           icon={EyeOff}
           title="No details to show"
-          detail="Until someone joins, only the organisers have their details."
+          detail={
+            isDiscreet(records)
+              ? 'This trip is discreet, so people’s details are kept from the group.'
+              : 'Until someone joins, only the organisers have their details.'
+          }
         />
       )}
+      <AffiliationPanel member={member} />
       {amAdmin && <AdminFacts details={details} reach={reach} />}
       <RoomPanel member={member} />
+      <PartyPanel member={member} />
       <GroupsPanel member={member} />
       <PackagePanel member={member} />
       <PersonFlights memberId={memberId} />

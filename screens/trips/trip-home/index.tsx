@@ -6,6 +6,7 @@ import { sportArt } from '@/components/art/sportArt';
 import { HeaderBand } from '@/components/ui/HeaderBand';
 import { Page } from '@/components/ui/Page';
 import { SegmentBar } from '@/components/ui/SegmentBar';
+import { organisationOf } from '@/data/clients/booking';
 import { dotted } from '@/data/text/join';
 import type { Day } from '@/data/time/day';
 import { clockAt } from '@/data/time/zoned';
@@ -44,7 +45,7 @@ const HEIGHT_FOR_TALL_BAND = 640;
 export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): ReactElement {
   const dispatch = useAppDispatch();
   const now = useNow();
-  const { tripId, trip, canEdit, isViewingAs } = useTrip();
+  const { tripId, trip, records, canEdit, isViewingAs } = useTrip();
   const { unread } = useUpdates();
   const section = sections.find(({ value }) => value === route.params.section) ?? sections[0];
 
@@ -65,7 +66,7 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
         <HeaderBand
           form={hasRoom ? section.band : 'compact'}
           art={sportArt[trip.sport]}
-          eyebrow={trip.eventName}
+          eyebrow={dotted(organisationOf(records), trip.eventName)}
           title={trip.name}
           tag={describeProgress(trip, now)}
           tagTone={isOver(trip, now) ? 'white' : 'lime'}

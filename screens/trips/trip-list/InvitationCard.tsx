@@ -1,3 +1,4 @@
+import { lowerFirst } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { Panel } from '@/components/ui/Panel';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Words } from '@/components/ui/Words';
+import { whoSeesDetails } from '@/data/clients/words';
 import type { Order } from '@/data/frame/commands';
 import type { StoredInvitation } from '@/data/joining/invitations';
 import { dotted } from '@/data/text/join';
@@ -29,7 +31,7 @@ type Reply = Order<'invitation.answer' | 'joinRequest.withdraw'>;
 
 /** An invitation to answer, or a request to join that waits for an organiser. */
 export function InvitationCard({
-  invitation: { tripId, trip, organiser, rows },
+  invitation: { tripId, trip, organiser, organisation, privacy, rows },
   onJoined,
   onLeft,
 }: Props): ReactElement {
@@ -59,7 +61,9 @@ export function InvitationCard({
     >
       <Headline
         variant="heading"
-        eyebrow={rows.length > 0 ? `${organiser} invites you` : 'Waiting for approval'}
+        eyebrow={
+          rows.length > 0 ? `${organisation || organiser} invites you` : 'Waiting for approval'
+        }
         title={trip.name}
         detail={dotted(
           trip.eventName,
@@ -106,7 +110,7 @@ export function InvitationCard({
       )}
       {rows.length > 0 && (
         <Words variant="small">
-          Once you accept, the group sees your name, number, e-mail and diet.
+          Once you accept, {lowerFirst(whoSeesDetails({ privacy, organisation }))}
         </Words>
       )}
       <ConfirmSheet

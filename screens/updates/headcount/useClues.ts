@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 
+import { describeCompanion } from '@/data/parties/parties';
 import type { Member } from '@/data/people/records';
 import { describeRoomOn } from '@/data/rooms/words';
 import { dotted } from '@/data/text/join';
@@ -37,7 +38,7 @@ export function useClues({
     if (closedAt !== null) return { status: silence, more: '' };
     const [last, ping] = [countedAt.get(member.id), pings[member.id]];
     const [status = silence, ...more] = compact([
-      !hasTheApp(member) && 'Not on the app',
+      !hasTheApp(member) && (describeCompanion(records, member.id) || 'Not on the app'),
       last && `Last counted ${formatMomentFrom(now, last, trip.timeZone)}`,
     ]);
     return {

@@ -16,6 +16,9 @@ export const access = (person, role) => ({
   role,
   keys: ['all', keyOf(person), ...(role === 'traveller' ? [] : ['admins'])],
   sharesLocation: true,
+  seesPings: true,
+  wards: {},
+  guestIds: [],
 });
 
 export const record = (kind, id, readers, fields = {}) => ({

@@ -17,13 +17,14 @@ import { packageOf } from '@/data/packages/packages';
 import { countryName } from '@/data/trips/countries';
 import { useTrip } from '@/hooks/useTrip';
 
+import { useClientActions } from '../../../clients/useClientActions';
 import { useCalendarShare } from '../../../itinerary/useCalendarShare';
 import type { TripSheets } from './sheets';
 
 export function useMenuActions({ open }: TripSheets): MenuAction[] {
   const navigation = useNavigation();
   const { tripId, trip, records, me, amAdmin, canEdit, isViewingAs } = useTrip();
-  const shareCalendar = useCalendarShare();
+  const [shareCalendar, clientActions] = [useCalendarShare(), useClientActions()];
   const members = Object.values(records.member);
   const amOwner = amAdmin && me.role === 'owner';
   const ownPackage = amAdmin ? undefined : packageOf(records, me.id);
@@ -53,6 +54,7 @@ export function useMenuActions({ open }: TripSheets): MenuAction[] {
       detail: ownPackage.name,
       onPress: () => navigation.navigate('Package', { tripId, packageId: ownPackage.id }),
     },
+    ...clientActions,
     {
       icon: ShieldAlert,
       label: 'Travel advice',

@@ -1,0 +1,156 @@
+import { useNavigation } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { QuotaRow } from '@/components/cards/QuotaRow';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import { LongList } from '@/components/ui/LongList';
+import { NothingYet } from '@/components/ui/NothingYet';
+import { TallyRow } from '@/components/ui/TallyRow';
+import { TallyTile } from '@/components/ui/TallyTile';
+import { describeCompanion } from '@/data/parties/parties';
+import { describeAudience } from '@/data/people/audience';
+import {
+  answerTotals,
+  type Asking,
+  askingsOf,
+  isOverdue,
+  isUnanswered,
+  questionsInOrder,
+} from '@/data/questions/questions';
+import type { Question } from '@/data/questions/records';
+import { describeDue } from '@/data/questions/words';
+import { dotted } from '@/data/text/join';
+import { opening } from '@/data/text/opening';
+import { countOf, countOfPeople } from '@/data/text/plural';
+import { useNow } from '@/hooks/useNow';
+import { useSheets } from '@/hooks/useSheets';
+import { useTrip } from '@/hooks/useTrip';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { ConfirmDelete } from '../groups/ConfirmDelete';
+import { Deleted } from '../groups/Deleted';
+import { ListHeading } from '../groups/ListHeading';
+import { PersonRow } from '../shared/PersonRow';
+import { PlainPage } from '../shared/PlainPage';
+import { useGoBack } from '../shared/useGoBack';
+import { ChaseButton } from '../updates/ChaseButton';
+
+export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement {
+  const question = questionsInOrder(useTrip().records).find(
+    ({ id }) => id === route.params.questionId,
+  );
+  return question ? <QuestionPage question={question} /> : <Deleted what="question" />;
+}
+
+function QuestionPage({ question }: { question: Question }): ReactElement {
+  const { navigate } = useNavigation();
+  const { tripId, trip, records, canEdit } = useTrip();
+  const [now, goBack] = [useNow(), useGoBack()];
+  const sheets = useSheets<'menu' | 'delete'>();
+  const { id, text } = question;
+  const [owed, given] = useMemo(
+    () => partition(askingsOf(records, question), isUnanswered),
+    [records, question],
+  );
+  const due = describeDue(question, trip, now);
+
+  const renderRow = (asking: Asking): ReactElement => (
+    <>
+      {asking === owed[0] && (
+        <ListHeading label="Yet to answer" note={countOfPeople(owed.length)} />
+      )}
+      {asking === given[0] && <ListHeading label="Answered" note={countOfPeople(given.length)} />}
+      <PersonRow
+        member={asking.member}
+        detail={asking.answer ?? describeCompanion(records, asking.member.id)}
+        onPress={() => navigate('Answers', { tripId, memberId: asking.member.id })}
+      />
+    </>
+  );
+
+  return (
+    <PlainPage
+      eyebrow={dotted(describeAudience(question.audience, records), due)}
+      title={opening(text, 80)}
+      scroll={false}
+      action={
+        canEdit
+          ? { icon: Ellipsis, label: 'Actions', onPress: () => sheets.open('menu') }
+          : undefined
+      }
+      footer={
+        canEdit &&
+        owed.length > 0 && (
+          <ChaseButton
+            label={`Remind ${countOfPeople(owed.length)}`}
+            title="Remind those yet to answer"
+            order={{ name: 'question.remind', input: { id } }}
+            last={records.chase[id]}
+            people={owed.map(({ member }) => member)}
+            text={`${trip.name}: please answer “${text}” in Awayside. ${due}.`}
+          />
+        )
+      }
+    >
+      <LongList
+        rows={[...owed, ...given]}
+        keyOf={({ member }) => member.id}
+        renderRow={renderRow}
+        header={
+          <>
+            <TallyRow>
+              <TallyTile value={given.length} label="Answered" />
+              <TallyTile
+                value={owed.length}
+                label="To come"
+                alarm={owed.length > 0 && isOverdue(question, trip, now)}
+              />
+            </TallyRow>
+            <View>
+              {answerTotals(question, given).map(({ choice, total }) => (
+                <QuotaRow key={choice} title={choice} taken={total} total={given.length} />
+              ))}
+            </View>
+          </>
+        }
+        empty={
+          <NothingYet
+            icon={Users}
+            title="Nobody is asked"
+            detail="Edit the question to choose who answers it."
+          />
+        }
+      />
+      <MenuSheet
+        {...sheets.props('menu')}
+        title="Question"
+        actions={[
+          {
+            icon: Pencil,
+            label: 'Edit question',
+            onPress: () => navigate('QuestionEditor', { tripId, questionId: id }),
+          },
+          {
+            icon: Trash,
+            label: 'Delete question',
+            danger: true,
+            onPress: () => sheets.open('delete'),
+          },
+        ]}
+      />
+      <ConfirmDelete
+        {...sheets.props('delete')}
+        name="the question"
+        consequence={`Erases it with its ${countOf(given.length, 'answer')}. This cannot be undone.`}
+        order={{ name: 'question.delete', input: { id } }}
+        onConfirm={goBack}
+      />
+    </PlainPage>
+  );
+}
