@@ -69,4 +69,9 @@ test('match day, and a fast start', async ({ openTrip }) => {
   await tap(page, /Monaco/);
   await tap(page, 'Race day');
   await takePicture(page, 'match-day-small');
+  await tap(page, 'Back');
+  await tap(page, /^Lights out 13:30/);
+  await takePicture(page, 'fixture-small');
+  await tap(page, 'Move lights out');
+  await takePicture(page, 'fixture-move-small');
 });

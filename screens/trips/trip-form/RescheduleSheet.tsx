@@ -2,13 +2,13 @@ import { sortBy } from 'es-toolkit';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 
+import { MovedTile } from '@/components/cards/MovedTile';
 import { Sheet } from '@/components/sheets/Sheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
 import { SegmentBar } from '@/components/ui/SegmentBar';
-import { TimeTile } from '@/components/ui/TimeTile';
 import { Words } from '@/components/ui/Words';
 import type { ItemFate } from '@/data/itinerary/planMoves';
 import type { Item } from '@/data/itinerary/records';
@@ -90,13 +90,7 @@ function Preview({ edited, fate, onChooseFate }: PreviewProps): ReactElement {
     const will = wallTimeAt(item.startAt, edited.timeZone);
     return (
       <ListRow
-        leading={
-          <TimeTile
-            top={item.timing === 'unknown' ? 'TBC' : will.time}
-            bottom={was.time === will.time ? undefined : was.time}
-            moved
-          />
-        }
+        leading={<MovedTile was={was.time} now={will.time} isUnknown={item.timing === 'unknown'} />}
         title={item.title}
         alert={outside.includes(item) ? 'Outside the dates' : undefined}
         detail={dotted(
