@@ -4,6 +4,7 @@ import type { AppearanceChoice } from '@/data/account/appearance';
 import type { Device } from '@/data/account/device';
 import type { Profile } from '@/data/account/profile';
 import type { NotificationKind } from '@/data/account/topics';
+import type { CheckTimes } from '@/data/flights/watch';
 import type { Description } from '@/data/frame/command';
 import type { Copy } from '@/data/frame/copy';
 import type { Key } from '@/data/frame/keys';
@@ -37,6 +38,8 @@ export type HeldTrip = {
   /** The keys that the copy was loaded with. Null while it holds at most the trip's own record. */
   copyKeys: Key[] | null;
   seen: Seen;
+  /** A check that learns nothing changes no record, so its time is kept here. */
+  flightsCheckedAt?: CheckTimes;
 };
 
 export type OutboxEntry = {

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
 
+import type { CheckTimes } from '@/data/flights/watch';
 import { emptyCopy } from '@/data/frame/copy';
 import type { Seen } from '@/data/updates/records';
 import { covers, nothingSeen, seenInEither } from '@/data/updates/seen';
@@ -15,6 +16,10 @@ export const tripsSlice = createSlice({
       const trip = trips[payload.tripId];
       if (trip && !covers(trip.seen, payload.seen))
         trip.seen = seenInEither(trip.seen, payload.seen);
+    },
+    flightsChecked(trips, { payload }: PayloadAction<{ tripId: string; times: CheckTimes }>) {
+      const trip = trips[payload.tripId];
+      if (trip) Object.assign((trip.flightsCheckedAt ??= {}), payload.times);
     },
   },
   extraReducers: (builder) =>
@@ -39,4 +44,4 @@ export const tripsSlice = createSlice({
       }),
 });
 
-export const { updatesRead } = tripsSlice.actions;
+export const { updatesRead, flightsChecked } = tripsSlice.actions;

@@ -3,21 +3,21 @@ import { groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
 import { dueAt, isScheduled } from '../itinerary/schedule';
-import { lineTo } from '../map/globe';
 import { listedBriefly } from '../text/join';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/instant';
+import { isAtAirport } from './airportRuns';
 import { onTheGround } from './boards';
 import { delayAt, endOf, factsOf, isBroken, LATE, type LegEnd } from './facts';
 import { connectionsOf, timeToConnect } from './journeys';
 import type { Rebooking } from './rebooking';
 import type { Leg, Side } from './records';
-import { idealStart, type Ride, ridesOf, thoseOn } from './transfers';
+import { idealStart, type Ride, ridesOf, thoseOn, waitFor } from './transfers';
 import { legName } from './words';
 
 /** Something that some of a leg's people will now miss. */
 export type Consequence = { id: string; memberIds: string[] } & (
   | { what: 'connection'; onward: Leg }
-  | { what: 'transfer'; item: Item; side: Side }
+  | { what: 'transfer'; item: Item; side: Side; missesCheckIn?: boolean }
   | { what: 'item'; item: Item }
 ) & {
     /** The leg to rebook, when nothing less will get them there. */
@@ -27,7 +27,6 @@ export type Consequence = { id: string; memberIds: string[] } & (
 const TIME_TO_CONNECT = 45 * MINUTE;
 const TIME_TO_KERB = 30 * MINUTE;
 const TIME_TO_TOWN = 90 * MINUTE;
-const AIRPORT_METRES = 3000;
 
 function missesConnection(leg: Leg, onward: Leg): boolean {
   const [{ schedArr }, { schedDep }] = [factsOf(leg), factsOf(onward)];
@@ -35,10 +34,8 @@ function missesConnection(leg: Leg, onward: Leg): boolean {
   return (timeToConnect(leg, onward) ?? Infinity) < Math.min(TIME_TO_CONNECT, booked);
 }
 
-function timeToReach({ place }: Item, { airport }: LegEnd): number {
-  const isAtAirport = place && airport && lineTo(airport.place, place).metres < AIRPORT_METRES;
-  return isAtAirport ? TIME_TO_KERB : TIME_TO_TOWN;
-}
+const timeToReach = (item: Item, { airport }: LegEnd): number =>
+  isAtAirport(item, airport) ? TIME_TO_KERB : TIME_TO_TOWN;
 
 const asTransfer = ({ item, side, memberIds }: Ride): Consequence => ({
   id: item.id,
@@ -57,10 +54,11 @@ function itemsMissed(
 ): Consequence[] {
   const { schedArr } = factsOf(leg);
   if (!schedArr || leg.direction === 'home') return [];
+  const rides = ridesOf(leg, records, people);
   return Object.values(records.item)
     .filter((item) => isScheduled(item) && item.type !== 'hotel' && item.type !== 'free')
     .filter((item) => dueAt(item) >= schedArr && dueAt(item) < readyAt(item))
-    .filter((item) => !leg.transfers.some(({ itemId }) => itemId === item.id))
+    .filter((item) => !rides.some(({ itemId }) => itemId === item.id))
     .map((item) => ({
       id: item.id,
       what: 'item',
@@ -111,15 +109,18 @@ function whenLate(records: TripRecords, leg: Leg): Consequence[] {
   return [...pickUps.map(asTransfer), ...items];
 }
 
-/** The flight has been brought forward, or its transfer put back. */
-const checkInsMissed = (records: TripRecords, leg: Leg): Consequence[] =>
-  ridesOf(leg, records)
-    .filter(({ side }) => side === 'departure')
-    .filter(
-      ({ item, side, rules }) =>
-        item.startAt - (idealStart(endOf(leg, side), side, rules) ?? Infinity) >= HOUR,
-    )
-    .map(asTransfer);
+/** The flight or its transfer has moved, so that they miss check-in or the two are a day apart. */
+const transfersAdrift = (records: TripRecords, leg: Leg): Consequence[] =>
+  ridesOf(leg, records).flatMap((ride) => {
+    const { item, side, rules } = ride;
+    const wait = waitFor(
+      item.startAt,
+      idealStart(endOf(leg, side), side, rules) ?? item.startAt,
+      side,
+    );
+    const missesCheckIn = side === 'departure' && wait <= -HOUR;
+    return missesCheckIn || wait > DAY / 2 ? { ...asTransfer(ride), missesCheckIn } : [];
+  });
 
 function connectionsMissed(records: TripRecords, leg: Leg): Consequence[] {
   const byOnward = groupBy(
@@ -138,11 +139,12 @@ function connectionsMissed(records: TripRecords, leg: Leg): Consequence[] {
 
 /** What a late, cancelled or diverted leg breaks, soonest first. Items that are over are left out. */
 export function consequencesOf(leg: Leg, records: TripRecords, now: Instant): Consequence[] {
+  if (!isBroken(leg) && (endOf(leg, 'arrival').at ?? Infinity) + DAY < now) return [];
   const all = [
     ...connectionsMissed(records, leg),
     ...(isBroken(leg)
       ? whenStranded(records, leg, leg.travellerIds)
-      : [...checkInsMissed(records, leg), ...whenLate(records, leg)]),
+      : [...transfersAdrift(records, leg), ...whenLate(records, leg)]),
   ].filter(
     (each) =>
       each.memberIds.length > 0 &&
@@ -157,7 +159,7 @@ export function consequencesOf(leg: Leg, records: TripRecords, now: Instant): Co
 
 export function consequenceName(missed: Consequence): string {
   if (missed.what === 'connection') return `Connection to ${legName(missed.onward)}`;
-  const isTooLate = missed.what === 'transfer' && missed.side === 'departure' && !missed.strandedBy;
+  const isTooLate = missed.what === 'transfer' && missed.missesCheckIn;
   return isTooLate ? 'Check-in, as their transfer is too late' : missed.item.title;
 }
 

@@ -6,6 +6,8 @@ import { type ClockTime, DAY, HOUR, type Instant } from '../time/instant';
 import { type MomentChoice, momentChoiceAt, readMoment } from '../time/momentChoice';
 import { dayAt, firstInstantAt, instantsAt } from '../time/zoned';
 import { factsOf, noFacts } from './facts';
+import { isSameFlight } from './legs';
+import { normaliseFlightNumber } from './number';
 import type { Airport, Direction, FlightFacts, Leg, LegFields } from './records';
 import { type NewLeg, newLegSchema } from './schema';
 
@@ -13,8 +15,6 @@ type TimeChoice = Omit<MomentChoice, 'day'>;
 
 /** Holds only what an admin typed, and nothing that the source said. */
 export type LegForm = Omit<LegFields, 'schedDep' | 'schedArr' | 'estDep' | 'estArr'> & {
-  number: string;
-  date: Day;
   memberIds: string[];
   schedDep: TimeChoice;
   schedArr: TimeChoice;
@@ -127,12 +127,18 @@ function readTimes(form: LegForm, reported: FlightFacts, fail: Fail): Times {
   };
 }
 
+/** What the source said of a leg, for as long as its form still names that flight. */
+export const reportedFor = ({ number, date }: LegForm, leg?: Leg): FlightFacts =>
+  leg?.report && isSameFlight(leg, { number: normaliseFlightNumber(number) ?? '', date })
+    ? leg.report.sector
+    : noFacts;
+
 /** A time is read on its airport's clocks, whether that airport was typed or reported. */
-export const legFormSchema = (reported: FlightFacts): z.ZodType<NewLeg, LegForm> =>
+export const legFormSchema = (opened?: Leg): z.ZodType<NewLeg, LegForm> =>
   z
     .custom<LegForm>()
     .transform((form, context): z.input<typeof newLegSchema> => {
-      const times = readTimes(form, reported, (field, message) => {
+      const times = readTimes(form, reportedFor(form, opened), (field, message) => {
         context.addIssue({ code: 'custom', path: [field], message });
         return null;
       });

@@ -5,11 +5,20 @@ import { type Context, type Decision, offlineCommand } from '../frame/command';
 import { type Edit, mergeEdit } from '../frame/edit';
 import { recordIdSchema } from '../frame/ids';
 import { mergeChanges, type TripRecords } from '../frame/records';
-import { isRefusal, type Refusal } from '../frame/refusal';
+import { isRefusal, type Refusal, refuse } from '../frame/refusal';
 import { blameFor, overruledNotices } from '../notices/overruled';
 import { formatDay } from '../time/words';
 import { knownFacts, noFacts } from './facts';
-import { legFor, legGone, stillComing, withTravellers, withTyping } from './legs';
+import {
+  isSameFlight,
+  legFieldsOf,
+  legFor,
+  legGone,
+  mayBeSameSector,
+  stillComing,
+  withTravellers,
+  withTyping,
+} from './legs';
 import { mergeDecisions, saveAndAlert } from './news';
 import { flightNumberWords } from './number';
 import { type Leg, type LegFields, type Met, type OwnWay, sides, ways } from './records';
@@ -18,21 +27,30 @@ import { checkFlightTimes, legFieldsSchema, newLegSchema, travellerIdsSchema } f
 import { inSteps, leaveLeg } from './seating';
 import { describeLegFields, legName, peopleLine } from './words';
 
+function checkHasNoTwin(edited: Leg, records: TripRecords): Refusal | undefined {
+  const isTwin = (leg: Leg): boolean => leg.id !== edited.id && mayBeSameSector(leg, edited);
+  return Object.values(records.leg).some(isTwin)
+    ? refuse(`${legName(edited)} is already on the trip that day. Rebook these people onto it.`)
+    : undefined;
+}
+
 function saveTyping(
   records: TripRecords,
   leg: Leg,
   typing: Edit<LegFields>,
   context: Context,
 ): Decision | Refusal {
-  const fields = { ...leg.typed, direction: leg.direction, edits: leg.edits };
+  const fields = { ...legFieldsOf(leg), edits: leg.edits };
   const merged = mergeEdit<LegFields>(
     fields,
     typing,
     { at: context.madeAt, by: context.actor.id },
-    ['schedDep', 'schedArr'],
+    ['date', 'schedDep', 'schedArr'],
   );
   const edited = withTyping(leg, merged);
-  const fault = checkFlightTimes(edited.typed);
+  const fault =
+    checkFlightTimes(edited.typed) ??
+    (!isSameFlight(leg, edited) && checkHasNoTwin(edited, records));
   if (fault) return blameFor(fault, merged);
   return mergeDecisions(
     saveAndAlert(edited, records, context),

@@ -10,7 +10,7 @@ import type { TripFields } from '../trips/records';
 import { factsOf, knownNames, noFacts } from './facts';
 import { flightNumberWords } from './number';
 import type { Leg, LegFields, Way } from './records';
-import { MAX_LEGS, type NewLeg } from './schema';
+import { type Flight, MAX_LEGS, type NewLeg } from './schema';
 
 export const legGone: Refusal = refuse('This flight is no longer on the trip');
 
@@ -27,20 +27,24 @@ function unusedLegId(legs: Table<Leg>, { number, date, typed }: NewLeg): string 
   return id;
 }
 
+export const isSameFlight = (one: Flight, other: Flight): boolean =>
+  one.number === other.number && one.date === other.date;
+
+type Sought = Pick<NewLeg, 'number' | 'date' | 'typed'>;
+
+/** It has that number and date, and no airport tells the two apart. */
+export const mayBeSameSector = (leg: Leg, sought: Sought): boolean =>
+  isSameFlight(leg, sought) &&
+  (['origin', 'destination'] as const).every((end) => {
+    const [known, typed] = [compact([leg.typed[end], factsOf(leg)[end]]), sought.typed[end]];
+    return !typed || known.length === 0 || known.some(({ code }) => code === typed.code);
+  });
+
 /** The leg that this flight already has, or else a new one with nothing on it. */
 export function legFor(legs: Table<Leg>, asked: NewLeg, addedAt: Instant): Leg | Refusal {
-  const { number, date, direction, typed } = asked;
-  const mayBeSameSector = (leg: Leg): boolean =>
-    (['origin', 'destination'] as const).every((end) => {
-      const known = compact([leg.typed[end], factsOf(leg)[end]]);
-      return (
-        !typed[end] || known.length === 0 || known.some(({ code }) => code === typed[end]?.code)
-      );
-    });
+  const { number, date, direction } = asked;
   const all = Object.values(legs);
-  const [same, another] = all.filter(
-    (leg) => leg.number === number && leg.date === date && mayBeSameSector(leg),
-  );
+  const [same, another] = all.filter((leg) => mayBeSameSector(leg, asked));
   if (another) {
     return refuse(
       `${flightNumberWords(number)} flies twice that day. Choose where it leaves from`,
@@ -77,17 +81,32 @@ export const withTravellers = (leg: Leg, memberIds: string[], records: TripRecor
   travellerIds: union(leg.travellerIds, stillComing(memberIds, records)),
 });
 
+export const legFieldsOf = ({
+  typed,
+  number,
+  date,
+  direction,
+}: Sought & Pick<Leg, 'direction'>): LegFields => ({
+  ...noFacts,
+  ...typed,
+  number,
+  date,
+  direction,
+});
+
 export function withTyping(leg: Leg, { values, edits }: Merged<LegFields>): Leg {
-  const { direction = leg.direction, ...facts } = values;
+  const { number = leg.number, date = leg.date, direction = leg.direction, ...facts } = values;
   const reportedOrigin = leg.report?.sector.origin;
   const isOtherSector = facts.origin && reportedOrigin && facts.origin.code !== reportedOrigin.code;
   return {
     ...leg,
+    number,
+    date,
     direction,
     edits,
     typed: { ...leg.typed, ...facts },
     overrides: union(leg.overrides, knownNames(facts)),
-    report: isOtherSector ? null : leg.report,
+    report: isOtherSector || !isSameFlight(leg, { number, date }) ? null : leg.report,
   };
 }
 

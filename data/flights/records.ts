@@ -38,7 +38,7 @@ export type FlightFacts = {
   status: FlightStatus;
 };
 
-export type LegFields = FlightFacts & { direction: Direction };
+export type LegFields = FlightFacts & { number: string; date: Day; direction: Direction };
 
 /** One take-off and landing, as the source tells it. */
 export type Sector = FlightFacts & { operatedBy: string | null };

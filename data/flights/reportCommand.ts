@@ -6,10 +6,11 @@ import { recordIdSchema } from '../frame/ids';
 import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
 import { factsOf, knownFacts, knownNames } from './facts';
+import { isSameFlight } from './legs';
 import { mergeDecisions, saveAndAlert } from './news';
 import { flightNumberSchema } from './number';
 import type { FlightReport, Leg, Sector } from './records';
-import { flightFactsSchema, MAX_LEGS } from './schema';
+import { flightFactsSchema, flightSchema, MAX_LEGS } from './schema';
 
 export const MAX_SECTORS = 10;
 
@@ -72,15 +73,20 @@ function withAnswer(leg: Leg, answer: Sector | undefined, now: Instant): Leg {
 export const reportFlights = serverCommand({
   input: z.object({
     answers: z
-      .array(z.object({ legId: recordIdSchema, sectors: z.array(sectorSchema).max(MAX_SECTORS) }))
+      .array(
+        flightSchema.extend({
+          legId: recordIdSchema,
+          sectors: z.array(sectorSchema).max(MAX_SECTORS),
+        }),
+      )
       .max(MAX_LEGS),
   }),
   who: 'server',
   decide: (records, { answers }, context) =>
     mergeDecisions(
-      ...answers.map(({ legId, sectors }) => {
+      ...answers.map(({ legId, sectors, ...asked }) => {
         const leg = records.leg[legId];
-        if (!leg) return {};
+        if (!leg || !isSameFlight(leg, asked)) return {};
         const answered = withAnswer(
           leg,
           sectorFor(leg, sectors, tripOf(records).timeZone),

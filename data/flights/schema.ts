@@ -36,14 +36,20 @@ export const flightFactsSchema = z.object({
   status: z.enum(flightStatuses),
 }) satisfies z.ZodType<FlightFacts>;
 
-export const legFieldsSchema = flightFactsSchema.extend({ direction: z.enum(directions) });
+export const flightSchema = z.object({
+  number: flightNumberSchema,
+  date: daySchema('Choose the day it leaves'),
+});
+
+export type Flight = z.output<typeof flightSchema>;
+
+const legSchema = flightSchema.extend({ direction: z.enum(directions) });
+
+export const legFieldsSchema = legSchema.extend(flightFactsSchema.shape);
 
 export const travellerIdsSchema = z.array(recordIdSchema).max(MAX_MEMBERS);
 
-export const newLegSchema = z.object({
-  number: flightNumberSchema,
-  date: daySchema('Choose the day it leaves'),
-  direction: z.enum(directions),
+export const newLegSchema = legSchema.extend({
   memberIds: travellerIdsSchema,
   typed: flightFactsSchema.partial(),
 });

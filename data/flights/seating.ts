@@ -92,45 +92,52 @@ export function addTransfer(
   );
 }
 
+type Leavers = Pick<Ride, 'item' | 'memberIds'>;
+
 /** A transfer left empty is cancelled and not deleted, since a vehicle may have been booked for it. */
 export function afterLeaving(
   roster: Roster,
-  { item, memberIds }: Ride,
+  { item, memberIds }: Leavers,
 ): Pick<Item, 'audience' | 'state'> {
   const audience = withoutPeople(item.audience, memberIds, roster);
   return { audience, state: audience.length === 0 ? 'cancelled' : item.state };
 }
 
-export const leaveRides = (roster: Roster, rides: Ride[]): Changes => ({
+export const leaveRides = (roster: Roster, rides: Leavers[]): Changes => ({
   put: rides.map((ride) => ({ ...ride.item, ...afterLeaving(roster, ride) })),
 });
 
-/** Takes people off a leg and its ticks, and off its transfers but for those that they keep. */
+/** The transfers that people give up with a leg. One arranged by hand goes only when it is replaced. */
+export const ridesGivenUp = (
+  leg: Leg,
+  records: TripRecords,
+  memberIds: string[],
+  offers: TransferOffer[] = [],
+): Ride[] =>
+  ridesOf(leg, records, intersection(memberIds, leg.travellerIds)).filter((ride) => {
+    const offer = offers.find(({ side }) => side === ride.side);
+    return offer ? offer.itemId !== ride.itemId : !ride.isByHand;
+  });
+
+/** Takes people off a leg and its ticks, and off its transfers but for those that `offers` keep. */
 export function leaveLeg(
   records: TripRecords,
   legId: string,
   memberIds: string[],
-  keptItemIds: (string | null)[] = [],
+  offers?: TransferOffer[],
 ): Changes {
   const [leg, met] = [records.leg[legId], records.met[legId]];
   if (!leg) return {};
-  const rides = ridesOf(leg, records, intersection(memberIds, leg.travellerIds));
-  return mergeChanges(
-    leaveRides(
-      records,
-      rides.filter(({ itemId }) => !keptItemIds.includes(itemId)),
-    ),
-    {
-      put: compact([
-        { ...leg, travellerIds: difference(leg.travellerIds, memberIds) },
-        met && {
-          ...met,
-          arrival: difference(met.arrival, memberIds),
-          departure: difference(met.departure, memberIds),
-        },
-      ]),
-    },
-  );
+  return mergeChanges(leaveRides(records, ridesGivenUp(leg, records, memberIds, offers)), {
+    put: compact([
+      { ...leg, travellerIds: difference(leg.travellerIds, memberIds) },
+      met && {
+        ...met,
+        arrival: difference(met.arrival, memberIds),
+        departure: difference(met.departure, memberIds),
+      },
+    ]),
+  });
 }
 
 /** An offer may have waited offline. If its transfer has since gone, moved or filled, they get a new one. */
@@ -169,15 +176,16 @@ export function takeOffer(
       ]);
     }
   }
-  return inSteps(
-    records,
-    chunk(memberIds, rules.seats).map(
-      (some) => (latest) =>
-        addTransfer(
-          latest,
-          { ...offer, memberIds: some, legs: compact([latest.leg[legId]]) },
-          context,
-        ),
+  return inSteps(records, [
+    (latest) => leaveRides(latest, item ? [{ item, memberIds }] : []),
+    ...chunk(memberIds, rules.seats).map(
+      (some): Step =>
+        (latest) =>
+          addTransfer(
+            latest,
+            { ...offer, memberIds: some, legs: compact([latest.leg[legId]]) },
+            context,
+          ),
     ),
-  );
+  ]);
 }

@@ -14,7 +14,7 @@ import { legGone, withTravellers } from './legs';
 import { tellAboutFlight } from './news';
 import { sides } from './records';
 import { MAX_LEGS, travellerIdsSchema } from './schema';
-import { addTransfer, inSteps, leaveLeg, leaveRides, takeOffer } from './seating';
+import { addTransfer, inSteps, leaveLeg, leaveRides, ridesGivenUp, takeOffer } from './seating';
 import { type TransferOffer, transferOfferSchema, transferRulesSchema } from './transferOffer';
 import { ridesOf, transferNames } from './transfers';
 import { legName, peopleLine, routeWords } from './words';
@@ -47,7 +47,7 @@ const plan = offlineCommand({
       runs.map((run) => (latest) => {
         // Another admin may have planned for the same people in the meantime.
         const legs = compact(run.legIds.map((id) => latest.leg[id]));
-        const rides = legs.flatMap((leg) => ridesOf(leg, latest, run.memberIds));
+        const rides = legs.flatMap((leg) => ridesOf(leg, records, run.memberIds));
         const memberIds = difference(
           intersection(
             run.memberIds,
@@ -77,8 +77,8 @@ const change = offlineCommand({
     if (!leg) return legGone;
     const memberIds = intersection(leg.travellerIds, asked.memberIds);
     if (memberIds.length === 0) return nobodyLeft;
-    const former = ridesOf(leg, records, memberIds).filter(
-      ({ side, itemId }) => side === offer.side && itemId !== offer.itemId,
+    const former = ridesGivenUp(leg, records, memberIds, [offer]).filter(
+      ({ side }) => side === offer.side,
     );
     const words = {
       title: `Your ${transferNames[offer.side]} has changed`,
@@ -114,7 +114,6 @@ const rebook = offlineCommand({
     const memberIds = intersection(from.travellerIds, asked.memberIds);
     if (memberIds.length === 0) return nobodyLeft;
 
-    const kept = offers.map(({ itemId }) => itemId);
     const flight = compact([formatDay(to.date), routeWords(to)]).join(', ');
     const words = {
       title: `You are now on ${legName(to)}`,
@@ -124,10 +123,10 @@ const rebook = offlineCommand({
       ].join(' '),
     };
     return inSteps(records, [
-      () => ({ put: [withTravellers(to, memberIds, records)] }),
       ...without([fromLegId, ...alsoLegIds], toLegId).map(
-        (legId) => (latest: TripRecords) => leaveLeg(latest, legId, memberIds, kept),
+        (legId) => (latest: TripRecords) => leaveLeg(latest, legId, memberIds, offers),
       ),
+      () => ({ put: [withTravellers(to, memberIds, records)] }),
       ...offers.map(
         (offer) => (latest: TripRecords) =>
           takeOffer(latest, { legId: toLegId, memberIds }, offer, context),

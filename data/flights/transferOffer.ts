@@ -5,6 +5,7 @@ import { recordIdSchema } from '../frame/ids';
 import type { TripRecords } from '../frame/records';
 import { isScheduled } from '../itinerary/schedule';
 import { checkDay } from '../itinerary/times';
+import type { Roster } from '../people/access';
 import { peopleIn } from '../people/audience';
 import { MAX_MEMBERS } from '../people/members';
 import { dotted } from '../text/join';
@@ -57,6 +58,12 @@ type Party = {
   /** The legs whose transfers they have now. */ formerLegs: Leg[];
 };
 
+/** Nothing says how big a vehicle booked by hand is, so it counts as full. */
+const withKnownSeats = (ride: Ride, roster: Roster): Ride =>
+  ride.isByHand
+    ? { ...ride, rules: { ...ride.rules, seats: peopleIn(ride.item.audience, roster).length } }
+    : ride;
+
 /** The transfer that suits these people on this leg, and changes the least. */
 export function offerTransfer(
   records: TripRecords,
@@ -71,7 +78,8 @@ export function offerTransfer(
     legs
       .filter((each) => endOf(each, side).airport?.code === airport.code)
       .flatMap((each) => ridesOf(each, records, among))
-      .filter((ride) => ride.side === side && isScheduled(ride.item));
+      .filter((ride) => ride.side === side && isScheduled(ride.item))
+      .map((ride) => withKnownSeats(ride, records));
   const party = new Set(memberIds);
   const othersOn = ({ item }: Ride): number =>
     peopleIn(item.audience, records).filter(({ id }) => !party.has(id)).length;

@@ -1,31 +1,70 @@
+import { clamp, intersection } from 'es-toolkit';
+
+import { keysGoingTo } from '../experiences/claims';
 import { opens } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
-import { keysOf, type Roster } from '../people/access';
+import { keysOf } from '../people/access';
 import { HOUR, type Instant, MINUTE } from '../time/instant';
 import { clockAt } from '../time/zoned';
-import type { Movement, Passenger } from './boards';
+import { airportRunsFor, LATEST_PICK_UP } from './airportRuns';
+import { type Movement, onTheGround, type Passenger } from './boards';
 import type { LegEnd } from './facts';
-import type { Leg, Side, TransferRules, TransferTie } from './records';
+import { type Leg, type Side, sides, type TransferRules, type TransferTie } from './records';
 
-/** A transfer that is tied to a leg, with those of the leg's people who are on it. */
-export type Ride = TransferTie & { item: Item; memberIds: string[] };
+/** A transfer for a leg, with those of the leg's people who are on it. */
+export type Ride = TransferTie & {
+  item: Item;
+  memberIds: string[];
+  /** It was arranged in the itinerary, and is only taken to be for this leg. */
+  isByHand: boolean;
+};
 
 export const usualRules: Record<Side, TransferRules> = {
   arrival: { seats: 16, longestWait: 45 * MINUTE, margin: 45 * MINUTE },
   departure: { seats: 16, longestWait: 45 * MINUTE, margin: 3 * HOUR },
 };
 
-export const thoseOn = ({ audience }: Item, memberIds: string[], roster: Roster): string[] =>
-  memberIds.filter((id) => roster.member[id] && opens(keysOf(roster.member[id], roster), audience));
+/** A transfer arranged by hand keeps the time that it allows, down to this. */
+const leastMargin: Record<Side, number> = { arrival: 0, departure: 2 * HOUR };
 
-export const ridesOf = (leg: Leg, records: TripRecords, among = leg.travellerIds): Ride[] =>
-  leg.transfers.flatMap((tie) => {
-    const item = records.item[tie.itemId];
-    if (!item || item.state === 'cancelled') return [];
-    const memberIds = thoseOn(item, among, records);
-    return memberIds.length > 0 ? { ...tie, item, memberIds } : [];
+export function thoseOn(item: Item, memberIds: string[], records: TripRecords): string[] {
+  const going = keysGoingTo(item, records);
+  return memberIds.filter(
+    (id) => records.member[id] && opens(keysOf(records.member[id], records), going),
+  );
+}
+
+const ridesByHand = (leg: Leg, records: TripRecords, among: string[]): Ride[] =>
+  sides.flatMap((side) => {
+    const { seats, margin } = usualRules[side];
+    return airportRunsFor(leg, side, records)
+      .filter(({ item }) => !leg.transfers.some(({ itemId }) => itemId === item.id))
+      .map(({ item, gap }) => ({
+        itemId: item.id,
+        side,
+        rules: {
+          seats,
+          longestWait: LATEST_PICK_UP,
+          margin: clamp(gap, leastMargin[side], margin),
+        },
+        item,
+        memberIds: intersection(among, onTheGround(records, leg, side)),
+        isByHand: true,
+      }));
   });
+
+export function ridesOf(leg: Leg, records: TripRecords, among = leg.travellerIds): Ride[] {
+  const tied = leg.transfers.flatMap((tie) => {
+    const item = records.item[tie.itemId];
+    return item && item.state !== 'cancelled'
+      ? { ...tie, item, memberIds: among, isByHand: false }
+      : [];
+  });
+  return [...tied, ...ridesByHand(leg, records, among)]
+    .map((ride) => ({ ...ride, memberIds: thoseOn(ride.item, ride.memberIds, records) }))
+    .filter(({ memberIds }) => memberIds.length > 0);
+}
 
 export function withNoTransfer(
   { legs, passengers }: Movement,

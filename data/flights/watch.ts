@@ -27,9 +27,9 @@ export type RefreshCall = z.infer<typeof refreshCallSchema>;
 /** When the source was last asked, by leg. */
 export type CheckTimes = Record<string, Instant>;
 
-/** Changes when an earlier check no longer speaks for the leg: it was added anew, or is another sector. */
-export const checkName = ({ id, addedAt, typed }: Leg): string =>
-  `${id} ${addedAt} ${typed.origin?.code ?? ''}`;
+/** Changes when an earlier check no longer speaks for the leg: it was added anew, or corrected. */
+export const checkName = ({ id, addedAt, number, date, edits, typed }: Leg): string =>
+  [id, addedAt, number, date, edits.number?.at, edits.date?.at, typed.origin?.code].join(' ');
 
 type LegWatch = { leg: Leg; from: Instant; until: Instant };
 

@@ -8,7 +8,7 @@ import { byName, membersAmong } from '../people/members';
 import { dotted, listed, listedBriefly } from '../text/join';
 import { type Day, daysBetween } from '../time/day';
 import type { Instant } from '../time/instant';
-import { formatAge, formatDuration, formatMoment } from '../time/words';
+import { formatAge, formatDay, formatDuration, formatMoment } from '../time/words';
 import { wallTimeAt } from '../time/zoned';
 import {
   endOf,
@@ -121,6 +121,8 @@ export function describeLegFields(fields: Partial<LegFields>, leg?: Leg): Descri
   const momentAt = (airport?: Airport | null) => (instant: Instant) =>
     airport ? formatMoment(instant, airport.zone) : `${formatMoment(instant, 'UTC')} UTC`;
   return typedLines<LegFields>(fields, {
+    number: ['Flight number', flightNumberWords],
+    date: ['Day it leaves', (date) => formatDay(date)],
     direction: ['Journey', (direction) => directionNames[direction]],
     origin: ['From', airportWords],
     schedDep: ['Leaves', momentAt(origin)],

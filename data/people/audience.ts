@@ -1,6 +1,7 @@
 import { difference, partition, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
+import { byTables } from '../frame/byTables';
 import {
   ADMINS,
   EVERYONE,
@@ -14,7 +15,7 @@ import { type Refusal, refuse } from '../frame/refusal';
 import { packagesInOrder } from '../packages/packages';
 import { listed, listedBriefly } from '../text/join';
 import { countOf, countOfPeople } from '../text/plural';
-import { keysOf, type Roster } from './access';
+import { keysOf, type Roster, rosterTables } from './access';
 import { byName, MAX_MEMBERS } from './members';
 import type { Member } from './records';
 
@@ -62,15 +63,18 @@ export function namesIn(audience: Key[], roster: Roster): string {
   return listedBriefly([...setNames, ...byName(others).map(({ name }) => name)]);
 }
 
+const keysInUse = byTables(
+  rosterTables,
+  (roster) =>
+    new Set([
+      ...peopleIn([EVERYONE], roster).flatMap((member) => keysOf(member, roster)),
+      ...namedSets(roster).map(({ key }) => key),
+    ]),
+);
+
 /** Leaves out whoever has gone since the audience was chosen. A set stays while it is empty. */
-export function currentAudience(audience: Key[], roster: Roster): Key[] {
-  if (isForEveryone(audience)) return [EVERYONE];
-  const known = new Set([
-    ...peopleIn([EVERYONE], roster).flatMap((member) => keysOf(member, roster)),
-    ...namedSets(roster).map(({ key }) => key),
-  ]);
-  return uniq(audience).filter((key) => known.has(key));
-}
+export const currentAudience = (audience: Key[], roster: Roster): Key[] =>
+  isForEveryone(audience) ? [EVERYONE] : uniq(audience).filter((key) => keysInUse(roster).has(key));
 
 export function withPeople(audience: Key[], memberIds: string[], roster: Roster): Key[] {
   const already = peopleIn(audience, roster).map(({ id }) => id);

@@ -2,8 +2,7 @@ import { groupBy, pick } from 'es-toolkit';
 
 import type { Passenger } from '@/data/flights/boards';
 import type { Side, Way } from '@/data/flights/records';
-import { afterLeaving } from '@/data/flights/seating';
-import { ridesOf } from '@/data/flights/transfers';
+import { afterLeaving, ridesGivenUp } from '@/data/flights/seating';
 import { legName, travellerNames } from '@/data/flights/words';
 import { editBetween } from '@/data/frame/edit';
 import { dotted } from '@/data/text/join';
@@ -30,7 +29,7 @@ export function useFlightEdits(): FlightEdits {
       if (!leg || add.length + remove.length === 0) return;
       if (!(await queue({ name: 'leg.setPeople', input: { legId, add, remove } }))) return;
 
-      const rides = ridesOf(leg, records, remove);
+      const rides = ridesGivenUp(leg, records, remove);
       async function undo(): Promise<void> {
         await queue({ name: 'leg.setPeople', input: { legId, add: remove, remove: add } });
         for (const ride of rides) {

@@ -10,6 +10,7 @@ import { useAppDispatch, useAppState } from '@/hooks/useStore';
 import { useTrip } from '@/hooks/useTrip';
 import { request } from '@/store/request';
 import { selectIsOnline } from '@/store/sync/connection';
+import { flightsChecked } from '@/store/tripsSlice';
 
 export type Freshness = { checked: CheckTimes; isChecking: boolean };
 
@@ -18,7 +19,7 @@ export function useFreshStatus(legs: (Leg & Partial<Stamp>)[]): Freshness {
   const dispatch = useAppDispatch();
   const { tripId } = useTrip();
   const [isOnline, isFocused] = [useAppState(selectIsOnline), useIsFocused()];
-  const [checked, setChecked] = useState<CheckTimes>({});
+  const checked = useAppState(({ trips }) => trips[tripId]?.flightsCheckedAt) ?? {};
   const [answered, setAnswered] = useState<string[]>([]);
   const stored = legs.filter(({ seq }) => seq !== undefined);
   const about = stored.map(checkName).sort().join();
@@ -27,7 +28,7 @@ export function useFreshStatus(legs: (Leg & Partial<Stamp>)[]): Freshness {
     const call = { tripId, legIds: stored.map(({ id }) => id) };
     // Each leg says how old its status is, which is all there is to say about a failed call.
     void dispatch(request((backend) => backend.refreshFlights(call)))
-      .then((times) => setChecked((last) => ({ ...last, ...times })), noop)
+      .then((times) => dispatch(flightsChecked({ tripId, times })), noop)
       .then(() => setAnswered((last) => union(last, [about])));
   });
 

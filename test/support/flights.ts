@@ -2,6 +2,7 @@ import { pick, range, sortBy } from 'es-toolkit';
 
 import { airportWithCode } from '@/data/flights/airports';
 import { noFacts } from '@/data/flights/facts';
+import { legFieldsOf } from '@/data/flights/legs';
 import { acceptedRun, planTransfers } from '@/data/flights/transferPlan';
 import { usualRules } from '@/data/flights/transfers';
 import { clockAt } from '@/data/time/zoned';
@@ -52,7 +53,7 @@ export function flyingTrip(fields) {
     type: (number, to) =>
       send('leg.edit', {
         legId: leg(number).id,
-        from: pick(leg(number).typed, Object.keys(to)),
+        from: pick(legFieldsOf(leg(number)), Object.keys(to)),
         to,
       }),
     /** The source's answer. With no sectors, it has failed. */
@@ -60,8 +61,10 @@ export function flyingTrip(fields) {
       trip.issue(undefined, 'leg.report', {
         answers: Object.values(trip.records.leg)
           .filter((each) => each.number === number)
-          .map(({ id }) => ({
+          .map(({ id, date }) => ({
             legId: id,
+            number,
+            date,
             sectors: sectors.map((each) => ({ ...noFacts, operatedBy: null, ...each })),
           })),
       }),

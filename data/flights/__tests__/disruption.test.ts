@@ -117,3 +117,20 @@ test('people who are rebooked to land later are still shown what they will miss'
   const move = { from: trip.leg('BA2'), to: trip.leg('U24'), memberIds };
   expect(missedByRebooking(trip.records, move).map(consequenceName)).toEqual(['Lunch']);
 });
+
+test('a pick-up that someone else joined while its move waited offline loses those who moved', () => {
+  const { trip, guests, rebooking } = scene();
+  const move = rebooking(guests, '3 18:00');
+  trip.editItem(move.offers[0].itemId, { audience: [...guests, trip.owner].map(({ key }) => key) });
+  trip.send('leg.rebook', move);
+  expect(trip.transfers()).toEqual(['10:45 ×1', '15:45 ×2', '18:45 ×4']);
+});
+
+test('a late flight breaks nothing once it is a day old', () => {
+  const { trip, missed } = scene();
+  trip.type('BA2', { estArr: when('3 10:20') });
+  trip.now = when('3 12:00');
+  expect(missed('BA2')).toEqual(['Airport pick-up ×4']);
+  trip.now = when('4 12:00');
+  expect(missed('BA2')).toEqual([]);
+});

@@ -23,7 +23,7 @@ function typeIn(date, route, leaves, lands, more = {}) {
     schedArr: time(lands),
     ...more,
   };
-  const { data, error } = legFormSchema(noFacts).safeParse(form);
+  const { data, error } = legFormSchema().safeParse(form);
   if (error) return refusalFor(error);
   const trip = flyingTrip();
   const result = trip.send('leg.add', data);
@@ -85,7 +85,7 @@ test.each([
   ['2027-10-30', 'LHR CDG', '23:30', '', { schedArr: { time: '02:30', pass: 'second' } }],
 ])('reopening and saving %s %s changes nothing', (...typing) => {
   const leg = typeIn(...typing);
-  expect(legFormSchema(noFacts).parse(legFormOf(leg)).typed).toEqual(leg.typed);
+  expect(legFormSchema().parse(legFormOf(leg)).typed).toEqual(leg.typed);
 });
 
 test('every airport on offer can be saved', () => {

@@ -1,4 +1,4 @@
-import { chunk, memoize } from 'es-toolkit';
+import { chunk, memoize, pick } from 'es-toolkit';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { SignedInUser } from '@/data/account/signIn';
@@ -40,7 +40,11 @@ async function refresh(
   });
   for (const some of chunk(claimed, FLIGHTS_AT_ONCE)) {
     const answers = await Promise.all(
-      some.map(async (leg) => ({ legId: leg.id, sectors: await ask(leg) })),
+      some.map(async (leg) => ({
+        ...pick(leg, ['number', 'date']),
+        legId: leg.id,
+        sectors: await ask(leg),
+      })),
     );
     await runnerFor(services).issue(tripId, { name: 'leg.report', input: { answers } });
   }

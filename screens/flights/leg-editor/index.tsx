@@ -9,7 +9,7 @@ import { factNames } from '@/data/flights/facts';
 import { likelyDirection } from '@/data/flights/legs';
 import { directions } from '@/data/flights/records';
 import { directionNames, legName } from '@/data/flights/words';
-import type { Day } from '@/data/time/day';
+import { addDays, type Day, daysBetween } from '@/data/time/day';
 import { formatDay } from '@/data/time/words';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
@@ -30,10 +30,26 @@ export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement 
   if (legId && !opened) return <LegGone />;
 
   function chooseDate(date: Day): void {
-    if (!rebooking && values.direction === likelyDirection(values.date, trip))
+    if (!opened && !rebooking && values.direction === likelyDirection(values.date, trip))
       field('direction').onChange(likelyDirection(date, trip));
+    if (values.arrDay)
+      field('arrDay').onChange(addDays(values.arrDay, daysBetween(values.date, date)));
     field('date').onChange(date);
   }
+
+  const flight = (
+    <SideBySide>
+      <TextField
+        {...field('number')}
+        label="Flight number"
+        placeholder="BA 553"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus={!opened}
+      />
+      <DayField {...field('date')} label="Day it leaves" onChange={chooseDate} />
+    </SideBySide>
+  );
 
   const direction = (
     <ChoiceChips {...field('direction')} label="Journey" options={directionChoices} />
@@ -49,6 +65,7 @@ export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement 
         form={form}
         submitLabel="Save flight"
       >
+        {flight}
         {typed}
         {direction}
       </FormPage>
@@ -57,17 +74,7 @@ export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement 
 
   return (
     <FormPage eyebrow={trip.name} title="New flight" form={form} submitLabel="Save flight">
-      <SideBySide>
-        <TextField
-          {...field('number')}
-          label="Flight number"
-          placeholder="BA 553"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          autoFocus
-        />
-        <DayField {...field('date')} label="Day it leaves" onChange={chooseDate} />
-      </SideBySide>
+      {flight}
       {!rebooking && direction}
       {!rebooking && (
         <TravellersField {...field('memberIds')} label="Who is on it" records={records} />

@@ -1,8 +1,13 @@
 import { useState } from 'react';
 
-import { noFacts } from '@/data/flights/facts';
-import { blankLegForm, type LegForm, legFormOf, legFormSchema } from '@/data/flights/form';
-import { legFor, legWithId, stillComing } from '@/data/flights/legs';
+import {
+  blankLegForm,
+  type LegForm,
+  legFormOf,
+  legFormSchema,
+  reportedFor,
+} from '@/data/flights/form';
+import { legFieldsOf, legFor, legWithId, stillComing } from '@/data/flights/legs';
 import { directions, type FlightFacts, type Leg } from '@/data/flights/records';
 import type { NewLeg } from '@/data/flights/schema';
 import { legName } from '@/data/flights/words';
@@ -29,7 +34,6 @@ export function useLegForm({
   // An edit is measured from the leg as it was when opened, whatever arrives in the meantime.
   const [opened] = useState(legWithId(records, params.legId));
   const leaving = legWithId(records, params.rebooking);
-  const reported = opened?.report?.sector ?? noFacts;
 
   function blank(): LegForm {
     const direction =
@@ -40,13 +44,12 @@ export function useLegForm({
 
   function orderFor(asked: NewLeg): Order<OfflineCommandName> {
     if (!opened) return { name: 'leg.add', input: asked };
-    const before = { ...opened.typed, direction: opened.direction };
-    const edit = editBetween(before, { ...before, ...asked.typed, direction: asked.direction });
+    const edit = editBetween(legFieldsOf(opened), legFieldsOf(asked));
     return { name: 'leg.edit', input: { legId: opened.id, ...edit } };
   }
 
   const form = useFields({
-    schema: legFormSchema(reported),
+    schema: legFormSchema(opened),
     initial: opened ? legFormOf(opened) : blank(),
     send: (asked) => queueCommand(tripId, orderFor(asked)),
     onDone(_, asked) {
@@ -63,5 +66,5 @@ export function useLegForm({
     },
   });
 
-  return { form, opened, reported };
+  return { form, opened, reported: reportedFor(form.values, opened) };
 }

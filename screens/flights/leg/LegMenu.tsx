@@ -8,7 +8,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
 import type { Leg } from '@/data/flights/records';
-import { ridesOf } from '@/data/flights/transfers';
+import { ridesGivenUp } from '@/data/flights/seating';
 import { legName } from '@/data/flights/words';
 import { memberKey } from '@/data/frame/keys';
 import { countOf, countOfPeople } from '@/data/text/plural';
@@ -26,7 +26,7 @@ export function LegMenu({ leg, sheets }: { leg: Leg; sheets: Sheets<LegSheet> })
   const { tripId, records } = useTrip();
   const [queue, goBack, { setPeople }] = [useQueue(), useGoBack(), useFlightEdits()];
   const { id: legId, travellerIds } = leg;
-  const rides = ridesOf(leg, records).length;
+  const rides = ridesGivenUp(leg, records, travellerIds).length;
 
   function remove(): void {
     goBack();

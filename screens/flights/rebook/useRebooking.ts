@@ -5,6 +5,7 @@ import { legWithId } from '@/data/flights/legs';
 import { connectionsAffected, offersOnRebooking, type Rebooking } from '@/data/flights/rebooking';
 import type { Leg } from '@/data/flights/records';
 import { offerWords, type TransferOffer } from '@/data/flights/transferOffer';
+import { ridesOf } from '@/data/flights/transfers';
 import { legName, routeWords } from '@/data/flights/words';
 import type { TripRecords } from '@/data/frame/records';
 import { dotted } from '@/data/text/join';
@@ -39,7 +40,9 @@ function planFor(records: TripRecords, rebooking: Rebooking, answers: Choices['a
   }));
   const alsoLeft = connections.flatMap(({ leg, isOn }) => (isOn ? leg : []));
 
-  const usesTransfers = Object.values(records.leg).some(({ transfers }) => transfers.length > 0);
+  const usesTransfers = Object.values(records.leg).some(
+    (leg) => leg.transfers.length > 0 || ridesOf(leg, records).length > 0,
+  );
   const transfers = offersOnRebooking(records, rebooking, alsoLeft).map((offer) => {
     const { title, detail } = offerWords(
       offer,
