@@ -1,4 +1,4 @@
-import { groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { clamp, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
@@ -9,7 +9,7 @@ import { isAtAirport } from './airportRuns';
 import { onTheGround } from './boards';
 import { delayAt, endOf, factsOf, isBroken, LATE, type LegEnd } from './facts';
 import { connectionsOf, timeToConnect } from './journeys';
-import type { Rebooking } from './rebooking';
+import { connectionsAffected, type Rebooking } from './rebooking';
 import type { Leg, Side } from './records';
 import { idealStart, type Ride, ridesOf, thoseOn, waitFor } from './transfers';
 import { legName } from './words';
@@ -25,13 +25,17 @@ export type Consequence = { id: string; memberIds: string[] } & (
   };
 
 const TIME_TO_CONNECT = 45 * MINUTE;
+/** Some hubs sell a shorter change, but none shorter than this. */
+const LEAST_TO_CONNECT = 25 * MINUTE;
 const TIME_TO_KERB = 30 * MINUTE;
 const TIME_TO_TOWN = 90 * MINUTE;
 
 function missesConnection(leg: Leg, onward: Leg): boolean {
   const [{ schedArr }, { schedDep }] = [factsOf(leg), factsOf(onward)];
   const booked = schedArr && schedDep ? schedDep - schedArr : Infinity;
-  return (timeToConnect(leg, onward) ?? Infinity) < Math.min(TIME_TO_CONNECT, booked);
+  return (
+    (timeToConnect(leg, onward) ?? Infinity) < clamp(booked, LEAST_TO_CONNECT, TIME_TO_CONNECT)
+  );
 }
 
 const timeToReach = (item: Item, { airport }: LegEnd): number =>
@@ -163,18 +167,26 @@ export function consequenceName(missed: Consequence): string {
   return isTooLate ? 'Check-in, as their transfer is too late' : missed.item.title;
 }
 
-/** The items that the old flight would have been in time for, and the new one is not. */
-export function missedByRebooking(
-  records: TripRecords,
-  { from, to, memberIds }: Rebooking,
-): Consequence[] {
+const connectionsBroken = (records: TripRecords, rebooking: Rebooking): Consequence[] =>
+  connectionsAffected(records, rebooking).flatMap(({ leg, side, stillFits }) => {
+    const { to, memberIds } = rebooking;
+    const [first, onward] = side === 'arrival' ? [to, leg] : [leg, to];
+    return stillFits && missesConnection(first, onward)
+      ? { id: leg.id, what: 'connection', onward, memberIds }
+      : [];
+  });
+
+/** What the old flight would have been in time for, and the new one is not. */
+export function missedByRebooking(records: TripRecords, rebooking: Rebooking): Consequence[] {
+  const { from, to, memberIds } = rebooking;
   const landing = endOf(to, 'arrival');
   const { at } = landing;
   const transfers = new Set(
     Object.values(records.leg).flatMap((leg) => leg.transfers.map(({ itemId }) => itemId)),
   );
   if (!at) return [];
-  return itemsMissed(records, from, memberIds, (item) => at + timeToReach(item, landing)).filter(
+  const items = itemsMissed(records, from, memberIds, (item) => at + timeToReach(item, landing));
+  return [...connectionsBroken(records, rebooking), ...items].filter(
     (each) => each.memberIds.length > 0 && !transfers.has(each.id),
   );
 }

@@ -1,9 +1,9 @@
-import { sortBy } from 'es-toolkit';
+import { mapValues, sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
 import { byName } from '../people/members';
-import { daysBetween } from '../time/day';
+import { type Day, daysBetween } from '../time/day';
 import { DAY, type Instant } from '../time/instant';
 import { endOf, factsOf } from './facts';
 import { type Leg, type Way, ways } from './records';
@@ -28,25 +28,47 @@ export const legsInOrder = byTables(['leg'], ({ leg }) =>
 function connects(first: Leg, next: Leg): boolean {
   const [{ destination, schedArr }, { origin, schedDep }] = [factsOf(first), factsOf(next)];
   const isSamePlace = !destination || !origin || destination.city === origin.city;
+  const from = factsOf(first).origin?.city;
   const isReturn =
-    first.direction === 'during' && factsOf(first).origin?.city === factsOf(next).destination?.city;
+    (first.direction === 'during' || from) && from === factsOf(next).destination?.city;
   const isSoon =
     schedArr && schedDep ? schedDep - schedArr < DAY : daysBetween(first.date, next.date) <= 1;
   return first.direction === next.direction && isSamePlace && isSoon && !isReturn;
 }
 
-const journeysByMember = byTables(['leg'], (legs) => {
-  const byMember: Record<string, Journey[]> = {};
-  for (const leg of legsInOrder(legs)) {
-    for (const memberId of leg.travellerIds) {
-      const journeys = (byMember[memberId] ??= []);
-      const latest = journeys.at(-1);
-      if (latest && connects(lastLegOf(latest), leg)) latest.push(leg);
-      else journeys.push([leg]);
-    }
+const leadsOnTo = (leg: Leg, onward: Leg): boolean =>
+  leg.direction !== 'during' &&
+  Boolean(factsOf(leg).destination && factsOf(onward).origin) &&
+  connects(leg, onward);
+
+function journeysAmong(timetabled: Leg[]): Journey[] {
+  // A leg rebooked to after its connection still comes first, so the connection shows as missed.
+  const flown: Leg[] = [];
+  for (const leg of timetabled) {
+    const onward = flown.findIndex((other) => leadsOnTo(leg, other));
+    flown.splice(onward < 0 ? flown.length : onward, 0, leg);
   }
-  return byMember;
+
+  const journeys: Journey[] = [];
+  for (const leg of flown) {
+    const latest = journeys.at(-1);
+    if (latest && connects(lastLegOf(latest), leg)) latest.push(leg);
+    else journeys.push([leg]);
+  }
+  return journeys;
+}
+
+const journeysByMember = byTables(['leg'], (legs) => {
+  const byMember: Record<string, Leg[]> = {};
+  for (const leg of legsInOrder(legs)) {
+    for (const memberId of leg.travellerIds) (byMember[memberId] ??= []).push(leg);
+  }
+  return mapValues(byMember, journeysAmong);
 });
+
+/** It left before today, and is due to have landed. */
+export const isFlown = (leg: Leg, today: Day, now: Instant): boolean =>
+  leg.date < today && (endOf(leg, 'arrival').at ?? 0) < now;
 
 export const journeysOf = (legs: LegTable, memberId: string): Journey[] =>
   journeysByMember(legs)[memberId] ?? [];

@@ -7,7 +7,7 @@ import { onTheGround } from './boards';
 import { endOf, isBroken } from './facts';
 import { connectionsOf, legsInOrder } from './journeys';
 import { withTravellers } from './legs';
-import { type Leg, sides } from './records';
+import { type Leg, type Side, sides } from './records';
 import { offerTransfer, type TransferOffer } from './transferOffer';
 import { directionNames, legName, routeWords } from './words';
 
@@ -17,7 +17,7 @@ export type Rebooking = { from: Leg; to: Leg; memberIds: string[] };
 export function connectionsAffected(
   records: TripRecords,
   { from, to, memberIds }: Rebooking,
-): { leg: Leg; stillFits: boolean }[] {
+): { leg: Leg; side: Side; stillFits: boolean }[] {
   const journeys = memberIds.map((id) => connectionsOf(records, from, id));
   return sides.flatMap((side) => {
     const [was, now] = [endOf(from, side).airport, endOf(to, side).airport];
@@ -25,7 +25,7 @@ export function connectionsAffected(
     const legs = uniq(
       journeys.flatMap(({ before, after }) => (side === 'departure' ? before : after)),
     );
-    return without(legs, to).map((leg) => ({ leg, stillFits }));
+    return without(legs, to).map((leg) => ({ leg, side, stillFits }));
   });
 }
 

@@ -134,3 +134,41 @@ test('a late flight breaks nothing once it is a day old', () => {
   trip.now = when('4 12:00');
   expect(missed('BA2')).toEqual([]);
 });
+
+test.each([
+  ['3 05:45', '3 07:15', []],
+  ['3 06:20', '3 07:50', ['Connection to BA 2']],
+  ['3 09:00', '3 10:30', ['Connection to BA 2']],
+])('a first leg rebooked to fly from %s to %s misses %j', (leaves, lands, expected) => {
+  const { trip, guests, missed } = scene();
+  trip.addLeg('BA9', [], flown('EDI LHR', leaves, lands));
+  const [from, to, memberIds] = [trip.leg('BA1'), trip.leg('BA9'), [guests[0].id]];
+  expect(missedByRebooking(trip.records, { from, to, memberIds }).map(consequenceName)).toEqual(
+    expected,
+  );
+  expect(offersOnRebooking(trip.records, { from, to, memberIds }, [])).toEqual([]);
+
+  trip.send('leg.rebook', {
+    fromLegId: from.id,
+    toLegId: to.id,
+    alsoLegIds: [],
+    memberIds,
+    offers: [],
+    tell: true,
+  });
+  expect(journeysOf(trip.records, guests[0].id)).toMatchObject([
+    [{ number: 'BA9' }, { number: 'BA2' }],
+  ]);
+  expect(missed('BA9').slice(0, 1)).toEqual(expected.map((name) => `${name} ×1`));
+});
+
+test('only those who have a place miss an experience', () => {
+  const { trip, missed } = scene();
+  const mira = trip.join('Mira');
+  trip.addLeg('BA2', [mira]);
+  const id = trip.addItem({ title: 'Garage tour', type: 'experience', startAt: when('3 12:00') });
+  trip.send('experience.edit', { id, from: {}, to: { places: 8, isClaimable: true } });
+  trip.run(mira, 'place.claim', { itemId: id });
+  trip.type('BA2', { estArr: when('3 11:00') });
+  expect(missed('BA2')).toEqual(['Airport pick-up ×4', 'Garage tour ×1']);
+});

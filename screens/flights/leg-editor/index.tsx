@@ -17,7 +17,8 @@ import type { ScreenProps } from '@/navigation/routes';
 import { FormPage } from '../../shared/FormPage';
 import { LegGone } from '../LegGone';
 import { TravellersField } from '../parts/TravellersField';
-import { TypedFields } from './TypedFields';
+import { StatusFields } from './StatusFields';
+import { RouteFields } from './RouteFields';
 import { useLegForm } from './useLegForm';
 
 const directionChoices = directions.map((value) => ({ value, label: directionNames[value] }));
@@ -54,7 +55,8 @@ export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement 
   const direction = (
     <ChoiceChips {...field('direction')} label="Journey" options={directionChoices} />
   );
-  const typed = <TypedFields form={form} reported={reported} />;
+  const route = <RouteFields form={form} reported={reported} />;
+  const status = <StatusFields form={form} reported={reported} />;
 
   if (opened) {
     return (
@@ -66,7 +68,8 @@ export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement 
         submitLabel="Save flight"
       >
         {flight}
-        {typed}
+        {status}
+        {route}
         {direction}
       </FormPage>
     );
@@ -84,7 +87,8 @@ export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement 
         detail="For a flight that cannot be looked up"
         forceOpen={factNames.some((name) => field(name).error)}
       >
-        {typed}
+        {route}
+        {status}
       </MoreFields>
     </FormPage>
   );

@@ -12,7 +12,7 @@ import { LongList } from '@/components/ui/LongList';
 import { Monogram } from '@/components/ui/Monogram';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { isMet } from '@/data/flights/boards';
-import { isBroken } from '@/data/flights/facts';
+import { isDisrupted } from '@/data/flights/facts';
 import { connectionsOf } from '@/data/flights/journeys';
 import { type Leg, sides } from '@/data/flights/records';
 import { ridesOf } from '@/data/flights/transfers';
@@ -61,10 +61,10 @@ export function LegPage({ leg }: { leg: Leg }): ReactElement {
         provenance={provenanceWords(leg, now, checked[leg.id])}
         actions={actions}
       />
-      {!amAdmin && isBroken(leg) && (
+      {!amAdmin && isDisrupted(leg) && (
         <Callout
           title="Your organisers have been told"
-          detail="If they move you to another flight, it will appear in Flights."
+          detail="If they change your flight or transfer, it will appear in Flights."
         />
       )}
       {amAdmin && <Consequences leg={leg} />}

@@ -1,14 +1,17 @@
+import { sortBy } from 'es-toolkit';
 import Plane from 'lucide-react-native/icons/plane';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FactRow } from '@/components/ui/FactRow';
-import { journeysOf, missingWays } from '@/data/flights/journeys';
+import { isFlown, type Journey, journeysOf, lastLegOf, missingWays } from '@/data/flights/journeys';
 import { ways } from '@/data/flights/records';
 import { noFlightWords } from '@/data/flights/words';
 import { speaksFor } from '@/data/parties/parties';
 import { listed } from '@/data/text/join';
+import { dayAt } from '@/data/time/zoned';
+import { useNow } from '@/hooks/useNow';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
@@ -18,8 +21,8 @@ import { PersonFlightMenu, type PersonSheet } from './PersonFlightMenu';
 
 /** One person's journeys, for them, their party's lead and admins. Anyone else sees nothing. */
 export function PersonFlights({ memberId }: { memberId: string }): ReactElement | null {
-  const { records, me, canEdit } = useTrip();
-  const sheets = useSheets<PersonSheet>();
+  const { trip, records, me, canEdit } = useTrip();
+  const [now, sheets] = [useNow(), useSheets<PersonSheet>()];
   const maySee = speaksFor(records, me, memberId);
   const journeys = maySee ? journeysOf(records, memberId) : [];
   const freshness = useFreshStatus(journeys.flat());
@@ -27,10 +30,12 @@ export function PersonFlights({ memberId }: { memberId: string }): ReactElement 
   if (!maySee || !member || member.rsvp === 'declined') return null;
 
   const ownWays = ways.filter((way) => records.ownWay[memberId]?.ways.includes(way));
+  const isOver = (journey: Journey): boolean =>
+    isFlown(lastLegOf(journey), dayAt(now, trip.timeZone), now);
   const isFlying = Object.keys(records.leg).length > 0;
   return (
     <View>
-      {journeys.map((journey) => (
+      {sortBy(journeys, [isOver]).map((journey) => (
         <JourneyBlock
           key={journey[0].id}
           journey={journey}

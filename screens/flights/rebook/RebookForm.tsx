@@ -54,7 +54,7 @@ export function RebookForm({
     <FormPage
       eyebrow={dotted(legName(from), formatDay(from.date), statusWords(from))}
       title="Rebook"
-      detail="Book the seats with the airline, then record the move here."
+      detail="Book with the airline, then record the move here."
       form={{
         ...form,
         problem: to && form.problem === CHOOSE_NEW_FLIGHT ? undefined : form.problem,

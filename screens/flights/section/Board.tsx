@@ -12,11 +12,11 @@ import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { QuietLine } from '@/components/ui/QuietLine';
 import { boardOf, type Movement, type Passenger } from '@/data/flights/boards';
-import { isBroken } from '@/data/flights/facts';
+import { hasLanded, isBroken } from '@/data/flights/facts';
 import { withNoFlight } from '@/data/flights/journeys';
 import type { Side } from '@/data/flights/records';
 import { transferNames, withNoTransfer } from '@/data/flights/transfers';
-import { airportWords } from '@/data/flights/words';
+import { airportWords, provenanceWords } from '@/data/flights/words';
 import { byName, membersAmong } from '@/data/people/members';
 import type { Member } from '@/data/people/records';
 import { dotted } from '@/data/text/join';
@@ -69,7 +69,7 @@ export function Board({ side, freshness }: { side: Side; freshness: Freshness })
 
   function renderRow({ movement, passenger }: Row, index: number): ReactElement {
     if (passenger) return <PassengerRow passenger={passenger} side={side} />;
-    const [above, { airport }] = [rows[index - 1]?.movement, movement.end];
+    const [above, { airport }, [leg]] = [rows[index - 1]?.movement, movement.end, movement.legs];
     return (
       <View>
         {(!above || placeOf(above) !== placeOf(movement)) && (
@@ -84,6 +84,9 @@ export function Board({ side, freshness }: { side: Side; freshness: Freshness })
           movement={movement}
           side={side}
           isChecking={freshness.isChecking}
+          provenance={
+            hasLanded(leg) ? undefined : provenanceWords(leg, now, freshness.checked[leg.id])
+          }
           isOpen={openIds.includes(movement.id)}
           onToggle={() => setOpenIds(xor(openIds, [movement.id]))}
         />

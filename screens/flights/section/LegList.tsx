@@ -9,7 +9,7 @@ import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { consequencesOf, missedWords } from '@/data/flights/consequences';
 import { endOf, hasLanded, isBroken, showsTyping } from '@/data/flights/facts';
-import { legsInOrder } from '@/data/flights/journeys';
+import { isFlown, legsInOrder } from '@/data/flights/journeys';
 import type { Leg } from '@/data/flights/records';
 import { ridesOf, ridesWords } from '@/data/flights/transfers';
 import { lastHeardAt, provenanceWords, terminalWords } from '@/data/flights/words';
@@ -37,7 +37,7 @@ export function LegList({
   const [now, actionsFor] = [useNow(), useLegActions()];
   const today = dayAt(now, trip.timeZone);
 
-  const isPast = (leg: Leg): boolean => leg.date < today && (endOf(leg, 'arrival').at ?? 0) < now;
+  const isPast = (leg: Leg): boolean => isFlown(leg, today, now);
   const legs = sortBy(legsInOrder(records), [isPast, 'date']);
   // The age of the source's word is said once above each day, and a card speaks only if it differs.
   const heardAt = (leg: Leg): Instant | undefined =>

@@ -26,6 +26,7 @@ type Props = {
   movement: Movement;
   side: Side;
   isChecking: boolean;
+  provenance?: string;
   isOpen: boolean;
   onToggle: () => void;
 };
@@ -34,6 +35,7 @@ export function MovementRow({
   movement: { legs, end, day, passengers },
   side,
   isChecking,
+  provenance,
   isOpen,
   onToggle,
 }: Props): ReactElement {
@@ -71,7 +73,7 @@ export function MovementRow({
       )}
       aria-expanded={isOpen}
       onPress={onToggle}
-      mark={<Glyph icon={isOpen ? ChevronUp : ChevronDown} tone="quiet" />}
+      chevron={false}
       trailing={
         canEdit &&
         !isBroken(leg) &&
@@ -87,8 +89,20 @@ export function MovementRow({
     >
       <View style={styles.tags}>
         <StatusTag leg={leg} isChecking={isChecking} />
-        <Words variant="label">{`${passengers.length - awaited.length} of ${passengers.length} met`}</Words>
+        <View style={styles.count}>
+          <Words variant="label">
+            {isBroken(leg)
+              ? `${passengers.length} to rebook`
+              : `${passengers.length - awaited.length} of ${passengers.length} met`}
+          </Words>
+          <Glyph icon={isOpen ? ChevronUp : ChevronDown} tone="quiet" size="small" />
+        </View>
       </View>
+      {provenance ? (
+        <Words variant="small" tone="quiet">
+          {provenance}
+        </Words>
+      ) : null}
     </ListRow>
   );
 }
@@ -99,6 +113,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
-    paddingTop: 2,
+    paddingVertical: 2,
   },
+  count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference, upperFirst } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 
@@ -73,7 +73,10 @@ export function NoFlightList(): ReactElement {
             <SegmentBar
               segments={[
                 { value: 'either', label: 'Either way' },
-                ...ways.map((way) => ({ value: way, label: `None ${way} ${lacking(way).length}` })),
+                ...ways.map((way) => ({
+                  value: way,
+                  label: `${upperFirst(way)} ${lacking(way).length}`,
+                })),
               ]}
               value={shown}
               onChange={setShown}
