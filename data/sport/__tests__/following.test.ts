@@ -57,7 +57,7 @@ test('reminders and the calendar follow, gates included', () => {
   const trip = raceDay();
   const keys = keysOf(trip.records.member[trip.tom.id], trip.records);
   const reminders = () =>
-    remindersFor(tripOf(trip.records), trip.records.item, keys)
+    remindersFor(trip.records, keys)
       .map(({ at }) => at)
       .sort();
 
