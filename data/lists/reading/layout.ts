@@ -4,7 +4,7 @@ import type { Columns, ListField } from './fields';
 import { findHeader, rowsUnder } from './header';
 import { likelyField, sureField } from './headings';
 import { isHonorific } from './names';
-import { mostly, type Row, sampleOf, type Sheet } from './rows';
+import { mostly, type Row, sampleOf, type Sheet, tidy } from './rows';
 import { travelColumns } from './travelColumns';
 
 /** An admin corrects a match by changing `columns`. */
@@ -75,12 +75,36 @@ export const likeliestSheet = (sheets: [Sheet, ...Sheet[]]): Sheet =>
     return layout.header ? 2 + cells : 1;
   });
 
-/** The headings of the columns that hold something and are not read. */
-export function unusedColumns(sheet: Sheet, { header, columns }: Layout): string[] {
+export type FilledColumn = {
+  index: number;
+  heading: string;
+  first: string;
+  field: ListField | null;
+};
+
+/** The columns that hold something, each with its first value. */
+export function filledColumns(sheet: Sheet, { header, columns }: Layout): FilledColumn[] {
   const rows = rowsUnder(header, sheet);
-  return columns.flatMap((field, index) =>
-    !field && rows.some(({ cells }) => cells[index]?.trim())
-      ? header?.cells[index] || `Column ${index + 1}`
-      : [],
-  );
+  return columns.flatMap((field, index) => {
+    const first = tidy(rows.find(({ cells }) => cells[index]?.trim())?.cells[index]);
+    return first
+      ? { index, heading: header?.cells[index] || `Column ${index + 1}`, first, field }
+      : [];
+  });
 }
+
+export const unusedColumns = (sheet: Sheet, layout: Layout): string[] =>
+  filledColumns(sheet, layout).flatMap(({ heading, field }) => (field ? [] : heading));
+
+/** A field that only one column can give is taken from the column that had it. */
+export const withColumn = (
+  { header, columns }: Layout,
+  column: number,
+  field: ListField | null,
+): Layout => ({
+  header,
+  columns: columns.map((held, index) => {
+    if (index === column) return field;
+    return held === field && !SHARED.includes(field) ? null : held;
+  }),
+});

@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+
+import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
+import { Callout } from '@/components/ui/Callout';
+import { listedNamesOf } from '@/data/lists/importing/matching';
+import { rosterOf } from '@/data/people/access';
+import { membersAmong } from '@/data/people/members';
+import type { Member } from '@/data/people/records';
+import { describeRemoval, whoTheyAre } from '@/data/people/removal';
+import { countOf } from '@/data/text/plural';
+import { useSheets } from '@/hooks/useSheets';
+import { useTrip } from '@/hooks/useTrip';
+
+import { ConfirmCommand } from '../../shared/ConfirmCommand';
+
+export function NotInFile({ absent }: { absent: Member[] }): ReactElement {
+  const { records } = useTrip();
+  const sheets = useSheets<'choose' | 'confirm'>();
+  const [chosen, setChosen] = useState<Member[]>([]);
+
+  function choose(): void {
+    setChosen([]);
+    sheets.open('choose');
+  }
+
+  return (
+    <>
+      {absent.length > 0 && (
+        <Callout
+          title={`${countOf(absent.length, 'person is', 'people are')} ${absent.every(({ id }) => id in listedNamesOf(records)) ? 'no longer' : 'not'} in the file`}
+          detail="They stay on the trip unless you remove them"
+          onPress={choose}
+        />
+      )}
+      <PeoplePickerSheet
+        {...sheets.props('choose')}
+        eyebrow="Not in the file"
+        title="Tick anyone to remove"
+        roster={rosterOf(records)}
+        people={absent}
+        value={[]}
+        onChange={(_audience, ids) => setChosen(membersAmong(records, ids))}
+        onGone={() => chosen.length > 0 && sheets.open('confirm')}
+      />
+      <ConfirmCommand
+        {...sheets.props('confirm')}
+        title={`Remove ${whoTheyAre(chosen)}?`}
+        consequence={sheets.props('confirm').visible ? describeRemoval(records, chosen) : ''}
+        confirmLabel="Remove"
+        order={{ name: 'member.remove', input: { memberIds: chosen.map(({ id }) => id) } }}
+      />
+    </>
+  );
+}
