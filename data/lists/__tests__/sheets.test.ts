@@ -3,6 +3,7 @@ import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
+import { doubtfulSpellings } from '../reading/sheets';
 import { read, workbook } from './files';
 
 const ROWS = [
@@ -122,4 +123,21 @@ test.each([
     people: [{ name: 'Tom Reyne' }, { name: 'Ola Reyne' }],
     problems: [],
   });
+});
+
+test.each([
+  ['macintosh', ['Zoë Ångström', 'René Müller', 'Iñaki Muñoz']],
+  ['windows-1250', ['Łukasz Wałęsa', 'Jiří Dvořák', 'Ernő Szűcs']],
+  ['windows-1252', ['Søren O’Neil', 'Hélène Côté', 'João Simões']],
+])('reads the accents of %s', (encoding, names) => {
+  const file = iconv.encode(['Name', ...names].join('\n'), encoding);
+  expect(read(file).people.map(({ name }) => name)).toEqual(names);
+});
+
+test('accents that could be read two ways are offered both ways, and Unicode is never in doubt', () => {
+  const text = 'Name\nJiří Dvořák';
+  expect(doubtfulSpellings(iconv.encode(text, 'windows-1250')).map(({ sample }) => sample)).toEqual(
+    expect.arrayContaining(['Jiří, Dvořák', 'Jiøí, Dvoøák']),
+  );
+  expect(doubtfulSpellings(Buffer.from(text))).toEqual([]);
 });

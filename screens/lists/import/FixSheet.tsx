@@ -80,6 +80,7 @@ export function FixSheet({ problem, draft, onChange, onClose }: Props): ReactEle
           label={label}
           error={dotted(written && `“${opening(written, 40)}”`, reason)}
           {...bookableDays(trip)}
+          opensOn={trip.startDate}
           value={days[field] ?? ''}
           onChange={(day) => setDays({ [field]: day })}
         />

@@ -1,0 +1,39 @@
+import type { Order } from '@/data/frame/commands';
+import { catchUp, emptyCopy, type RecordDocument } from '@/data/frame/copy';
+import { paths } from '@/data/frame/paths';
+import type { TripRecords } from '@/data/frame/records';
+import { imprintOf } from '@/data/lists/sent/imprint';
+import { tripLists } from '@/data/lists/tables/lists';
+import { addDays } from '@/data/time/day';
+import { tripOf } from '@/data/trips/trip';
+import type { Services } from '@/functions/src/services';
+
+import { needing } from './rooms';
+import { runAs, type StagedTrip } from './stage';
+
+async function recordsOf({ db }: Services, tripId: string): Promise<TripRecords> {
+  const { docs } = await db.collection(paths.records(tripId)).get();
+  return catchUp(
+    emptyCopy,
+    docs.map((record) => record.data() as RecordDocument),
+  ).records;
+}
+
+/** The suppliers have their lists, and since then two guests have decided to stay on. */
+export async function stageSentLists(
+  services: Services,
+  { tripId, owner }: StagedTrip,
+  stayingIds: string[],
+): Promise<void> {
+  const records = await recordsOf(services, tripId);
+  const sent = tripLists(records).filter(({ type }) =>
+    ['rooming', 'coaches', 'dietary'].includes(type),
+  );
+  await runAs(services, tripId, owner, [
+    ...sent.map(({ id, table }): Order => ({
+      name: 'list.markSent',
+      input: { id, ...imprintOf(table(), records) },
+    })),
+    ...stayingIds.map((id) => needing(id, { departure: addDays(tripOf(records).endDate, 1) })),
+  ]);
+}
