@@ -13,7 +13,7 @@ export const guestRows = (
   range(count).map((index) => ({
     Name: `Alex M${letters(index)}s`,
     Email: `guest${index}@example.com`,
-    Mobile: `07400 ${123000 + index}`,
+    Mobile: `07400 ${200001 + index}`,
     Company: `Firm ${index % 40}`,
     'Job title': 'Partner',
     Diet: index % 5 ? '' : 'Vegan',

@@ -99,7 +99,7 @@ test('people who share an e-mail, a phone or a name stay apart, in any order', (
 test('a problem holds back only its own row, and its person is not taken for gone', () => {
   save(trip, FIRST);
   const file =
-    'Name,Email,Mobile\nMira Holt,,4.474E+11\nTom Reyne,tom@example.com,07400 123002\nTom Reyne,tom@home.example.com,07400 123002\nOla Berg,ola@example.com,';
+    'Name,Email,Mobile\nMira Holt,mira@example.com,4.474E+11\nTom Reyne,tom@example.com,07400 123002\nTom Reyne,tom@home.example.com,07400 123002\nOla Berg,ola@example.com,';
   expect(save(trip, file)).toMatchObject({
     problems: [
       { row: 2, message: 'Check phone number' },
