@@ -6,6 +6,7 @@ import { type ClientsRoutes, clientsScreens } from './areas/clients';
 import { type DeskRoutes, deskScreens } from './areas/desk';
 import { type FlightsRoutes, flightsScreens } from './areas/flights';
 import { type ItineraryRoutes, itineraryScreens } from './areas/itinerary';
+import { type ListsRoutes, listsScreens } from './areas/lists';
 import { type PassesRoutes, passesScreens } from './areas/passes';
 import { type PeopleRoutes, peopleScreens } from './areas/people';
 import { type RoomsRoutes, roomsScreens } from './areas/rooms';
@@ -24,6 +25,7 @@ export type Routes = TripsRoutes &
   ClientsRoutes &
   PassesRoutes &
   FlightsRoutes &
+  ListsRoutes &
   UpdatesRoutes &
   DeskRoutes;
 
@@ -39,6 +41,7 @@ export const screens: ScreenTable<Routes> = {
   ...clientsScreens,
   ...passesScreens,
   ...flightsScreens,
+  ...listsScreens,
   ...updatesScreens,
   ...deskScreens,
 };

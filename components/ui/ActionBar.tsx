@@ -10,6 +10,8 @@ import { Words } from './Words';
 
 type Props = { actions: readonly Required<Action>[]; label?: string };
 
+const MOST_OF_EQUAL_WIDTH = 5;
+
 /** The admin's shortcuts, for a Page's footer. */
 export function ActionBar({ actions, label = 'Admin actions' }: Props): ReactElement {
   return (
@@ -19,7 +21,7 @@ export function ActionBar({ actions, label = 'Admin actions' }: Props): ReactEle
           key={action.label}
           label={action.label}
           onPress={() => action.onPress()}
-          style={styles.action}
+          style={[styles.action, actions.length > MOST_OF_EQUAL_WIDTH && styles.byLabel]}
         >
           <Glyph icon={action.icon} size="large" />
           <Words variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.word}>
@@ -33,6 +35,14 @@ export function ActionBar({ actions, label = 'Admin actions' }: Props): ReactEle
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', margin: -space.sm },
-  action: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  byLabel: { flexBasis: 'auto' },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+  },
   word: { fontSize: 12, lineHeight: 16 },
 });

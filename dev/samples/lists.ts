@@ -1,23 +1,14 @@
 import type { Order } from '@/data/frame/commands';
-import { catchUp, emptyCopy, type RecordDocument } from '@/data/frame/copy';
-import { paths } from '@/data/frame/paths';
-import type { TripRecords } from '@/data/frame/records';
+import { catchUp, emptyCopy } from '@/data/frame/copy';
 import { imprintOf } from '@/data/lists/sent/imprint';
 import { tripLists } from '@/data/lists/tables/lists';
 import { addDays } from '@/data/time/day';
 import { tripOf } from '@/data/trips/trip';
+import { firestoreLedger } from '@/functions/src/runner/firestoreLedger';
 import type { Services } from '@/functions/src/services';
 
 import { needing } from './rooms';
 import { runAs, type StagedTrip } from './stage';
-
-async function recordsOf({ db }: Services, tripId: string): Promise<TripRecords> {
-  const { docs } = await db.collection(paths.records(tripId)).get();
-  return catchUp(
-    emptyCopy,
-    docs.map((record) => record.data() as RecordDocument),
-  ).records;
-}
 
 /** The suppliers have their lists, and since then two guests have decided to stay on. */
 export async function stageSentLists(
@@ -25,7 +16,7 @@ export async function stageSentLists(
   { tripId, owner }: StagedTrip,
   stayingIds: string[],
 ): Promise<void> {
-  const records = await recordsOf(services, tripId);
+  const { records } = catchUp(emptyCopy, await firestoreLedger(services).documentsAfter(tripId, 0));
   const sent = tripLists(records).filter(({ type }) =>
     ['rooming', 'coaches', 'dietary'].includes(type),
   );

@@ -1,5 +1,6 @@
 import { difference } from 'es-toolkit';
 import BookUser from 'lucide-react-native/icons/book-user';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -74,12 +75,19 @@ export function PersonEditorScreen({
       }
     >
       {!member && !leaver && (
-        <Callout
-          icon={BookUser}
-          title="Add from contacts"
-          detail="Pick several at once."
-          onPress={() => navigation.replace('AddContacts', { tripId })}
-        />
+        <>
+          <Callout
+            icon={BookUser}
+            title="Add from contacts"
+            detail="Pick several at once."
+            onPress={() => navigation.replace('AddContacts', { tripId })}
+          />
+          <Callout
+            icon={FileUp}
+            title="Import a guest list"
+            onPress={() => navigation.replace('ImportList', { tripId })}
+          />
+        </>
       )}
       {locked.length > 0 && (
         <Callout
