@@ -4,6 +4,7 @@ import { mergeDecisions } from '../flights/news';
 import { keepLeavers } from '../lists/sent/leavers';
 import { settleParties } from '../parties/settling';
 import type { Member } from '../people/records';
+import { settleRoomNeeds } from '../rooms/settling';
 import type { Context, Decision } from './command';
 import { applyChanges, type TripRecords } from './records';
 
@@ -16,7 +17,13 @@ export type FollowUp = (
   context: AnyonesContext,
 ) => Decision;
 
-const followUps: FollowUp[] = [settleParties, settleExperiences, settleHosts, keepLeavers];
+const followUps: FollowUp[] = [
+  settleParties,
+  settleRoomNeeds,
+  settleExperiences,
+  settleHosts,
+  keepLeavers,
+];
 
 /** Adds what must follow whichever command ran, so that no command can forget it. */
 export const followedUp = (

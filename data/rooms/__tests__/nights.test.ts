@@ -81,6 +81,18 @@ test('someone who stays elsewhere is not waiting for a room', () => {
   );
 });
 
+test.each([
+  ['a move', (ola) => trip.putInRoom('215', ola)],
+  ['standing in', (ola) => trip.send('member.replace', { memberId: tom.id, substitute: ola.id })],
+  ['a merge', (ola) => trip.send('member.merge', { memberId: ola.id, otherId: tom.id })],
+])('someone who gets a bed by %s no longer stays elsewhere', (_way, giveBed) => {
+  const ola = trip.add('Ola');
+  trip.addRooms('215');
+  trip.setNeeds(ola, { staysElsewhere: true });
+  giveBed(ola);
+  expect(trip.records.roomNeeds[ola.id].staysElsewhere).toBe(false);
+});
+
 test('a hotel on the eve of the trip is not for everyone, and takes the early night of those in it', () => {
   const { id } = trip.addHotel('Airport', '2027-06-02', '2027-06-03');
   trip.addRooms('1', id);

@@ -1,6 +1,7 @@
 import { lodgedTrip } from '@/test/support/lodgedTrip';
 import { newId } from '@/test/support/samples';
 
+import { allRecords } from '../../frame/records';
 import { bedsOf } from '../nights';
 
 let trip, mira, tom, ola;
@@ -17,6 +18,24 @@ const bedsSeenBy = (member) =>
 test('until someone joins, only their room-mates know where they sleep', () => {
   expect(bedsSeenBy(mira)).toEqual([mira.id, ola.id]);
   expect(bedsSeenBy(tom)).toEqual([mira.id]);
+});
+
+test('a room-mate learns of that one bed, and of nothing else that is theirs', () => {
+  trip.addRooms('1', trip.addHotel('Airport', '2027-06-02', '2027-06-03').id);
+  trip.putInRoom('1', ola);
+  trip.setNeeds(ola, { arrival: '2027-06-02', shareWith: [tom.id] });
+  trip.addGroup('Coach A', [mira, ola]);
+  trip.send('member.edit', { memberId: ola.id, from: {}, to: { dietary: 'Vegan', notes: 'VIP' } });
+
+  const aboutOla = (reader) =>
+    trip
+      .readableBy(reader, allRecords(trip.records))
+      .filter((record) => JSON.stringify(record).includes(ola.id));
+  expect(aboutOla(trip.owner)).toHaveLength(9);
+  expect(aboutOla(mira)).toMatchObject([
+    { kind: 'member', name: 'Ola', rsvp: 'invited' },
+    { kind: 'bed', roomId: trip.room('214').id },
+  ]);
 });
 
 test('someone who moves out stops knowing it', () => {
