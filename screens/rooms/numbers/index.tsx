@@ -66,7 +66,7 @@ export function RoomNumbersScreen({ route }: ScreenProps<'RoomNumbers'>): ReactE
               blurOnSubmit={false}
               autoCapitalize="characters"
               autoCorrect={false}
-              selectTextOnFocus
+              // No selectTextOnFocus: it can act after a quick first digit, which the next then erases.
               onChange={(text) => type(room, text)}
               onSubmitEditing={() => goOnFrom(index)}
               onFocus={() => setTypingId(room.id)}
