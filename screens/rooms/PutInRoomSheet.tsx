@@ -9,7 +9,7 @@ import { NothingYet } from '@/components/ui/NothingYet';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { thoseComing } from '@/data/groups/placing';
 import { nameOrCount } from '@/data/groups/words';
-import { roomListOf, roomLists } from '@/data/rooms/beds';
+import { freeBeds, roomListOf, roomLists } from '@/data/rooms/beds';
 import { likeliestHotel, type RoomChoice, roomChoices } from '@/data/rooms/choices';
 import { type BedMove, movesInto, swapInto } from '@/data/rooms/moves';
 import { bedsOnNightsOf, hotelsOf } from '@/data/rooms/nights';
@@ -48,6 +48,8 @@ export function PutInRoomSheet({
   const choices = visible ? roomChoices(records, hotelId, ids) : [];
   const full = roomListOf(records, chosen.fullId ?? '');
   const beds = ids.flatMap((id) => bedsOnNightsOf(records, id, hotelId));
+
+  const canFill = ids.length - beds.length > 1 && roomLists(records, hotelId).some(freeBeds);
 
   function close(): void {
     setChosen({});
@@ -96,9 +98,7 @@ export function PutInRoomSheet({
             {beds.length > 0 && (
               <ActionButton variant="outline" label="Take out of room" onPress={takeOut} />
             )}
-            {ids.length - beds.length > 1 && hotelId !== '' && (
-              <ActionButton label="Fill rooms for them" onPress={fill} />
-            )}
+            {canFill && <ActionButton label="Fill rooms for them" onPress={fill} />}
           </SideBySide>
         )
       }
@@ -136,8 +136,12 @@ export function PutInRoomSheet({
                       ? 'No rooms yet'
                       : `No one room has ${ids.length} free beds`
                   }
-                  detail="Hotels and rooms are added on the room board."
-                  action={{ label: 'Open the board', onPress: openBoard }}
+                  detail={
+                    canFill
+                      ? 'Fill rooms shares them out, and you check it before saving.'
+                      : 'Hotels and rooms are added on the room board.'
+                  }
+                  action={canFill ? undefined : { label: 'Open the board', onPress: openBoard }}
                 />
               )}
             </>

@@ -6,6 +6,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import { FactRow } from '@/components/ui/FactRow';
+import { GroupLabel } from '@/components/ui/GroupLabel';
 import { Panel } from '@/components/ui/Panel';
 import { speaksFor } from '@/data/parties/parties';
 import type { Member } from '@/data/people/records';
@@ -82,6 +83,7 @@ export function RoomPanel({ member: { id, rsvp } }: { member: Member }): ReactNo
 
   return (
     <>
+      <GroupLabel label="Stay" />
       <Panel rows>
         {facts.map((fact, index) => (
           <FactRow key={index} {...fact} hairline={index < facts.length - 1} />

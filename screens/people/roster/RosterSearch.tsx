@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { sortBy } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
 
 import { SearchField } from '@/components/fields/SearchField';
 import { Chip } from '@/components/ui/Chip';
@@ -16,7 +17,9 @@ type Props = { view: RosterView; tallied?: string[] };
 export function RosterSearch({ view, tallied = [] }: Props): ReactElement {
   const { filters, filterId, query } = view;
   const total = filters[0]?.rows.length ?? 0;
-  const useful = filters.filter(
+  // A screen that opens on a filter must show it, and the row starts unscrolled.
+  const [leadingIds] = useState(['all', filterId]);
+  const useful = sortBy(filters, [({ id }) => Number(!leadingIds.includes(id))]).filter(
     ({ id, rows }) =>
       id === 'all' ||
       id === filterId ||
