@@ -2,6 +2,7 @@ import type { Device } from '@/data/account/device';
 import type { Profile } from '@/data/account/profile';
 import type { CodeAttempt, CodeRequest } from '@/data/account/signIn';
 import type { NotificationKind } from '@/data/account/topics';
+import type { LogEntry, LogQuery } from '@/data/desk/history/log';
 import type { CheckTimes, RefreshCall } from '@/data/flights/watch';
 import type { RecordDocument } from '@/data/frame/copy';
 import type { Key } from '@/data/frame/keys';
@@ -86,5 +87,10 @@ export type MapBackend = {
   savePing(tripId: string, uid: string, ping: Omit<Ping, 'at'>): Promise<void>;
 };
 
+export type DeskBackend = {
+  /** One page of a trip's history, newest first. */
+  fetchLog(query: LogQuery): Promise<LogEntry[]>;
+};
+
 /** All that the app asks of the server. */
-export type Backend = AccountBackend & MapBackend & TripsBackend & UpdatesBackend;
+export type Backend = AccountBackend & DeskBackend & MapBackend & TripsBackend & UpdatesBackend;

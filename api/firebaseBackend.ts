@@ -1,5 +1,6 @@
 import { accountBackend } from './account';
 import type { Backend } from './backend';
+import { deskBackend } from './desk';
 import type { Firebase } from './firebase';
 import { mapBackend } from './map';
 import { tripsBackend } from './trips';
@@ -7,6 +8,7 @@ import { updatesBackend } from './updates';
 
 export const firebaseBackend = (firebase: Firebase): Backend => ({
   ...accountBackend(firebase),
+  ...deskBackend(firebase),
   ...mapBackend(firebase),
   ...tripsBackend(firebase),
   ...updatesBackend(firebase),

@@ -8,7 +8,7 @@ import type { AppState } from '@/store/store';
 
 import { screens } from './routes';
 import type { Gate } from './screenTable';
-import { useHeldInvite } from './useHeldInvite';
+import { useHeldLink } from './useHeldLink';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator();
 
@@ -54,7 +54,7 @@ const ownHeaders = { headerShown: false };
 
 export function Stacks(): ReactElement {
   const stack = useAppState(selectStack);
-  useHeldInvite(stack === 'signedIn');
+  useHeldLink(stack === 'signedIn');
   return (
     <Navigator screenLayout={guarded} screenOptions={ownHeaders}>
       {stacks[stack]}

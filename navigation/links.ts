@@ -1,16 +1,33 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { mapValues } from 'es-toolkit';
-import { createURL } from 'expo-linking';
+import { addEventListener, createURL, getInitialURL } from 'expo-linking';
 
 import { recordIdSchema } from '@/data/frame/ids';
+import { notificationTaps } from '@/device/notification-taps';
 
 import { type Routes, screens } from './routes';
 
 const isSound = ([name, value]: [string, unknown]): boolean =>
   !/(Id|Of)$/.test(name) || recordIdSchema.optional().safeParse(value).success;
 
+const prefix = createURL('/');
+
 export const links: LinkingOptions<Routes> = {
-  prefixes: [createURL('/')],
+  prefixes: [prefix],
+
+  getInitialURL() {
+    const path = notificationTaps.takeOpening();
+    return path ? prefix + path : getInitialURL();
+  },
+
+  subscribe(open) {
+    const subscription = addEventListener('url', ({ url }) => open(url));
+    const stop = notificationTaps.watch((path) => open(prefix + path));
+    return () => {
+      subscription.remove();
+      stop();
+    };
+  },
   config: {
     initialRouteName: 'Trips',
     screens: mapValues(screens, ([, , path]) => path),

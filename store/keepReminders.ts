@@ -17,7 +17,7 @@ function comingReminders(state: AppState, now: Instant): Reminder[] {
   const all = Object.entries(state.trips).flatMap(([tripId, { access }]) => {
     const records = selectRecords(state, tripId);
     const trip = records && findTrip(records);
-    return trip && trip.status !== 'archived' ? remindersFor(records, access.keys) : [];
+    return trip && trip.status !== 'archived' ? remindersFor(records, access.keys, tripId) : [];
   });
   return sortBy(
     all.filter(({ at }) => at > now),

@@ -18,7 +18,7 @@ const standingTones: Record<Standing, TagTone> = {
   Changed: 'plain',
 };
 
-type Props = Pick<ListRowProps, 'detail' | 'trailing' | 'hairline' | 'onPress'> & {
+type Props = Pick<ListRowProps, 'detail' | 'trailing' | 'hairline' | 'onPress' | 'children'> & {
   entry: Entry;
   roster: Roster;
   zone: string;
@@ -34,6 +34,7 @@ export function ItemRow({
   zone,
   now,
   detail = describeEntry(entry, zone, roster),
+  children,
   ...row
 }: Props): ReactElement {
   const { item, part } = entry;
@@ -55,6 +56,7 @@ export function ItemRow({
       {...row}
     >
       {tag && !fitsBeside && <View style={styles.tagBelow}>{tag}</View>}
+      {children}
     </ListRow>
   );
 }

@@ -14,17 +14,20 @@ import { Headline } from '../ui/Headline';
 import { Panel } from '../ui/Panel';
 import { StateTag } from '../ui/StateTag';
 import { itemIcons } from './itemIcons';
+import { TripCounts } from './TripCounts';
 
 type Props = { summary: TripSummary; now: Instant; onPress: () => void };
 
 export function LiveTripCard({ summary, now, onPress }: Props): ReactElement {
   const styles = useStyles();
-  const { trip, progress, dates, role, unread } = summary;
+  const { trip, progress, dates, role } = summary;
   return (
     <Panel variant="navy" art={sportArt[trip.sport]} onPress={onPress}>
       <View style={styles.tags}>
         <StateTag label={progress} tone="lime" />
-        {unread > 0 && <StateTag label={`${unread} unread`} tone="white" />}
+        <View style={styles.counts}>
+          <TripCounts summary={summary} unreadTone="white" />
+        </View>
       </View>
       <Headline
         eyebrow={dotted(summary.organisation, trip.eventName)}
@@ -61,6 +64,7 @@ const useStyles = themedStyles((palette) => ({
     gap: space.sm,
     paddingBottom: space.lg,
   },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   next: {
     marginTop: space.xs,
     marginBottom: -space.md,

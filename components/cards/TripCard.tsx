@@ -10,11 +10,12 @@ import { Panel } from '../ui/Panel';
 import { StateTag } from '../ui/StateTag';
 import { TimeTile } from '../ui/TimeTile';
 import { Words } from '../ui/Words';
+import { TripCounts } from './TripCounts';
 
 type Props = { summary: TripSummary; onPress: () => void };
 
 export function TripCard({ summary, onPress }: Props): ReactElement {
-  const { trip, progress, dates, role, unread } = summary;
+  const { trip, progress, dates, role } = summary;
   return (
     <Panel onPress={onPress} style={styles.card}>
       <TimeTile
@@ -28,7 +29,7 @@ export function TripCard({ summary, onPress }: Props): ReactElement {
         <Words variant="quiet">{dotted(summary.organisation, trip.eventName, dates, role)}</Words>
         <View style={styles.tags}>
           <StateTag label={progress} />
-          {unread > 0 && <StateTag label={`${unread} unread`} tone="lime" />}
+          <TripCounts summary={summary} unreadTone="lime" />
         </View>
       </View>
     </Panel>

@@ -1,3 +1,4 @@
+import { itemLink, linkTo } from '../desk/links';
 import type { Decision } from '../frame/command';
 import type { AnyonesContext } from '../frame/followUps';
 import type { Item } from '../itinerary/records';
@@ -31,6 +32,7 @@ export function tellAboutPlace(
   if (memberIds.length === 0) return {};
   const told = { itemId, title, news, createdBy: '', createdAt: now, position: seq };
   const words = describePlaceNews(told);
+  const link = news === 'lost' ? linkTo.updates : itemLink(itemId);
   return {
     // It has no author, who could be the traveller whose place this was.
     put: memberIds.map((memberId) => ({
@@ -41,7 +43,7 @@ export function tellAboutPlace(
       memberId,
     })),
     alerts: [
-      { topic: 'personal', memberIds, title: words.title, body: words.detail, urgent: false },
+      { topic: 'personal', memberIds, title: words.title, body: words.detail, urgent: false, link },
     ],
   };
 }

@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 
+import { legLink } from '../desk/links';
 import type { Context, Decision } from '../frame/command';
 import { ADMINS } from '../frame/keys';
 import { mergeChanges, type TripRecords } from '../frame/records';
@@ -21,7 +22,7 @@ type AnyContext = Context<Member | undefined>;
 /** An urgent alert, and a notice in Updates, for each of them but whoever caused it. */
 export function tellAboutFlight(
   everyone: string[],
-  { title, detail }: FlightNews,
+  { title, detail, legId }: FlightNews,
   { actor, now, seq, newId }: AnyContext,
 ): Decision {
   const memberIds = uniq(everyone).filter((id) => id !== actor?.id);
@@ -33,10 +34,20 @@ export function tellAboutFlight(
       ...posted,
       memberId,
       topic: 'flight',
+      ...(legId && { legId }),
       title,
       detail,
     })),
-    alerts: [{ topic: 'flights', memberIds, title, body: detail, urgent: true }],
+    alerts: [
+      {
+        topic: 'flights',
+        memberIds,
+        title,
+        body: detail,
+        urgent: true,
+        link: legId && legLink(legId),
+      },
+    ],
   };
 }
 
@@ -66,6 +77,7 @@ export function saveAndAlert(leg: Leg, records: TripRecords, context: AnyContext
   const adminIds = peopleIn([ADMINS], records).map(({ id }) => id);
   const route = routeWords(leg);
   const words = {
+    legId: leg.id,
     title: `${legName(leg)} ${headline(leg, outlook)}`,
     detail: dotted(
       tripOf(records).name,

@@ -140,7 +140,7 @@ export const peopleLine = (memberIds: string[], records: TripRecords): Descripti
   memberIds.length === 0 ? [] : [{ label: 'People', text: travellerNames(memberIds, records) }];
 
 /** Kept in words, since the leg goes on changing and its reader may have left it. It names nobody. */
-export type FlightNews = { title: string; detail: string };
+export type FlightNews = { title: string; detail: string; legId?: string };
 
 export const describeFlightNews = ({ title, detail }: FlightNews): NoticeWords => ({
   title,

@@ -45,6 +45,8 @@ export type Alert = {
   title: string;
   body: string;
   urgent: boolean;
+  /** Where in the trip it leads, if not where its topic does. */
+  link?: string;
 };
 
 /** Alerts are for members. Deliveries are for addresses, whose owners may not be on the trip. */

@@ -4,6 +4,7 @@ import { accountCommands } from '../account/commands';
 import { adviceCommands } from '../advice/commands';
 import { bookingCommands } from '../clients/bookingCommands';
 import { guestCommands } from '../clients/guestCommands';
+import { deskCommands } from '../desk/commands';
 import { experienceCommands } from '../experiences/commands';
 import { legCommands } from '../flights/legCommands';
 import { transferCommands } from '../flights/transferCommands';
@@ -51,6 +52,7 @@ export const commands = {
   ...guestCommands,
   ...partyCommands,
   ...questionCommands,
+  ...deskCommands,
 };
 
 type Commands = typeof commands;

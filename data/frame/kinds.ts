@@ -1,5 +1,6 @@
 import { adviceKinds } from '../advice/kinds';
 import { clientKinds } from '../clients/kinds';
+import { deskKinds } from '../desk/kinds';
 import { experienceKinds } from '../experiences/kinds';
 import { flightKinds } from '../flights/kinds';
 import { groupKinds } from '../groups/kinds';
@@ -38,6 +39,7 @@ const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
   ...questionKinds,
   ...updateKinds,
   ...noticeKinds,
+  ...deskKinds,
 };
 
 export const rulesFor = (record: TripRecord): KindRules<TripRecord> => kinds[record.kind];

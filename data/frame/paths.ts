@@ -13,6 +13,7 @@ export const paths = {
   records: (tripId: string): string => `trips/${tripId}/records`,
   record: (tripId: string, ref: RecordRef): string =>
     `trips/${tripId}/records/${documentName(ref)}`,
+  log: (tripId: string): string => `trips/${tripId}/log`,
   readMarkers: (tripId: string): string => `trips/${tripId}/seen`,
   seen: (tripId: string, uid: string): string => `trips/${tripId}/seen/${uid}`,
   pings: (tripId: string): string => `trips/${tripId}/pings`,

@@ -1,5 +1,6 @@
 import { type Advice, noAdviceRecords } from '../advice/records';
 import { type ClientsRecord, noClientsRecords } from '../clients/records';
+import { type DeskRecord, noDeskRecords } from '../desk/records';
 import { type ExperiencesRecord, noExperiencesRecords } from '../experiences/records';
 import { type FlightsRecord, noFlightsRecords } from '../flights/records';
 import { type GroupRecord, noGroupRecords } from '../groups/records';
@@ -32,6 +33,7 @@ export type TripRecord =
   | ClientsRecord
   | Companion
   | QuestionsRecord
+  | DeskRecord
   | UpdatesRecord;
 
 export type Kind = TripRecord['kind'];
@@ -69,6 +71,7 @@ export const noRecords: TripRecords = {
   ...noClientsRecords,
   ...noPartyRecords,
   ...noQuestionsRecords,
+  ...noDeskRecords,
   ...noUpdatesRecords,
 };
 

@@ -1,3 +1,4 @@
+import { unreadToNote } from '../desk/unread';
 import { surprisesToReveal } from '../experiences/commands';
 import type { Instant } from '../time/instant';
 import { nextStatusChange } from '../trips/status';
@@ -21,9 +22,14 @@ const erasures = (records: TripRecords): TimedOrder[] =>
 
 /** The commands that the server owes a trip. Each goes from the list once it has run. */
 export const timedWork = (records: TripRecords): TimedOrder[] =>
-  [statusChanges, resultsToStore, announcementsToRelease, surprisesToReveal, erasures].flatMap(
-    (job) => job(records),
-  );
+  [
+    statusChanges,
+    resultsToStore,
+    announcementsToRelease,
+    surprisesToReveal,
+    unreadToNote,
+    erasures,
+  ].flatMap((job) => job(records));
 
 export function nextDueAt(records: TripRecords): Instant | null {
   const times = timedWork(records).map(({ dueAt }) => dueAt);

@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy, takeWhile, uniq } from 'es-toolkit';
 
 import { attendeesOf } from '../experiences/claims';
 import type { TripRecords } from '../frame/records';
@@ -30,10 +30,11 @@ export function clashesOf(
   item: SharedFields & { id?: string },
   records: TripRecords,
   going: Member[] = attendeesOf(item, records),
+  among: Item[] = Object.values(records.item),
 ): Clash[] {
   if (!takesUpTime(item)) return [];
   const itsPeople = new Set(going);
-  const clashes = Object.values(records.item)
+  const clashes = among
     .filter((other) => other.id !== item.id && takesUpTime(other) && !isOnePlace(item, other))
     .filter((other) => dueAt(other) < overAt(item) && dueAt(item) < overAt(other))
     .map((other) => ({
@@ -45,6 +46,19 @@ export function clashesOf(
     clashes.filter(({ people }) => people > 0),
     ['from'],
   );
+}
+
+/** Every clash of the trip, once. An item is compared only with those that fall due before it ends. */
+export function clashingPairs(records: TripRecords): (Clash & { item: Item })[] {
+  const items = sortBy<Item>(Object.values(records.item).filter(takesUpTime), [dueAt, 'id']);
+  return items.flatMap((item, index) => {
+    const during = takeWhile(items.slice(index + 1), (other) => dueAt(other) < overAt(item));
+    if (during.length === 0) return [];
+    return clashesOf(item, records, attendeesOf(item, records), during).map((clash) => ({
+      ...clash,
+      item,
+    }));
+  });
 }
 
 export function describeClashes(

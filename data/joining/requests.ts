@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Person } from '../account/profile';
 import type { SignedInUser } from '../account/signIn';
+import { linkTo } from '../desk/links';
 import { type Alert, type Decision, serverCommand } from '../frame/command';
 import type { TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
@@ -34,6 +35,7 @@ export function asking(
     body: 'Someone has asked to join. Answer them in People.',
     urgent: false,
     topic: 'personal',
+    link: linkTo.requests,
   };
   return {
     put: [{ kind: 'joinRequest', id, uid, email, name, phoneE164, askedAt: now }],
@@ -74,7 +76,7 @@ const approve = serverCommand({
       checkRosterTakes(records, welcome.filter((email) => !claimable.has(email)).length) ?? {
         put: [...entries, ...doorAfter(records, { welcome })],
         remove: requests,
-        deliveries: [approvalMail(tripOf(records), welcome)],
+        deliveries: [{ ...approvalMail(tripOf(records), welcome), link: linkTo.home }],
       }
     );
   },

@@ -84,7 +84,7 @@ export function rosterFilters(records: TripRecords, forAdmin: boolean): RosterFi
 /** Fewer digits than this are more likely a room. */
 const FEWEST_PHONE_DIGITS = 4;
 
-export function searchRoster(rows: RosterRow[], query: string): RosterRow[] {
+export function searchRoster<Row extends RosterRow>(rows: Row[], query: string): Row[] {
   const byText = searchBy(rows, query, ({ searchText }) => searchText);
   const digits = query.replace(/\(0\)|[\s()+.-]/g, '').replace(/^0+/, '');
   if (digits.length < FEWEST_PHONE_DIGITS) return byText;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { linkTo } from '../desk/links';
 import { type Alert, offlineCommand, serverCommand } from '../frame/command';
 import { decideEdit, editSchema } from '../frame/decideEdit';
 import { recordIdSchema } from '../frame/ids';
@@ -40,6 +41,7 @@ const ask = offlineCommand({
     const alert: Alert = {
       topic: 'personal',
       memberIds: recipientsOf({ audience, createdBy: actor.id }, records).map(({ id }) => id),
+      link: linkTo.answers,
       title: `A question: ${tripOf(records).name}`,
       body: fields.text,
       urgent: false,
@@ -142,6 +144,7 @@ const remind = serverCommand({
       pushable,
       at: now,
       topic: 'personal',
+      link: linkTo.answers,
       title: `Your answer is needed: ${trip.name}`,
       body: dotted(question.text, describeDue(question, trip, now)),
     });

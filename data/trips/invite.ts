@@ -47,6 +47,3 @@ export function invitationText(records: TripRecords, code: string, link: string)
   const trip = compact([tripOf(records).name, organisationOf(records)]).join(' with ');
   return `Join ${trip} on Awayside: ${link}\nOr open the app, choose “Join with code” and enter ${code}`;
 }
-
-export const codeInLink = (link: string): string | undefined =>
-  inviteCodeSchema.safeParse(/\/join\/(\w+)/.exec(link)?.[1]).data;

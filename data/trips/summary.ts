@@ -1,6 +1,7 @@
 import { groupBy, keyBy, sortBy } from 'es-toolkit';
 
 import { organisationOf } from '../clients/booking';
+import { needsYou } from '../desk/needsYou';
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
 import { nextItem, ownItems } from '../itinerary/schedule';
@@ -26,6 +27,8 @@ export type TripSummary = {
   dates: string;
   role: string;
   unread: number;
+  /** The rows of an admin's "Needs you". */
+  concerns: number;
   next: Item | undefined;
 };
 
@@ -42,6 +45,7 @@ export function summarise({ tripId, records, access, seen }: Holding, now: Insta
     dates: formatDayRange(trip.startDate, trip.endDate, dayAt(now, trip.timeZone)),
     role: roleNames[access.role],
     unread: timelineOf(records).filter((update) => isUnread(update, access.memberId, seen)).length,
+    concerns: isAdmin(access.role) ? needsYou(records, access.memberId, now).awake.length : 0,
     next: nextItem(
       isAdmin(access.role) ? records.item : keyBy(ownItems(records, access.keys), ({ id }) => id),
       now,

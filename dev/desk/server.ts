@@ -30,6 +30,7 @@ const pushSchema = z.object({
   title: z.string(),
   body: z.string(),
   urgent: z.boolean(),
+  path: z.string(),
 });
 
 const moveSchema = z.object({

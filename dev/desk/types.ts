@@ -9,7 +9,7 @@ export type DeskMail = Mail & Arrival & { signInCode?: string };
 
 export type Recipient = { uid: string; name?: string; email?: string };
 
-type PushText = { title: string; body: string; urgent: boolean };
+type PushText = { title: string; body: string; urgent: boolean; path: string };
 export type SentPush = PushText & { userIds: string[] };
 export type DeskPush = PushText & Arrival & { recipients: Recipient[] };
 

@@ -7,8 +7,8 @@ export const deskPushSender = (deskUrl: string): PushSender => ({
   register: async () => {},
   unregister: async () => {},
   forget: async () => {},
-  send: (userIds, title, body, urgent) =>
-    deskClient(deskUrl).addPush({ userIds, title, body, urgent }),
+  send: (userIds, title, body, urgent, path) =>
+    deskClient(deskUrl).addPush({ userIds, title, body, urgent, path }),
 });
 
 /** What the functions load through PUSH_MODULE. */

@@ -9,7 +9,7 @@ const CHANNEL = 'reminders';
 
 const replaceAll: SetReminders = async (reminders) => {
   // Named by all that it says, so a reminder that changes is cancelled and set again.
-  const wanted = keyBy(reminders, ({ at, title, body }) => `${at} ${title} ${body}`);
+  const wanted = keyBy(reminders, ({ at, title, body, path }) => `${at} ${title} ${body} ${path}`);
   const scheduled = await Notifications.getAllScheduledNotificationsAsync();
   const inPlace = scheduled.map(({ identifier }) => identifier);
 
@@ -25,10 +25,10 @@ const replaceAll: SetReminders = async (reminders) => {
   const missing = Object.entries(wanted).filter(([identifier]) => !inPlace.includes(identifier));
   // All at once, so that one which the phone turns down holds up no other.
   await Promise.all(
-    missing.map(([identifier, { at, title, body }]) =>
+    missing.map(([identifier, { at, title, body, path }]) =>
       Notifications.scheduleNotificationAsync({
         identifier,
-        content: { title, body, sound: true },
+        content: { title, body, sound: true, data: { path } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: at,

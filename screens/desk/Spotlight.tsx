@@ -3,19 +3,31 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
+import { passAtHand } from '@/data/desk/now';
 import { opening } from '@/data/text/opening';
+import type { Day } from '@/data/time/day';
+import { dayAt } from '@/data/time/zoned';
+import { likelyDay } from '@/data/trips/status';
 import { isOpenCount } from '@/data/updates/timeline';
+import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 import { useUpdates } from '@/hooks/useUpdates';
 
 import { ForYou } from '../clients/ForYou';
+import { MatchDayLink } from '../sport/match-day/MatchDayLink';
 import { HeadcountUpdate } from '../updates/HeadcountUpdate';
+import { DetailsOwed } from './home/DetailsOwed';
+import { NeedsYouBanner } from './home/NeedsYouBanner';
+import { NowCard } from './home/NowCard';
+import { OwnTiles } from './home/OwnTiles';
 import { LostEdit } from './LostEdit';
 
-/** What cannot wait until the user opens Updates: open counts, urgent news and lost edits. */
-export function Spotlight(): ReactElement {
+/** What stands above the plan. Once the user has turned to a later `day`, only what cannot wait stays. */
+export function Spotlight({ day }: { day: Day }): ReactElement {
   const navigation = useNavigation();
-  const { tripId } = useTrip();
+  const { tripId, trip, records, me, canEdit } = useTrip();
+  const now = useNow();
+  const isPresent = day <= likelyDay(trip, now) || day === dayAt(now, trip.timeZone);
   const { timeline, unread } = useUpdates();
   const urgent = unread
     .filter((update) => update.kind === 'announcement')
@@ -34,10 +46,19 @@ export function Spotlight(): ReactElement {
         />
       )}
       <LostEdit />
+      {canEdit && <NeedsYouBanner />}
+      {isPresent && <NowCard />}
       {timeline.filter(isOpenCount).map((headcount) => (
         <HeadcountUpdate key={headcount.id} headcount={headcount} />
       ))}
-      <ForYou />
+      {isPresent && (
+        <>
+          <OwnTiles />
+          <DetailsOwed />
+          <ForYou />
+        </>
+      )}
+      {(canEdit || !isPresent || !passAtHand(records, me.id, now)) && <MatchDayLink />}
     </>
   );
 }

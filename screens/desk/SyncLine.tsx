@@ -14,6 +14,9 @@ import { selectIsOnline } from '@/store/sync/connection';
 import { tasks } from '@/store/sync/syncSlice';
 import { isOnItsWay } from '@/store/tripView';
 
+/** On a good connection a change is gone in a blink, and saying so would only make the page jump. */
+export const SLOW_TO_SEND = 2 * SECOND;
+
 /** Says when the phone is offline, or when a trip's changes are waiting or were not taken. */
 export function SyncLine({ tripId }: { tripId?: string }): ReactElement | null {
   const navigation = useNavigation();
@@ -22,8 +25,7 @@ export function SyncLine({ tripId }: { tripId?: string }): ReactElement | null {
   const entries = useAppState(({ outbox }) => outbox).filter((entry) => entry.tripId === tripId);
   const waiting = entries.filter(({ status }) => status === 'waiting').length;
   const stopped = entries.filter((entry) => !isOnItsWay(entry)).length;
-  // On a good connection a change is gone in a blink, and the line would only make the page jump.
-  const isSlow = useLasting(waiting > 0, 2 * SECOND);
+  const isSlow = useLasting(waiting > 0, SLOW_TO_SEND);
   const showChanges = tripId
     ? (): void => navigation.navigate('UnsentChanges', { tripId })
     : undefined;

@@ -11,6 +11,7 @@ import { isDiscreet } from '@/data/clients/booking';
 import { carerIdOf } from '@/data/parties/parties';
 import { useTrip } from '@/hooks/useTrip';
 
+import { WaitingMark } from '../desk/WaitingMark';
 import { YourParty } from '../parties/YourParty';
 import { RosterList } from './roster/RosterList';
 import { RosterNotices } from './roster/RosterNotices';
@@ -62,7 +63,9 @@ export function PeopleSection(): ReactElement {
           }
           onPress={() => navigate('Traveller', { tripId, memberId: row.member.id })}
           onLongPress={canEdit ? () => select(row.member.id) : undefined}
-        />
+        >
+          <WaitingMark id={row.member.id} />
+        </ListRow>
       )}
     />
   );

@@ -6,6 +6,7 @@ import { freeBeds, type RoomList } from '@/data/rooms/beds';
 import { roomName } from '@/data/rooms/words';
 import { dotted, listed } from '@/data/text/join';
 
+import { WaitingMark } from '../desk/WaitingMark';
 import { fitsTile, RoomTile } from './RoomTile';
 
 type Props = Pick<ListRowProps, 'detail' | 'hairline' | 'onPress'> & { list: RoomList };
@@ -31,6 +32,8 @@ export function RoomRow({ list, detail, ...row }: Props): ReactElement {
       )}
       status={<StateTag label={state} tone={free > 0 ? 'lime' : 'plain'} />}
       {...row}
-    />
+    >
+      <WaitingMark id={room.id} />
+    </ListRow>
   );
 }

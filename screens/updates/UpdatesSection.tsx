@@ -7,6 +7,7 @@ import { NoticeCard } from '@/components/cards/NoticeCard';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
+import { destinationOfNotice } from '@/data/desk/noticeDestination';
 import { documentName } from '@/data/frame/paths';
 import { describeNotice } from '@/data/notices/describe';
 import { formatDayFrom } from '@/data/time/words';
@@ -18,6 +19,7 @@ import { useTrip } from '@/hooks/useTrip';
 import { useUpdates } from '@/hooks/useUpdates';
 import { space } from '@/theme';
 
+import { useFollow } from '../desk/useFollow';
 import { HeadcountUpdate } from './HeadcountUpdate';
 import { NewsUpdate } from './NewsUpdate';
 import { useMarkRead } from './useMarkRead';
@@ -34,6 +36,7 @@ export function UpdatesSection(): ReactElement {
   // What was new on opening stays marked while the list is in view.
   const [seenOnOpening] = useState(seen);
   const today = dayAt(useNow(), trip.timeZone);
+  const follow = useFollow();
   useMarkRead(timeline);
 
   const rows = useMemo((): Row[] => {
@@ -51,14 +54,17 @@ export function UpdatesSection(): ReactElement {
     switch (row.kind) {
       case 'headcount':
         return <HeadcountUpdate headcount={row} withTally />;
-      case 'notice':
+      case 'notice': {
+        const to = destinationOfNotice(row, records);
         return (
           <NoticeCard
             {...describeNotice(row, records)}
             time={clockAt(row.createdAt, trip.timeZone)}
             isNew={isNew}
+            onOpen={to && (() => follow(to))}
           />
         );
+      }
       default:
         return <NewsUpdate news={row} markers={markers} isNew={isNew} />;
     }

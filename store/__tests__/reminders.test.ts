@@ -10,7 +10,12 @@ import { askAfterOutbox } from '../tripRequests';
 
 const world = setUpWorld();
 
-const FOR_THE_RACE = { at: june(6, '14:30'), title: 'Race', body: 'Starts 15:00' };
+const FOR_THE_RACE = {
+  at: june(6, '14:30'),
+  title: 'Race',
+  body: 'Starts 15:00',
+  path: expect.any(String),
+};
 
 let niamh, mira, tom, trip, race;
 beforeEach(async () => {
@@ -31,7 +36,12 @@ test('a reminder comes half an hour before people are due, and follows edits', a
   expect(tom.reminders).toEqual([FOR_THE_RACE]);
   await edit({ meetAt: june(6, '14:00'), meetPoint: 'Lobby', timing: 'pencilled' });
   expect(tom.reminders).toEqual([
-    { at: june(6, '13:30'), title: 'Race', body: 'Meet 14:00 · Lobby · time to be confirmed' },
+    {
+      at: june(6, '13:30'),
+      title: 'Race',
+      body: 'Meet 14:00 · Lobby · time to be confirmed',
+      path: `trips/${trip}/items/${race}`,
+    },
   ]);
 });
 

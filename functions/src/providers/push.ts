@@ -6,5 +6,12 @@ export interface PushSender {
   unregister(device: Device, userId: string): Promise<void>;
   /** Unregisters all of a deleted user's devices. */
   forget(userId: string): Promise<void>;
-  send(userIds: string[], title: string, body: string, urgent: boolean): Promise<void>;
+  /** `path` is the screen that a tap opens. Put it in FCM's `data.path`, and in `body.path` beside APNs's `aps`. */
+  send(
+    userIds: string[],
+    title: string,
+    body: string,
+    urgent: boolean,
+    path: string,
+  ): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { nextAdviceCheck } from '@/data/advice/cache';
+import { emptyLog, type Log, logged } from '@/data/desk/history/log';
 import { nextCheckAt } from '@/data/flights/watch';
 import type { Decision } from '@/data/frame/command';
 import type { Copy } from '@/data/frame/copy';
@@ -12,43 +13,35 @@ import { invitationsBetween } from '@/data/joining/invitations';
 import type { Member } from '@/data/people/records';
 import type { Instant } from '@/data/time/instant';
 
-import type { Change, LogLine } from './ledger';
-
-const RECORDS_PER_LOG_LINE = 50;
+import type { Change } from './ledger';
 
 /** What the operations of one call have decided so far. */
 export type Draft = {
   records: TripRecords;
-  log: LogLine[];
+  log: Log;
   deliveries: Delivery[];
   lastOperationId?: string;
 };
 
-export const draftOn = ({ records }: Copy): Draft => ({ records, log: [], deliveries: [] });
+export const draftOn = ({ records }: Copy): Draft => ({ records, log: emptyLog, deliveries: [] });
 
 export function withDecision(
   draft: Draft,
-  { id, name }: Operation,
+  operation: Operation,
   actor: Member | undefined,
   { put = [], remove = [], alerts = [], deliveries = [] }: Decision,
 ): Draft {
   const records = applyChanges(draft.records, { put, remove });
-  const touched = [...put, ...remove];
-  const line: LogLine = {
-    name,
-    by: actor?.id ?? null,
-    records: touched.slice(0, RECORDS_PER_LOG_LINE).map(documentName),
-    recordCount: touched.length,
-  };
+  const step = { before: draft.records, after: records, operation, by: actor?.id ?? null };
   return {
     records,
-    log: [...draft.log, line],
+    log: logged(draft.log, step),
     deliveries: [
       ...draft.deliveries,
       ...deliveries,
       ...alerts.flatMap((alert) => deliveriesFor(alert, records)),
     ],
-    lastOperationId: id,
+    lastOperationId: operation.id,
   };
 }
 

@@ -1,6 +1,7 @@
 import { FieldValue, type Firestore, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import type { LogEntry } from '@/data/desk/history/log';
 import type { RecordDocument } from '@/data/frame/copy';
 import { documentName, paths } from '@/data/frame/paths';
 import type { StoredInvitation } from '@/data/joining/invitations';
@@ -28,7 +29,11 @@ function addChange(db: Firestore, batch: WriteBatch, tripId: string, change: Cha
   const records = db.collection(paths.records(tripId));
 
   // Only one call can create this entry, which orders commits without a transaction.
-  batch.create(trip.collection('log').doc(String(seq)), { seq, at, operations: change.log });
+  batch.create(db.collection(paths.log(tripId)).doc(String(seq)), {
+    seq,
+    at,
+    ...change.log,
+  } satisfies LogEntry);
   if (seq === 1) batch.create(trip, { ...head, createdAt: at } satisfies Head);
   else batch.update(trip, head);
 

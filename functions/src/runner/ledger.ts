@@ -1,4 +1,5 @@
 import type { SignedInUser } from '@/data/account/signIn';
+import type { Log } from '@/data/desk/history/log';
 import type { Outside } from '@/data/frame/command';
 import type { RecordDocument } from '@/data/frame/copy';
 import type { Delivery } from '@/data/frame/delivery';
@@ -10,13 +11,10 @@ import type { Instant } from '@/data/time/instant';
 /** Kept as long as the trip, since an outbox can wait that long before it sends again. */
 export type Receipt = { uid: string; verdict: Verdict };
 
-/** One operation in the history. A bulk change lists only the first of its records. */
-export type LogLine = { name: string; by: string | null; records: string[]; recordCount: number };
-
 export type Change = {
   seq: number;
   at: Instant;
-  log: LogLine[];
+  log: Log;
   documents: RecordDocument[];
   /** Names of the documents to delete. */
   deleted: string[];

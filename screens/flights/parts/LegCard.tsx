@@ -11,6 +11,7 @@ import { legName, operatorWords } from '@/data/flights/words';
 import { dotted } from '@/data/text/join';
 import { space } from '@/theme';
 
+import { WaitingMark } from '../../desk/WaitingMark';
 import { FixAndTell } from './FixAndTell';
 import { RouteLine } from './RouteLine';
 import { StatusTag } from './StatusTag';
@@ -55,6 +56,7 @@ export function LegCard({
             {alert}
           </Words>
         ) : null}
+        <WaitingMark id={leg.id} />
       </Body>
       {actions && <FixAndTell actions={actions} />}
     </Panel>

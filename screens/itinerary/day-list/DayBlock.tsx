@@ -24,6 +24,7 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import { space } from '@/theme';
 
+import { WaitingMark } from '../../desk/WaitingMark';
 import { useReorder } from '../useReorder';
 
 type Props = { planned: PlannedDay; page: DragPage };
@@ -51,7 +52,9 @@ export const DayBlock = memo(function DayBlock({
       trailing={handle}
       hairline={entry !== entries.at(-1)}
       onPress={() => navigate('ItemDetail', { tripId, itemId: entry.item.id })}
-    />
+    >
+      <WaitingMark id={entry.item.id} />
+    </ItemRow>
   );
 
   function offerSteps({ item }: Entry): void {

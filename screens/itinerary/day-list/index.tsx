@@ -13,7 +13,6 @@ import type { Day } from '@/data/time/day';
 import { useTrip } from '@/hooks/useTrip';
 
 import { Spotlight } from '../../desk/Spotlight';
-import { MatchDayLink } from '../../sport/match-day/MatchDayLink';
 import { DayBlock } from './DayBlock';
 import { useDayList } from './useDayList';
 
@@ -48,12 +47,7 @@ export function ItinerarySection({ day, onDayInView }: Props): ReactElement {
             noteScroll(contentOffset.y);
             onScroll(contentOffset.y);
           }}
-          header={
-            <>
-              <Spotlight />
-              <MatchDayLink />
-            </>
-          }
+          header={<Spotlight day={firstDay} />}
           empty={
             <NothingYet
               icon={CalendarDays}

@@ -21,6 +21,7 @@ import type { Sheets } from '@/hooks/useSheets';
 import { useToast } from '@/hooks/useToast';
 import { useTrip } from '@/hooks/useTrip';
 
+import { useHistoryAction } from '../../desk/history/useHistoryAction';
 import { useGoBack } from '../../shared/useGoBack';
 import { useReorder } from '../useReorder';
 import { type DaysChoice, OtherDaysSheet } from './OtherDaysSheet';
@@ -49,6 +50,7 @@ export function ItemMenu({
   const { stepsFor } = useReorder(day, itemsStartingOn(day, records.item, trip.timeZone));
   const { id: itemId, sortIndex, state, change } = item;
   const seen = planSeenIn(trip);
+  const history = useHistoryAction(itemId);
 
   async function remove(): Promise<void> {
     const fields = fieldsOf(item, records.supplier[itemId]);
@@ -97,6 +99,7 @@ export function ItemMenu({
               onPress: () => edit({ state: 'published', isPostponed: false }, 'Back on'),
             },
           ]),
+          history,
           { icon: Trash, label: 'Delete', danger: true, onPress: remove },
         ])}
       />

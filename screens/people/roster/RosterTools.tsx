@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Bus from 'lucide-react-native/icons/bus';
 import Handshake from 'lucide-react-native/icons/handshake';
+import Mail from 'lucide-react-native/icons/mail';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
@@ -25,6 +26,7 @@ export function RosterTools({ onSelect }: { onSelect: () => void }): ReactElemen
           label: 'Add people',
           onPress: () => navigate('PersonEditor', { tripId }),
         },
+        canEdit && { icon: Mail, label: 'Invite', onPress: () => navigate('Invite', { tripId }) },
         isCorporate(records) && {
           icon: Handshake,
           label: 'Guests',

@@ -23,6 +23,7 @@ import { useQueue } from '@/hooks/useQueue';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
+import { useHistoryAction } from '../../desk/history/useHistoryAction';
 import { ConfirmCommand } from '../../shared/ConfirmCommand';
 import { RemoveSheet } from '../leaving/RemoveSheet';
 import { type HandOverSheet, HandOverSheets } from './HandOverSheets';
@@ -61,6 +62,7 @@ export function MemberActions({ member, onMerged }: Props): ReactElement {
       opening('chooseSubstitute', ArrowLeftRight, 'Replace', 'Give their place to a substitute'),
     mergeableWith(records, member).length > 0 &&
       opening('chooseDouble', Merge, 'Merge', 'If they are on the roster twice'),
+    useHistoryAction(memberId),
     canGo && opening('remove', UserMinus, 'Remove'),
   ]);
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -26,7 +26,7 @@ export function AdminBar({ day, section }: Omit<Routes['TripHome'], 'tripId'>): 
     <>
       <ActionBar
         actions={[
-          { icon: UserPlus, label: 'Invite', onPress: () => navigate('Invite', { tripId }) },
+          { icon: Search, label: 'Find', onPress: () => navigate('Find', { tripId }) },
           { icon: ListChecks, label: 'Count', onPress: () => setStartingCount(true) },
           { icon: Megaphone, label: 'Announce', onPress: () => navigate('Announce', { tripId }) },
           { icon: Plus, label: 'Add', onPress: add },

@@ -3,6 +3,7 @@ import { addPeople } from '@/dev/samples/stage';
 
 import { expect, mailTo, test } from '../support';
 import { button, finishSheet, openSection, shown, signIn, tap, textBox } from '../support/gestures';
+import { choose } from '../support/itinerary';
 import { newAddress, setScene, someone } from '../support/scene';
 import { choice } from './support';
 
@@ -20,7 +21,7 @@ test('an invitation by e-mail is accepted as one of two rows, and keeps its room
   const subjects = async () => (await mailTo(email)).map(({ subject }) => subject);
 
   const { page } = await openTrip(scene.owner);
-  await tap(page, 'Invite');
+  await choose(page, 'Trip menu', 'Invite people');
   for (const subject of ['You are invited to', 'Reminder: you are invited to']) {
     await tap(page, 'Send e-mail');
     await finishSheet(page, 'Send');
@@ -50,7 +51,7 @@ test('a link outlasts a reload, sign-in and first run, and its user waits for ap
   services,
 }) => {
   const { page } = await openTrip((await setScene(services)).owner);
-  await tap(page, 'Invite');
+  await choose(page, 'Trip menu', 'Invite people');
   await choice(page, 'Only people on the roster').click();
   await expect(choice(page, 'Only people on the roster')).toBeChecked();
   await tap(page, 'Copy link');

@@ -4,7 +4,7 @@ import { deskClient } from '@/dev/desk/client';
 import { stackFor } from '@/dev/stack/layout';
 import type { DeskAdvice } from '@/dev/stand-ins/sampleAdvice';
 
-const desk = deskClient(stackFor('test').url('desk'));
+export const desk = deskClient(stackFor('test').url('desk'));
 
 /** What has reached an address so far, newest first. Wait for more with `expect.poll`. */
 export const mailTo = (email: string) => desk.mail(email);

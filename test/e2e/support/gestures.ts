@@ -87,7 +87,8 @@ export async function fillTripForm(page: Page, dates: { start: Day; end: Day }) 
 
 /** From Trip home: shares the invitation, and reads the code out of what was shared. */
 export async function shareCode(page: Page) {
-  await tap(page, 'Invite');
+  await tap(page, 'Trip menu');
+  await finishSheet(page, 'Invite people');
   await tap(page, 'Share code');
   await expect(shown(page, 'Invitation copied, ready to paste')).toBeVisible();
   const invitation = await page.evaluate(() => navigator.clipboard.readText());

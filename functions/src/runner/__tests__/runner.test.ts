@@ -41,7 +41,7 @@ test('a call’s operations build on each other in one commit, and a refusal sto
   expect(newCommits()).toMatchObject([
     {
       documents: [{ id: first.id, title: 'Lunch', seq: 2 }],
-      log: [{ name: 'item.add', records: [`item.${first.id}`] }, { name: 'item.edit' }],
+      log: { aboutIds: [first.id], operations: [{ name: 'item.add' }, { name: 'item.edit' }] },
     },
   ]);
 });

@@ -11,6 +11,7 @@ import Gem from 'lucide-react-native/icons/gem';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Trash from 'lucide-react-native/icons/trash';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import type { MenuAction } from '@/components/sheets/MenuSheet';
 import { packageOf } from '@/data/packages/packages';
@@ -18,6 +19,7 @@ import { countryName } from '@/data/trips/countries';
 import { useTrip } from '@/hooks/useTrip';
 
 import { useClientActions } from '../../../clients/useClientActions';
+import { useHistoryAction } from '../../../desk/history/useHistoryAction';
 import { useCalendarShare } from '../../../itinerary/useCalendarShare';
 import type { TripSheets } from './sheets';
 
@@ -25,6 +27,7 @@ export function useMenuActions({ open }: TripSheets): MenuAction[] {
   const navigation = useNavigation();
   const { tripId, trip, records, me, amAdmin, canEdit, isViewingAs } = useTrip();
   const [shareCalendar, clientActions] = [useCalendarShare(), useClientActions()];
+  const history = useHistoryAction();
   const members = Object.values(records.member);
   const amOwner = amAdmin && me.role === 'owner';
   const ownPackage = amAdmin ? undefined : packageOf(records, me.id);
@@ -36,6 +39,12 @@ export function useMenuActions({ open }: TripSheets): MenuAction[] {
       label: 'Edit trip',
       onPress: () => navigation.navigate('EditTrip', { tripId }),
     },
+    canEdit && {
+      icon: UserPlus,
+      label: 'Invite people',
+      onPress: () => navigation.navigate('Invite', { tripId }),
+    },
+    amAdmin && history,
     amAdmin &&
       members.some(({ role }) => role === 'traveller') && {
         icon: Eye,

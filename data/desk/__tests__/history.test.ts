@@ -1,0 +1,99 @@
+import { lodgedTrip } from '@/test/support/lodgedTrip';
+import { pureTrip } from '@/test/support/pureTrip';
+import { june } from '@/test/support/samples';
+
+import { commands } from '../../frame/commands';
+import { emptyLog, logged } from '../history/log';
+import { narrowedTo, storyOf } from '../history/story';
+
+/** A trip whose commands, from here on, are logged as the runner logs them. */
+function loggedTrip() {
+  const trip = lodgedTrip();
+  const [{ run }, entries] = [trip, []];
+  return Object.assign(trip, {
+    entries,
+    run(sender, name, input, options) {
+      const before = trip.records;
+      const outcome = run(sender, name, input, options);
+      expect(outcome.refusal).toBeUndefined();
+      const step = {
+        before,
+        after: trip.records,
+        operation: { name, input, madeAt: trip.now },
+        by: sender.id,
+      };
+      entries.unshift({ seq: entries.length, at: trip.now, ...logged(emptyLog, step) });
+      return outcome;
+    },
+    story: (aboutId) =>
+      storyOf(narrowedTo(aboutId, entries), trip.records).map(({ sentence }) => sentence),
+  });
+}
+
+test('an item’s history says who did what, newest first', () => {
+  const trip = loggedTrip();
+  const raceId = trip.addItem();
+  trip.addItem({ title: 'Dinner' });
+  trip.editItem(raceId, { notes: 'Gate B', dressCode: 'Hats' });
+  trip.editItem(raceId, { startAt: june(6, '16:30') });
+  expect(trip.story(raceId)).toEqual([
+    'Niamh moved Race from Sun 6 Jun 15:00 to Sun 6 Jun 16:30',
+    'Niamh edited Race: dress code and notes',
+    'Niamh added Race',
+  ]);
+});
+
+test('a person’s history names the room that they went to, and not the one they left', () => {
+  const trip = loggedTrip();
+  const tom = trip.add('Tom');
+  trip.addRooms('101-102');
+  trip.putInRoom('101', tom);
+  trip.putInRoom('102', tom);
+  expect(trip.story(tom.id)).toEqual([
+    'Niamh put Tom in Room 102',
+    'Niamh put Tom in Room 101',
+    'Niamh added Tom to the roster',
+  ]);
+});
+
+test('a run of ticks is one sentence', () => {
+  const trip = loggedTrip();
+  const people = trip.addAll('Ana Ben Cal Dee');
+  const { id: headcountId } = trip.send('headcount.open', { label: 'Coach' });
+  for (const { id } of people)
+    trip.send('headcount.mark', { headcountId, memberId: id, presence: 'here' });
+  expect(trip.story()).toEqual([
+    'Niamh marked 4 people as here in “Coach”',
+    'Niamh started the headcount “Coach”',
+    'Niamh added 4 people to the roster',
+  ]);
+});
+
+test('the log holds nothing typed, so someone who has gone is named nowhere', () => {
+  const trip = loggedTrip();
+  trip.remove(trip.add('Tom Reyne', { email: 'reyne@example.com', notes: 'Ring Reyne' }));
+  expect(JSON.stringify(trip.entries)).not.toMatch(/reyne/i);
+  expect(trip.story()).toEqual([
+    'Niamh removed someone who has left',
+    'Niamh added someone who has left to the roster',
+  ]);
+});
+
+test('every command has a sentence even when all that it named has gone', () => {
+  const { records } = pureTrip();
+  const bare = {
+    by: null,
+    madeAt: 0,
+    named: {},
+    fields: [],
+    settings: {},
+    start: { was: 0, now: 0 },
+  };
+  const operations = [...Object.keys(commands), 'from.theFuture'].map((name) => ({
+    ...bare,
+    name,
+  }));
+  const story = storyOf([{ seq: 1, at: 0, operations }], records);
+  expect(story).toHaveLength(operations.length);
+  for (const { sentence } of story) expect(sentence).toMatch(/^(?!.*(undefined| {2}))[A-Z].+\S$/);
+});
