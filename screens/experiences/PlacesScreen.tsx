@@ -1,5 +1,4 @@
 import { difference, sortBy } from 'es-toolkit';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -36,6 +35,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { ListHeading } from '../groups/ListHeading';
 import { DeadEnd } from '../shared/DeadEnd';
+import { menuButton } from '../shared/menuButton';
 import { PlainPage } from '../shared/PlainPage';
 import { type ClaimSheet, ClaimSheets } from './ClaimSheets';
 import { PlacesMenu, type PlacesSheet } from './PlacesMenu';
@@ -114,11 +114,7 @@ function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
         describeClosing(item, experience, trip.timeZone, now)
       }
       scroll={false}
-      action={
-        canEdit
-          ? { icon: Ellipsis, label: 'Actions', onPress: () => sheets.open('menu') }
-          : undefined
-      }
+      action={canEdit ? menuButton(sheets) : undefined}
       footer={
         canEdit && (
           <ActionButton

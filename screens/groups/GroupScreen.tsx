@@ -1,12 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { difference } from 'es-toolkit';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
-import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { LongList } from '@/components/ui/LongList';
@@ -24,9 +20,9 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { EditOrDelete } from '../shared/EditOrDelete';
+import { menuButton } from '../shared/menuButton';
 import { PlainPage } from '../shared/PlainPage';
-import { useGoBack } from '../shared/useGoBack';
-import { ConfirmDelete } from './ConfirmDelete';
 import { Deleted } from './Deleted';
 import { PersonToPlace } from './PersonToPlace';
 import { PutInGroupSheet } from './PutInGroupSheet';
@@ -40,7 +36,7 @@ export function GroupScreen({ route }: ScreenProps<'Group'>): ReactElement {
 function GroupPage({ list }: { list: GroupList }): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, records, canEdit } = useTrip();
-  const [goBack, moveGroups] = [useGoBack(), useGroupMoves()];
+  const moveGroups = useGroupMoves();
   const sheets = useSheets<'menu' | 'people' | 'delete'>();
   const [movingIds, setMovingIds] = useState<string[]>([]);
   const { group, people } = list;
@@ -63,11 +59,7 @@ function GroupPage({ list }: { list: GroupList }): ReactElement {
       eyebrow="Group"
       title={group.name}
       scroll={false}
-      action={
-        canEdit
-          ? { icon: Ellipsis, label: 'Actions', onPress: () => sheets.open('menu') }
-          : undefined
-      }
+      action={canEdit ? menuButton(sheets) : undefined}
       footer={
         canEdit && (
           <ActionButton icon={Users} label="Choose people" onPress={() => sheets.open('people')} />
@@ -118,29 +110,13 @@ function GroupPage({ list }: { list: GroupList }): ReactElement {
         value={memberIds.map(memberKey)}
         onChange={(_audience, chosen) => choosePeople(chosen)}
       />
-      <MenuSheet
-        {...sheets.props('menu')}
-        title={group.name}
-        actions={[
-          {
-            icon: Pencil,
-            label: 'Edit group',
-            onPress: () => navigate('GroupEditor', { tripId, groupId: group.id }),
-          },
-          {
-            icon: Trash,
-            label: 'Delete group',
-            danger: true,
-            onPress: () => sheets.open('delete'),
-          },
-        ]}
-      />
-      <ConfirmDelete
-        {...sheets.props('delete')}
+      <EditOrDelete
+        sheets={sheets}
+        what="group"
         name={group.name}
         consequence={describeDissolving(people.length, items)}
         order={{ name: 'group.delete', input: { id: group.id } }}
-        onConfirm={goBack}
+        onEdit={() => navigate('GroupEditor', { tripId, groupId: group.id })}
       />
     </PlainPage>
   );

@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
-import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { LongList } from '@/components/ui/LongList';
@@ -20,10 +16,10 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ConfirmDelete } from '../groups/ConfirmDelete';
 import { PersonToPlace } from '../groups/PersonToPlace';
+import { EditOrDelete } from '../shared/EditOrDelete';
+import { menuButton } from '../shared/menuButton';
 import { PlainPage } from '../shared/PlainPage';
-import { useGoBack } from '../shared/useGoBack';
 import { GivePackageSheet } from './GivePackageSheet';
 import { PackageCard } from './PackageCard';
 import { PackageGone } from './PackageGone';
@@ -46,7 +42,7 @@ export function PackageScreen({ route }: ScreenProps<'Package'>): ReactElement {
 function PackagePage({ list }: { list: PackageList }): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, records, canEdit } = useTrip();
-  const [goBack, move] = [useGoBack(), usePackageMoves()];
+  const move = usePackageMoves();
   const sheets = useSheets<'menu' | 'people' | 'delete'>();
   const [changingIds, setChangingIds] = useState<string[]>([]);
   const { id, name, people, bought } = list;
@@ -58,11 +54,7 @@ function PackagePage({ list }: { list: PackageList }): ReactElement {
       eyebrow="Package"
       title={name}
       scroll={false}
-      action={
-        canEdit
-          ? { icon: Ellipsis, label: 'Actions', onPress: () => sheets.open('menu') }
-          : undefined
-      }
+      action={canEdit ? menuButton(sheets) : undefined}
       footer={
         canEdit &&
         left > 0 &&
@@ -115,29 +107,13 @@ function PackagePage({ list }: { list: PackageList }): ReactElement {
         value={[]}
         onChange={(_audience, chosen) => chosen.length > 0 && move(toPackage(id, chosen))}
       />
-      <MenuSheet
-        {...sheets.props('menu')}
-        title={name}
-        actions={[
-          {
-            icon: Pencil,
-            label: 'Edit package',
-            onPress: () => navigate('PackageEditor', { tripId, packageId: id }),
-          },
-          {
-            icon: Trash,
-            label: 'Delete package',
-            danger: true,
-            onPress: () => sheets.open('delete'),
-          },
-        ]}
-      />
-      <ConfirmDelete
-        {...sheets.props('delete')}
+      <EditOrDelete
+        sheets={sheets}
+        what="package"
         name={name}
         consequence={`Leaves ${countOfPeople(people.length)} with no package. They keep their passes, places and itinerary, and its seats become open to all.`}
         order={{ name: 'package.delete', input: { id } }}
-        onConfirm={goBack}
+        onEdit={() => navigate('PackageEditor', { tripId, packageId: id })}
       />
     </PlainPage>
   );

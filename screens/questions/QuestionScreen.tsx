@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { QuotaRow } from '@/components/cards/QuotaRow';
-import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { TallyRow } from '@/components/ui/TallyRow';
@@ -33,12 +29,12 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ConfirmDelete } from '../groups/ConfirmDelete';
 import { Deleted } from '../groups/Deleted';
 import { ListHeading } from '../groups/ListHeading';
+import { EditOrDelete } from '../shared/EditOrDelete';
+import { menuButton } from '../shared/menuButton';
 import { PersonRow } from '../shared/PersonRow';
 import { PlainPage } from '../shared/PlainPage';
-import { useGoBack } from '../shared/useGoBack';
 import { ChaseButton } from '../updates/ChaseButton';
 
 export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement {
@@ -51,7 +47,7 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
 function QuestionPage({ question }: { question: Question }): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, trip, records, canEdit } = useTrip();
-  const [now, goBack] = [useNow(), useGoBack()];
+  const now = useNow();
   const sheets = useSheets<'menu' | 'delete'>();
   const { id, text } = question;
   const [owed, given] = useMemo(
@@ -79,11 +75,7 @@ function QuestionPage({ question }: { question: Question }): ReactElement {
       eyebrow={dotted(describeAudience(question.audience, records), due)}
       title={opening(text, 80)}
       scroll={false}
-      action={
-        canEdit
-          ? { icon: Ellipsis, label: 'Actions', onPress: () => sheets.open('menu') }
-          : undefined
-      }
+      action={canEdit ? menuButton(sheets) : undefined}
       footer={
         canEdit &&
         owed.length > 0 && (
@@ -127,29 +119,12 @@ function QuestionPage({ question }: { question: Question }): ReactElement {
           />
         }
       />
-      <MenuSheet
-        {...sheets.props('menu')}
-        title="Question"
-        actions={[
-          {
-            icon: Pencil,
-            label: 'Edit question',
-            onPress: () => navigate('QuestionEditor', { tripId, questionId: id }),
-          },
-          {
-            icon: Trash,
-            label: 'Delete question',
-            danger: true,
-            onPress: () => sheets.open('delete'),
-          },
-        ]}
-      />
-      <ConfirmDelete
-        {...sheets.props('delete')}
-        name="the question"
+      <EditOrDelete
+        sheets={sheets}
+        what="question"
         consequence={`Erases it with its ${countOf(given.length, 'answer')}. This cannot be undone.`}
         order={{ name: 'question.delete', input: { id } }}
-        onConfirm={goBack}
+        onEdit={() => navigate('QuestionEditor', { tripId, questionId: id })}
       />
     </PlainPage>
   );

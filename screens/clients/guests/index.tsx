@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Handshake from 'lucide-react-native/icons/handshake';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Scale from 'lucide-react-native/icons/scale';
@@ -27,6 +26,7 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { menuButton } from '../../shared/menuButton';
 import { PlainPage } from '../../shared/PlainPage';
 import { hostOptions, HostSheet } from '../HostSheet';
 import { NotCorporate } from '../NotCorporate';
@@ -99,11 +99,7 @@ export function GuestsScreen({
       eyebrow={dotted('Corporate', organisationOf(records))}
       title="Guests and hosts"
       scroll={false}
-      action={
-        canEdit
-          ? { icon: Ellipsis, label: 'Actions', onPress: () => sheets.open('menu') }
-          : undefined
-      }
+      action={canEdit ? menuButton(sheets) : undefined}
       footer={
         <SideBySide>
           <ActionButton

@@ -1,5 +1,4 @@
 import Building from 'lucide-react-native/icons/building';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
@@ -16,6 +15,7 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { menuButton } from '../../shared/menuButton';
 import { PlainPage } from '../../shared/PlainPage';
 import { HotelChips } from '../HotelChips';
 import { HotelMenu, type HotelSheet } from './HotelMenu';
@@ -60,11 +60,7 @@ export function RoomsScreen({ route, navigation }: ScreenProps<'Rooms'>): ReactE
       eyebrow={dotted('Rooms', describeNights(hotelNights(records, hotel.id)))}
       title={hotel.name}
       scroll={false}
-      action={
-        canEdit
-          ? { icon: Ellipsis, label: 'Actions', onPress: () => sheets.open('menu') }
-          : undefined
-      }
+      action={canEdit ? menuButton(sheets) : undefined}
       footer={
         canEdit && (
           <SideBySide>
