@@ -7,13 +7,15 @@ export function byTables<K extends Kind, View>(
   kinds: readonly [K, ...K[]],
   work: (tables: Pick<TripRecords, NoInfer<K>>) => View,
 ): (records: Pick<TripRecords, K>) => View {
-  const known = new WeakMap<object, { tables: Pick<TripRecords, K>; view: View }>();
+  const known = new WeakMap<object, { tables: Pick<TripRecords, K>; view: View }[]>();
   return (records) => {
-    const last = known.get(records[kinds[0]]);
-    if (last && kinds.every((kind) => last.tables[kind] === records[kind])) return last.view;
+    const recent = known.get(records[kinds[0]]) ?? [];
+    const same = recent.find(({ tables }) => kinds.every((kind) => tables[kind] === records[kind]));
+    if (same) return same.view;
     const tables = pick(records, kinds);
     const view = work(tables);
-    known.set(records[kinds[0]], { tables, view });
+    // Two, since a bulk change looks at the trip before and after it for each row.
+    known.set(records[kinds[0]], [{ tables, view }, ...recent.slice(0, 1)]);
     return view;
   };
 }

@@ -1,7 +1,11 @@
 import { omit, range, uniq } from 'es-toolkit';
 
+import { catchUp, emptyCopy } from '@/data/frame/copy';
 import { memberKey } from '@/data/frame/keys';
 import { paths } from '@/data/frame/paths';
+import { imprintOf } from '@/data/lists/sent/imprint';
+import { tripLists } from '@/data/lists/tables/lists';
+import { findNamed } from '@/data/text/sameName';
 import { MINUTE } from '@/data/time/instant';
 import { pingAs } from '@/dev/samples/pings';
 import { announcing } from '@/dev/samples/plan';
@@ -9,6 +13,7 @@ import { addPeople, answerAs, bringIn, inviteCodeOf, signUp } from '@/dev/sample
 import { deleteAccount } from '@/functions/src/account/deleteAccount';
 import { deletionMark } from '@/functions/src/account/deletionMark';
 import { exportAccount } from '@/functions/src/account/exportAccount';
+import { firestoreLedger } from '@/functions/src/runner/firestoreLedger';
 import { storeCode } from '@/functions/src/sign-in/codes';
 import { verifyCode } from '@/functions/src/sign-in/verifyCode';
 import { tick } from '@/functions/src/tick';
@@ -110,6 +115,18 @@ beforeEach(async () => {
   expect(refusal).toContain(ZOFIA.displayName);
 });
 
+async function importAndSendLists(onTrip) {
+  const recordsNow = async () =>
+    catchUp(emptyCopy, await firestoreLedger(services).documentsAfter(onTrip.tripId, 0)).records;
+  const { id: memberId } = findNamed(await onTrip.all('member'), ZOFIA.displayName);
+  const people = [{ row: 2, memberId, listedAs: ZOFIA.displayName, to: {} }];
+  await done(onTrip, 'list.import', { people, hotels: [], sizes: [], newHosts: [], seenIds: [] });
+  const records = await recordsNow();
+  for (const { id, table } of tripLists(records)) {
+    await done(onTrip, 'list.markSent', { id, ...imprintOf(table(), records) });
+  }
+}
+
 async function invite(onTrip, people, as = onTrip.owner) {
   const memberIds = await addPeople(services, onTrip, people);
   await sendInvitations(services, { operationId: newId(), tripId: onTrip.tripId, memberIds }, as);
@@ -161,11 +178,15 @@ test('after a deletion, no document in the whole database holds their details', 
   );
   for (const { tripId } of [left, archived]) await bringIn(services, tripId, [zofia]);
   await done(left, 'announcement.post', announcing('Moved', true).input);
+  for (const each of [trip, left]) await importAndSendLists(each);
   await done(left, 'member.leave', {}, { as: zofia });
   await done(archived, 'trip.archive', {});
   const row = { name: ZOFIA.displayName, email: ZOFIA.email, phoneE164: ZOFIA.phoneE164 };
   await invite(invited, [row, { ...row, name: 'Little Jan' }]);
-  await done(uninvited, 'member.remove', { memberIds: await invite(uninvited, [row]) });
+  const memberIds = await invite(uninvited, [row]);
+  await importAndSendLists(uninvited);
+  await done(uninvited, 'member.remove', { memberIds });
+  expect(await uninvited.all('leaver')).toMatchObject([{ name: ZOFIA.displayName }]);
   await done(asked, 'door.set', { admits: 'approved' });
   await bringIn(services, asked.tripId, [zofia]);
   await tick(services);

@@ -88,6 +88,14 @@ test('an admin sends 2,000 invitations a day, also in calls that arrive together
   // A refused call costs nothing, so the day's last four still go.
   await expect(invite([trip.owner.memberId])).rejects.toMatchObject(refused('failed-precondition'));
   await invite(memberIds.slice(0, 4));
+  const itinerary = callAs(trip.owner, instance.sendItineraries, {
+    operationId: newId(),
+    tripId: trip.tripId,
+    memberIds: memberIds.slice(0, 1),
+  });
+  await expect(itinerary).rejects.toMatchObject(
+    refused('resource-exhausted', '2,000 e-mails a day'),
+  );
   await expect(invite(memberIds.slice(0, 1))).rejects.toMatchObject(refused('resource-exhausted'));
   server.pass(DAY);
   await invite(memberIds.slice(0, 1));
