@@ -22,7 +22,7 @@ import { NowCard } from './home/NowCard';
 import { OwnTiles } from './home/OwnTiles';
 import { LostEdit } from './LostEdit';
 
-/** What stands above the plan. Once the user has turned to a later `day`, only what cannot wait stays. */
+/** What stands above the plan. Once the user has turned to a later `day`, what is next gives way to it. */
 export function Spotlight({ day }: { day: Day }): ReactElement {
   const navigation = useNavigation();
   const { tripId, trip, records, me, canEdit } = useTrip();
@@ -51,14 +51,10 @@ export function Spotlight({ day }: { day: Day }): ReactElement {
       {timeline.filter(isOpenCount).map((headcount) => (
         <HeadcountUpdate key={headcount.id} headcount={headcount} />
       ))}
-      {isPresent && (
-        <>
-          <OwnTiles />
-          <DetailsOwed />
-          <ForYou />
-        </>
-      )}
-      {(canEdit || !isPresent || !passAtHand(records, me.id, now)) && <MatchDayLink />}
+      <OwnTiles />
+      {isPresent && <DetailsOwed />}
+      <ForYou />
+      {(canEdit || !passAtHand(records, me.id, now)) && <MatchDayLink />}
     </>
   );
 }

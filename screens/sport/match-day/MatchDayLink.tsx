@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
 import { offWord } from '@/data/itinerary/words';
-import { passOf } from '@/data/passes/passes';
 import { fixturesOf } from '@/data/sport/fixtures/fixtures';
 import { fixtureAtHand } from '@/data/sport/fixtures/matchDay';
 import { describeStart } from '@/data/sport/fixtures/words';
@@ -17,7 +16,7 @@ import { sportWords } from '@/data/trips/sports';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 
-/** Trip home's way in to the fixture at hand: one tap to a person's own pass, or to the fixture for an admin. */
+/** Trip home's way in to the fixture at hand: one tap to Match day, or to the fixture for an admin. */
 export function MatchDayLink(): ReactElement | null {
   const { navigate } = useNavigation();
   const { tripId, trip, records, me, canEdit } = useTrip();
@@ -47,9 +46,7 @@ export function MatchDayLink(): ReactElement | null {
   ) : (
     <Callout
       icon={Ticket}
-      title={
-        passOf(records, fixture.id, me.id) ? `${matchDay.label} and your pass` : matchDay.label
-      }
+      title={matchDay.label}
       detail={dotted(which, start)}
       onPress={matchDay.onPress}
     />
