@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -54,6 +55,12 @@ export function MemberActions({ member, onMerged }: Props): ReactElement {
     onPress: () => sheets.open(sheet),
   });
   const actions = compact([
+    rsvp !== 'declined' && {
+      icon: FileText,
+      label: 'Personal itinerary',
+      detail: 'As a PDF or an e-mail',
+      onPress: () => navigate('PersonalItinerary', { tripId, memberId }),
+    },
     rsvp === 'joined' && role === 'traveller' && opening('promote', ShieldCheck, 'Make co-admin'),
     canGo && role === 'coadmin' && opening('demote', ShieldOff, 'Make traveller'),
     rsvp === 'invited' && opening('decline', CalendarX, 'Mark as declined'),

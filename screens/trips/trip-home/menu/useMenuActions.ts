@@ -7,6 +7,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import Crown from 'lucide-react-native/icons/crown';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Eye from 'lucide-react-native/icons/eye';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Gem from 'lucide-react-native/icons/gem';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -64,6 +66,17 @@ export function useMenuActions({ open }: TripSheets): MenuAction[] {
       onPress: () => navigation.navigate('Package', { tripId, packageId: ownPackage.id }),
     },
     ...clientActions,
+    canEdit && {
+      icon: FileUp,
+      label: 'Import a guest list',
+      onPress: () => navigation.navigate('ImportList', { tripId }),
+    },
+    amAdmin && {
+      icon: FileSpreadsheet,
+      label: 'Lists',
+      detail: 'For the hotel, coaches and caterer',
+      onPress: () => navigation.navigate('Lists', { tripId }),
+    },
     {
       icon: ShieldAlert,
       label: 'Travel advice',
