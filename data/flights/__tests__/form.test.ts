@@ -3,7 +3,6 @@ import { at } from '@/test/support/samples';
 
 import { refusalFor } from '../../frame/refusal';
 import { airportChoices, airportWithCode } from '../airports';
-import { noFacts } from '../facts';
 import { blankLegForm, legFormOf, legFormSchema } from '../form';
 import { flightFactsSchema } from '../schema';
 import { lengthWords, routeWords, statusWords } from '../words';
