@@ -6,10 +6,12 @@ import { removing } from '../frame/handOver';
 import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
 import { requestsBy } from '../joining/entering';
 import { forgottenByLists } from '../lists/sent/leavers';
+import { companionsOf } from '../parties/parties';
 import { isAdmin } from '../people/members';
 import { fold } from '../text/search';
 import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
+import { erasingOwnWords } from './ownWords';
 
 const identitySchema = z.object({
   uid: z.string(),
@@ -34,7 +36,8 @@ const erase = serverCommand({
   input: identitySchema,
   who: 'server',
   worksWhenArchived: true,
-  decide(records, { uid, email, name, phoneE164 }, { actor, now }) {
+  decide(records, identity, { actor, now }) {
+    const { uid, email, name, phoneE164 } = identity;
     const atAddress = Object.values(records.contact).filter(
       (contact) => email !== '' && contact.email === email,
     );
@@ -46,25 +49,23 @@ const erase = serverCommand({
         atAddress.length === 1 ||
         (!actor && fold(records.member[id]?.name ?? '') === fold(name)),
     );
-    const removal = removing(
-      records,
-      compact([actor, ...theirs]).map(({ id }) => id),
-    );
-
+    const leaverIds = compact([actor, ...theirs]).map(({ id }) => id);
+    const wardIds = leaverIds.flatMap((id) => companionsOf(records, id)).map(({ id }) => id);
+    const removal = mergeChanges(removing(records, leaverIds), {
+      put: family.map((contact) => ({
+        ...contact,
+        email: '',
+        phoneE164: contact.phoneE164 === phoneE164 ? '' : contact.phoneE164,
+      })),
+      remove: requestsBy(records, [uid]),
+    });
     const rest = applyChanges(records, removal);
 
     return mergeChanges(
       removal,
       forgottenByLists(rest, { email, name }),
+      erasingOwnWords(rest, actor, wardIds, identity),
       actor?.role === 'owner' ? succession(rest, now) : {},
-      {
-        put: family.map((contact) => ({
-          ...contact,
-          email: '',
-          phoneE164: contact.phoneE164 === phoneE164 ? '' : contact.phoneE164,
-        })),
-        remove: requestsBy(records, [uid]),
-      },
     );
   },
 });

@@ -1,7 +1,6 @@
 import { compact, union } from 'es-toolkit';
 
 import { removing } from '../frame/handOver';
-import { rulesFor } from '../frame/kinds';
 import { documentName } from '../frame/paths';
 import { allRecords, type TripRecord, type TripRecords } from '../frame/records';
 import type { Member } from '../people/records';
@@ -23,7 +22,7 @@ export function recordsAbout(member: Member, records: TripRecords): TripRecord[]
       naming.has(documentName(record)) || ('createdBy' in record && record.createdBy === member.id),
   );
   const pointedTo = new Set(theirs.flatMap(idsIn));
-  const things = readable.filter((record) => pointedTo.has(record.id) && !rulesFor(record).own);
+  const things = readable.filter(({ id }) => pointedTo.has(id) && !records.member[id]);
 
   return compact(union(theirs, [...things, records.emergency[member.id]]));
 }

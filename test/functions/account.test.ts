@@ -38,7 +38,8 @@ const ZOFIA = {
   emergencyPhoneE164: '+442079460778',
 };
 const PLACE = { lat: 43.731234, lng: 7.421234 };
-const TRACES = [...Object.values(ZOFIA), 'Zofia', String(PLACE.lat)];
+const WORK = { company: 'Vistula Freight', jobTitle: 'Harbour master' };
+const TRACES = [...Object.values({ ...ZOFIA, ...WORK }), 'Zofia', '7946 0777', String(PLACE.lat)];
 
 let services, trip, zofia, tom, forgotten;
 const tracesLeft = () => documentsHolding(services.db, ...TRACES);
@@ -111,9 +112,67 @@ beforeEach(async () => {
   );
   await done(trip, 'headcount.close', { headcountId });
   await pingAs(services, trip.tripId, zofia, PLACE);
+  await takeHospitality();
   const { refusal } = await trip.send('member.setRsvp', { memberId, rsvp: 'declined' });
   expect(refusal).toContain(ZOFIA.displayName);
 });
+
+async function takeHospitality() {
+  const { memberId } = zofia;
+  const asZofia = (name, input) => done(trip, name, input, { as: zofia });
+  const edit = (name, id, to) => asZofia(name, { id, from: {}, to });
+
+  const notes = `Ask ${ZOFIA.displayName}, on 020 7946 0777`;
+  const itemId = await asZofia('item.add', {
+    ...RACE,
+    title: 'Pit walk',
+    type: 'experience',
+    notes,
+  });
+  await edit('experience.edit', itemId, { places: 2 });
+  await asZofia('place.claim', { itemId });
+  await asZofia('announcement.post', announcing(`Write to ${ZOFIA.email}`, false).input);
+
+  const booking = { clientType: 'corporate', organisation: 'Northgate', helpline: ZOFIA.phoneE164 };
+  await asZofia('booking.edit', { from: {}, to: booking });
+  await edit('affiliation.edit', memberId, {
+    company: WORK.company,
+    jobTitle: WORK.jobTitle,
+    costCentre: 'CC-41',
+  });
+  await edit('affiliation.edit', tom.memberId, { company: 'The Treasury', isOfficial: true });
+  await asZofia('host.assign', { moves: [{ memberId: tom.memberId, hostId: memberId }] });
+  await asZofia('register.approve', {
+    memberId: tom.memberId,
+    value: 0,
+    approver: ZOFIA.displayName,
+    reason: 'Renewal',
+  });
+
+  const companionId = await asZofia('party.place', {
+    leadId: memberId,
+    memberId: null,
+    name: 'Granny Ewa',
+    isChild: false,
+  });
+  await asZofia('party.editDetails', {
+    memberId: companionId,
+    from: {},
+    to: {
+      phoneE164: ZOFIA.phoneE164,
+      emergencyName: ZOFIA.displayName,
+      emergencyPhoneE164: ZOFIA.phoneE164,
+    },
+  });
+  const id = await done(trip, 'question.ask', {
+    text: 'Name for the badge?',
+    form: 'text',
+    choices: '',
+    audience: ['all'],
+    dueOn: '2027-05-20',
+  });
+  await asZofia('question.answer', { id, memberId, was: '', value: 'Dr Zofia Q' });
+}
 
 async function importAndSendLists(onTrip) {
   const recordsNow = async () =>
@@ -143,24 +202,39 @@ test('a push is held back only from whoever turned its topic off', async () => {
 
 test('a download has what is held about them, and nothing of anyone else’s or kept by admins', async () => {
   await done(trip, 'member.setRole', { memberId: zofia.memberId, role: 'traveller' });
+  await invite(await storedTrip(server, { name: 'Links week' }), [
+    { name: 'Z Quennell', email: ZOFIA.email },
+  ]);
   const file = await exportAccount(services, zofia);
 
   expect(JSON.parse(file)).toMatchObject({
     email: ZOFIA.email,
     profile: omit(ZOFIA, ['email']),
     notificationsTurnedOff: ['headcounts'],
+    invitations: [{ trip: { name: 'Links week' }, rows: [{ name: 'Z Quennell' }] }],
     trips: [
       {
         name: 'Monaco weekend',
+        ...WORK,
+        party: [ZOFIA.displayName, 'Granny Ewa'],
         headcountAnswers: [{ headcount: 'Coach', answer: 'here' }],
         lastSharedLocation: { ...PLACE, at: '2027-03-05T09:00:00.000Z' },
       },
     ],
   });
-  expect(['BA1', '"214"', 'Coach A', 'Coach at 9'].filter((text) => !file.includes(text))).toEqual(
-    [],
-  );
-  expect([tom.email, 'Tom', 'Key client'].filter((text) => file.includes(text))).toEqual([]);
+  const theirs = [
+    'BA1',
+    '"214"',
+    'Coach A',
+    'Coach at 9',
+    'Gold',
+    '"7B"',
+    'Pit walk',
+    'Name for the badge?',
+    'Dr Zofia Q',
+  ];
+  const others = [tom.email, 'Tom', 'The Treasury', 'Key client', 'CC-41'];
+  expect([...theirs, ...others].filter((text) => file.includes(text))).toEqual(theirs);
 });
 
 test('an owner must first let go of their trips', async () => {

@@ -3,7 +3,9 @@ import { type DocumentData, Timestamp } from 'firebase-admin/firestore';
 
 import { recordsAbout } from '@/data/account/ownRecords';
 import type { SignedInUser } from '@/data/account/signIn';
+import { affiliationOf, hostOf } from '@/data/clients/hosts';
 import { paths } from '@/data/frame/paths';
+import { partyOf } from '@/data/parties/parties';
 import { memberWithAccount } from '@/data/people/members';
 import { tripOf } from '@/data/trips/trip';
 
@@ -36,12 +38,21 @@ async function heldOnTrip(services: Services, tripId: string, uid: string): Prom
   return [
     {
       ...pick(tripOf(records), ['name', 'city', 'startDate', 'endDate']),
+      ...pick(affiliationOf(records, member.id), ['company', 'jobTitle']),
+      host: hostOf(records, member.id)?.name,
+      party: partyOf(records, member.id).map(({ name }) => name),
       records: groupBy(recordsAbout(member, records), ({ kind }) => kind),
       headcountAnswers: compact(answers),
       updatesRead: await dataAt(services, paths.seen(tripId, uid)),
       lastSharedLocation: await dataAt(services, `${paths.pings(tripId)}/${uid}`),
     },
   ];
+}
+
+/** The trips that hold their address before they are on them. */
+async function invitationsTo({ db }: Services, email: string): Promise<object[]> {
+  const { docs } = await db.collection(paths.invitations).where('email', '==', email).get();
+  return docs.map((invitation) => invitation.data());
 }
 
 export async function exportAccount(
@@ -54,6 +65,7 @@ export async function exportAccount(
     email,
     profile: await dataAt(services, paths.profile(uid)),
     notificationsTurnedOff: await mutedBy(services.db, uid),
+    invitations: await invitationsTo(services, email),
     trips: await flatMapAsync(docs, ({ id }) => heldOnTrip(services, id, uid), { concurrency: 4 }),
   };
   return JSON.stringify(held, readable, 2);

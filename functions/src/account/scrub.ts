@@ -1,23 +1,14 @@
-import { compact, difference, escapeRegExp, forEachAsync } from 'es-toolkit';
+import { difference, forEachAsync } from 'es-toolkit';
 import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
 
 import type { Identity } from '@/data/account/commands';
+import { withoutMentions } from '@/data/account/mentions';
 import { paths } from '@/data/frame/paths';
-import { displayPhone } from '@/data/people/phone';
 
 import type { StoredDelivery } from '../deliveries/storedDelivery';
 import { unlessBeaten } from '../unlessBeaten';
 
 // Outside a trip's records, the server's own words can name a person: in a message, or a refusal.
-
-function withoutMentions(text: string, { name, email, phoneE164 }: Identity): string {
-  const mentions = compact([email, phoneE164, displayPhone(phoneE164), name]).map(escapeRegExp);
-  if (mentions.length === 0) return text;
-  return text.replace(
-    new RegExp(`(?<!\\p{L})(${mentions.join('|')})(?!\\p{L})`, 'gu'),
-    '[removed]',
-  );
-}
 
 /** A message that others still wait for goes on without them. Any other is no longer needed. */
 export async function scrubDeliveries(deliveries: Query, identity: Identity): Promise<void> {

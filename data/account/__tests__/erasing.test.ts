@@ -1,0 +1,31 @@
+import { announcing } from '@/dev/samples/plan';
+import { pureTrip } from '@/test/support/pureTrip';
+
+const MIRA = { name: 'Mira Holt', email: 'mira@example.com', phoneE164: '+442079460777' };
+const NOTES = 'Mira Holt has the key: (020) 7946-0777. Desk: 020 7946 0778';
+
+function erasedAs(role, profile = MIRA) {
+  const trip = pureTrip();
+  const mira = trip.join('Mira', role);
+  trip.addItem({ notes: NOTES });
+  trip.run(trip.owner, 'announcement.post', announcing(NOTES, false).input);
+  trip.issue(mira, 'account.erase', { uid: mira.uid, ...profile });
+  const { item, announcement, member } = trip.records;
+  expect(member[mira.id]).toBeUndefined();
+  return [Object.values(item)[0].notes, Object.values(announcement)[0].body];
+}
+
+test('an organiser’s details leave the plan however they were spelt, but not another’s announcement', () => {
+  expect(erasedAs('coadmin')).toEqual([
+    '[removed] has the key: [removed]. Desk: 020 7946 0778',
+    NOTES,
+  ]);
+});
+
+test('a traveller’s profile erases nothing that they could not have written', () => {
+  expect(erasedAs('traveller')).toEqual([NOTES, NOTES]);
+});
+
+test('a name of one word is left wherever it is part of a text', () => {
+  expect(erasedAs('coadmin', { ...MIRA, name: 'Desk', phoneE164: '' })).toEqual([NOTES, NOTES]);
+});
