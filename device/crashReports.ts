@@ -38,8 +38,11 @@ export function startCrashReports(dsn: string | undefined): void {
     dsn,
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
-    // Native reports would not pass through `beforeSend`.
+    // None of these would pass through `beforeSend`.
     enableNativeCrashHandling: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
+    enableAutoSessionTracking: false,
     beforeSend: anonymous,
   });
 }
