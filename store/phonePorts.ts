@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { startFirebase } from '@/api/firebase';
 import { firebaseBackend } from '@/api/firebaseBackend';
+import { eraseCachedFiles } from '@/device/cached-files';
 import { watchNetwork } from '@/device/network';
 import { pushReceiver } from '@/device/push';
 import { setReminders } from '@/device/reminders';
@@ -14,6 +15,7 @@ export const phonePorts: Ports = {
   storage: AsyncStorage,
   push: pushReceiver,
   setReminders,
+  eraseCachedFiles,
   now: () => Date.now(),
   randomUuid: randomUUID,
   watchNetwork,

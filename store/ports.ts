@@ -16,6 +16,7 @@ export type Ports = {
   storage: Storage;
   push: PushReceiver;
   setReminders: SetReminders;
+  eraseCachedFiles: () => Promise<void>;
   now: Clock;
   randomUuid: () => string;
   watchNetwork: (onChange: (hasNetwork: boolean) => void) => Stop;

@@ -51,6 +51,7 @@ async function switchUser(
   phone.store.dispatch(sessionClosed());
   await removeRows(phone.storage, [rowNames.lastUser]).catch(noop);
   await phone.setReminders([]).catch(noop);
+  await phone.eraseCachedFiles().catch(noop);
   // Android can give up its push address only with a signal, so this goes on trying.
   void keepTrying(phone.store, { signal: stopped }, async () => {
     if (!phone.session.current) await phone.push.silence();

@@ -1,6 +1,7 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { eraseCachedFiles } from '../cached-files';
 import { shareFile } from '../sharing';
 
 // Files go to the file system in memory that expo-file-system ships for tests.
@@ -25,4 +26,17 @@ test('the share sheet gets a file of that name and type, with only the latest te
 test('a failure to share reaches the caller', async () => {
   jest.mocked(shareAsync).mockRejectedValue(new Error('No app can take this file'));
   await expect(share('Race')).rejects.toThrow('No app can take this file');
+});
+
+test('files that were shared or picked can be erased, and the rest of the cache stays', async () => {
+  const picked = new File(Paths.cache, 'DocumentPicker', 'guests.xlsx');
+  const font = new File(Paths.cache, 'Manrope.ttf');
+  for (const file of [picked, font]) file.create({ intermediates: true });
+  jest.mocked(shareAsync).mockResolvedValue();
+  await share('Race');
+  const shared = new File(jest.mocked(shareAsync).mock.lastCall[0]);
+
+  await eraseCachedFiles();
+  await eraseCachedFiles();
+  expect([shared, picked, font].map(({ exists }) => exists)).toEqual([false, false, true]);
 });

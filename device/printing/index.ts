@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { fileToShare } from '../cached-files';
 import type { SharePdf } from './types';
 
 const A4 = { short: 595, long: 842 };
@@ -12,7 +13,7 @@ const margins = { top: 36, right: 36, bottom: 36, left: 36 };
 export const sharePdf: SharePdf = async ({ name, html, isWide }) => {
   const [width, height] = isWide ? [A4.long, A4.short] : [A4.short, A4.long];
   const { uri } = await printToFileAsync({ html, width, height, margins });
-  const named = new File(Paths.cache, `${name}.pdf`);
+  const named = fileToShare(`${name}.pdf`);
   await new File(uri).move(named, { overwrite: true });
   await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 };

@@ -1,7 +1,7 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { fileToShare } from '../cached-files';
 import type { ShareFile, ShareText } from './types';
 
 export const shareText: ShareText = async (message) => {
@@ -10,7 +10,7 @@ export const shareText: ShareText = async (message) => {
 };
 
 export const shareFile: ShareFile = async ({ name, mimeType, ...content }) => {
-  const file = new File(Paths.cache, name);
+  const file = fileToShare(name);
   file.create({ overwrite: true });
   file.write('text' in content ? content.text : content.bytes);
   await shareAsync(file.uri, { mimeType });

@@ -64,3 +64,10 @@ describe('a phone that takes pushes', () => {
     expect(tom.isSilenced).toBe(true);
   });
 });
+
+test('signing out erases the files that were shared from the phone', async () => {
+  tom.cachedFiles = ['Emergency sheet.pdf'];
+  await tom.dispatch(signOut());
+  await world.pass();
+  expect(tom.cachedFiles).toEqual([]);
+});

@@ -23,6 +23,7 @@ export function testPhone(server, user) {
       storage: phone.disk.open(),
       push: phone.push,
       setReminders: async (reminders) => void (phone.reminders = reminders),
+      eraseCachedFiles: async () => void (phone.cachedFiles = []),
       now: () => Date.now() + phone.clockError,
       randomUuid: randomUUID,
       watchNetwork: line.watchNetwork,
