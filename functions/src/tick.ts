@@ -2,6 +2,7 @@ import { finishDeletions } from './account/deleteAccount';
 import { watchAdvice } from './advice/refresh';
 import { retryDeliveries } from './deliveries/retryDeliveries';
 import { watchFlights } from './flights/refresh';
+import { expirePings } from './map/expirePings';
 import { runnerFor } from './runner/runnerFor';
 import type { Services } from './services';
 import { forDueTrips } from './trips/dueTrips';
@@ -11,6 +12,7 @@ export async function tick(services: Services): Promise<void> {
   await Promise.all([
     forDueTrips(services, 'dueAt', ({ id }) => runnerFor(services).runTimedWork(id)),
     watchAdvice(services),
+    expirePings(services),
     finishDeletions(services),
     watchFlights(services),
     retryDeliveries(services),

@@ -1,5 +1,5 @@
 import { paths } from '@/data/frame/paths';
-import { MINUTE } from '@/data/time/instant';
+import { DAY, MINUTE } from '@/data/time/instant';
 import { pingAs } from '@/dev/samples/pings';
 import { tick } from '@/functions/src/tick';
 import { june } from '@/test/support/samples';
@@ -10,11 +10,15 @@ import { documentsIn, storedTrip } from './support/trip';
 const server = setUpServer();
 
 let trip, mira, tom;
+async function pingFrom(...members) {
+  for (const member of members)
+    await pingAs(server.services, trip.tripId, member, { lat: 43.7, lng: 7.4 });
+}
+
 beforeEach(async () => {
   trip = await storedTrip(server);
   [mira, tom] = await trip.bringIn('Mira', 'Tom');
-  for (const member of [mira, tom])
-    await pingAs(server.services, trip.tripId, member, { lat: 43.7, lng: 7.4 });
+  await pingFrom(mira, tom);
 });
 
 const pinged = async () =>
@@ -30,8 +34,17 @@ test.each([
   expect(await pinged()).toEqual([mira.memberId]);
 });
 
+test('a ping is deleted once it is 24 hours old', async () => {
+  server.pass(MINUTE);
+  await pingFrom(mira);
+  server.pass(DAY - MINUTE);
+  await tick(server.services);
+  expect(await pinged()).toEqual([mira.memberId]);
+});
+
 test('all pings are deleted when the trip completes, and no more can be written', async () => {
   server.time = june(7, '23:59');
+  await pingFrom(mira, tom);
   await tick(server.services);
   expect(await pinged()).toHaveLength(2);
 
