@@ -1,7 +1,6 @@
 import { difference, differenceBy, isEqual, isNotNil, partition, uniqBy } from 'es-toolkit';
 
-import { mergeDecisions } from '../flights/news';
-import type { Decision } from '../frame/command';
+import { type Decision, mergeDecisions } from '../frame/command';
 import type { FollowUp } from '../frame/followUps';
 import { recordAt, type TripRecord, type TripRecords } from '../frame/records';
 import { thoseComing } from '../groups/placing';

@@ -1,7 +1,7 @@
 import { difference, intersection, partition, union } from 'es-toolkit';
 import { z } from 'zod';
 
-import { type Context, type Decision, offlineCommand } from '../frame/command';
+import { type Context, type Decision, mergeDecisions, offlineCommand } from '../frame/command';
 import { type Edit, mergeEdit } from '../frame/edit';
 import { recordIdSchema } from '../frame/ids';
 import { mergeChanges, type TripRecords } from '../frame/records';
@@ -19,7 +19,7 @@ import {
   withTravellers,
   withTyping,
 } from './legs';
-import { mergeDecisions, saveAndAlert } from './news';
+import { saveAndAlert } from './news';
 import { flightNumberWords } from './number';
 import { type Leg, type LegFields, type Met, type OwnWay, sides, ways } from './records';
 import { reportFlights } from './reportCommand';

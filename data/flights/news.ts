@@ -1,9 +1,9 @@
 import { uniq } from 'es-toolkit';
 
 import { legLink } from '../desk/links';
-import type { Context, Decision } from '../frame/command';
+import { type Context, type Decision, mergeDecisions } from '../frame/command';
 import { ADMINS } from '../frame/keys';
-import { mergeChanges, type TripRecords } from '../frame/records';
+import type { TripRecords } from '../frame/records';
 import { peopleIn } from '../people/audience';
 import type { Member } from '../people/records';
 import { dotted } from '../text/join';
@@ -50,11 +50,6 @@ export function tellAboutFlight(
     ],
   };
 }
-
-export const mergeDecisions = (...all: Decision[]): Decision => ({
-  ...mergeChanges(...all),
-  alerts: all.flatMap(({ alerts = [] }) => alerts),
-});
 
 const isNews = (told: Outlook, now: Outlook): boolean =>
   told.state !== now.state ||

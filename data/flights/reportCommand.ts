@@ -1,13 +1,13 @@
 import { difference, isEqual, pick, without } from 'es-toolkit';
 import { z } from 'zod';
 
-import { serverCommand } from '../frame/command';
+import { mergeDecisions, serverCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
 import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
 import { factsOf, knownFacts, knownNames } from './facts';
 import { isSameFlight } from './legs';
-import { mergeDecisions, saveAndAlert } from './news';
+import { saveAndAlert } from './news';
 import { flightNumberSchema } from './number';
 import type { FlightReport, Leg, Sector } from './records';
 import { flightFactsSchema, flightSchema, MAX_LEGS } from './schema';

@@ -1,6 +1,6 @@
 import { chunk, compact, difference, intersection, unionBy, uniq } from 'es-toolkit';
 
-import type { Context, Decision } from '../frame/command';
+import { type Context, type Decision, mergeDecisions } from '../frame/command';
 import { editBetween } from '../frame/edit';
 import { memberKey } from '../frame/keys';
 import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
@@ -18,7 +18,6 @@ import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
 import { endOf } from './facts';
 import { legGone } from './legs';
-import { mergeDecisions } from './news';
 import type { Leg, Side, TransferRules, TransferTie } from './records';
 import type { TransferOffer } from './transferOffer';
 import { type Ride, ridesOf } from './transfers';

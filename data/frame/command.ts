@@ -6,7 +6,7 @@ import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
 import type { Answer, ReadMarker } from '../updates/records';
 import type { Delivery } from './delivery';
-import type { Changes, TripRecords } from './records';
+import { type Changes, mergeChanges, type TripRecords } from './records';
 import type { Refusal } from './refusal';
 
 /** Who may run a command. Phones cannot send one that is the server's. */
@@ -51,6 +51,11 @@ export type Alert = {
 
 /** Alerts are for members. Deliveries are for addresses, whose owners may not be on the trip. */
 export type Decision = Changes & { alerts?: Alert[]; deliveries?: Delivery[] };
+
+export const mergeDecisions = (...all: Decision[]): Decision => ({
+  ...mergeChanges(...all),
+  alerts: all.flatMap(({ alerts = [] }) => alerts),
+});
 
 /** A waiting command as its author would recognise it, with what they typed. */
 export type Description = { title: string; typed: { label: string; text: string }[] };

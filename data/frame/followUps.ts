@@ -1,11 +1,10 @@
 import { settleHosts } from '../clients/briefing';
 import { settleExperiences } from '../experiences/settling';
-import { mergeDecisions } from '../flights/news';
 import { keepLeavers } from '../lists/sent/leavers';
 import { settleParties } from '../parties/settling';
 import type { Member } from '../people/records';
 import { settleRoomNeeds } from '../rooms/settling';
-import type { Context, Decision } from './command';
+import { type Context, type Decision, mergeDecisions } from './command';
 import { applyChanges, type TripRecords } from './records';
 
 export type AnyonesContext = Context<Member | undefined>;
