@@ -5,16 +5,16 @@ import { useToast } from './useToast';
 
 type Queued = Order<OfflineCommandName>;
 
-/** Queues a command and says so, with an Undo that queues another. Gives whether it was taken. */
+/** Queues a command and says so, with an Undo if another can reverse it. Gives whether it was taken. */
 export function useUndoable(): (
   order: Queued,
   message: string,
-  undoing: Queued,
+  undoing: Queued | undefined,
 ) => Promise<boolean> {
   const [queue, toast] = [useQueue(), useToast()];
   return async (order, message, undoing) => {
     const isTaken = await queue(order);
-    if (isTaken) toast({ message, onUndo: () => queue(undoing) });
+    if (isTaken) toast({ message, onUndo: undoing && (() => queue(undoing)) });
     return isTaken;
   };
 }

@@ -20,6 +20,7 @@ import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 import { queueCommand } from '@/store/outbox/queueCommand';
 
+import { OrderLapseWarning } from '../experiences/OrderLapseWarning';
 import { FormPage } from '../shared/FormPage';
 import { useGoBack } from '../shared/useGoBack';
 import { Deleted } from './Deleted';
@@ -57,11 +58,18 @@ export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactE
 
   const series = seriesWord(form.values.name);
   const standsAlone = form.field('standsAlone');
+  const { data: typed } = groupFormSchema.safeParse(form.values);
   return (
     <FormPage
       eyebrow={trip.name}
       title={group ? 'Edit group' : 'New group'}
       form={form}
+      warning={
+        typed &&
+        !group && (
+          <OrderLapseWarning order={{ name: 'group.add', input: { ...typed, memberIds } }} />
+        )
+      }
       submitLabel="Save group"
     >
       <TextField

@@ -36,7 +36,7 @@ export function GroupScreen({ route }: ScreenProps<'Group'>): ReactElement {
 function GroupPage({ list }: { list: GroupList }): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, records, canEdit } = useTrip();
-  const moveGroups = useGroupMoves();
+  const { move, question } = useGroupMoves();
   const sheets = useSheets<'menu' | 'people' | 'delete'>();
   const [movingIds, setMovingIds] = useState<string[]>([]);
   const { group, people } = list;
@@ -50,8 +50,7 @@ function GroupPage({ list }: { list: GroupList }): ReactElement {
       ...joining(group.id, difference(chosen, memberIds)),
       ...leaving(group.id, difference(memberIds, chosen)),
     ];
-    if (moves.length > 0)
-      void moveGroups(moves, `${group.name} now has ${countOfPeople(chosen.length)}`);
+    if (moves.length > 0) move(moves, `${group.name} now has ${countOfPeople(chosen.length)}`);
   }
 
   return (
@@ -61,9 +60,10 @@ function GroupPage({ list }: { list: GroupList }): ReactElement {
       scroll={false}
       action={canEdit ? menuButton(sheets) : undefined}
       footer={
-        canEdit && (
+        canEdit &&
+        (question ?? (
           <ActionButton icon={Users} label="Choose people" onPress={() => sheets.open('people')} />
-        )
+        ))
       }
     >
       <LongList

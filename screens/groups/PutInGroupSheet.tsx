@@ -15,13 +15,7 @@ import {
   groupLists,
   groupsOf,
 } from '@/data/groups/groups';
-import {
-  changingPlaces,
-  type GroupMove,
-  joining,
-  leaving,
-  thoseComing,
-} from '@/data/groups/placing';
+import { changingPlaces, joining, leaving, thoseComing } from '@/data/groups/placing';
 import { describeSize, nameOrCount } from '@/data/groups/words';
 import { describeRoom } from '@/data/rooms/words';
 import { dotted } from '@/data/text/join';
@@ -45,7 +39,7 @@ export function PutInGroupSheet({
 }: PlacingSheetProps): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, records } = useTrip();
-  const moveGroups = useGroupMoves();
+  const { move, question, forget } = useGroupMoves({ onSending: leave, onDone });
   const [fullId, setFullId] = useState('');
   const ids = thoseComing(records, memberIds);
   const who = nameOrCount(records, ids);
@@ -53,21 +47,22 @@ export function PutInGroupSheet({
   const outsiders = ({ group }: GroupList): string[] =>
     ids.filter((id) => !groupsOf(records, id).includes(group));
 
-  function close(): void {
+  function leave(): void {
     setFullId('');
     onClose();
   }
 
-  async function finish(moves: GroupMove[], message: string): Promise<void> {
-    close();
-    if (await moveGroups(moves, message)) onDone?.();
+  function close(): void {
+    forget();
+    leave();
   }
 
   function choose(list: GroupList): void {
     const { id, name } = list.group;
-    if (outsiders(list).length === 0) void finish(leaving(id, ids), `Took ${who} out of ${name}`);
+    forget();
+    if (outsiders(list).length === 0) move(leaving(id, ids), `Took ${who} out of ${name}`);
     else if (ids.length === 1 && freePlaces(list) === 0) setFullId(id);
-    else void finish(joining(id, ids), `Put ${who} in ${name}`);
+    else move(joining(id, ids), `Put ${who} in ${name}`);
   }
 
   function startNew(): void {
@@ -83,7 +78,10 @@ export function PutInGroupSheet({
       title="Choose a group"
       scroll={false}
       footer={
-        !full && <ActionButton variant="outline" icon={Plus} label="New group" onPress={startNew} />
+        question ??
+        (!full && (
+          <ActionButton variant="outline" icon={Plus} label="New group" onPress={startNew} />
+        ))
       }
       onClose={close}
     >
@@ -93,7 +91,7 @@ export function PutInGroupSheet({
           people={full.people}
           detailOf={({ id }) => describeRoom(records, id)}
           onChoose={({ id, name }) =>
-            finish(changingPlaces(records, full.group.id, ids, id), `Swapped ${who} and ${name}`)
+            move(changingPlaces(records, full.group.id, ids, id), `Swapped ${who} and ${name}`)
           }
           onBack={() => setFullId('')}
         />

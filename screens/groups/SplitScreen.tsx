@@ -26,6 +26,7 @@ import { useTrip } from '@/hooks/useTrip';
 import { queueCommand } from '@/store/outbox/queueCommand';
 import type { Thunk } from '@/store/store';
 
+import { OrderLapseWarning } from '../experiences/OrderLapseWarning';
 import { FormFooter } from '../shared/FormFooter';
 import { PlainPage } from '../shared/PlainPage';
 import { useGoBack } from '../shared/useGoBack';
@@ -113,7 +114,10 @@ export function SplitScreen(): ReactElement {
       scroll={false}
       footer={
         groups.length > 0 && (
-          <FormFooter form={form} label={`Save ${countOf(groups.length, 'group')}`} />
+          <>
+            <OrderLapseWarning order={{ name: 'group.split', input: { groups } }} />
+            <FormFooter form={form} label={`Save ${countOf(groups.length, 'group')}`} />
+          </>
         )
       }
     >

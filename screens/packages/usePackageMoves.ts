@@ -1,19 +1,29 @@
+import { foreseeLapses } from '@/data/experiences/foreseeing';
+import type { Order } from '@/data/frame/commands';
 import { nameOrCount } from '@/data/groups/words';
 import { type PackageMove, packageMovesBack } from '@/data/packages/giving';
+import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 import { useUndoable } from '@/hooks/useUndoable';
 
-/** Changes people's packages at once, and says so with a way to undo it. */
+const giving = (moves: PackageMove[]): Order<'package.give'> => ({
+  name: 'package.give',
+  input: { moves },
+});
+
+/** Changes people's packages at once, with Undo unless it cost a place, which Undo could not give back. */
 export function usePackageMoves(): (moves: PackageMove[]) => Promise<boolean> {
-  const { records } = useTrip();
-  const queue = useUndoable();
-  return (moves) =>
-    queue(
-      { name: 'package.give', input: { moves } },
-      `Changed the package of ${nameOrCount(
-        records,
-        moves.map(({ memberId }) => memberId),
-      )}`,
-      { name: 'package.give', input: { moves: packageMovesBack(records, moves) } },
+  const { records, me } = useTrip();
+  const [now, queue] = [useNow(), useUndoable()];
+
+  return (moves) => {
+    const memberIds = moves.map(({ memberId }) => memberId);
+    return queue(
+      giving(moves),
+      `Changed the package of ${nameOrCount(records, memberIds)}`,
+      foreseeLapses(records, giving(moves), me, now)
+        ? undefined
+        : giving(packageMovesBack(records, moves)),
     );
+  };
 }

@@ -10,6 +10,7 @@ import { useToast } from '@/hooks/useToast';
 import { useTrip } from '@/hooks/useTrip';
 import { askAfterOutbox } from '@/store/tripRequests';
 
+import { OrderLapseWarning } from '../../experiences/OrderLapseWarning';
 import { PlainPage } from '../../shared/PlainPage';
 import { describeDraft, type DraftProps } from './draft';
 import { FixSheet } from './FixSheet';
@@ -52,7 +53,11 @@ export function CheckStep({ draft, onChange, onBack }: Props): ReactElement {
       scroll={false}
       footer={
         <>
-          {trouble ? <Callout tone="alarm" title={trouble} /> : null}
+          {trouble ? (
+            <Callout tone="alarm" title={trouble} />
+          ) : (
+            <OrderLapseWarning order={{ name: 'list.import', input }} />
+          )}
           <ActionButton
             label={compact([
               saved > 0 ? `Save ${countOf(saved, 'change')}` : 'Done',
