@@ -10,7 +10,7 @@ const experience: KindRules<Experience> = {
     const item = records.item[id];
     return item ? itineraryKinds.item.readers(item, records) : [ADMINS];
   },
-  copy: (terms) => ({ ...terms, taken: 0, edits: {} }),
+  copy: (terms, { source }) => (source.item[terms.id] ? { ...terms, taken: 0, edits: {} } : null),
 };
 
 /** A substitute has yet to hear of the place. */

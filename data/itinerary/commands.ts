@@ -31,20 +31,25 @@ import { checkTimes, MAX_PLANNABLE_DAYS } from './times';
 import { describeItemFields, offWord } from './words';
 
 const add = offlineCommand({
-  input: itemFieldsSchema.extend({ seen: planSeenSchema }),
+  input: itemFieldsSchema.extend({ seen: planSeenSchema, copyOf: recordIdSchema.optional() }),
   who: 'admin',
-  decide(records, { seen, ...typed }, { madeAt, newId }) {
-    const trip = tripOf(records);
+  decide(records, { seen, copyOf = '', ...typed }, { madeAt, newId }) {
+    const [trip, id] = [tripOf(records), newId()];
     const fields = timesMovedAlong(typed, moveSince(trip, seen));
     return (
       checkTimes(trip, fields) ??
       checkSetsStand(records, fields.audience) ??
       checkRoomFor(1, records) ??
-      saveByTime(records, newItem(newId(), fields, madeAt))
+      mergeChanges(
+        saveByTime(records, newItem(id, fields, madeAt)),
+        sameLimitOn(id, records.experience[copyOf]),
+      )
     );
   },
   describe(records, { title, startAt, ...rest }) {
-    const chosen = omitBy(omit(rest, ['seen']), (value, name) => isEqual(value, usualFields[name]));
+    const chosen = omitBy(omit(rest, ['seen', 'copyOf']), (value, name) =>
+      isEqual(value, usualFields[name]),
+    );
     return { title: `Add ${title}`, typed: describeItemFields({ startAt, ...chosen }, records) };
   },
 });

@@ -39,11 +39,12 @@ const passIndex = byTables(['pass'], ({ pass }) => ({
   byAllotment: groupBy(Object.values(pass), ({ allotmentId }) => allotmentId),
 }));
 
+/** Leaves out those to a deleted fixture, which are kept only for Undo. */
 export const passesOf = (records: TripRecords, memberId: string): Pass[] =>
-  passIndex(records).byMember[memberId] ?? [];
+  passIndex(records).byMember[memberId]?.filter(({ itemId }) => records.item[itemId]) ?? [];
 
 export const passOf = (records: TripRecords, itemId: string, memberId: string): Pass | undefined =>
-  passesOf(records, memberId).find((pass) => pass.itemId === itemId);
+  passIndex(records).byMember[memberId]?.find((pass) => pass.itemId === itemId);
 
 export const passesIn = (records: TripRecords, { id }: Allotment): Pass[] =>
   passIndex(records).byAllotment[id] ?? [];

@@ -14,18 +14,18 @@ import type { InTrip, ScreenTable } from '../screenTable';
 type AtFixture<Params = unknown> = InTrip<{ fixtureId: string } & Params>;
 type AtSeat = InTrip<{ allotmentId: string; seat: string }>;
 
-/** `people` is who starts out chosen: member ids with commas between. */
 export type PassesRoutes = {
-  Packages: InTrip<{ people?: string }>;
+  Packages: InTrip;
   Package: InTrip<{ packageId: string }>;
   PackageEditor: InTrip<{ packageId?: string }>;
   /** `tier` is a package's id, or empty for the seats that are open to all. Without it, every seat shows. */
   Seats: AtFixture<{ tier?: string; filter?: string }>;
   SeatsEditor: AtFixture<{ allotmentId?: string; tier?: string }>;
+  /** `people` narrows the proposal to some: member ids with commas between. */
   SeatEveryone: AtFixture<{ people?: string }>;
   Seat: AtSeat;
   TicketReferences: AtSeat;
-  Places: InTrip<{ itemId: string; people?: string }>;
+  Places: InTrip<{ itemId: string }>;
   /** `step` is set for an item that has just been made, as a draft, to be given its places. */
   PlacesEditor: InTrip<{ itemId: string; step?: 'last' }>;
 };

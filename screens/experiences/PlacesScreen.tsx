@@ -20,7 +20,6 @@ import {
   describePlacesLeft,
   describeSurprise,
 } from '@/data/experiences/words';
-import { memberKey } from '@/data/frame/keys';
 import type { Item } from '@/data/itinerary/records';
 import { describePackage } from '@/data/packages/words';
 import { peopleIn } from '@/data/people/audience';
@@ -44,7 +43,7 @@ export function PlacesScreen({ route: { params } }: ScreenProps<'Places'>): Reac
   const { records } = useTrip();
   const [item, experience] = [records.item[params.itemId], records.experience[params.itemId]];
   return item && experience ? (
-    <PlacesPage item={item} experience={experience} chosenIds={params.people?.split(',') ?? []} />
+    <PlacesPage item={item} experience={experience} />
   ) : (
     <DeadEnd
       title="These places have gone"
@@ -53,13 +52,12 @@ export function PlacesScreen({ route: { params } }: ScreenProps<'Places'>): Reac
   );
 }
 
-type Props = { item: Item; experience: Experience; chosenIds: string[] };
+type Props = { item: Item; experience: Experience };
 
-function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
+function PlacesPage({ item, experience }: Props): ReactElement {
   const { trip, records, canEdit } = useTrip();
   const [now, queue] = [useNow(), useQueue()];
-  const sheets = useSheets<PlacesSheet | ClaimSheet>();
-  const [isPicking, setPicking] = useState(chosenIds.length > 0);
+  const sheets = useSheets<PlacesSheet | ClaimSheet | 'give'>();
   const [opened, setOpened] = useState<Claim>();
   const itemId = item.id;
   const [claims, left] = [claimsOn(records, itemId), placesLeft(experience)];
@@ -120,7 +118,7 @@ function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
           <ActionButton
             icon={UserPlus}
             label={left > 0 ? 'Give places' : 'Add to the waiting list'}
-            onPress={() => setPicking(true)}
+            onPress={() => sheets.open('give')}
           />
         )
       }
@@ -152,18 +150,17 @@ function PlacesPage({ item, experience, chosenIds }: Props): ReactElement {
         }
       />
       <PeoplePickerSheet
-        visible={isPicking}
+        {...sheets.props('give')}
         eyebrow={describePlacesLeft(experience)}
         title={item.title}
         roster={records}
         people={others}
         most={left || null}
-        value={chosenIds.map(memberKey)}
+        value={[]}
         onChange={(_audience, memberIds) =>
           memberIds.length > 0 &&
           queue({ name: 'place.give', input: { itemId, memberIds, mayWait: left === 0 } })
         }
-        onClose={() => setPicking(false)}
       />
       {opened && <ClaimSheets claim={opened} sheets={sheets} />}
       <PlacesMenu item={item} sheets={sheets} />

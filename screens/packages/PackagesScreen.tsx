@@ -18,16 +18,15 @@ import { roleNames } from '@/data/people/members';
 import { dotted } from '@/data/text/join';
 import { opening } from '@/data/text/opening';
 import { useTrip } from '@/hooks/useTrip';
-import type { ScreenProps } from '@/navigation/routes';
 
 import { PersonToPlace } from '../groups/PersonToPlace';
 import { PlainPage } from '../shared/PlainPage';
 import { GivePackageSheet } from './GivePackageSheet';
 
-export function PackagesScreen({ route }: ScreenProps<'Packages'>): ReactElement {
+export function PackagesScreen(): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, trip, records, canEdit } = useTrip();
-  const [givingIds, setGivingIds] = useState(route.params.people?.split(',') ?? []);
+  const [givingIds, setGivingIds] = useState<string[]>([]);
   const [lists, without] = [packageLists(records), withoutPackage(records)];
 
   const overview = (

@@ -7,6 +7,7 @@ import { june, MONACO, newId, RACE } from '@/test/support/samples';
 import { packageKey } from '../../frame/keys';
 import { refusalFor } from '../../frame/refusal';
 import { clashesOf } from '../../itinerary/clashes';
+import { fieldsOf } from '../../itinerary/fields';
 import { remindersFor } from '../../itinerary/reminders';
 import { ownItems } from '../../itinerary/schedule';
 import { describeNotice } from '../../notices/describe';
@@ -205,6 +206,11 @@ test('a count for it asks only those who have a place', () => {
 
 test('a repeat on another day has the same limit, with every place free', () => {
   const { id } = trip.send('item.repeat', { itemId, days: ['2027-06-04'], pass: null });
+  expect(describeTakeUp(trip.records, trip.records.experience[id])).toBe('0 of 8 places');
+});
+
+test('a duplicate has the same limit, with every place free', () => {
+  const id = trip.addItem({ ...fieldsOf(trip.records.item[itemId]), copyOf: itemId });
   expect(describeTakeUp(trip.records, trip.records.experience[id])).toBe('0 of 8 places');
 });
 

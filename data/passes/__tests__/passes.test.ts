@@ -3,6 +3,7 @@ import { hospitalityTrip } from '@/test/support/hospitalityTrip';
 import { editBetween } from '../../frame/edit';
 import { fieldsOf } from '../../itinerary/fields';
 import { seatMovesBack, swappingSeats } from '../assigning';
+import { passesOf } from '../passes';
 
 let trip, mira, tom, ola, allotmentId;
 beforeEach(() => {
@@ -112,7 +113,15 @@ test('a new gate reaches the passes, and a range cannot shrink from under one', 
 test('passes leave their phones with a deleted fixture, and come back with Undo', () => {
   const item = trip.records.item[trip.raceId];
   trip.send('item.delete', { itemId: item.id });
+  expect(passesOf(trip.records, mira.id)).toEqual([]);
   expect(trip.reaching(mira)).not.toContain('REF-1');
   trip.send('item.restore', { itemId: item.id, fields: fieldsOf(item), sortIndex: item.sortIndex });
   expect(trip.reaching(mira)).toContain('REF-1');
+});
+
+test('a fixture with seats cannot become another type of item', () => {
+  expect(trip.editItem(trip.raceId, { type: 'meal' })).toEqual({
+    refusal: 'Seats are held for it. Delete those first.',
+    field: 'type',
+  });
 });

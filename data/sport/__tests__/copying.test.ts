@@ -123,6 +123,9 @@ test('packages and experiences come along, and seats and places do not', () => {
   expect(copy.holding[trip.tom.id].packageId).toBe(gold);
   expect(copy.experience[tour]).toMatchObject({ places: 8, taken: 0 });
   expect([copy.claim, copy.allotment]).toEqual([{}, {}]);
+
+  trip.send('item.delete', { itemId: tour });
+  expect(copyOf(trip, trip.owner).experience).toEqual({});
 });
 
 test('flights stay behind with their transfers', () => {

@@ -51,7 +51,15 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
           name: 'item.edit',
           input: { itemId, seen, ...editBetween(opened, fields), ...following.current },
         }
-      : { name: 'item.add', input: { ...fields, state: then ? 'draft' : fields.state, seen } };
+      : {
+          name: 'item.add',
+          input: {
+            ...fields,
+            state: then ? 'draft' : fields.state,
+            seen,
+            ...(copyOf && { copyOf }),
+          },
+        };
 
   const form = useFields({
     schema,
