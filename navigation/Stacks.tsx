@@ -6,6 +6,7 @@ import { CrashGuard } from '@/screens/account/CrashGuard';
 import { TripGate } from '@/screens/shared/TripGate';
 import type { AppState } from '@/store/store';
 
+import { Coverable, presentation } from './covering';
 import { screens } from './routes';
 import type { Gate } from './screenTable';
 import { useHeldLink } from './useHeldLink';
@@ -19,16 +20,21 @@ const screensFor = (wanted: Gate): ReactElement[] =>
 
 type LayoutProps = { route: { params?: { tripId?: string } }; children: ReactElement };
 
-const guarded = ({ children }: LayoutProps): ReactElement => <CrashGuard>{children}</CrashGuard>;
+const guarded = ({ children }: Pick<LayoutProps, 'children'>): ReactElement => (
+  <Coverable>
+    <CrashGuard>{children}</CrashGuard>
+  </Coverable>
+);
 
 // A group's layout takes the place of the navigator's.
-const gated = ({ route, children }: LayoutProps, adminsOnly: boolean): ReactElement => (
-  <CrashGuard>
-    <TripGate tripId={route.params?.tripId ?? ''} adminsOnly={adminsOnly}>
-      {children}
-    </TripGate>
-  </CrashGuard>
-);
+const gated = ({ route, children }: LayoutProps, adminsOnly: boolean): ReactElement =>
+  guarded({
+    children: (
+      <TripGate tripId={route.params?.tripId ?? ''} adminsOnly={adminsOnly}>
+        {children}
+      </TripGate>
+    ),
+  });
 
 const forMembers = (layout: LayoutProps): ReactElement => gated(layout, false);
 const forAdmins = (layout: LayoutProps): ReactElement => gated(layout, true);
@@ -50,13 +56,13 @@ function selectStack({ session: { account } }: AppState): keyof typeof stacks {
   return account.profile ? 'signedIn' : 'firstRun';
 }
 
-const ownHeaders = { headerShown: false };
+const options = { headerShown: false, presentation } as const;
 
 export function Stacks(): ReactElement {
   const stack = useAppState(selectStack);
   useHeldLink(stack === 'signedIn');
   return (
-    <Navigator screenLayout={guarded} screenOptions={ownHeaders}>
+    <Navigator screenLayout={guarded} screenOptions={options}>
       {stacks[stack]}
     </Navigator>
   );

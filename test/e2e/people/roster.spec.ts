@@ -85,6 +85,18 @@ test('a roster of 500 is searched and filtered, and many are grouped, housed and
   await expect(button(page, /^Guest 0 /)).toBeVisible();
   expect(await button(page, /^Guest/).count()).toBeLessThan(40);
 
+  const farDown = button(page, /^Guest 60 /);
+  await button(page, /^Guest 0 /).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(farDown).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await farDown.click();
+  await expect(button(page, 'Edit details')).toBeVisible();
+  expect(await page.getByText(/^Guest/).count()).toBeLessThan(40);
+  await tap(page, 'Back');
+  await expect(farDown).toBeInViewport();
+
   await page.getByRole('searchbox').fill('zubiri inigo');
   await expect(button(page, /Zubiri/)).toHaveCount(1);
   await page.getByRole('searchbox').fill('zubiri');
