@@ -39,7 +39,7 @@ test('an organiser creates a trip, invites, plans, tells and counts', async ({
   const guest = (await openPhone({ timeZone: 'Pacific/Auckland' })).page;
   await signIn(guest, tom.email);
   await joinWith(guest, ` ${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase());
-  await expect(shown(page, '2 people so far')).toBeVisible();
+  await expect(shown(page, '2 people have joined')).toBeVisible();
   await tap(page, 'Back');
 
   await tap(page, 'Add');

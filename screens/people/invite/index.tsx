@@ -3,13 +3,15 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import Mail from 'lucide-react-native/icons/mail';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactElement } from 'react';
 import Share from 'lucide-react-native/icons/share';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
 
 import { InviteCard } from '@/components/cards/InviteCard';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { LoadingRows } from '@/components/ui/LoadingRows';
+import { QuietLine } from '@/components/ui/QuietLine';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { invitable } from '@/data/joining/mails';
 import { countOf } from '@/data/text/plural';
@@ -49,6 +51,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElemen
   const isExpired = hasExpired(invite, now);
   const link = joinLink(invite.code);
   const waiting = Object.values(records.member).filter(({ rsvp }) => rsvp === 'invited');
+  const joined = Object.values(records.member).filter(({ rsvp }) => rsvp === 'joined').length;
   const reachable = invitable(
     records,
     waiting.map(({ id }) => id),
@@ -85,6 +88,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElemen
       }
     >
       <InviteCard trip={trip} invite={invite} isExpired={isExpired} />
+      <QuietLine icon={Users} label={`${countOf(joined, 'person has', 'people have')} joined`} />
       {!isExpired && (
         <ToolPanel
           label="More ways to invite"
