@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FactRow } from '@/components/ui/FactRow';
+import { Panel } from '@/components/ui/Panel';
 import { isFlown, type Journey, journeysOf, lastLegOf, missingWays } from '@/data/flights/journeys';
 import { ways } from '@/data/flights/records';
 import { noFlightWords } from '@/data/flights/words';
@@ -51,13 +52,16 @@ export function PersonFlights({ memberId }: { memberId: string }): ReactElement 
       )}
       {canEdit && (
         <>
-          <FactRow
-            icon={Plane}
-            title="Arrange travel"
-            alert={isFlying ? noFlightWords(missingWays(records, memberId)) : undefined}
-            detail="Add a flight, or mark own way"
-            onPress={() => sheets.open('menu')}
-          />
+          <Panel rows>
+            <FactRow
+              icon={Plane}
+              title="Arrange travel"
+              alert={isFlying ? noFlightWords(missingWays(records, memberId)) : undefined}
+              detail="Add a flight, or mark own way"
+              hairline={false}
+              onPress={() => sheets.open('menu')}
+            />
+          </Panel>
           <PersonFlightMenu member={member} sheets={sheets} />
         </>
       )}

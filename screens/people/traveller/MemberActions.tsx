@@ -81,14 +81,12 @@ export function MemberActions({ member, onMerged }: Props): ReactElement {
   return (
     <>
       <SideBySide>
-        {actions.length > 0 && (
-          <ActionButton
-            variant="outline"
-            icon={Ellipsis}
-            label="More"
-            onPress={() => sheets.open('menu')}
-          />
-        )}
+        <ActionButton
+          variant="outline"
+          icon={Ellipsis}
+          label="More"
+          onPress={() => sheets.open('menu')}
+        />
         <ActionButton
           icon={Pencil}
           label="Edit details"
