@@ -37,7 +37,10 @@ test('10: a traveller sees no emergency contact and no edit controls, except whi
   await finishSheet(page, 'Make co-admin');
   await expect(shown(mira, 'Next of kin of Amara Bello')).toBeVisible();
   await expect(button(mira, 'Edit details')).toBeVisible();
-  await expect(button(mira, 'More')).toBeHidden();
+  await tap(mira, 'More');
+  await expect(button(mira, /^Personal itinerary/)).toBeVisible();
+  await expect(button(mira, /^(Make|Replace|Remove)/)).toHaveCount(0);
+  await finishSheet(mira, 'Close');
   await expect.poll(() => savedOn(mira)).toMatch(secrets);
 
   await chooseFromMore(page, 'Make traveller');
