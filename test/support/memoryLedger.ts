@@ -54,6 +54,7 @@ export function memoryLedger() {
         const profile = ledger.profiles.get(user?.uid);
         return profile && { ...profile, ...user };
       },
+      profile: async (uid) => ledger.profiles.get(uid),
       async unusedInviteCode() {
         const code = String(ledger.tripIdsByCode.size).padStart(6, 'A');
         ledger.tripIdsByCode.set(code, tripId);

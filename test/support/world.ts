@@ -9,7 +9,7 @@ import { testPhone } from './testPhone';
 
 /** Gives each test a server in memory, phones to run against it, and a clock that it moves. */
 export function setUpWorld() {
-  let phones;
+  const phones = [];
 
   const world = {
     ledger: undefined,
@@ -52,17 +52,20 @@ export function setUpWorld() {
       await world.pass();
       return { niamh, mira, tom, trip, race };
     },
+
+    /** Starts afresh, for a test that needs many worlds. */
+    reset() {
+      phones.splice(0).forEach((phone) => phone.kill());
+      jest.useFakeTimers({ now: PLANNING_TIME });
+      world.ledger = memoryLedger();
+      world.runner = createRunner(world.ledger, () => Date.now());
+    },
   };
 
-  beforeEach(() => {
-    jest.useFakeTimers({ now: PLANNING_TIME });
-    phones = [];
-    world.ledger = memoryLedger();
-    world.runner = createRunner(world.ledger, () => Date.now());
-  });
+  beforeEach(() => world.reset());
 
   afterEach(() => {
-    phones.forEach((phone) => phone.kill());
+    phones.splice(0).forEach((phone) => phone.kill());
     jest.useRealTimers();
   });
 
