@@ -39,7 +39,7 @@ export function AdvicePanel(): ReactElement {
                 name="summary"
                 required
                 rows={8}
-                cols={80}
+
                 placeholder="Down for this country"
                 defaultValue={summary}
               />
@@ -47,6 +47,9 @@ export function AdvicePanel(): ReactElement {
                 <button>Publish</button>
                 <button type="button" onClick={() => setAnswer(countryCode, 'down')}>
                   Break for this country
+                </button>
+                <button type="button" onClick={() => setAnswer(countryCode, null)}>
+                  Restore the sample
                 </button>
                 <span>A trip asks again when its copy is a day old.</span>
               </div>

@@ -100,8 +100,14 @@ article {
   border-radius: 14px;
 }
 
+textarea {
+  box-sizing: border-box;
+  width: 100%;
+}
+
 button,
 select,
+textarea,
 input {
   min-height: 44px;
   padding: 8px 14px;
