@@ -4,6 +4,7 @@ import { pingAs } from '@/dev/samples/pings';
 import { runAs } from '@/dev/samples/stage';
 import { stackFor } from '@/dev/stack/layout';
 
+import { chooseContactsFile, vCard } from './people/support';
 import {
   addItem,
   button,
@@ -208,6 +209,23 @@ test('9. notes edited offline outlast a restart, and reach the others', async ({
   await expect(shown(page, 'Gate D')).toBeVisible();
 });
 
+test('10. a traveller sees no emergency contact and no edit controls on an admin', async ({
+  openTrip,
+  services,
+}) => {
+  const { travellers } = await setScene(services, {
+    coadmins: ['Callum Reid'],
+    travellers: ['Mira Holt'],
+  });
+  const { page } = await openTrip(travellers[0]!);
+  await openSection(page, 'People');
+  await tap(page, /Callum Reid/);
+
+  await expect(button(page, 'Call Callum Reid')).toBeVisible();
+  await expect(shown(page, /Emergency contact|Next of kin/)).toHaveCount(0);
+  await expect(button(page, /^(Edit|More|Remove|Add|Change)/)).toHaveCount(0);
+});
+
 test('11. with the source unreachable and no cache, advice is unavailable', async ({
   openTrip,
   services,
@@ -218,4 +236,17 @@ test('11. with the source unreachable and no cache, advice is unavailable', asyn
   await choose(page, 'Trip menu', 'Travel advice');
 
   await expect(shown(page, 'Advice unavailable')).toBeVisible();
+});
+
+test('12. an imported contact whose phone is "12" is not saved', async ({ openTrip, services }) => {
+  const { page } = await openTrip((await setScene(services)).owner);
+  await openSection(page, 'People');
+  await tap(page, 'Add people');
+  await tap(page, /^Add from contacts/);
+  await chooseContactsFile(page, vCard('Sam Okoro', '12'));
+  await page.getByRole('checkbox', { name: 'Sam Okoro' }).check();
+  await finishSheet(page, 'Review 1 person');
+  await tap(page, 'Save 1 person');
+
+  await expect(page.getByRole('alert')).toContainText('Check phone number');
 });

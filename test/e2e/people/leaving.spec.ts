@@ -16,7 +16,7 @@ import {
 import { setScene } from '../support/scene';
 import { choice, chooseFromMore } from './support';
 
-test('10: a traveller sees no emergency contact and no edit controls, except while a co-admin', async ({
+test('a traveller sees no emergency contact and no edit controls, except while a co-admin', async ({
   openTrip,
   services,
 }) => {

@@ -17,7 +17,7 @@ import {
 import { setScene } from '../support/scene';
 import { choice, chooseContactsFile, tick, vCard } from './support';
 
-test('12: contacts are checked before saving, and people are added and edited offline', async ({
+test('contacts are checked before saving, and people are added and edited offline', async ({
   openTrip,
   services,
 }) => {
