@@ -3,9 +3,11 @@ import { AppState } from 'react-native';
 
 import { isDiscreet } from '@/data/clients/booking';
 import { freshPings, type Ping } from '@/data/map/pings';
+import { SECOND } from '@/data/time/instant';
 import { currentFix, locationPermission } from '@/device/location';
-import { selectIsSharing, sendPing } from '@/store/sharing';
+import { selectIsSharing, selectIsSharingUnsent, sendPing } from '@/store/sharing';
 
+import { useLasting } from './useLasting';
 import { type Live, useLive, type Watch } from './useLive';
 import { useNow } from './useNow';
 import { useAppDispatch, useAppState } from './useStore';
@@ -16,6 +18,12 @@ export function useIsSharing(): boolean {
   const { tripId, isViewingAs } = useTrip();
   return useAppState((state) => !isViewingAs && selectIsSharing(state, tripId));
 }
+
+export const useIsSharingUnsent = (tripId: string): boolean =>
+  useLasting(
+    useAppState((state) => selectIsSharingUnsent(state, tripId)),
+    2 * SECOND,
+  );
 
 /**
  * Gives a function that shares where the user is, if they have chosen to and the phone allows it.

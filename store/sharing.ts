@@ -11,6 +11,13 @@ export function selectIsSharing(state: AppState, tripId: string): boolean {
   return selectRecords(state, tripId)?.member[access.memberId]?.shareLocation === true;
 }
 
+/** The user has turned sharing on or off, and the server has yet to hear. */
+export function selectIsSharingUnsent(state: AppState, tripId: string): boolean {
+  const access = state.trips[tripId]?.access;
+  const member = access && selectRecords(state, tripId)?.member[access.memberId];
+  return member !== undefined && member.shareLocation !== access?.sharesLocation;
+}
+
 /** Does nothing if sharing has stopped since the fix was asked for. */
 export const sendPing =
   (tripId: string, memberId: string, fix: Fix): Thunk<Promise<void>> =>

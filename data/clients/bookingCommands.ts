@@ -34,12 +34,17 @@ const setPrivacy = serverCommand({
   who: 'admin',
   decide(records, { privacy }, context) {
     const booking = { ...bookingOf(records), privacy };
-    // People joined on other terms, so they are told.
-    const body = `This trip is now open. ${whoSeesDetails(booking)}`;
-    const isOpening = privacy === 'open' && isDiscreet(records);
+    if (privacy !== 'open' || !isDiscreet(records)) return { put: [booking] };
+
+    // People joined on other terms, so they are told, and choose again who sees where they are.
+    const stopped = Object.values(records.member)
+      .filter(({ shareLocation }) => shareLocation)
+      .map((member) => ({ ...member, shareLocation: false }));
+    const sharing = stopped.length > 0 ? ' Location sharing is off until you choose it again.' : '';
+    const body = `This trip is now open. ${whoSeesDetails(booking)}${sharing}`;
     return mergeChanges(
-      { put: [booking] },
-      isOpening ? announce(records, { body, urgent: false, audience: [EVERYONE] }, context) : {},
+      { put: [booking, ...stopped] },
+      announce(records, { body, urgent: false, audience: [EVERYONE] }, context),
     );
   },
 });

@@ -1,5 +1,6 @@
 import { keyBy, orderBy, upperFirst } from 'es-toolkit';
 
+import type { Privacy } from '../clients/records';
 import type { Table } from '../frame/records';
 import type { Member } from '../people/records';
 import { dotted } from '../text/join';
@@ -16,8 +17,12 @@ export type Ping = Fix & { memberId: string; at: Instant };
 
 export const PING_LIFE = DAY;
 
-export const WHO_SEES_PINGS =
-  'Only people on the trip who share theirs see it, for 24 hours. On a discreet trip, only organisers who do.';
+export const pingViewers: Record<Privacy, string> = {
+  open: 'people on the trip who share theirs',
+  discreet: 'organisers who share theirs',
+};
+
+export const WHO_SEES_PINGS = `Only ${pingViewers.open}. On a discreet trip, only organisers who do`;
 
 export const WHEN_PINGS_GO =
   'It is sent when you open the Map or say “I’m here”, never in the background.';

@@ -5,11 +5,12 @@ import { type ComponentProps, type ReactElement, useCallback, useState } from 'r
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Callout } from '@/components/ui/Callout';
-import { WHEN_PINGS_GO, WHO_SEES_PINGS } from '@/data/map/pings';
+import { bookingOf, isDiscreet } from '@/data/clients/booking';
+import { pingViewers, WHEN_PINGS_GO } from '@/data/map/pings';
 import { isOver } from '@/data/trips/status';
 import { useNow } from '@/hooks/useNow';
 import type { PermissionStanding } from '@/hooks/usePermission';
-import { usePing } from '@/hooks/usePings';
+import { useIsSharingUnsent, usePing } from '@/hooks/usePings';
 import { useQueue } from '@/hooks/useQueue';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
@@ -21,7 +22,9 @@ export function SharingPanel({
   permission: PermissionStanding;
 }): ReactElement | null {
   const { navigate } = useNavigation();
-  const { trip, me, isViewingAs } = useTrip();
+  const { tripId, trip, records, me, amAdmin, isViewingAs } = useTrip();
+  const isUnsent = useIsSharingUnsent(tripId);
+  const viewers = pingViewers[bookingOf(records).privacy];
   const now = useNow();
   const queue = useQueue();
   const ping = usePing();
@@ -42,7 +45,7 @@ export function SharingPanel({
       <Callout
         icon={LocateOff}
         title="Showing venues only"
-        detail="To see where your group is, allow location in Settings."
+        detail="To share where you are, allow location in Settings."
         onPress={() => navigate('Settings')}
       />
     );
@@ -56,10 +59,23 @@ export function SharingPanel({
   }
 
   function standing(): ComponentProps<typeof Callout> {
+    if (isUnsent) {
+      return {
+        title: 'Waiting for a signal',
+        detail: me.shareLocation
+          ? 'Sharing starts when there is one.'
+          : 'Until then, your last location can still be seen.',
+        action: { label: 'Undo', onPress: () => share(!me.shareLocation) },
+      };
+    }
     if (!me.shareLocation) {
       return {
-        title: 'Find your group',
-        detail: 'Share your location to see theirs.',
+        ...(isDiscreet(records) && !amAdmin
+          ? {
+              title: 'Let organisers find you',
+              detail: 'Other travellers never see where you are.',
+            }
+          : { title: 'Find your group', detail: 'Share your location to see theirs.' }),
         action: { label: 'Share', onPress: () => sheets.open('consent') },
       };
     }
@@ -79,7 +95,7 @@ export function SharingPanel({
     }
     return {
       title: 'Sharing your location',
-      detail: 'With those who share theirs.',
+      detail: `With ${viewers}.`,
       action: { label: 'Stop', onPress: () => share(false) },
     };
   }
@@ -92,7 +108,7 @@ export function SharingPanel({
         variant="lime"
         eyebrow={trip.name}
         title="Share your location?"
-        consequence={`${WHO_SEES_PINGS} ${WHEN_PINGS_GO} It is deleted when you stop sharing or the trip ends.`}
+        consequence={`Only ${viewers} see it, for 24 hours. ${WHEN_PINGS_GO} It is deleted when you stop sharing or the trip ends.`}
         confirmLabel="Share my location"
         cancelLabel="Not now"
         onConfirm={agree}

@@ -88,6 +88,36 @@ test('a traveller finds their venues, and sees the group only while sharing', as
   await expect(page.getByRole('heading', { name: 'Welcome dinner' })).toBeVisible();
 });
 
+test('on a discreet trip, a guest is told who sees them, and that stopping needs a signal', async ({
+  openTrip,
+  services,
+}) => {
+  const { tripId, owner, travellers } = await setScene(services, {
+    travellers: ['Mira Holt', 'Tom Reyne'],
+    plan,
+  });
+  const [mira, tom] = travellers;
+  await runAs(services, tripId, owner, [
+    { name: 'booking.setPrivacy', input: { privacy: 'discreet' } },
+  ]);
+  await pingAs(services, tripId, tom!, STADIUM);
+  const { page, cutOff, reconnect } = await openTrip(mira!, LOCATED);
+  await openSection(page, 'Map');
+  await expect(shown(page, 'Let organisers find you')).toBeVisible();
+  await tap(page, 'Share');
+  await expect(sheet(page)).toContainText('Only organisers who share theirs see it');
+  await finishSheet(page, 'Share my location');
+  await expect(pin(page, 'You')).toBeVisible();
+  await expect(shown(page, 'Tom Reyne')).toBeHidden();
+
+  cutOff();
+  await tap(page, 'Stop');
+  await expect(shown(page, /your last location can still be seen/)).toBeVisible();
+  reconnect();
+  await expect(button(page, 'Share')).toBeVisible();
+  expect(await pingOf(services, tripId, mira!.uid)).toBeUndefined();
+});
+
 test('"I\'m here" sends a ping, and does not wait for the fix', async ({ openTrip, services }) => {
   const { tripId, owner, travellers } = await setScene(services, { travellers: ['Mira Holt'] });
   const mira = travellers[0]!;

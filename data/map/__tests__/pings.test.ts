@@ -27,6 +27,16 @@ test('sharing is off until chosen, and cannot start once the trip is over', () =
   expect(share(mira)).toEqual({ refusal: 'This trip has finished' });
 });
 
+test('a location shared with organisers alone is not shown to the group when the trip opens', () => {
+  const setPrivacy = (privacy) => trip.run(trip.owner, 'booking.setPrivacy', { privacy });
+  share(tom);
+  setPrivacy('discreet');
+  expect(trip.records.member[tom.id].shareLocation).toBe(true);
+  setPrivacy('open');
+  expect(trip.records.member[tom.id].shareLocation).toBe(false);
+  expect(Object.values(trip.records.announcement)[0].body).toContain('Location sharing is off');
+});
+
 test('a ping is hidden at 24 hours, and as soon as its sender stops sharing', () => {
   [mira, tom].forEach((person) => share(person));
   const pings = [

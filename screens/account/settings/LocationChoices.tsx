@@ -10,6 +10,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useNow } from '@/hooks/useNow';
 import { useOpenTrip } from '@/hooks/useOpenTrip';
 import type { PermissionStanding } from '@/hooks/usePermission';
+import { useIsSharingUnsent } from '@/hooks/usePings';
 import { queueCommand } from '@/store/outbox/queueCommand';
 
 import { useTripList } from '../../trips/trip-list/useTripList';
@@ -20,6 +21,7 @@ type ChoiceProps = { tripId: string; dates: string; onTurnOn: () => void };
 
 function TripChoice({ tripId, dates, onTurnOn }: ChoiceProps): ReactElement | null {
   const open = useOpenTrip(tripId);
+  const isUnsent = useIsSharingUnsent(tripId);
   const sharing = useAttempt(
     (isOn: boolean) => queueCommand(tripId, { name: 'location.share', input: { isOn } }),
     {
@@ -27,6 +29,7 @@ function TripChoice({ tripId, dates, onTurnOn }: ChoiceProps): ReactElement | nu
     },
   );
   if (!open) return null;
+  const standing = open.me.shareLocation ? 'Sharing' : 'Not sharing';
 
   return (
     <CheckRow
@@ -35,7 +38,7 @@ function TripChoice({ tripId, dates, onTurnOn }: ChoiceProps): ReactElement | nu
       }
       title={open.trip.name}
       alert={sharing.problem?.message}
-      detail={dotted(open.me.shareLocation ? 'Sharing' : 'Not sharing', dates)}
+      detail={dotted(isUnsent ? 'Waiting for a signal' : standing, dates)}
       checked={open.me.shareLocation}
       onChange={sharing.run}
     />
@@ -46,7 +49,10 @@ export function LocationChoices({ permission }: { permission: PermissionStanding
   const { now: current, coming } = useTripList(useNow());
 
   return (
-    <ChoiceGroup label="Location sharing" footnote={`${WHO_SEES_PINGS} ${WHEN_PINGS_GO}`}>
+    <ChoiceGroup
+      label="Location sharing"
+      footnote={`Who sees it? ${WHO_SEES_PINGS}. ${WHEN_PINGS_GO}`}
+    >
       <PermissionRow title="Location access" {...permission} />
       {[...current, ...coming].map(({ tripId, dates }) => (
         <TripChoice key={tripId} tripId={tripId} dates={dates} onTurnOn={permission.ask} />
