@@ -1,10 +1,4 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Bug from 'lucide-react-native/icons/bug';
 import Download from 'lucide-react-native/icons/download';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Luggage from 'lucide-react-native/icons/luggage';
-import ShieldPlus from 'lucide-react-native/icons/shield-plus';
-import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +7,6 @@ import { Callout } from '@/components/ui/Callout';
 import { FactRow } from '@/components/ui/FactRow';
 import { Panel } from '@/components/ui/Panel';
 import { Words } from '@/components/ui/Words';
-import { WHEN_PINGS_GO } from '@/data/map/pings';
 import { shareFile } from '@/device/sharing';
 import { useAttempt } from '@/hooks/useAttempt';
 import { request } from '@/store/request';
@@ -21,51 +14,7 @@ import type { Thunk } from '@/store/store';
 import { space } from '@/theme';
 
 import { PlainPage } from '../shared/PlainPage';
-
-const holdings = [
-  {
-    icon: User,
-    title: 'Your profile',
-    what: 'Name, e-mail, mobile number and diet.',
-    who: 'The people on your trips',
-    howLong: 'Until you delete your account',
-  },
-  {
-    icon: ShieldPlus,
-    title: 'Emergency contact',
-    what: 'Their name and number, and any notes that an organiser keeps about you.',
-    who: 'Only the organisers of your trips',
-    howLong: 'On a trip, until you leave it or it is deleted',
-  },
-  {
-    icon: Luggage,
-    title: 'Your trips',
-    what: 'Your groups, plans, room and flights, your headcount answers, and which updates you have read.',
-    who: 'The organisers. Other travellers see your room, and the groups and flights that you share',
-    howLong: 'Until you leave the trip or it is deleted',
-  },
-  {
-    icon: LocateFixed,
-    title: 'Your location',
-    what: `Only the latest, and only if you choose. ${WHEN_PINGS_GO}`,
-    who: 'People on the trip who share theirs, for 24 hours',
-    howLong: 'Until you stop sharing, leave, or the trip ends',
-  },
-  {
-    icon: Bell,
-    title: 'Messages to you',
-    what: 'A copy of each push and e-mail, and this phone’s address for pushes.',
-    who: 'Only the services that deliver them',
-    howLong: 'Messages for 7 days, the address until you sign out',
-  },
-  {
-    icon: Bug,
-    title: 'Crash reports',
-    what: 'Where the app failed, and on what kind of phone. No names, contact details, codes or locations.',
-    who: 'Our developers, through Sentry',
-    howLong: 'Up to 90 days',
-  },
-];
+import { holdings } from './holdings';
 
 const download = (): Thunk<Promise<void>> =>
   request(async (backend) => {
@@ -96,6 +45,10 @@ export function YourDataScreen(): ReactElement {
           </View>
         </Panel>
       ))}
+      <Words variant="quiet">
+        The download leaves out organisers’ notes and the hospitality register. Ask an organiser for
+        those.
+      </Words>
     </PlainPage>
   );
 }

@@ -19,6 +19,7 @@ import { deleteOwnAccount } from '@/store/accountRequests';
 
 import { PlainPage } from '../../shared/PlainPage';
 import { useTripList } from '../../trips/trip-list/useTripList';
+import { ChildrenLeft } from './ChildrenLeft';
 import { OwnedTrip } from './OwnedTrip';
 
 export function DeleteAccountScreen(): ReactElement {
@@ -53,6 +54,9 @@ export function DeleteAccountScreen(): ReactElement {
       )}
       {owned.map((summary) => (
         <OwnedTrip key={summary.tripId} summary={summary} />
+      ))}
+      {[...current, ...coming].map(({ tripId }) => (
+        <ChildrenLeft key={tripId} tripId={tripId} />
       ))}
       <GroupLabel label="What happens" />
       <Panel rows>
