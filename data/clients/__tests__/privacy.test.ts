@@ -1,0 +1,148 @@
+import { clientsTrip } from '@/test/support/clientsTrip';
+import { flown } from '@/test/support/flights';
+import { pureTrip } from '@/test/support/pureTrip';
+import { newId } from '@/test/support/samples';
+
+import { catchUp, emptyCopy } from '../../frame/copy';
+import { allRecords } from '../../frame/records';
+import { invitationsByAddress } from '../../joining/invitations';
+import { bookingOf } from '../booking';
+
+let trip, mira, tom, ola, hana, ivan;
+
+beforeEach(() => {
+  trip = clientsTrip();
+  [mira, tom, ola, hana, ivan] = ['Mira', 'Tom', 'Ola', 'Hana', 'Ivan'].map((name) =>
+    trip.join(name),
+  );
+  trip.addRooms('1-2');
+  trip.putInRoom('1', mira, tom);
+  trip.addGroup('Coach A', [mira, ola]);
+  trip.addPackage('Gold', 9, [mira, ola]);
+  trip.hold({ seats: 'Row A, seats 1-9' });
+  trip.seatEveryone();
+  trip.answer(mira, trip.ask().id, mira, 'M');
+});
+
+function hosted() {
+  trip.makeCorporate();
+  trip.affiliate(mira, { isVip: true, costCentre: 'CC-77', ownValue: 123456 });
+  [hana, ivan].forEach((person) => trip.affiliate(person, { isStaff: true }));
+  trip.host(hana, mira);
+}
+
+test('an open trip shares contact details, room and diet', () => {
+  expect(trip.heldOf(mira, ola)).toEqual([
+    'bed',
+    'contact',
+    'holding',
+    'member',
+    'placing',
+    'stay',
+  ]);
+});
+
+test('a discreet one leaves names, room-mates and the organisers’ numbers', () => {
+  trip.setPrivacy('discreet');
+  expect(trip.heldOf(mira, ola)).toEqual(['member']);
+  expect(trip.heldOf(mira, tom)).toEqual(['bed', 'member']);
+  expect(trip.heldOf(trip.owner, ola)).toEqual(['contact', 'member']);
+});
+
+test('the switch takes details off a phone that holds them', () => {
+  const before = catchUp(emptyCopy, trip.readableBy(ola, allRecords(trip.records)));
+  const { records } = catchUp(before, trip.readableBy(ola, trip.setPrivacy('discreet').documents));
+  expect(Object.keys(before.records.contact)).toHaveLength(6);
+  expect(Object.keys(records.contact).sort()).toEqual([trip.owner.id, ola.id].sort());
+  expect([records.bed, Object.keys(records.stay)]).toEqual([{}, [ola.id]]);
+});
+
+test('a corporate trip starts discreet, and people are told if it is opened', () => {
+  expect(bookingOf(pureTrip({ organisation: 'Northgate' }).records)).toMatchObject({
+    clientType: 'corporate',
+    privacy: 'discreet',
+  });
+  trip.makeCorporate();
+  expect(trip.heldOf(mira, ola)).toEqual(['member']);
+  trip.setPrivacy('open');
+  expect(trip.reaching(ola)).toContain('This trip is now open');
+});
+
+test('a host holds their guest’s details and nobody else’s, and no value or answer', () => {
+  hosted();
+  expect(trip.heldOf(mira, hana)).toEqual(['bed', 'contact', 'hosting', 'member', 'pass', 'stay']);
+  expect(trip.heldOf(tom, hana)).toEqual(['member']);
+  expect(trip.reaching(hana)).not.toMatch(/CC-77|ownValue/);
+});
+
+test('a guest can reach their host, and never sees a VIP mark', () => {
+  hosted();
+  expect(trip.heldOf(hana, mira)).toEqual(['contact', 'member']);
+  expect(trip.heldOf(hana, tom)).toEqual(['member']);
+  expect(trip.reaching(mira)).not.toContain('isVip');
+});
+
+test.each([
+  ['another host takes over', () => trip.host(ivan, mira)],
+  ['the guest becomes staff', () => trip.affiliate(mira, { isStaff: true })],
+  [
+    'the trip is made private',
+    () => trip.send('booking.edit', { from: {}, to: { clientType: 'private' } }),
+  ],
+])('a host loses it all when %s', (_when, change) => {
+  hosted();
+  expect(change().access).toContainEqual({
+    uid: hana.uid,
+    access: expect.objectContaining({ guestIds: [] }),
+  });
+  expect([trip.heldOf(mira, hana), trip.heldOf(hana, mira)]).toEqual([['member'], ['member']]);
+  expect(trip.records.briefing[hana.id]).toBeUndefined();
+});
+
+test('a host hears of a landing and a tick without holding the flight or the roll call', () => {
+  hosted();
+  const typed = flown('LHR NCE', '3 08:00', '3 10:05');
+  trip.send('leg.add', {
+    number: 'BA342',
+    date: '2027-06-03',
+    direction: 'in',
+    memberIds: [mira.id, ola.id],
+    typed,
+  });
+  const headcountId = newId();
+  trip.send('headcount.callRoll', { id: headcountId, label: 'Coach' });
+  trip.send('headcount.mark', {
+    headcountId,
+    memberId: mira.id,
+    presence: 'excused',
+    reason: 'Migraine',
+  });
+
+  expect(trip.records.briefing[hana.id].guests).toMatchObject([
+    {
+      memberId: mira.id,
+      landing: { at: typed.schedArr },
+      count: { label: 'Coach', mark: { presence: 'excused' } },
+    },
+  ]);
+  expect(trip.reaching(hana)).not.toMatch(/travellerIds|counterIds|Migraine/);
+});
+
+test('only staff host, and the role does not pass to a substitute', () => {
+  hosted();
+  expect(trip.host(tom, ola).refusal).toBe('Tom is a guest, and only staff can host');
+  expect(trip.affiliate(hana, { isStaff: false }).field).toBe('isStaff');
+  trip.send('member.replace', { memberId: hana.id, substitute: ivan.id });
+  expect(trip.heldOf(mira, ivan)).toEqual(['member']);
+});
+
+test('an invitation names the organisation and says how private the trip is', () => {
+  trip.makeCorporate();
+  const { id } = trip.add('Zoe', { email: 'zoe@example.com' });
+  const { deliveries } = trip.issue(trip.owner, 'invitation.send', { memberIds: [id], appUrl: '' });
+  expect(deliveries[0].body).toContain('Niamh of Northgate has a place for you');
+  expect(invitationsByAddress(trip.records).get('zoe@example.com')).toMatchObject({
+    organisation: 'Northgate',
+    privacy: 'discreet',
+  });
+});

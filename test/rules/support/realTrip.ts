@@ -1,0 +1,27 @@
+import { keyBy } from 'es-toolkit';
+
+import { documentName } from '@/data/frame/paths';
+import { allRecords } from '@/data/frame/records';
+import { accessByUser } from '@/data/people/access';
+
+import { store, verdict } from './rules';
+import { TRIP } from './world';
+
+export const pathOf = (stored) => `${TRIP}/records/${documentName(stored)}`;
+
+/** Stores the records and keys that real commands have made. */
+export const storeTrip = (records, moreAccess) =>
+  store({
+    ...keyBy(allRecords(records), pathOf),
+    ...Object.fromEntries(
+      [...accessByUser(records)].map(([uid, held]) => [
+        `users/${uid}/${TRIP}`,
+        { ...held, ...moreAccess },
+      ]),
+    ),
+  });
+
+export async function allowedAmong(people, request) {
+  const verdicts = await Promise.all(people.map((person) => verdict(request(person))));
+  return people.filter((_person, index) => verdicts[index] === 'allowed');
+}
