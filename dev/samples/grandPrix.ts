@@ -8,6 +8,7 @@ import { dayAt } from '@/data/time/zoned';
 import type { TripFields } from '@/data/trips/records';
 import type { Services } from '@/functions/src/services';
 
+import { stageFamily } from './clients';
 import { stageMonacoPasses } from './packages';
 import { guests } from './people';
 import { announcing, ordersFor, type Planned } from './plan';
@@ -62,8 +63,14 @@ export async function stageGrandPrix(
   const theOtherDay = earlier(services, 2 * DAY);
   const staged = await stageTrip(theOtherDay, owner, trip);
   const { tripId } = staged;
-  const party = await Promise.all(guests(6, 200).map((newcomer) => signUp(theOtherDay, newcomer)));
-  const friends = await bringIn(theOtherDay, tripId, [friend, ...party]);
+  const party = await Promise.all(guests(3, 200).map((newcomer) => signUp(theOtherDay, newcomer)));
+  const [lead, ...friends] = await bringIn(theOtherDay, tripId, [friend, ...party]);
+  const family = await stageFamily(
+    theOtherDay,
+    staged,
+    lead?.memberId ?? '',
+    addDays(startDate, -30),
+  );
   const pairs = chunk(
     [staged.owner, ...friends].map(({ memberId }) => memberId),
     2,
@@ -72,7 +79,11 @@ export async function stageGrandPrix(
     theOtherDay,
     staged,
     hotel.venueName,
-    pairs.map((ids, index) => ['', index % 2 ? 'double' : 'twin', ...ids]),
+    [...pairs, family].map((ids, index) => [
+      '',
+      (['twin', 'double'] as const)[index] ?? 'family',
+      ...ids,
+    ]),
   );
   await runAs(theOtherDay, tripId, owner, [
     ...ordersFor(trip, plan),
@@ -80,6 +91,6 @@ export async function stageGrandPrix(
       'The berth is confirmed: first row, by the swimming pool section. Check that your passports are in date.',
     ),
   ]);
-  await stageMonacoPasses(theOtherDay, staged, pairs.flat());
+  await stageMonacoPasses(theOtherDay, staged, [...pairs.flat(), ...family]);
   await stageTies(theOtherDay, staged, ['Pit lane walk', 'Lunch on deck', 'After-party']);
 }

@@ -7,8 +7,12 @@ import { stageRugbyWeekend } from './rugbyWeekend';
 import { signUp } from './stage';
 
 export const sampleLogins = [
-  { person: people.amara, about: 'Runs the Rome Rugby Weekend, for 125 people' },
+  {
+    person: people.amara,
+    about: 'Runs the Rome Rugby Weekend, for 125 people, and takes her family to Monaco',
+  },
   { person: people.callum, about: 'Co-admin in Rome' },
+  { person: people.arjun, about: 'Hosts some of Northgate’s guests in Rome' },
   { person: people.chiara, about: 'Traveller in Rome, and runs a Grand Prix party of 8' },
 ].map(({ person, about }) => ({ name: person.displayName, email: person.email, about }));
 

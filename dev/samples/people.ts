@@ -52,7 +52,7 @@ const lastNames = `Abara Ångström Baird Brandt Chen Costa Dalgleish Farouk Fra
 const companies = ['northgate', 'vantagesteel', 'kestrel', 'okaforfoods', 'forthlegal'];
 const diets = ['Vegetarian', 'No shellfish', 'Coeliac', 'Halal', 'Nut allergy', 'Vegan'];
 
-const inTurn = (list: string[], index: number): string => list[index % list.length] ?? '';
+export const inTurn = (list: string[], index: number): string => list[index % list.length] ?? '';
 
 /** The two lists' lengths share no factor, so no name comes twice in a full trip. */
 export const guests = (count: number, first = 0): Newcomer[] =>
@@ -70,3 +70,6 @@ export const guests = (count: number, first = 0): Newcomer[] =>
       emergencyPhoneE164: hasKin ? londonNumber((index + 500) % 900) : '',
     };
   });
+
+/** One of Northgate's staff among the Rome group. */
+export const arjun = guests(1, 5)[0] as Newcomer;

@@ -6,6 +6,7 @@ import type { TripFields } from '@/data/trips/records';
 import type { Services } from '@/functions/src/services';
 
 import type { DeskClient } from '../desk/client';
+import { stageCorporate } from './clients';
 import { stageInvitees } from './invitees';
 import { stageRugbyPackages } from './packages';
 import { guests } from './people';
@@ -99,4 +100,5 @@ export async function stageRugbyWeekend(
   const memberIds = group.map(({ memberId }) => memberId);
   await stageRugbyFlights(services, desk, { ...staged, startDate, memberIds });
   await stageInvitees(earlier(services, 20 * MINUTE), staged);
+  await stageCorporate(earlier(services, 3 * DAY), staged, memberIds);
 }
