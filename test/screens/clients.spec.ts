@@ -1,11 +1,8 @@
-import type { Page } from '@/components/ui/Page';
 import { amara, arjun, chiara } from '@/dev/samples/people';
 
 import { expect, takePicture, test } from '../e2e/support';
 import { button, openSection, signIn, tap } from '../e2e/support/gestures';
 import { choose } from '../e2e/support/itinerary';
-
-const fromMenu = (page: Page, action: RegExp) => choose(page, 'Trip menu', action);
 
 test('corporate organiser', async ({ openTrip }) => {
   const { page } = await openTrip(amara);
@@ -29,7 +26,7 @@ test('corporate organiser', async ({ openTrip }) => {
   await tap(page, /Approved/i);
   await takePicture(page, 'clients-approved');
   await tap(page, 'Back');
-  await choose(page, 'Actions', /^Values and limit/);
+  await choose(page, 'Actions', 'Values and limit');
   await takePicture(page, 'clients-values');
   await tap(page, 'Back');
   await tap(page, 'Trip report');
@@ -44,13 +41,13 @@ test('corporate organiser', async ({ openTrip }) => {
 
 test('booking and questions', async ({ openTrip }) => {
   const { page } = await openTrip(amara);
-  await fromMenu(page, /^Booking and help/);
+  await choose(page, 'Trip menu', 'Booking and help');
   await takePicture(page, 'clients-booking');
   await tap(page, 'Edit booking');
   await takePicture(page, 'clients-booking-editor');
   await tap(page, 'Back');
   await tap(page, 'Back');
-  await fromMenu(page, /^Questions/);
+  await choose(page, 'Trip menu', 'Questions');
   await takePicture(page, 'questions');
   await tap(page, /^Which main course/);
   await takePicture(page, 'question');

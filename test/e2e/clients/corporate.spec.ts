@@ -1,4 +1,5 @@
-import type { Page } from '@/components/ui/Page';
+import type { Page } from '@playwright/test';
+
 import type { Order } from '@/data/frame/commands';
 import { memberKey } from '@/data/frame/keys';
 import { usualQuestions } from '@/data/questions/words';
@@ -10,7 +11,7 @@ import { expect, test } from '../support';
 import { button, finishSheet, savedOn, sheet, shown, tap, textBox } from '../support/gestures';
 import { choose } from '../support/itinerary';
 import { dayFromNow, newAddress, setScene } from '../support/scene';
-import { flying, fromMenu, MATCH, savedKindsOf } from './support';
+import { flying, MATCH, savedKindsOf } from './support';
 
 const FELIX_PHONE = '+442079460777';
 
@@ -67,7 +68,7 @@ test('a corporate trip, as admin, host and guest', async ({ services, openTrip }
     await expect
       .poll(() => savedKindsOf(guest, felix))
       .toEqual(['bed', 'contact', 'member', 'stay']);
-    await fromMenu(admin, /^Booking and help/);
+    await choose(admin, 'Trip menu', 'Booking and help');
     await tap(admin, 'Edit booking');
     await admin.getByRole('radio', { name: 'Corporate' }).click();
     await tap(admin, 'Save booking');
@@ -98,7 +99,7 @@ test('a corporate trip, as admin, host and guest', async ({ services, openTrip }
   });
 
   await test.step('the organiser names staff, a VIP and a host', async () => {
-    await fromMenu(admin, /^Guests and hosts/);
+    await choose(admin, 'Trip menu', 'Guests and hosts');
     await tap(admin, /^Callum Reid/);
     await tap(admin, /^No company/);
     await admin.getByRole('radio', { name: 'Staff' }).click();
@@ -135,7 +136,7 @@ test('a corporate trip, as admin, host and guest', async ({ services, openTrip }
   });
 
   await test.step('a guest over the limit has no pass until he is approved', async () => {
-    await choose(admin, 'Actions', /^Values and limit/);
+    await choose(admin, 'Actions', 'Values and limit');
     await textBox(admin, 'Limit for a guest').fill('2000');
     await textBox(admin, 'Platinum').fill('3,200.50');
     await tap(admin, 'Save values');

@@ -1,4 +1,5 @@
-import type { Page } from '@/components/ui/Page';
+import type { Page } from '@playwright/test';
+
 import { partyOf } from '@/data/parties/parties';
 import { hospitalityOn } from '@/dev/samples/hospitality';
 import { stageHotel } from '@/dev/samples/rooms';
@@ -16,8 +17,9 @@ import {
   tap,
   textBox,
 } from '../support/gestures';
+import { choose } from '../support/itinerary';
 import { setScene } from '../support/scene';
-import { flying, fromMenu, MATCH } from './support';
+import { flying, MATCH } from './support';
 
 const CORPORATE_WORDS =
   /\b(corporate|guests?|hosts?|staff|VIP|register|cost centre|organisation)\b/i;
@@ -63,7 +65,7 @@ test('someone travelling alone has their day, flight, room, pass and help, and n
   await expect(button(page, /Rome Rugby Weekend/)).toBeVisible();
   await expectCalm(page);
   await tap(page, /Rome Rugby Weekend/);
-  await fromMenu(page, /^Booking and help/);
+  await choose(page, 'Trip menu', 'Booking and help');
   await expect(shown(page, '+44 20 7946 0900')).toBeVisible();
   await expectCalm(page);
 });
@@ -91,7 +93,7 @@ test('a family travels on one account', async ({ services, openTrip }) => {
       await expect(button(admin, new RegExp(`^${name}.*${age}`))).toBeVisible();
     }
     await tap(admin, 'Back');
-    await fromMenu(admin, /^Questions/);
+    await choose(admin, 'Trip menu', 'Questions');
     await tap(admin, 'Ask a question');
     await tap(admin, 'Menu');
     await tap(admin, 'Ask');

@@ -1,13 +1,9 @@
+import type { Page } from '@playwright/test';
 import { uniq } from 'es-toolkit';
 
-import type { Page } from '@/components/ui/Page';
 import type { Order } from '@/data/frame/commands';
 import type { Day } from '@/data/time/day';
 import type { Planned } from '@/dev/samples/plan';
-
-import { choose } from '../support/itinerary';
-
-export const fromMenu = (page: Page, action: RegExp) => choose(page, 'Trip menu', action);
 
 /** The kinds of record about one person in a phone's saved copy. */
 export async function savedKindsOf(page: Page, { memberId }: { memberId: string }) {
