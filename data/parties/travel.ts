@@ -1,7 +1,9 @@
-import { groupBy } from 'es-toolkit';
+import { compact, groupBy } from 'es-toolkit';
 
 import { journeysOf } from '../flights/journeys';
 import type { TripRecords } from '../frame/records';
+import { passOf } from '../passes/passes';
+import type { Pass } from '../passes/records';
 import type { Member } from '../people/records';
 import { selfAndWards } from './parties';
 
@@ -19,3 +21,6 @@ export function travellingAlike(records: TripRecords, lead: Member): People[] {
   );
   return Object.values(sets) as People[];
 }
+
+export const passesCarriedBy = (records: TripRecords, itemId: string, lead: Member): Pass[] =>
+  compact(selfAndWards(records, lead).map(({ id }) => passOf(records, itemId, id)));

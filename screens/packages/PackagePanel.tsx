@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { FactRow } from '@/components/ui/FactRow';
 import { Panel } from '@/components/ui/Panel';
 import { packageLists, packageOf } from '@/data/packages/packages';
+import { speaksFor } from '@/data/parties/parties';
 import type { Member } from '@/data/people/records';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
@@ -12,11 +13,11 @@ import { GivePackageSheet } from './GivePackageSheet';
 import { PackageCard } from './PackageCard';
 import { PassesAndPlaces } from './PassesAndPlaces';
 
-/** A person's package, passes and places, for themselves and for admins. */
+/** A person's package, passes and places, for them, their party's lead and admins. */
 export function PackagePanel({ member }: { member: Member }): ReactNode {
-  const { records, me, amAdmin, canEdit } = useTrip();
+  const { records, me, canEdit } = useTrip();
   const sheets = useSheets<'package'>();
-  if (!amAdmin && member.id !== me.id) return null;
+  if (!speaksFor(records, me, member.id)) return null;
   const held = packageOf(records, member.id);
   const canChange = canEdit && member.rsvp !== 'declined' && packageLists(records).length > 0;
 

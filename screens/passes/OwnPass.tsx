@@ -3,13 +3,19 @@ import type { ReactNode } from 'react';
 import { PassCard } from '@/components/cards/PassCard';
 import type { Item } from '@/data/itinerary/records';
 import { packageOf } from '@/data/packages/packages';
-import { passOf } from '@/data/passes/passes';
+import { passesCarriedBy } from '@/data/parties/travel';
+import { nameOf } from '@/data/people/members';
 import { useTrip } from '@/hooks/useTrip';
 
+/** A person's own pass, and those of the people in their care. */
 export function OwnPass({ fixture }: { fixture: Item }): ReactNode {
   const { records, me } = useTrip();
-  const pass = passOf(records, fixture.id, me.id);
-  return pass ? (
-    <PassCard pass={pass} holder={me.name} packageName={packageOf(records, me.id)?.name} />
-  ) : null;
+  return passesCarriedBy(records, fixture.id, me).map((pass) => (
+    <PassCard
+      key={pass.id}
+      pass={pass}
+      holder={nameOf(records, pass.memberId)}
+      packageName={packageOf(records, pass.memberId)?.name}
+    />
+  ));
 }

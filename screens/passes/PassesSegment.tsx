@@ -13,6 +13,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
+import { checkIsCleared } from '@/data/clients/register';
 import type { Item } from '@/data/itinerary/records';
 import { describePackage } from '@/data/packages/words';
 import { passesTo, withoutPass } from '@/data/passes/passes';
@@ -22,6 +23,7 @@ import { countOf } from '@/data/text/plural';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
+import { ApprovalsWanted } from '../clients/ApprovalsWanted';
 import { PersonToPlace } from '../groups/PersonToPlace';
 import { ChooseSeatSheet } from './ChooseSeatSheet';
 
@@ -38,7 +40,9 @@ export function PassesSegment({ fixture }: { fixture: Item }): ReactElement {
     return {
       without: withoutPass(records, fixture),
       passes: given,
-      doubtful: given.filter((pass) => doubtAbout(records, fixture, pass)),
+      doubtful: given.filter(
+        (pass) => doubtAbout(records, fixture, pass) && !checkIsCleared(records, pass.memberId),
+      ),
     };
   }, [records, fixture]);
 
@@ -52,6 +56,9 @@ export function PassesSegment({ fixture }: { fixture: Item }): ReactElement {
           onPress={canEdit ? () => navigate('SeatEveryone', here) : undefined}
         />
       )}
+      <ApprovalsWanted
+        memberIds={[...without.map(({ id }) => id), ...passes.map((pass) => pass.memberId)]}
+      />
       {doubtful[0] && (
         <Callout
           icon={ArrowLeftRight}
@@ -103,6 +110,7 @@ export function PassesSegment({ fixture }: { fixture: Item }): ReactElement {
             <PersonToPlace
               member={member}
               detail={describePackage(records, member.id)}
+              alert={checkIsCleared(records, member.id) && 'Needs approval'}
               verb="Give pass"
               onPlace={() => {
                 setMemberId(member.id);

@@ -11,6 +11,7 @@ import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { TallyRow } from '@/components/ui/TallyRow';
 import { TallyTile } from '@/components/ui/TallyTile';
+import { checkIsCleared } from '@/data/clients/register';
 import { namesOfPeople } from '@/data/groups/words';
 import type { Item } from '@/data/itinerary/records';
 import { packageOf } from '@/data/packages/packages';
@@ -24,6 +25,7 @@ import { dotted, listedBriefly } from '@/data/text/join';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { ApprovalsWanted } from '../clients/ApprovalsWanted';
 import { ListHeading } from '../groups/ListHeading';
 import { PlainPage } from '../shared/PlainPage';
 import { useGoBack } from '../shared/useGoBack';
@@ -51,6 +53,7 @@ function Proposal({ fixture, people }: { fixture: Item; people?: string }): Reac
       startsAgain,
     );
   }, [records, fixture, people, startsAgain]);
+  const seatlessIds = leftOutIds.filter((id) => !checkIsCleared(records, id));
   const named = (ids: string[]): string => listedBriefly(namesOfPeople(records, ids));
 
   function save(): void {
@@ -62,7 +65,7 @@ function Proposal({ fixture, people }: { fixture: Item; people?: string }): Reac
     <PlainPage
       eyebrow={dotted('Seat everyone', fixture.title)}
       title="Check the seats"
-      detail="By package, with room-mates side by side."
+      detail="By package, with parties and room-mates side by side."
       scroll={false}
       footer={
         <ActionButton
@@ -98,10 +101,11 @@ function Proposal({ fixture, people }: { fixture: Item; people?: string }): Reac
               <TallyTile value={apartIds.length} label="Apart" alarm={apartIds.length > 0} />
               <TallyTile value={leftOutIds.length} label="Left out" alarm={leftOutIds.length > 0} />
             </TallyRow>
-            {leftOutIds.length > 0 && (
+            <ApprovalsWanted memberIds={leftOutIds} />
+            {seatlessIds.length > 0 && (
               <Callout
                 tone="alarm"
-                title={`No seat for ${named(leftOutIds)}`}
+                title={`No seat for ${named(seatlessIds)}`}
                 detail="Add seats for their package or for anyone, or give them one by hand."
                 onPress={() => navigate('SeatsEditor', { tripId, fixtureId: fixture.id })}
               />

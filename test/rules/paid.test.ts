@@ -1,14 +1,11 @@
-import { keyBy } from 'es-toolkit';
 import { deleteDoc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
 
 import { packageKey } from '@/data/frame/keys';
-import { documentName } from '@/data/frame/paths';
-import { allRecords } from '@/data/frame/records';
-import { accessByUser } from '@/data/people/access';
 import { HOUR } from '@/data/time/instant';
 
 import { hospitalityTrip } from '../support/hospitalityTrip';
-import { docAs, setUpRules, store, verdict } from './support/rules';
+import { allowedAmong, pathOf, storeTrip } from './support/realTrip';
+import { docAs, setUpRules } from './support/rules';
 import { TRIP } from './support/world';
 
 setUpRules();
@@ -21,24 +18,11 @@ trip.seatEveryone();
 trip.claim(trip.addExperience({ places: 1 }), mira);
 const surpriseId = trip.addExperience({ places: 1, revealsBefore: HOUR }, { state: 'draft' });
 
-const pathOf = (stored) => `${TRIP}/records/${documentName(stored)}`;
 const first = (kind) => Object.values(trip.records[kind])[0];
 
-// The records and keys are those that the real commands made.
-beforeEach(() =>
-  store({
-    ...keyBy(allRecords(trip.records), pathOf),
-    ...Object.fromEntries(
-      [...accessByUser(trip.records)].map(([uid, held]) => [`users/${uid}/${TRIP}`, held]),
-    ),
-  }),
-);
+beforeEach(() => storeTrip(trip.records));
 
-async function thoseAllowed(request) {
-  const people = ['niamh', 'mira', 'tom'];
-  const verdicts = await Promise.all(people.map((person) => verdict(request(person))));
-  return people.filter((_person, index) => verdicts[index] === 'allowed');
-}
+const thoseAllowed = (request) => allowedAmong(['niamh', 'mira', 'tom'], request);
 
 describe.each([
   ['package', ['niamh', 'mira']],
