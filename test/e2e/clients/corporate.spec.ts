@@ -60,7 +60,7 @@ test('a corporate trip, as admin, host and guest', async ({ services, openTrip }
   async function expectOnlyHisName(page: Page) {
     await expect.poll(() => savedKindsOf(page, felix)).toEqual(['member']);
     expect(await savedOn(page)).not.toMatch(
-      /442079460777|No shellfish|Step-free|Brandt AG|isVip|registerTerms|LH232/,
+      /442079460777|No shellfish|Step-free|Brandt AG|isVip|prices|ownValue|LH232/,
     );
   }
 

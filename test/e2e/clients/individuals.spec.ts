@@ -163,5 +163,5 @@ test('a family travels on one account', async ({ services, openTrip }) => {
 
   await expect.poll(() => savedOn(other)).toContain('At the gate');
   expect(await savedOn(other)).toContain('Jo Holt');
-  expect(await savedOn(other)).not.toMatch(/Leo Holt|Nut allergy|questionAnswer/);
+  expect(await savedOn(other)).not.toMatch(/Leo Holt|Nut allergy|questionId/);
 });
