@@ -12,7 +12,7 @@ import { describePlacesFor } from '@/data/experiences/words';
 import type { Item } from '@/data/itinerary/records';
 import { ownItems } from '@/data/itinerary/schedule';
 import { describeMeeting } from '@/data/itinerary/words';
-import { passOf } from '@/data/passes/passes';
+import { passesCarriedBy } from '@/data/parties/travel';
 import { keysOf } from '@/data/people/access';
 import { findFixture, fixturesOf } from '@/data/sport/fixtures/fixtures';
 import { dayPlanOf, rideBackIn } from '@/data/sport/fixtures/matchDay';
@@ -62,7 +62,7 @@ export function MatchDayScreen({ navigation, route }: ScreenProps<'MatchDay'>): 
         </ChipRow>
       )}
       <Countdown fixture={fixture} />
-      {passOf(records, fixture.id, me.id) ? (
+      {passesCarriedBy(records, fixture.id, me).length > 0 ? (
         <OwnPass fixture={fixture} />
       ) : (
         <QuietLine icon={Ticket} label="Your gate and seat show here once you have a pass" />

@@ -6,6 +6,7 @@ import { useFields } from '@/hooks/useFields';
 import type { ScreenProps } from '@/navigation/routes';
 import { createTrip } from '@/store/tripRequests';
 
+import { NewClientFields } from '../../clients/booking/ClientFields';
 import { FormPage } from '../../shared/FormPage';
 import { EarlierTrips } from './EarlierTrips';
 import { TemplateFields } from './TemplateFields';
@@ -14,7 +15,7 @@ import { TripFields } from './TripFields';
 export function CreateTripScreen({ navigation }: ScreenProps<'CreateTrip'>): ReactElement {
   const form = useFields({
     schema: newTripSchema,
-    initial: { ...blankTripForm, template: null },
+    initial: { ...blankTripForm, template: null, organisation: null },
     send: createTrip,
     onDone: (tripId) => navigation.replace('TripHome', { tripId }),
   });
@@ -23,6 +24,7 @@ export function CreateTripScreen({ navigation }: ScreenProps<'CreateTrip'>): Rea
     <FormPage eyebrow="New trip" title="Where to?" form={form} submitLabel="Save trip">
       <EarlierTrips />
       <TripFields form={form} />
+      <NewClientFields form={form} />
       <TemplateFields form={form} />
     </FormPage>
   );
