@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -42,6 +43,15 @@ export function QuestionsScreen({ navigation }: ScreenProps<'Questions'>): React
     <PlainPage
       eyebrow={trip.name}
       title="Questions"
+      action={
+        rows.length > 0
+          ? {
+              icon: Share,
+              label: 'Send answers',
+              onPress: () => navigation.navigate('List', { tripId, listId: 'answers' }),
+            }
+          : undefined
+      }
       footer={
         canEdit && (
           <ActionButton

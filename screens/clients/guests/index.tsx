@@ -1,6 +1,7 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Scale from 'lucide-react-native/icons/scale';
+import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
@@ -106,6 +107,11 @@ export function GuestsScreen({
             variant="outline"
             label="Trip report"
             onPress={() => navigation.navigate('TripReport', { tripId })}
+          />
+          <ActionButton
+            icon={Share}
+            label="Send register"
+            onPress={() => navigation.navigate('List', { tripId, listId: 'register' })}
           />
         </SideBySide>
       }

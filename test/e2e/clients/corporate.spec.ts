@@ -110,7 +110,7 @@ test('a corporate trip, as admin, host and guest', async ({ services, openTrip }
     await tap(admin, /^No company/);
     await textBox(admin, 'Company').fill('Brandt AG');
     await textBox(admin, 'Cost centre').fill('Markets');
-    await admin.getByRole('switch', { name: 'VIP' }).click();
+    await admin.getByRole('checkbox', { name: 'VIP' }).click();
     await tap(admin, 'Save');
     await tap(admin, /^None yet.*Host/);
     await sheet(admin).getByRole('radio', { name: 'Callum Reid' }).click();
