@@ -47,7 +47,7 @@ test('someone travelling alone has their day, flight, room, pass and help, and n
   const { page, cutOff } = await openTrip(sam);
   await expect(shown(page, 'In 10 days')).toBeVisible();
   await expectCalm(page);
-  await tap(page, /^Match day and your pass/);
+  await tap(page, /^Match day pass/);
   await expect(shown(page, /North stand/)).toBeVisible();
   await expectCalm(page);
   await tap(page, 'Back');
@@ -126,7 +126,7 @@ test('a family travels on one account', async ({ services, openTrip }) => {
   });
 
   await test.step('the lead has their passes, flights and rooms, and fills in a diet', async () => {
-    await tap(lead, /^Match day and your pass/);
+    await tap(lead, /^Match day pass/);
     await expect(shown(lead, /Leo Holt/)).toBeVisible();
     await tap(lead, 'Back');
     await openSection(lead, 'Flights');
