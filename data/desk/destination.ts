@@ -32,6 +32,7 @@ type Screens = {
   Question: { questionId: string };
   Answers: Nothing;
   Booking: Nothing;
+  List: { listId: string };
   TravelAdvice: Nothing;
 };
 

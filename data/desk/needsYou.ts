@@ -14,6 +14,7 @@ import {
   lateFlights,
   peopleWithNoFlight,
 } from './checks/flights';
+import { staleLists } from './checks/lists';
 import { duplicatePeople, expiringInvite, peopleWithNoKin, requestsToJoin } from './checks/people';
 import { peopleWithNoPass, peopleWithNoRoom } from './checks/places';
 import { itemClashes, unconfirmedTimes } from './checks/plan';
@@ -36,6 +37,7 @@ const checks = [
   itemClashes,
   unconfirmedTimes,
   requestsToJoin,
+  staleLists,
   peopleWithNoKin,
   duplicatePeople,
   lateAnswers,

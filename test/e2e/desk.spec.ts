@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { pathInLink } from '@/data/desk/links';
+import { itemLink, legLink, linkTo, pathInLink, tripPath } from '@/data/desk/links';
 import type { Order } from '@/data/frame/commands';
 import { proposeSeats } from '@/data/passes/proposal';
-import { desk } from './support/desk';
 import { stageFlights, stageTransfers, timetabled } from '@/dev/samples/flights';
 import { ordersFor } from '@/dev/samples/plan';
 import { stageHotel } from '@/dev/samples/rooms';
@@ -14,6 +13,7 @@ import { runnerFor } from '@/functions/src/runner/runnerFor';
 import type { Services } from '@/functions/src/services';
 
 import { expect, mailTo, pushesTo, test } from './support';
+import { desk } from './support/desk';
 import {
   button,
   finishSheet,
@@ -215,6 +215,18 @@ test('a sound trip raises nothing, and ten problems are mended from the list', a
   await choose(callum, 'More for: 1 request to join', 'Snooze for an hour');
   await tap(callum, 'Back');
   await expect(button(callum, /^9 things need you/)).toBeVisible();
+  for (const [link, title] of [
+    [linkTo.requests, 'Requests to join'],
+    [linkTo.advice, /advice/],
+    [linkTo.answers, /answers/i],
+    [itemLink(scene.itemIds[0]!), 'Lunch'],
+    [legLink(legId!), /BA 9001/],
+  ] as const) {
+    await callum.goto(`/${tripPath(tripId, link)}`);
+    await expect(shown(callum, title).first()).toBeVisible();
+    await tap(callum, 'Back');
+    await expect(button(callum, 'Find')).toBeVisible();
+  }
   await callum.close();
 
   let left = 10;

@@ -1,10 +1,13 @@
 import { intersection } from 'es-toolkit';
 
 import { flown, flyingTrip, when } from '@/test/support/flights';
+import { hospitalityTrip } from '@/test/support/hospitalityTrip';
 import { lodgedTrip } from '@/test/support/lodgedTrip';
 import { pureTrip } from '@/test/support/pureTrip';
 import { at, june, newId } from '@/test/support/samples';
 
+import { imprintOf } from '../../lists/sent/imprint';
+import { tripLists } from '../../lists/tables/lists';
 import { DAY, HOUR, MINUTE } from '../../time/instant';
 import { findIn } from '../find';
 import { firstStepsFor } from '../firstSteps';
@@ -124,6 +127,45 @@ test('an answer is raised only once it is overdue', () => {
   });
   expect(titlesOf(trip)).toEqual([]);
   expect(titlesOf(trip, trip.now + 3 * DAY)).toEqual(['1 person is late with answers']);
+});
+
+test('the hotel’s list is raised from a change until it is sent again', () => {
+  const trip = lodgedTrip();
+  function sendList() {
+    const { id, table } = tripLists(trip.records)[0];
+    trip.send('list.markSent', { id, ...imprintOf(table(), trip.records) });
+  }
+  trip.addRooms('101-102');
+  trip.putInRoom('101', trip.owner);
+  sendList();
+  trip.putInRoom('102', trip.owner);
+  expect(titlesOf(trip)).toEqual(['The rooming list that you sent is out of date']);
+  expect(
+    trip.send('concern.take', { ...refTo(rowsOf(trip)[0]), fromId: null }).refusal,
+  ).toBeUndefined();
+  sendList();
+  expect(titlesOf(trip)).toEqual([]);
+});
+
+test('a guest who waits for approval is raised for that, and for a pass only once approved', () => {
+  const trip = hospitalityTrip();
+  const tom = trip.join('Tom');
+  trip.send('hotel.delete', { id: trip.hotelId });
+  trip.editItem(trip.raceId, { audience: [tom.key] });
+  trip.send('booking.edit', {
+    from: {},
+    to: { clientType: 'corporate', organisation: 'Northgate' },
+  });
+  trip.send('affiliation.edit', { id: tom.id, from: {}, to: { isOfficial: true } });
+  trip.hold({ seats: 'Row A, seats 1-2' });
+  expect(titlesOf(trip)).toEqual(['1 guest needs approval']);
+  trip.send('register.approve', {
+    memberId: tom.id,
+    approver: 'Legal',
+    reason: 'Cleared',
+    value: 0,
+  });
+  expect(titlesOf(trip)).toEqual(['1 person has no pass']);
 });
 
 test('a snooze is one admin’s own, and ends at its time or when the row gets worse', () => {

@@ -71,7 +71,7 @@ const MOST_IDS = 10;
 
 /** Inputs that say how things stood, or who else was there, and not what is changed. */
 const BYSTANDERS =
-  /^(from|by$|sleeperIds|afterIds|stayIds|alsoLegIds|causeIds|counterIds|fixtureId|occasionId|organiserIds|shareWith)/;
+  /^(from|leave$|by$|sleeperIds|afterIds|stayIds|alsoLegIds|causeIds|counterIds|fixtureId|occasionId|organiserIds|shareWith)/;
 
 function textsIn(value: unknown): string[] {
   if (typeof value === 'string') return [value];

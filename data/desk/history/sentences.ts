@@ -38,7 +38,7 @@ export const sentences: Record<CommandName, (t: Terms) => string> = {
   'member.setRsvp': (t) => `${t.who} marked ${t.member} as ${t.rsvp === 'declined' ? 'declined' : 'invited'}`,
   'member.setRole': (t) => `${t.who} made ${t.member} a ${t.role === 'coadmin' ? 'co-admin' : 'traveller'}`,
   'member.keepApart': (t) => `${t.who} said that ${t.member} are different people`,
-  'member.remove': (t) => `${t.who} removed ${t.member}`,
+  'member.remove': (t) => `${t.who} removed ${t.howMany} from the trip`,
   'member.leave': () => 'Someone left the trip',
   'member.merge': (t) => `${t.who} merged two entries for one person`,
   'member.replace': (t) => `${t.who} brought in ${t.person(1)} as a substitute`,

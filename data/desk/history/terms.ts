@@ -8,7 +8,7 @@ import { nameOf } from '../../people/members';
 import { roomName } from '../../rooms/words';
 import { listed } from '../../text/join';
 import { opening } from '../../text/opening';
-import { countOf } from '../../text/plural';
+import { countOf, countOfPeople } from '../../text/plural';
 import type { Instant } from '../../time/instant';
 import { formatMoment } from '../../time/words';
 import { tripOf } from '../../trips/trip';
@@ -47,7 +47,7 @@ const namings: Record<ThingKind | 'member', Naming> = {
 const MOST_NAMED = 3;
 
 /** A line of the log in today's words, for its sentence to draw on. */
-export type Terms = Record<ThingKind | 'member' | 'who', string> &
+export type Terms = Record<ThingKind | 'member' | 'who' | 'howMany', string> &
   LogLine['settings'] & {
     has: (kind: ThingKind | 'member') => boolean;
     /** One of the people that it names, in the order of the command's input. */
@@ -84,6 +84,7 @@ export function termsOf(
     ...names,
     ...settings,
     who: records.member[by ?? '']?.name ?? 'Someone who has left',
+    howMany: countOfPeople((named.member?.ids.length ?? 0) + (named.member?.more ?? 0)),
     has: (kind) => kind in named,
     person: (place) => nameOf(records, named.member?.ids[place] ?? ''),
     fields: labels,
