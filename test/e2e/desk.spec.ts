@@ -208,7 +208,7 @@ test('a sound trip raises nothing, and ten problems are mended from the list', a
   await tap(page, /Rome Rugby Weekend.*10 need you/);
   await tap(page, /^10 things need you/);
 
-  await choose(page, 'More for: 1 request to join', /^I’ll take this/);
+  await choose(page, 'More for: 1 request to join', 'I’ll take this');
   const callum = (await openTrip(coadmins[0]!)).page;
   await tap(callum, /^10 things need you/);
   await expect(shown(callum, 'Amara Bello is on it')).toBeVisible();
