@@ -17,7 +17,7 @@ import {
 import { staleLists } from './checks/lists';
 import { duplicatePeople, expiringInvite, peopleWithNoKin, requestsToJoin } from './checks/people';
 import { peopleWithNoPass, peopleWithNoRoom } from './checks/places';
-import { itemClashes, unconfirmedTimes } from './checks/plan';
+import { flightsThatMissAFixture, itemClashes, unconfirmedTimes } from './checks/plan';
 import { missingFromCounts, openCounts, unreadUrgentNews } from './checks/updates';
 import { type Check, type Concern, HORIZON } from './concern';
 import { snoozedUntil } from './stances';
@@ -35,6 +35,7 @@ const checks = [
   approvalsWaiting,
   peopleWithNoPass,
   itemClashes,
+  flightsThatMissAFixture,
   unconfirmedTimes,
   requestsToJoin,
   staleLists,

@@ -3,7 +3,6 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
-import { passAtHand } from '@/data/desk/now';
 import { opening } from '@/data/text/opening';
 import type { Day } from '@/data/time/day';
 import { dayAt } from '@/data/time/zoned';
@@ -14,8 +13,8 @@ import { useTrip } from '@/hooks/useTrip';
 import { useUpdates } from '@/hooks/useUpdates';
 
 import { ForYou } from '../clients/ForYou';
-import { MatchDayLink } from '../sport/match-day/MatchDayLink';
 import { HeadcountUpdate } from '../updates/HeadcountUpdate';
+import { AdminShortcuts } from './home/AdminShortcuts';
 import { DetailsOwed } from './home/DetailsOwed';
 import { NeedsYouBanner } from './home/NeedsYouBanner';
 import { NowCard } from './home/NowCard';
@@ -25,7 +24,7 @@ import { LostEdit } from './LostEdit';
 /** What stands above the plan. Once the user has turned to a later `day`, what is next gives way to it. */
 export function Spotlight({ day }: { day: Day }): ReactElement {
   const navigation = useNavigation();
-  const { tripId, trip, records, me, canEdit } = useTrip();
+  const { tripId, trip, canEdit } = useTrip();
   const now = useNow();
   const isPresent = day <= likelyDay(trip, now) || day === dayAt(now, trip.timeZone);
   const { timeline, unread } = useUpdates();
@@ -51,10 +50,9 @@ export function Spotlight({ day }: { day: Day }): ReactElement {
       {timeline.filter(isOpenCount).map((headcount) => (
         <HeadcountUpdate key={headcount.id} headcount={headcount} />
       ))}
-      <OwnTiles />
+      {canEdit ? <AdminShortcuts /> : <OwnTiles />}
       {isPresent && <DetailsOwed />}
       <ForYou />
-      {(canEdit || !passAtHand(records, me.id, now)) && <MatchDayLink />}
     </>
   );
 }

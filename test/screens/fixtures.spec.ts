@@ -67,7 +67,7 @@ test('match day, and a fast start', async ({ openTrip }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await page.goto('/');
   await tap(page, /Monaco/);
-  await tap(page, 'Race day');
+  await tap(page, 'Pass');
   await takePicture(page, 'match-day-small');
   await tap(page, 'Back');
   await tap(page, /^Lights out 13:30/);

@@ -44,7 +44,7 @@ test('the roster of a large trip', async ({ openPhone }) => {
   await finishSheet(page, 'Close');
   await tap(page, 'Back');
 
-  await tap(page, 'Add people');
+  await tap(page, 'Add');
   await takePicture(page, 'person-editor');
   await tap(page, /^Add from contacts/);
   await chooseContactsFile(

@@ -81,6 +81,18 @@ test('a clash is listed once, and leads to the item that is not the fixture', ()
   expect(titlesOf(trip, june(6, '17:00'))).toEqual([]);
 });
 
+test('a flight home that leaves during the fixture is raised for its own people', () => {
+  const trip = flyingTrip();
+  trip.addItem();
+  trip.addLeg('BA343', [trip.owner], flown('NCE LHR', '6 16:00', '6 18:00'), {
+    direction: 'home',
+    date: '2027-06-06',
+  });
+  expect(rowsOf(trip)).toMatchObject([
+    { remedies: [{ cases: [{ to: { screen: 'Rebook', memberIds: [trip.owner.id] } }] }] },
+  ]);
+});
+
 test('a code is raised in its last two days, and not once it has gone', () => {
   const trip = pureTrip({ startDate: '2027-06-06' });
   const titlesOn = (days) => titlesOf(trip, trip.now + days * DAY);

@@ -1,17 +1,20 @@
 import { inRange, sortBy, uniq } from 'es-toolkit';
 
+import { hasLanded, isDisrupted } from '../../flights/facts';
+import { legName, travellerNames } from '../../flights/words';
 import { byTablesRead } from '../../frame/byTablesRead';
 import { clashingPairs } from '../../itinerary/clashes';
 import type { Item } from '../../itinerary/records';
 import { dueAt } from '../../itinerary/schedule';
-import { isFixture } from '../../sport/fixtures/fixtures';
+import { fixturesOf, isFixture } from '../../sport/fixtures/fixtures';
+import { flightClashesOf } from '../../sport/fixtures/flightClashes';
 import { dotted, listedBriefly } from '../../text/join';
 import { countOf, countOfPeople } from '../../text/plural';
 import type { Instant } from '../../time/instant';
 import { formatDay, formatMoment } from '../../time/words';
 import { dayAt, startOfDay } from '../../time/zoned';
 import { tripOf } from '../../trips/trip';
-import { type Case, type Check, HORIZON, idsIn } from '../concern';
+import { type Case, type Check, HORIZON, idsIn, peopleHave } from '../concern';
 
 const allClashes = byTablesRead(clashingPairs);
 
@@ -67,6 +70,40 @@ export const unconfirmedTimes: Check = (records, now) => {
       bitesAt: Math.min(...items.map(earliest)),
       causeIds: idsIn(items),
       remedies: [{ label: 'Set the time', cases }],
+    },
+  ];
+};
+
+const flightsAgainstFixtures = byTablesRead((records) =>
+  fixturesOf(records).flatMap((fixture) =>
+    flightClashesOf(fixture, records).map((clash) => ({ ...clash, fixture })),
+  ),
+);
+
+/** As booked, that is. What a delay breaks is on the flight's own row. */
+export const flightsThatMissAFixture: Check = (records, now) => {
+  const clashes = flightsAgainstFixtures(records).filter(
+    ({ fixture, leg }) =>
+      inRange(fixture.startAt - now, HORIZON) && !isDisrupted(leg) && !hasLanded(leg),
+  );
+  if (!clashes[0]) return [];
+
+  const causeIds = uniq(clashes.flatMap(({ memberIds }) => memberIds));
+  const cases = clashes.map(({ fixture, leg, memberIds }): Case => ({
+    id: `${fixture.id}-${leg.id}`,
+    label: `${legName(leg)} and ${fixture.title}`,
+    detail: travellerNames(memberIds, records),
+    to: { screen: 'Rebook', legId: leg.id, memberIds },
+  }));
+  return [
+    {
+      topic: 'clash',
+      aboutId: 'flights',
+      title: `${peopleHave(causeIds.length)} a flight that clashes with a fixture`,
+      detail: dotted(cases[0]?.label, cases.length > 1 && `${cases.length - 1} more`),
+      bitesAt: dueAt(clashes[0].fixture),
+      causeIds,
+      remedies: [{ label: 'Rebook them', cases }],
     },
   ];
 };

@@ -6,7 +6,6 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Mail from 'lucide-react-native/icons/mail';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 
 import { isCorporate } from '@/data/clients/booking';
@@ -22,11 +21,6 @@ export function RosterTools({ onSelect }: { onSelect: () => void }): ReactElemen
     <ToolPanel
       label="People tools"
       actions={compact([
-        canEdit && {
-          icon: UserRoundPlus,
-          label: 'Add people',
-          onPress: () => navigate('PersonEditor', { tripId }),
-        },
         canEdit && { icon: Mail, label: 'Invite', onPress: () => navigate('Invite', { tripId }) },
         isCorporate(records) && {
           icon: Handshake,

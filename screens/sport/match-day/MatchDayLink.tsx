@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { upperFirst } from 'es-toolkit';
 import Ticket from 'lucide-react-native/icons/ticket';
-import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
@@ -16,39 +14,22 @@ import { sportWords } from '@/data/trips/sports';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 
-/** Trip home's way in to the fixture at hand: one tap to Match day, or to the fixture for an admin. */
 export function MatchDayLink(): ReactElement | null {
   const { navigate } = useNavigation();
-  const { tripId, trip, records, me, canEdit } = useTrip();
-  const now = useNow();
-  const fixture = fixtureAtHand(records, now);
+  const { tripId, trip, records } = useTrip();
+  const fixture = fixtureAtHand(records, useNow());
   if (!fixture) return null;
 
-  const params = { tripId, fixtureId: fixture.id };
-  const matchDay = {
-    label: sportWords[trip.sport].day,
-    onPress: () => navigate('MatchDay', params),
-  };
-  const start = offWord(fixture) ?? describeStart(fixture, trip);
-  const which = dotted(
-    fixturesOf(records).length > 1 && fixture.title,
-    formatDay(dayAt(fixture.startAt, trip.timeZone)),
-  );
-
-  return canEdit ? (
-    <Callout
-      icon={Trophy}
-      title={upperFirst(start)}
-      detail={which}
-      action={matchDay}
-      onPress={() => navigate('Fixture', params)}
-    />
-  ) : (
+  return (
     <Callout
       icon={Ticket}
-      title={matchDay.label}
-      detail={dotted(which, start)}
-      onPress={matchDay.onPress}
+      title={sportWords[trip.sport].day}
+      detail={dotted(
+        fixturesOf(records).length > 1 && fixture.title,
+        formatDay(dayAt(fixture.startAt, trip.timeZone)),
+        offWord(fixture) ?? describeStart(fixture, trip),
+      )}
+      onPress={() => navigate('MatchDay', { tripId, fixtureId: fixture.id })}
     />
   );
 }

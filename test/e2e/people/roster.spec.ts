@@ -24,7 +24,7 @@ test('contacts are checked before saving, and people are added and edited offlin
   const { owner } = await setScene(services);
   const { page, cutOff, reconnect } = await openTrip(owner);
   await openSection(page, 'People');
-  await tap(page, 'Add people');
+  await tap(page, 'Add');
   await tap(page, /^Add from contacts/);
   await chooseContactsFile(page, 'Not a card');
   await expect(page.getByRole('alert')).toContainText('This file holds no contacts');

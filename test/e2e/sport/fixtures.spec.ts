@@ -155,7 +155,7 @@ test('the editor and a postponement show what follows, and a copy of the trip ke
   await tick(page, 'Bring the 1 other person');
   await pickDay(page, 'Start date', dayFromNow(30));
   await tap(page, 'Save copy');
-  await tap(page, `Kick-off 17:40 TBC ${formatDay(dayFromNow(31))}`);
+  await tap(page, `Kick-off 17:40 TBC · ${formatDay(dayFromNow(31), 'weekdayAndDate')}`);
   await expect(row(page, 'Coaches')).toContainText('3 h 40 min before kick-off');
   await tap(page, 'Back');
   await openSection(page, 'People');

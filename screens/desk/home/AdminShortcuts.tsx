@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact, upperFirst } from 'es-toolkit';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+
+import type { Action } from '@/components/ui/ActionButton';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import type { Item } from '@/data/itinerary/records';
+import { offWord } from '@/data/itinerary/words';
+import { fixtureAtHand } from '@/data/sport/fixtures/matchDay';
+import { describeStart } from '@/data/sport/fixtures/words';
+import { dotted } from '@/data/text/join';
+import { formatDay } from '@/data/time/words';
+import { dayAt } from '@/data/time/zoned';
+import { sportWords } from '@/data/trips/sports';
+import { useNow } from '@/hooks/useNow';
+import { useTrip } from '@/hooks/useTrip';
+
+import { useOwnFacts } from './useOwnFacts';
+
+/** The fixture at hand and an admin's own tiles, in one line, so that the plan still shows beneath. */
+export function AdminShortcuts(): ReactElement | null {
+  const { navigate } = useNavigation();
+  const { tripId, trip, records } = useTrip();
+  const now = useNow();
+  const { room, pass, flight } = useOwnFacts();
+  const fixture = fixtureAtHand(records, now);
+
+  function fixtureShortcuts(item: Item): Action[] {
+    const params = { tripId, fixtureId: item.id };
+    const day = dayAt(item.startAt, trip.timeZone);
+    const start = upperFirst(offWord(item) ?? describeStart(item, trip));
+    return [
+      {
+        icon: Trophy,
+        label: dotted(start, day !== dayAt(now, trip.timeZone) && formatDay(day, 'weekdayAndDate')),
+        onPress: () => navigate('Fixture', params),
+      },
+      {
+        icon: Ticket,
+        label: pass ? 'Pass' : sportWords[trip.sport].day,
+        onPress: () => navigate('MatchDay', params),
+      },
+    ];
+  }
+
+  const shortcuts = compact([
+    ...(fixture ? fixtureShortcuts(fixture) : []),
+    room && { ...room, label: /\d/.test(room.value) ? `Room ${room.value}` : room.value },
+    flight && { ...flight, label: dotted(flight.value, flight.alert) },
+  ]);
+  if (shortcuts.length === 0) return null;
+
+  return (
+    <ChipRow label="At hand">
+      {shortcuts.map((shortcut) => (
+        <Chip key={shortcut.label} {...shortcut} />
+      ))}
+    </ChipRow>
+  );
+}

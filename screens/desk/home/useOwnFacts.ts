@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Plane from 'lucide-react-native/icons/plane';
+import Ticket from 'lucide-react-native/icons/ticket';
+
+import type { Action } from '@/components/ui/ActionButton';
+import { describeWayIn, nextLegOf, passAtHand, roomTonight } from '@/data/desk/now';
+import { isDisrupted } from '@/data/flights/facts';
+import { directionNames, legName, statusWords } from '@/data/flights/words';
+import { roomTypeName } from '@/data/rooms/words';
+import { dayAt } from '@/data/time/zoned';
+import { sportWords } from '@/data/trips/sports';
+import { isOver } from '@/data/trips/status';
+import { useNow } from '@/hooks/useNow';
+import { useTrip } from '@/hooks/useTrip';
+
+/** `spoken` says in full what the short `label` stands for. */
+export type OwnFact = Required<Action> & { spoken: string; value: string; alert?: string };
+
+/** A person's room, pass and next flight, for whichever of them they have. */
+export function useOwnFacts(): Partial<Record<'room' | 'pass' | 'flight', OwnFact>> {
+  const { navigate } = useNavigation();
+  const { tripId, trip, records, me } = useTrip();
+  const now = useNow();
+  const room = isOver(trip, now)
+    ? undefined
+    : roomTonight(records, me.id, dayAt(now, trip.timeZone));
+  const pass = passAtHand(records, me.id, now);
+  const leg = nextLegOf(records, me.id, now);
+
+  return {
+    room: room && {
+      icon: BedDouble,
+      label: 'Room',
+      spoken: 'Your room',
+      value: room.number || roomTypeName(room.type),
+      onPress: () => navigate('Traveller', { tripId, memberId: me.id }),
+    },
+    pass: pass && {
+      icon: Ticket,
+      label: 'Pass',
+      spoken: `${sportWords[trip.sport].day} pass`,
+      value: describeWayIn(pass),
+      onPress: () => navigate('MatchDay', { tripId, fixtureId: pass.itemId }),
+    },
+    flight: leg && {
+      icon: Plane,
+      label: leg.direction === 'home' ? 'Home' : 'Flight',
+      spoken: directionNames[leg.direction],
+      value: legName(leg),
+      alert: isDisrupted(leg) ? statusWords(leg) : undefined,
+      onPress: () => navigate('Leg', { tripId, legId: leg.id }),
+    },
+  };
+}
