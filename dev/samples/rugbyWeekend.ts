@@ -8,6 +8,7 @@ import type { Services } from '@/functions/src/services';
 import type { DeskClient } from '../desk/client';
 import { stageCorporate } from './clients';
 import { stageInvitees } from './invitees';
+import { stageSentLists } from './lists';
 import { stageRugbyPackages } from './packages';
 import { guests } from './people';
 import { stagePings } from './pings';
@@ -99,6 +100,7 @@ export async function stageRugbyWeekend(
 
   const memberIds = group.map(({ memberId }) => memberId);
   await stageRugbyFlights(services, desk, { ...staged, startDate, memberIds });
+  await stageSentLists(earlier(services, 2 * DAY), staged, memberIds.slice(7, 9));
   await stageInvitees(earlier(services, 20 * MINUTE), staged);
   await stageCorporate(earlier(services, 3 * DAY), staged, memberIds);
 }
