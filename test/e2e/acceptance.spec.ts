@@ -241,7 +241,7 @@ test('11. with the source unreachable and no cache, advice is unavailable', asyn
 test('12. an imported contact whose phone is "12" is not saved', async ({ openTrip, services }) => {
   const { page } = await openTrip((await setScene(services)).owner);
   await openSection(page, 'People');
-  await tap(page, 'Add people');
+  await tap(page, 'Add');
   await tap(page, /^Add from contacts/);
   await chooseContactsFile(page, vCard('Sam Okoro', '12'));
   await page.getByRole('checkbox', { name: 'Sam Okoro' }).check();
