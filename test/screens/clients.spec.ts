@@ -76,7 +76,7 @@ test('family', async ({ openPhone }) => {
   await tap(page, /answers to give/);
   await takePicture(page, 'family-answers');
   await tap(page, 'Back');
-  await tap(page, /^Race day/);
+  await tap(page, /^Practice day/);
   await takePicture(page, 'family-passes');
   await tap(page, 'Back');
   await openSection(page, 'People');

@@ -70,8 +70,8 @@ test('match day, and a fast start', async ({ openTrip }) => {
   await tap(page, 'Pass');
   await takePicture(page, 'match-day-small');
   await tap(page, 'Back');
-  await tap(page, /^Lights out 13:30/);
+  await tap(page, /^Green light 13:30/);
   await takePicture(page, 'fixture-small');
-  await tap(page, 'Move lights out');
+  await tap(page, 'Move green light');
   await takePicture(page, 'fixture-move-small');
 });

@@ -1,5 +1,6 @@
 import { june } from '@/test/support/samples';
 
+import { fixtureWords } from '../../trips/sports';
 import { tripOf } from '../../trips/trip';
 import { gatesLeadOf, gatesTime } from '../fixtures/gates';
 import { describeCountdown, fixtureAtHand, organisersToCall } from '../fixtures/matchDay';
@@ -51,4 +52,13 @@ test('gates may open the evening before a night race, but not after the start', 
     refusal: 'Gates open in the 12 hours before it starts',
     field: 'gatesLead',
   });
+});
+
+test.each([
+  ['motor', 'Sprint', '', 'lights out', 'Race day'],
+  ['motor', 'Free practice 2', '', 'green light', 'Practice day'],
+  ['motor', 'Monaco Grand Prix', 'Qualifying', 'green light', 'Qualifying day'],
+  ['football', 'World Cup qualifying', '', 'kick-off', 'Match day'],
+])('in %s, %s %s starts with %s on %s', (sport, title, lineUp, start, day) => {
+  expect(fixtureWords(sport, { title, lineUp })).toEqual({ start, day });
 });

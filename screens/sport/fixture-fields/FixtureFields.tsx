@@ -15,7 +15,7 @@ import { peopleIn } from '@/data/people/audience';
 import { byName } from '@/data/people/members';
 import { fixtureDetailsSchema } from '@/data/sport/fixtures/details';
 import { gatesLeadOf, gatesTime } from '@/data/sport/fixtures/gates';
-import { sportWords } from '@/data/trips/sports';
+import { fixtureWords } from '@/data/trips/sports';
 import type { Fields } from '@/hooks/useFields';
 import { useTrip } from '@/hooks/useTrip';
 
@@ -35,7 +35,7 @@ export function FixtureFields({
 
   return (
     <MoreFields
-      label={`${sportWords[trip.sport].day} details`}
+      label={`${fixtureWords(trip.sport, values).day} details`}
       detail="Competition, gates, bags and ID, afterwards"
       forceOpen={names.some((name) => field(name).error)}
     >

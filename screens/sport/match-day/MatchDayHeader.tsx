@@ -17,7 +17,7 @@ import { describeStart } from '@/data/sport/fixtures/words';
 import { dotted } from '@/data/text/join';
 import { formatDay } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
-import { sportWords } from '@/data/trips/sports';
+import { fixtureWords } from '@/data/trips/sports';
 import { useAppState } from '@/hooks/useStore';
 import { useTrip } from '@/hooks/useTrip';
 import { tasks } from '@/store/sync/syncSlice';
@@ -40,7 +40,7 @@ export function MatchDayHeader({ fixture }: { fixture: Item }): ReactElement {
           isSaved && !largeText && <QuietLine icon={CloudOff} label="Saved on this phone" />
         }
       >
-        <Words variant="rowTitle">{sportWords[trip.sport].day}</Words>
+        <Words variant="rowTitle">{fixtureWords(trip.sport, fixture).day}</Words>
       </TopLine>
       <Headline
         eyebrow={dotted(

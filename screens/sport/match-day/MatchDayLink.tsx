@@ -10,7 +10,7 @@ import { describeStart } from '@/data/sport/fixtures/words';
 import { dotted } from '@/data/text/join';
 import { formatDay } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
-import { sportWords } from '@/data/trips/sports';
+import { fixtureWords } from '@/data/trips/sports';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 
@@ -23,7 +23,7 @@ export function MatchDayLink(): ReactElement | null {
   return (
     <Callout
       icon={Ticket}
-      title={sportWords[trip.sport].day}
+      title={fixtureWords(trip.sport, fixture).day}
       detail={dotted(
         fixturesOf(records).length > 1 && fixture.title,
         formatDay(dayAt(fixture.startAt, trip.timeZone)),
