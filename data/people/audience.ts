@@ -72,6 +72,10 @@ const keysInUse = byTables(
     ]),
 );
 
+/** A traveller's phone does not know who has the other packages, so it can neither count nor list them. */
+export const knowsAllIn = (audience: Key[], roster: Roster): boolean =>
+  audience.every((key) => keysInUse(roster).has(key));
+
 /** Leaves out whoever has gone since the audience was chosen. A set stays while it is empty. */
 export const currentAudience = (audience: Key[], roster: Roster): Key[] =>
   isForEveryone(audience) ? [EVERYONE] : uniq(audience).filter((key) => keysInUse(roster).has(key));

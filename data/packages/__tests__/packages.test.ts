@@ -2,9 +2,10 @@ import { hospitalityTrip } from '@/test/support/hospitalityTrip';
 
 import { editBetween } from '../../frame/edit';
 import { packageKey } from '../../frame/keys';
-import { describeAudience } from '../../people/audience';
+import { describeAudience, knowsAllIn } from '../../people/audience';
 import { describePlaces } from '../../people/removal';
 import { rosterFilters } from '../../people/roster';
+import { recordsSeenBy } from '../../people/viewAs';
 import { packageMovesBack, toPackage } from '../giving';
 import { packageLists, packageOf } from '../packages';
 
@@ -97,4 +98,19 @@ test('a removal names the seat, the place and the package that it frees', () => 
   expect(describePlaces(trip.records, [trip.records.member[mira.id]])).toBe(
     '1 seat, 1 experience and Gold',
   );
+});
+
+test('a traveller’s phone can count their own package, and knows that it cannot count another', () => {
+  const trip = hospitalityTrip();
+  const [mira, tom] = [trip.join('Mira'), trip.join('Tom')];
+  const both = [trip.addPackage('Gold', 1, [mira]), trip.addPackage('Platinum', 1, [tom])].map(
+    packageKey,
+  );
+  const hers = recordsSeenBy(trip.records.member[mira.id], trip.records);
+
+  expect([
+    knowsAllIn(both.slice(0, 1), hers),
+    knowsAllIn(both, hers),
+    knowsAllIn(both, trip.records),
+  ]).toEqual([true, false, true]);
 });

@@ -14,7 +14,7 @@ import { Monogram } from '@/components/ui/Monogram';
 import type { TripRecords } from '@/data/frame/records';
 import type { Item } from '@/data/itinerary/records';
 import { describeLength, describeMeeting, describeSpan } from '@/data/itinerary/words';
-import { describeAudience, isForEveryone, peopleIn } from '@/data/people/audience';
+import { describeAudience, isForEveryone, knowsAllIn, peopleIn } from '@/data/people/audience';
 import { byName } from '@/data/people/members';
 import { dotted, listedBriefly } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
@@ -27,6 +27,11 @@ export function ItemFacts({ item, trip, roster, children }: Props): ReactElement
   const [isListing, setListing] = useState(false);
   const people = useMemo(() => byName(peopleIn(item.audience, roster)), [item.audience, roster]);
   const isLimited = item.id in roster.experience;
+  const knowsAll = knowsAllIn(item.audience, roster);
+  const who =
+    isForEveryone(item.audience) || isLimited
+      ? `${isLimited ? 'Open to ' : ''}${countOfPeople(people.length)}`
+      : listedBriefly(people.map(({ name }) => name));
   const meeting = describeMeeting(item, trip.timeZone);
   const lead = item.startAt - (item.meetAt ?? item.startAt);
 
@@ -50,12 +55,8 @@ export function ItemFacts({ item, trip, roster, children }: Props): ReactElement
       <FactRow
         icon={Users}
         title={describeAudience(item.audience, roster)}
-        detail={
-          isForEveryone(item.audience) || isLimited
-            ? `${isLimited ? 'Open to ' : ''}${countOfPeople(people.length)}`
-            : listedBriefly(people.map(({ name }) => name))
-        }
-        onPress={people.length > 0 ? () => setListing(true) : undefined}
+        detail={knowsAll ? who : 'And others'}
+        onPress={knowsAll && people.length > 0 ? () => setListing(true) : undefined}
       />
       {item.venueName !== '' && (
         <FactRow icon={MapPin} title={item.venueName} detail="Venue" hairline={!item.place} />
