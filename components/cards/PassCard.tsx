@@ -96,7 +96,7 @@ export function PassCard({ pass, holder, packageName = '' }: Props): ReactElemen
 const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.gutter, borderRadius: corner.hero },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
+  figure: { flexGrow: 1, flexShrink: 1, minWidth: 48 },
   stub: { alignItems: 'center', gap: space.xs },
   code: { paddingVertical: space.xs },
 });

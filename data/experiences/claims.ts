@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, isNotNil, sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
 import { type Key, memberKey, opens } from '../frame/keys';
@@ -66,6 +66,9 @@ export const lapsedClaims = (
   claimsOn(records, item.id).filter(
     ({ memberId }) => now < item.startAt && checkIsFor(records, item, memberId),
   );
+
+export const isSurprise = ({ experience }: TripRecords, itemId: string): boolean =>
+  isNotNil(experience[itemId]?.revealsBefore);
 
 export const closesAt = (item: Item, { closesBefore }: ExperienceTerms): Instant =>
   item.startAt - closesBefore;

@@ -1,4 +1,4 @@
-import { difference, differenceBy, isEqual, isNotNil, partition, uniqBy } from 'es-toolkit';
+import { difference, differenceBy, isEqual, partition, uniqBy } from 'es-toolkit';
 
 import { type Decision, mergeDecisions } from '../frame/command';
 import type { FollowUp } from '../frame/followUps';
@@ -7,7 +7,7 @@ import { thoseComing } from '../groups/placing';
 import type { Item } from '../itinerary/records';
 import { peopleIn } from '../people/audience';
 import type { Instant } from '../time/instant';
-import { claimsOn, hasPlace, lapsedClaims } from './claims';
+import { claimsOn, hasPlace, isSurprise, lapsedClaims } from './claims';
 import { tellAboutPlace } from './news';
 import { type Claim, type Experience, HAS_PLACE } from './records';
 
@@ -41,7 +41,7 @@ function settle(
   const claims = queue.map((claim) =>
     isShown && hasPlace(claim) ? { ...claim, isTold: true } : claim,
   );
-  const wasSurprise = isNotNil(before.experience[item.id]?.revealsBefore);
+  const wasSurprise = isSurprise(before, item.id);
   const settled: TripRecord[] = [
     {
       ...experience,

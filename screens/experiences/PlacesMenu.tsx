@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -33,6 +34,12 @@ export function PlacesMenu({
             label: 'Change the places',
             detail: 'How many, who for, and when',
             onPress: () => navigate('PlacesEditor', { tripId, itemId: id }),
+          },
+          {
+            icon: CalendarClock,
+            label: 'Open the item',
+            detail: 'Its time, venue and notes',
+            onPress: () => navigate('ItemDetail', { tripId, itemId: id }),
           },
           {
             icon: Trash,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { intersection } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Users from 'lucide-react-native/icons/users';
@@ -29,6 +28,7 @@ import { ApprovalsWanted } from '../clients/ApprovalsWanted';
 import { ListHeading } from '../groups/ListHeading';
 import { PlainPage } from '../shared/PlainPage';
 import { useGoBack } from '../shared/useGoBack';
+import { Seatless } from './Seatless';
 import { SeatRow } from './SeatRow';
 import { SeatsGone } from './SeatsGone';
 import { useSeatMoves } from './useSeatMoves';
@@ -39,8 +39,7 @@ export function SeatEveryoneScreen({ route }: ScreenProps<'SeatEveryone'>): Reac
 }
 
 function Proposal({ fixture, people }: { fixture: Item; people?: string }): ReactElement {
-  const { navigate } = useNavigation();
-  const { tripId, records } = useTrip();
+  const { records } = useTrip();
   const [goBack, move] = [useGoBack(), useSeatMoves(fixture.id)];
   const [startsAgain, setStartsAgain] = useState(false);
 
@@ -54,7 +53,6 @@ function Proposal({ fixture, people }: { fixture: Item; people?: string }): Reac
     );
   }, [records, fixture, people, startsAgain]);
   const seatlessIds = leftOutIds.filter((id) => !checkIsCleared(records, id));
-  const named = (ids: string[]): string => listedBriefly(namesOfPeople(records, ids));
 
   function save(): void {
     goBack();
@@ -102,19 +100,12 @@ function Proposal({ fixture, people }: { fixture: Item; people?: string }): Reac
               <TallyTile value={leftOutIds.length} label="Left out" alarm={leftOutIds.length > 0} />
             </TallyRow>
             <ApprovalsWanted memberIds={leftOutIds} />
-            {seatlessIds.length > 0 && (
-              <Callout
-                tone="alarm"
-                title={`No seat for ${named(seatlessIds)}`}
-                detail="Add seats for their package or for anyone, or give them one by hand."
-                onPress={() => navigate('SeatsEditor', { tripId, fixtureId: fixture.id })}
-              />
-            )}
+            <Seatless fixtureId={fixture.id} memberIds={seatlessIds} />
             {apartIds.length > 0 && (
               <Callout
                 icon={Users}
                 title="Not beside who they came with"
-                detail={named(apartIds)}
+                detail={listedBriefly(namesOfPeople(records, apartIds))}
               />
             )}
             {passesTo(records, fixture.id).length > 0 && (

@@ -13,6 +13,8 @@ import { fieldsOf } from '@/data/itinerary/fields';
 import { itemsStartingOn } from '@/data/itinerary/order';
 import { planSeenIn } from '@/data/itinerary/planMoves';
 import type { Item } from '@/data/itinerary/records';
+import { passesTo } from '@/data/passes/passes';
+import { countOfPasses } from '@/data/passes/words';
 import { countOf } from '@/data/text/plural';
 import { formatDay } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
@@ -54,10 +56,11 @@ export function ItemMenu({
 
   async function remove(): Promise<void> {
     const fields = fieldsOf(item, records.supplier[itemId]);
+    const { length: passes } = passesTo(records, itemId);
     goBack();
     if (!(await queue({ name: 'item.delete', input: { itemId } }))) return;
     toast({
-      message: `Deleted ${item.title}`,
+      message: `Deleted ${item.title}${passes > 0 ? `, with ${countOfPasses(passes)}` : ''}`,
       onUndo: () =>
         queue({ name: 'item.restore', input: { itemId, fields, sortIndex, change, seen } }),
     });

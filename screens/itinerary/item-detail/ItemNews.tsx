@@ -7,17 +7,19 @@ import { Callout } from '@/components/ui/Callout';
 import { Panel } from '@/components/ui/Panel';
 import { StateTag } from '@/components/ui/StateTag';
 import { Words } from '@/components/ui/Words';
+import { isSurprise } from '@/data/experiences/claims';
 import { changeLines } from '@/data/itinerary/changes';
 import type { Item } from '@/data/itinerary/records';
 import { useTrip } from '@/hooks/useTrip';
 
 import { LostEdit } from '../../desk/LostEdit';
+import { RevealNow } from '../../experiences/RevealNow';
 import { TellButton } from './TellButton';
 import { useItemEdit } from './useItemEdit';
 
 /** What is unusual about an item: it is a draft, it is cancelled, or its time or place has changed. */
 export function ItemNews({ item }: { item: Item }): ReactElement {
-  const { trip, amAdmin, canEdit } = useTrip();
+  const { trip, records, amAdmin, canEdit } = useTrip();
   const edit = useItemEdit(item);
   const lines = changeLines(item, trip.timeZone);
   const isCancelled = item.state === 'cancelled';
@@ -26,16 +28,20 @@ export function ItemNews({ item }: { item: Item }): ReactElement {
   return (
     <>
       <LostEdit subjectId={item.id} />
-      {item.state === 'draft' && (
-        <Callout
-          icon={EyeOff}
-          title="Only organisers see this yet"
-          action={
-            canEdit
-              ? { label: 'Publish', onPress: () => edit({ state: 'published' }, 'Published') }
-              : undefined
-          }
-        />
+      {canEdit && isSurprise(records, item.id) ? (
+        <RevealNow item={item} />
+      ) : (
+        item.state === 'draft' && (
+          <Callout
+            icon={EyeOff}
+            title="Only organisers see this yet"
+            action={
+              canEdit
+                ? { label: 'Publish', onPress: () => edit({ state: 'published' }, 'Published') }
+                : undefined
+            }
+          />
+        )
       )}
       {(isCancelled || lines.length > 0) && (
         <Panel>

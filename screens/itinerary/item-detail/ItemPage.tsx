@@ -8,6 +8,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { HeaderBand } from '@/components/ui/HeaderBand';
 import { Page } from '@/components/ui/Page';
 import { SideBySide } from '@/components/ui/SideBySide';
+import { isSurprise } from '@/data/experiences/claims';
 import { standingOf } from '@/data/itinerary/entryWords';
 import type { Item, ItemState } from '@/data/itinerary/records';
 import { itemTypeNames } from '@/data/itinerary/words';
@@ -40,6 +41,7 @@ export function ItemPage({ item }: { item: Item }): ReactElement {
   const experience = records.experience[item.id];
   const [now, goBack, sheets] = [useNow(), useGoBack(), useSheets<ItemSheet>()];
   const start = wallTimeAt(item.startAt, trip.timeZone);
+  const standing = isSurprise(records, item.id) ? 'Surprise' : standingOf(item, trip.timeZone, now);
 
   return (
     <Page
@@ -48,9 +50,7 @@ export function ItemPage({ item }: { item: Item }): ReactElement {
           art={sportArt[trip.sport]}
           eyebrow={dotted(itemTypeNames[item.type], formatDay(start.day))}
           title={item.title}
-          tag={
-            standingOf(item, trip.timeZone, now) ?? (item.timing === 'unknown' ? 'TBC' : start.time)
-          }
+          tag={standing ?? (item.timing === 'unknown' ? 'TBC' : start.time)}
           tagTone={tagTones[item.state]}
           detail={dayNumberOf(trip, start.day)}
           onBack={goBack}

@@ -54,9 +54,10 @@ test('a surprise stays off phones, is claimed, and its waiting list moves up', a
   await expect.poll(() => savedOn(mira)).toContain('Bring a scarf');
   expect(await savedOn(mira)).not.toContain('captain');
 
-  await choose(page, 'Actions', 'Change the places');
-  await page.getByRole('radio', { name: 'Now', exact: true }).click();
-  await tap(page, 'Save places');
+  await choose(page, 'Actions', 'Open the item');
+  await tap(page, 'Reveal now');
+  await finishSheet(page, 'Reveal it');
+  await tap(page, 'Back');
 
   await row(mira, '1 place left').click();
   await tap(mira, 'Claim a place');
