@@ -281,6 +281,21 @@ test('a sound trip raises nothing, and ten problems are mended from the list', a
   await expect(shown(page, 'Nothing needs you')).toBeVisible();
 });
 
+test('a new trip’s first steps are ticked off, and can be hidden', async ({
+  openTrip,
+  services,
+}) => {
+  const { page } = await openTrip((await setScene(services)).owner);
+  await tap(page, 'Start the plan');
+  await textBox(page, 'Title').fill('Lunch');
+  await page.getByRole('radio', { name: 'Meal' }).click();
+  await pickTime(page, 'Starts', '13:00');
+  await tap(page, 'Save item');
+  await expect(shown(page, '1 of 3 done')).toBeVisible();
+  await tap(page, 'Hide first steps');
+  await expect(button(page, 'Nothing needs you')).toBeVisible();
+});
+
 test('a change waits in view, enters the history, and its e-mail leads in through sign-in', async ({
   openPhone,
   openTrip,

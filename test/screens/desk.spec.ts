@@ -3,6 +3,7 @@ import { amara, chiara } from '@/dev/samples/people';
 import { expect, takePicture, test } from '../e2e/support';
 import { button, finishSheet, openSection, shown, signIn, tap } from '../e2e/support/gestures';
 import { choose } from '../e2e/support/itinerary';
+import { setScene } from '../e2e/support/scene';
 
 test('the organiser’s desk', async ({ openPhone }) => {
   const { page } = await openPhone();
@@ -47,4 +48,10 @@ test('now, and before the trip', async ({ openPhone }) => {
   await tap(page, 'Back');
   await tap(page, /Grand Prix/);
   await takePicture(page, 'countdown');
+});
+
+test('a new trip', async ({ openTrip, services }) => {
+  const { page } = await openTrip((await setScene(services)).owner);
+  await expect(shown(page, 'First steps')).toBeVisible();
+  await takePicture(page, 'first-steps');
 });
