@@ -1,5 +1,6 @@
 import { type Changes, mergeChanges, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
+import { thoseComing } from '../groups/placing';
 import { currentAudience } from '../people/audience';
 import { countOf } from '../text/plural';
 import type { Instant } from '../time/instant';
@@ -43,7 +44,11 @@ export const newItem = (id: string, fields: ItemFields, updatedAt: Instant): Who
 
 export const saveInPlace = (records: TripRecords, item: WholeItem): Changes =>
   storing(
-    { ...item, audience: currentAudience(item.audience, records) },
+    {
+      ...item,
+      audience: currentAudience(item.audience, records),
+      organiserIds: thoseComing(records, item.organiserIds),
+    },
     records.supplier[item.id],
   );
 

@@ -1,4 +1,4 @@
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy, omit, partition } from 'es-toolkit';
 import { z } from 'zod';
 
 import { offlineCommand } from '../frame/command';
@@ -88,6 +88,10 @@ const remove = offlineCommand({
   decide: (records, { id }) => ({
     put: [
       ...keptForItsPeople(records, packageKey(id)),
+      ...Object.values(records.registerTerms).map((terms) => ({
+        ...terms,
+        prices: omit(terms.prices, [id]),
+      })),
       ...Object.values(records.allotment)
         .filter(({ packageId }) => packageId === id)
         .map((allotment) => ({ ...allotment, packageId: null })),

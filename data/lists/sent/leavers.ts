@@ -7,10 +7,19 @@ import { ownerMark, ownerOf } from './imprint';
 const ownersOnLists = ({ sentList }: TripRecords): Set<string> =>
   new Set(Object.values(sentList).flatMap(({ lines }) => lines.map(ownerOf)));
 
+/** Nobody can send these again, so they would keep their leavers' names for good. */
+const listsOfDeletedHotels = ({ sentList, hotel }: TripRecords): SentList[] =>
+  Object.values(sentList).filter(({ id }) => {
+    const hotelId = /^rooming-(.+)/.exec(id)?.[1];
+    return hotelId && !hotel[hotelId];
+  });
+
 /** A supplier needs the name of whoever was dropped, so it is kept until every list has said so. */
 export const keepLeavers: FollowUp = (records, before) => {
-  if (records.member === before.member && records.sentList === before.sentList) return {};
-  const owners = ownersOnLists(records);
+  const tables = ['member', 'sentList', 'hotel'] as const;
+  if (tables.every((kind) => records[kind] === before[kind])) return {};
+  const ended = listsOfDeletedHotels(records);
+  const owners = ownersOnLists(applyChanges(records, { remove: ended }));
   const isOnAList = ({ id }: { id: string }): boolean => owners.has(ownerMark(id));
   return {
     put: Object.values(before.member)
@@ -21,7 +30,7 @@ export const keepLeavers: FollowUp = (records, before) => {
         name,
         email: before.contact[id]?.email ?? '',
       })),
-    remove: Object.values(records.leaver).filter((leaver) => !isOnAList(leaver)),
+    remove: [...ended, ...Object.values(records.leaver).filter((leaver) => !isOnAList(leaver))],
   };
 };
 
