@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@/data/time/instant';
 import { timelineOf } from '@/data/updates/timeline';
+import { at } from '@/test/support/samples';
 import { setUpWorld } from '@/test/support/world';
 
 const world = setUpWorld();
@@ -31,6 +32,23 @@ test.each([
   for (const phone of [niamh, mira, tom]) expect(phone.shown(trip).item[race].notes).toBe('Gate D');
   expect(lossesIn(mira.shown(trip))).toEqual([{ notes: 'Gate B' }]);
   expect(lossesIn(niamh.shown(trip))).toEqual([]);
+});
+
+test('two edits queued in the same millisecond keep their order through a restart, with no conflict', async () => {
+  const { niamh, tom, trip, race } = await world.party();
+  jest.setSystemTime(at('2027-06-05T09:00:00.000Z'));
+  niamh.line.set({ offline: true });
+  for (const notes of ['Gate B', 'Gate D']) await niamh.editItem(trip, race, { notes });
+  expect(niamh.state.outbox.map(({ operation }) => operation.madeAt)).toEqual([
+    Date.now(),
+    Date.now(),
+  ]);
+  niamh.restart({ offline: false });
+  await world.pass();
+
+  expect(tom.shown(trip).item[race].notes).toBe('Gate D');
+  expect(niamh.state.outbox).toEqual([]);
+  expect(niamh.shown(trip).notice).toEqual({});
 });
 
 test('a clock set back between two edits changes neither their order nor dates one ahead', async () => {

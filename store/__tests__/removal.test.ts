@@ -25,7 +25,7 @@ test('a removed member’s phone erases the trip, and says what was unsent', asy
   await world.pass();
 
   expect(mira.state.trips).toEqual({});
-  expect(mira.disk.namesWith(trip)).toEqual([]);
+  expect(mira.disk.rowsOfTrip(trip)).toEqual([]);
   expect(mira.state.session.account.departures).toEqual([{ tripId: trip, name: 'Monaco weekend' }]);
   expect(mira.state.outbox).toMatchObject([
     {
@@ -44,7 +44,7 @@ test.each(range(5))('so it does if it is killed after %i writes of that', async 
   mira.restart();
   await world.pass();
 
-  expect(mira.disk.namesWith(trip)).toEqual([]);
+  expect(mira.disk.rowsOfTrip(trip)).toEqual([]);
   expect(mira.state.session.account.departures).toEqual([{ tripId: trip, name: 'Monaco weekend' }]);
   expect(mira.state.outbox).toMatchObject([{ status: 'refused' }]);
 });

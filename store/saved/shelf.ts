@@ -1,10 +1,11 @@
-import { compact, difference, sortBy } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 
 import { createQueue } from '@/data/frame/queue';
 
 import type { Ports } from '../ports';
 import type { Account, Holdings, OutboxEntry } from '../state';
 import { namesUnder, parseRow, readRows, removeRows, rowNames, type Rows } from './rows';
+import { entryRowName, readOutbox } from './savedOutbox';
 import { openTripShelf } from './tripShelf';
 
 /** One user's account, trips and outbox in the phone's own storage. */
@@ -29,18 +30,15 @@ export async function openShelf(
   const rows = await readRows(storage, rowNames.user(uid)).catch((): Rows => new Map());
   const tripShelf = openTripShelf(ports, uid, rows);
 
-  const entries = [...rows]
-    .filter(([name]) => name.startsWith(rowNames.outbox(uid)))
-    .map(([, text]) => parseRow<OutboxEntry>(text, 'operation'));
   const account = parseRow<Account>(rows.get(rowNames.account(uid)), 'uid');
   const holdings: Holdings = {
     account: account ?? { uid, hasListedTrips: false, departures: [] },
     trips: tripShelf.trips,
-    outbox: sortBy(compact(entries), ['turn']),
+    outbox: readOutbox(uid, rows),
   };
 
   const inTurn = createQueue();
-  const nameOf = ({ operation }: OutboxEntry): string => rowNames.outbox(uid) + operation.id;
+  const nameOf = (entry: OutboxEntry): string => entryRowName(uid, entry);
   const savedEntries = new Map(holdings.outbox.map((entry) => [nameOf(entry), entry]));
   let savedAccount = holdings.account;
   let isErased = false;

@@ -81,7 +81,9 @@ export function memoryBackend({ ledger, runner }, line, signedInUser) {
         heardUpTo = Math.max(heardUpTo, ...news.map(({ seq }) => seq));
         listener.onValue(counted(news));
       }
-      return line.listen({ ...listener, onValue }, () => readable(tripId, keys));
+      return line.listen({ ...listener, onValue }, () =>
+        readable(tripId, keys).filter(({ seq }) => seq > cursor),
+      );
     },
     runCommands: (call) =>
       line.request((sent) => runner.runCall(commandCallSchema.parse(sent), user), call),

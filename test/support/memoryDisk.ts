@@ -1,4 +1,4 @@
-import { delay, noop, sumBy } from 'es-toolkit';
+import { delay, difference, noop, sumBy } from 'es-toolkit';
 
 const bytesOf = ([name, text]) => Buffer.byteLength(name + text);
 
@@ -16,6 +16,7 @@ export function memoryDisk() {
 
     used: () => sumBy([...disk.rows], bytesOf),
     namesWith: (part) => [...disk.rows.keys()].filter((name) => name.includes(part)),
+    rowsOfTrip: (tripId) => difference(disk.namesWith(tripId), disk.namesWith('/outbox/')),
     holds: (words) => [...disk.rows.values()].some((text) => text.includes(words)),
 
     /** As when the app is killed: after this many more writes, none of this launch's finishes. */
