@@ -7,6 +7,15 @@ import type { Refusal } from './refusal';
 
 export const MAX_OPERATIONS_PER_CALL = 50;
 
+/** Sizes are in characters of JSON. An import of 500 people is about 250,000. */
+export const lengthOf = (value: unknown): number => JSON.stringify(value ?? null).length;
+export const MAX_CALL_LENGTH = 2_000_000;
+/** What waits offline is one row of storage, and Android reads none over 2 MB. */
+export const MAX_QUEUED_LENGTH = 300_000;
+
+export const TOO_LARGE = 'That is too much to send at once. Do it in smaller parts.';
+export const TOO_MANY_CALLS = 'That is a lot of requests at once. Try again in a minute.';
+
 export const operationSchema = z.object({
   id: operationIdSchema,
   name: z.string().max(64),

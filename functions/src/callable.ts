@@ -2,12 +2,27 @@ import { type CallableFunction, type CallableRequest, onCall } from 'firebase-fu
 import type { ZodType } from 'zod';
 
 import { type SignedInUser, VERIFIED_EMAIL_CLAIM } from '@/data/account/signIn';
+import { lengthOf, MAX_CALL_LENGTH, TOO_LARGE, TOO_MANY_CALLS } from '@/data/frame/protocol';
 
 import { isDeleted } from './account/deletionMark';
+import { callCounter } from './limits/callsPerMinute';
 import { refusal } from './refusal';
 import type { Services } from './services';
 
 export type Callable<Output> = CallableFunction<unknown, Promise<Output>>;
+
+/** Turns away what is too large or too frequent before anything is read. */
+function withinLimits<Output>(
+  handler: (request: CallableRequest<unknown>) => Promise<Output>,
+): Callable<Output> {
+  const mayCall = callCounter();
+  return onCall(async (request) => {
+    if (request.auth && !mayCall(request.auth.uid))
+      throw refusal('resource-exhausted', TOO_MANY_CALLS);
+    if (lengthOf(request.data) > MAX_CALL_LENGTH) throw refusal('invalid-argument', TOO_LARGE);
+    return handler(request);
+  });
+}
 
 function validInput<Input>(schema: ZodType<Input>, data: unknown): Input {
   const result = schema.safeParse(data);
@@ -32,7 +47,7 @@ export function publicCallable<Input, Output>(
   schema: ZodType<Input>,
   handler: (input: Input, request: CallableRequest<unknown>) => Promise<Output>,
 ): Callable<Output> {
-  return onCall(async (request) => handler(validInput(schema, request.data), request));
+  return withinLimits((request) => handler(validInput(schema, request.data), request));
 }
 
 export function signedInCallable<Input, Output>(
@@ -40,7 +55,7 @@ export function signedInCallable<Input, Output>(
   schema: ZodType<Input>,
   handler: (input: Input, user: SignedInUser) => Promise<Output>,
 ): Callable<Output> {
-  return onCall(async (request) => {
+  return withinLimits(async (request) => {
     const user = await signedInUser(services, request);
     return handler(validInput(schema, request.data), user);
   });

@@ -3,6 +3,7 @@ import { invariant } from 'es-toolkit';
 import { Refused } from '@/api/failure';
 import type { OfflineCommand } from '@/data/frame/command';
 import { commands, type OfflineCommandName, type Order } from '@/data/frame/commands';
+import { lengthOf, MAX_QUEUED_LENGTH, TOO_LARGE } from '@/data/frame/protocol';
 import { isRefusal } from '@/data/frame/refusal';
 
 import { newOperationId } from '../request';
@@ -18,6 +19,8 @@ export const queueCommand =
     const session = tools.session.current;
     const records = selectRecords(getState(), tripId);
     invariant(session && records, 'Only a trip that is on the phone can be edited');
+
+    if (lengthOf(input) > MAX_QUEUED_LENGTH) throw new Refused(TOO_LARGE);
 
     const operation = { id: dispatch(newOperationId()), name, input, madeAt: tools.now() };
     const decided = decideOnPhone(records, operation, session.uid);

@@ -1,7 +1,14 @@
-import { zipObject } from 'es-toolkit';
+import { takeWhile, zipObject } from 'es-toolkit';
 
 import { Refused } from '@/api/failure';
-import { MAX_OPERATIONS_PER_CALL, type Outcome } from '@/data/frame/protocol';
+import {
+  lengthOf,
+  MAX_OPERATIONS_PER_CALL,
+  MAX_QUEUED_LENGTH,
+  type Operation,
+  type Outcome,
+  TOO_MANY_CALLS,
+} from '@/data/frame/protocol';
 
 import type { OutboxEntry } from '../state';
 import type { Phone } from '../store';
@@ -12,6 +19,11 @@ import { answered } from './outboxSlice';
 
 const isWaiting = ({ status }: OutboxEntry): boolean => status === 'waiting';
 
+function thoseThatFit(operations: Operation[]): Operation[] {
+  let room = MAX_QUEUED_LENGTH;
+  return takeWhile(operations, ({ input }) => (room -= lengthOf(input)) >= 0);
+}
+
 /** Says whether the server dealt with the oldest waiting entries. */
 async function sendOldest({ store, backend, now }: Phone): Promise<boolean> {
   const waiting = store.getState().outbox.filter(isWaiting);
@@ -20,15 +32,17 @@ async function sendOldest({ store, backend, now }: Phone): Promise<boolean> {
 
   // One that has crashed goes alone, so that the blame falls only where it belongs.
   const { tripId } = oldest;
-  const operations = waiting
-    .filter((entry) => entry.tripId === tripId)
-    .slice(0, oldest.crashes > 0 ? 1 : MAX_OPERATIONS_PER_CALL)
-    .map(({ operation }) => operation);
+  const operations = thoseThatFit(
+    waiting
+      .filter((entry) => entry.tripId === tripId)
+      .slice(0, oldest.crashes > 0 ? 1 : MAX_OPERATIONS_PER_CALL)
+      .map(({ operation }) => operation),
+  );
 
   const outcomes = await backend
     .runCommands({ tripId, sentAt: now(), operations })
     .catch((error: unknown): Outcome[] =>
-      error instanceof Refused ? [{ status: 'crashed' }] : [],
+      error instanceof Refused && error.message !== TOO_MANY_CALLS ? [{ status: 'crashed' }] : [],
     );
   if (outcomes.length === 0) return false;
 

@@ -11,6 +11,7 @@ import { keysOf } from '@/data/people/access';
 import { memberWithAccount } from '@/data/people/members';
 import type { Instant } from '@/data/time/instant';
 
+import { checkTripSize } from '../limits/tripSize';
 import { changeFrom, type Draft, draftOn, withDecision } from './draft';
 import type { Change, Receipt } from './ledger';
 
@@ -33,7 +34,11 @@ async function decideOne(
   if (isRefusal(admitted)) return admitted;
   const facts = await admitted.gather(outside);
   const decision = admitted.decide({ now, seq: stored.cursor + 1, facts });
-  return isRefusal(decision) ? decision : withDecision(draft, operation, admitted.actor, decision);
+  if (isRefusal(decision)) return decision;
+
+  const next = withDecision(draft, operation, admitted.actor, decision);
+  // Timed work that was refused would stay due for ever.
+  return sender.isServer ? next : (checkTripSize(draft.records, next.records) ?? next);
 }
 
 /** Each operation builds on those before it. A refusal stops nothing, but a crash ends the run. */
