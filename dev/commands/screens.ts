@@ -1,4 +1,6 @@
+import { takeWhile } from 'es-toolkit';
 import { rm } from 'node:fs/promises';
+import { basename } from 'node:path';
 
 import { deskClient } from '../desk/client';
 import { run } from '../process/programs';
@@ -9,7 +11,12 @@ import { stackFor, stackServices, withStack } from '../stack';
 
 runCommand(async () => {
   const stack = stackFor('screens');
-  const filters = process.argv.slice(2);
+  const args = process.argv.slice(2);
+  // Playwright matches the whole path, in which a folder above may have an area's name.
+  const areas = takeWhile(args, (arg) => !arg.startsWith('-')).map(
+    (area) => `test/screens/${basename(area)}`,
+  );
+  const filters = [...areas, ...args.slice(areas.length)];
 
   await withStack(stack, { web: true }, async () => {
     await seedSamples(stackServices(stack), deskClient(stack.url('desk')));
