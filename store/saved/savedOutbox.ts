@@ -1,5 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
+import type { Instant } from '@/data/time/instant';
+
 import type { OutboxEntry } from '../state';
 import { parseRow, rowNames, type Rows } from './rows';
 
@@ -7,11 +9,11 @@ import { parseRow, rowNames, type Rows } from './rows';
 export const entryRowName = (uid: string, { tripId, operation }: OutboxEntry): string =>
   `${rowNames.outbox(uid)}${tripId}/${operation.id}`;
 
-function damagedEntry(rowName: string): OutboxEntry {
+function damagedEntry(rowName: string, madeAt: Instant): OutboxEntry {
   const [tripId = '', id = ''] = rowName.split('/').slice(-2);
   return {
     tripId,
-    operation: { id, name: '', input: null, madeAt: 0 },
+    operation: { id, name: '', input: null, madeAt },
     turn: 0,
     description: { title: 'A change that was waiting', typed: [] },
     status: 'refused',
@@ -21,10 +23,10 @@ function damagedEntry(rowName: string): OutboxEntry {
   };
 }
 
-export const readOutbox = (uid: string, rows: Rows): OutboxEntry[] =>
+export const readOutbox = (uid: string, rows: Rows, now: Instant): OutboxEntry[] =>
   sortBy(
     [...rows]
       .filter(([name]) => name.startsWith(rowNames.outbox(uid)))
-      .map(([name, text]) => parseRow<OutboxEntry>(text, 'operation') ?? damagedEntry(name)),
+      .map(([name, text]) => parseRow<OutboxEntry>(text, 'operation') ?? damagedEntry(name, now)),
     ['turn'],
   );

@@ -34,7 +34,7 @@ export async function openShelf(
   const holdings: Holdings = {
     account: account ?? { uid, hasListedTrips: false, departures: [] },
     trips: tripShelf.trips,
-    outbox: readOutbox(uid, rows),
+    outbox: readOutbox(uid, rows, ports.now()),
   };
 
   const inTurn = createQueue();
