@@ -25,7 +25,11 @@ export async function startSmtpServer() {
     closeTimeout: 1,
     onConnect(_, done) {
       seen.connections += 1;
-      done();
+      done(
+        smtp.isDown
+          ? Object.assign(new Error('Service not available'), { responseCode: 421 })
+          : undefined,
+      );
     },
     onRcptTo: ({ address }, _, done) =>
       done(address.startsWith('nobody@') ? new Error('No such mailbox') : undefined),
@@ -38,9 +42,12 @@ export async function startSmtpServer() {
   // A port in use or a dropped connection is also reported here, and would otherwise be thrown.
   server.on('error', () => {});
 
-  return {
+  const smtp = {
     seen,
+    /** Hangs up on everyone, and keeps its port from other tests meanwhile. */
+    isDown: false,
     url: `smtp://127.0.0.1:${await listenOnFreePort(server)}`,
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
+  return smtp;
 }
