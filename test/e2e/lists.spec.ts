@@ -54,7 +54,7 @@ test('500 rows come in, then a changed version, and the hotel gets its list and 
   await expect(shown(page, 'Saved 499 changes')).toBeVisible({ timeout: 40_000 });
 
   await openSection(page, 'People');
-  await tap(page, 'Lists');
+  await choose(page, 'Trip menu', 'Lists');
   await tap(page, /^Rooming list/);
   await tap(page, 'Send list');
   const rooming = utils.sheet_to_json(read(await sendAs(page, /^Excel/)).Sheets['Rooming list']!);

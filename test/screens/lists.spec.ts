@@ -2,6 +2,7 @@ import { amara } from '@/dev/samples/people';
 
 import { expect, takePicture, test } from '../e2e/support';
 import { finishSheet, openSection, sheet, shown, tap } from '../e2e/support/gestures';
+import { choose } from '../e2e/support/itinerary';
 import { chooseWorkbook } from '../e2e/support/lists';
 
 test('lists', async ({ openTrip }) => {
@@ -17,7 +18,7 @@ test('lists', async ({ openTrip }) => {
 
   await openSection(page, 'People');
   await takePicture(page, 'lists-way-in');
-  await tap(page, 'Lists');
+  await choose(page, 'Trip menu', 'Lists');
   await takePicture(page, 'lists');
   await tap(page, /^Rooming list/);
   await takePicture(page, 'list-changes');

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Bus from 'lucide-react-native/icons/bus';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Mail from 'lucide-react-native/icons/mail';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -29,7 +28,6 @@ export function RosterTools({ onSelect }: { onSelect: () => void }): ReactElemen
         },
         { icon: Bus, label: 'Groups', onPress: () => navigate('Groups', { tripId }) },
         { icon: BedDouble, label: 'Rooms', onPress: () => navigate('Rooms', { tripId }) },
-        { icon: FileSpreadsheet, label: 'Lists', onPress: () => navigate('Lists', { tripId }) },
         canEdit && { icon: SquareCheck, label: 'Select', onPress: onSelect },
       ])}
     />
