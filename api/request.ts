@@ -35,9 +35,11 @@ export async function call<Output>(
   name: string,
   input: unknown,
 ): Promise<Output> {
+  // The SDK would send an undefined field as null, which a schema takes for a wrong type.
+  const sent: unknown = JSON.parse(JSON.stringify(input));
   const { data } = await answerTo(
     firebase,
-    httpsCallable<unknown, Output>(firebase.functions, name)(input),
+    httpsCallable<unknown, Output>(firebase.functions, name)(sent),
   );
   return data;
 }

@@ -37,3 +37,10 @@ test('a call or a write that hangs fails after 20 seconds', async () => {
   await jest.advanceTimersByTimeAsync(20_000);
   expect(await ends).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
 });
+
+test('a field that is undefined is left out, as it is once an outbox has been saved', async () => {
+  const send = jest.fn().mockResolvedValue({});
+  httpsCallable.mockReturnValue(send);
+  await call({}, 'runCommands', { input: { seen: undefined, endAt: null } });
+  expect(send.mock.lastCall).toStrictEqual([{ input: { endAt: null } }]);
+});
