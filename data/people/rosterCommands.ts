@@ -40,7 +40,7 @@ const edit = offlineCommand({
   input: z.object({
     memberId: recordIdSchema,
     // Only compared, and what a profile or a merge left there may not pass today's checks.
-    from: z.partialRecord(detailsSchema().keyof(), z.string()),
+    from: z.partialRecord(detailsSchema().keyof(), z.string().max(50_000)),
     to: detailsSchema().partial(),
   }),
   who: 'admin',
