@@ -77,3 +77,21 @@ test('leaving takes the trip off that person’s phone, and them off everyone el
   expect([tom.state.trips, tom.disk.namesWith(trip)]).toEqual([{}, []]);
   expect(mira.disk.holds(tom.email)).toBe(false);
 });
+
+test('a refusal that never reached them is not taken for a change that landed', async () => {
+  const { niamh, mira, trip, race } = await world.party();
+  mira.line.set({ offline: true });
+  await mira.editItem(trip, race, { notes: 'Gate B' });
+  await mira.addItem(trip, { title: 'Dinner' });
+  await niamh.queue(trip, 'item.delete', { itemId: race });
+  await world.pass();
+  mira.line.set({ offline: false, losesReplies: true });
+  await world.pass();
+  await niamh.ask(trip, 'member.remove', { memberIds: [mira.memberId(trip)] });
+  await world.pass();
+
+  expect(mira.state.outbox[0]).toMatchObject({
+    status: 'refused',
+    description: { title: 'Edit Race' },
+  });
+});

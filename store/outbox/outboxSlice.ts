@@ -60,11 +60,7 @@ export const outboxSlice = createSlice({
         remove(outbox, (entry) => entry.tripId === tripId && hasArrived(entry, copy.cursor));
       })
       .addCase(tripsListed, (outbox, { payload: { access } }) => {
-        remove(
-          outbox,
-          ({ tripId, status, hasLanded }) =>
-            !access[tripId] && (status === 'accepted' || hasLanded),
-        );
+        remove(outbox, ({ tripId, status }) => !access[tripId] && status === 'accepted');
         for (const entry of outbox) {
           if (access[entry.tripId] || entry.status === 'refused') continue;
           takeOutcome(entry, { status: 'refused', refusal: 'You are no longer on this trip' });
