@@ -40,7 +40,7 @@ test('a package is sold and seated, and each guest sees only their own pass', as
   await textBox(page, 'What it includes').fill('Lounge access\nA programme');
   await tap(page, 'Save package');
   await tap(page, /^Gold/);
-  await tap(page, 'Add');
+  await tap(page, 'Add people');
   await sheet(page).getByRole('checkbox', { name: 'Select all 4' }).click();
   await expect(button(page, 'Choose 1 fewer')).toBeDisabled();
   await sheet(page).getByRole('checkbox', { name: 'Mira Holt' }).click();
