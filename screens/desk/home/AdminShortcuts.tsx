@@ -14,7 +14,7 @@ import { describeStart } from '@/data/sport/fixtures/words';
 import { dotted } from '@/data/text/join';
 import { formatDay } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
-import { sportWords } from '@/data/trips/sports';
+import { fixtureWords } from '@/data/trips/sports';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 
@@ -40,7 +40,7 @@ export function AdminShortcuts(): ReactElement | null {
       },
       {
         icon: Ticket,
-        label: pass ? 'Pass' : sportWords[trip.sport].day,
+        label: pass ? 'Pass' : fixtureWords(trip.sport, item).day,
         onPress: () => navigate('MatchDay', params),
       },
     ];

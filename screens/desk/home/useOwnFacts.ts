@@ -9,7 +9,7 @@ import { isDisrupted } from '@/data/flights/facts';
 import { directionNames, legName, statusWords } from '@/data/flights/words';
 import { roomTypeName } from '@/data/rooms/words';
 import { dayAt } from '@/data/time/zoned';
-import { sportWords } from '@/data/trips/sports';
+import { fixtureWords } from '@/data/trips/sports';
 import { isOver } from '@/data/trips/status';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
@@ -26,6 +26,7 @@ export function useOwnFacts(): Partial<Record<'room' | 'pass' | 'flight', OwnFac
     ? undefined
     : roomTonight(records, me.id, dayAt(now, trip.timeZone));
   const pass = passAtHand(records, me.id, now);
+  const fixture = pass && records.item[pass.itemId];
   const leg = nextLegOf(records, me.id, now);
 
   return {
@@ -36,13 +37,14 @@ export function useOwnFacts(): Partial<Record<'room' | 'pass' | 'flight', OwnFac
       value: room.number || roomTypeName(room.type),
       onPress: () => navigate('Traveller', { tripId, memberId: me.id }),
     },
-    pass: pass && {
-      icon: Ticket,
-      label: 'Pass',
-      spoken: `${sportWords[trip.sport].day} pass`,
-      value: describeWayIn(pass),
-      onPress: () => navigate('MatchDay', { tripId, fixtureId: pass.itemId }),
-    },
+    pass: pass &&
+      fixture && {
+        icon: Ticket,
+        label: 'Pass',
+        spoken: `${fixtureWords(trip.sport, fixture).day} pass`,
+        value: describeWayIn(pass),
+        onPress: () => navigate('MatchDay', { tripId, fixtureId: pass.itemId }),
+      },
     flight: leg && {
       icon: Plane,
       label: leg.direction === 'home' ? 'Home' : 'Flight',
