@@ -102,7 +102,7 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>): ReactElement 
       <Callout
         icon={FileText}
         title="Personal itineraries"
-        detail="A PDF or an e-mail, for guests without the app"
+        detail="For guests who have no app"
         onPress={() => navigation.navigate('Itineraries', { tripId })}
       />
     </PlainPage>

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
 import { Callout } from '@/components/ui/Callout';
@@ -10,6 +11,7 @@ import { describeRemoval, whoTheyAre } from '@/data/people/removal';
 import { countOf } from '@/data/text/plural';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
+import { space } from '@/theme';
 
 import { ConfirmCommand } from '../../shared/ConfirmCommand';
 
@@ -24,14 +26,12 @@ export function NotInFile({ absent }: { absent: Member[] }): ReactElement {
   }
 
   return (
-    <>
-      {absent.length > 0 && (
-        <Callout
-          title={`${countOf(absent.length, 'person is', 'people are')} ${absent.every(({ id }) => id in listedNamesOf(records)) ? 'no longer' : 'not'} in the file`}
-          detail="They stay on the trip unless you remove them"
-          onPress={choose}
-        />
-      )}
+    <View style={styles.betweenRows}>
+      <Callout
+        title={`${countOf(absent.length, 'person is', 'people are')} ${absent.every(({ id }) => id in listedNamesOf(records)) ? 'no longer' : 'not'} in the file`}
+        detail="They stay on the trip unless you remove them"
+        onPress={choose}
+      />
       <PeoplePickerSheet
         {...sheets.props('choose')}
         eyebrow="Not in the file"
@@ -49,6 +49,8 @@ export function NotInFile({ absent }: { absent: Member[] }): ReactElement {
         confirmLabel="Remove"
         order={{ name: 'member.remove', input: { memberIds: chosen.map(({ id }) => id) } }}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ betweenRows: { paddingTop: space.md } });

@@ -27,10 +27,18 @@ type Entry = { key: string } & (
   | { type: 'heading'; label: string; note?: string }
   | { type: 'fix'; row: number; name: string; message: string }
   | { type: 'change'; row: number; name: string; lines: string[] }
+  | { type: 'absent' }
   | { type: 'kept'; names: string[]; why: string }
 );
 
-function entriesIn({ added, changed, unchanged, problems, lookalikes }: Props['review']): Entry[] {
+function entriesIn({
+  added,
+  changed,
+  unchanged,
+  problems,
+  lookalikes,
+  absent,
+}: Props['review']): Entry[] {
   const section = (label: string, entries: Entry[], note?: string): Entry[] =>
     entries.length > 0 ? [{ type: 'heading', key: label, label, note }, ...entries] : [];
   const changes = (rows: ComparedRow[]): Entry[] =>
@@ -65,6 +73,7 @@ function entriesIn({ added, changed, unchanged, problems, lookalikes }: Props['r
       })),
     ),
     ...section('Changed', changes(changed), note),
+    ...(absent.length > 0 ? [{ type: 'absent', key: 'absent' } as const] : []),
     ...section('New', changes(added), changed.length > 0 ? undefined : note),
     ...section(
       'Left as it is',
@@ -87,6 +96,7 @@ export function ReviewList({ review, draft, onChange, onFix }: Props): ReactElem
 
   function renderRow(entry: Entry): ReactElement {
     if (entry.type === 'heading') return <ListHeading label={entry.label} note={entry.note} />;
+    if (entry.type === 'absent') return <NotInFile absent={review.absent} />;
     if (entry.type === 'kept')
       return <ListRow title={listedBriefly(entry.names)} detail={entry.why} />;
     const { row, name } = entry;
@@ -139,7 +149,6 @@ export function ReviewList({ review, draft, onChange, onFix }: Props): ReactElem
             />
           )}
           <Consents review={review} draft={draft} onChange={onChange} />
-          <NotInFile absent={review.absent} />
         </>
       }
     />

@@ -22,7 +22,9 @@ export function TableGrid({ table: { columns, lines } }: { table: ListTable }): 
           heading.length * CAPITAL,
           ...lines.map(({ cells }) => String(cells[index]).length * LETTER),
         );
-        return { width: Math.min(longest, index === 0 ? WIDEST * 0.7 : WIDEST) * fontScale };
+        return {
+          width: Math.min(longest + space.sm, index === 0 ? WIDEST * 0.7 : WIDEST) * fontScale,
+        };
       }),
     [columns, lines, fontScale],
   );
