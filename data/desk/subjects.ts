@@ -8,7 +8,7 @@ const HEARSAY: Kind[] = ['notice', 'briefing', 'snooze', 'taking'];
 type Pointers = Partial<Record<'id' | 'memberId' | 'itemId' | 'roomId', string>>;
 
 /** The people and things that a record is about: a bed is about its sleeper and its room. */
-export function subjectIdsOf(record: TripRecord): string[] {
+function subjectIdsOf(record: TripRecord): string[] {
   const { id, memberId, itemId, roomId }: Pointers = record;
   return HEARSAY.includes(record.kind) ? [] : compact([id, memberId, itemId, roomId]);
 }

@@ -1,5 +1,3 @@
-import * as Notifications from 'expo-notifications';
-
 import { notificationTaps } from '../notification-taps';
 
 jest.mock('expo-notifications', () => {
@@ -19,8 +17,10 @@ jest.mock('expo-notifications', () => {
   };
 });
 
+const { tap } = jest.requireMock('expo-notifications');
+
 test('the tap that started the app is followed once', () => {
-  Notifications.tap({ path: 'trips/ab12' });
+  tap({ path: 'trips/ab12' });
   expect([notificationTaps.takeOpening(), notificationTaps.takeOpening()]).toEqual([
     'trips/ab12',
     undefined,
@@ -30,7 +30,7 @@ test('the tap that started the app is followed once', () => {
 test('a tap while the app runs is followed if it has a path, and not again at the next start', () => {
   const onTap = jest.fn();
   const stop = notificationTaps.watch(onTap);
-  [undefined, { path: 7 }, { path: 'trips/ab12' }].forEach(Notifications.tap);
+  [undefined, { path: 7 }, { path: 'trips/ab12' }].forEach(tap);
   stop();
   expect(onTap.mock.calls).toEqual([['trips/ab12']]);
   expect(notificationTaps.takeOpening()).toBeUndefined();

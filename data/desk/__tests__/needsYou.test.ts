@@ -111,6 +111,14 @@ test('someone missing from a closed count is raised until they are ticked off', 
   expect(titlesOf(trip)).toEqual([]);
 });
 
+test('a roll call’s missing are raised before the server has filed it', () => {
+  const trip = flyingTrip();
+  trip.join('Tom');
+  trip.send('headcount.callRoll', { label: 'Coach', id: newId() });
+  trip.send('headcount.close', { headcountId: Object.keys(trip.records.headcount)[0] });
+  expect(titlesOf(trip)).toEqual(['A count closed with 1 person missing']);
+});
+
 test('the server notes who has not read urgent news, less and less often, and then stops', () => {
   const trip = flyingTrip();
   trip.join('Tom');

@@ -8,6 +8,7 @@ import { dotted } from '../../text/join';
 import { opening } from '../../text/opening';
 import { countOfPeople } from '../../text/plural';
 import { HOUR, type Instant } from '../../time/instant';
+import type { Headcount } from '../../updates/records';
 import { stillMissing } from '../../updates/roll';
 import { isOpenCount } from '../../updates/timeline';
 import { type Check, type Concern, idsIn, namesBriefly, peopleHave } from '../concern';
@@ -29,6 +30,11 @@ export const openCounts: Check = (records) =>
 
 const STILL_LOOKING = 12 * HOUR;
 
+/** A roll call has no answers to wait for, so one that was closed with no signal is known too. */
+const missingAtClose = (count: Headcount, records: TripRecords): string[] =>
+  records.headcountResult[count.id]?.missingIds ??
+  (count.isRollCall ? idsIn(stillMissing(count, records, [])) : []);
+
 /** Someone who has been counted since is found, and one who missed two counts is named by the later. */
 export function missingFromCounts(records: TripRecords, now: Instant): Concern[] {
   const recent = Object.values(records.headcount).filter(
@@ -40,7 +46,7 @@ export function missingFromCounts(records: TripRecords, now: Instant): Concern[]
   const named = new Set<string>();
 
   return orderBy(recent, ['startedAt'], ['desc']).flatMap((count): Concern | [] => {
-    const unseen = (records.headcountResult[count.id]?.missingIds ?? []).filter(
+    const unseen = missingAtClose(count, records).filter(
       (id) => !named.has(id) && (lastHere.get(id) ?? 0) <= count.startedAt,
     );
     if (unseen.length === 0) return [];

@@ -6,7 +6,7 @@ import type { Kind, TripRecords } from '../../frame/records';
 import type { Instant } from '../../time/instant';
 import { subjectsChanged } from '../subjects';
 
-export const thingKinds = [
+const thingKinds = [
   'item',
   'leg',
   'room',
@@ -38,7 +38,7 @@ const settingNames = [
 ] as const;
 
 /** The first few of some ids, and how many more there were. */
-export type Few = { ids: string[]; more: number };
+type Few = { ids: string[]; more: number };
 
 /** One operation. It holds nothing that anyone typed, so a name that is erased is in no entry. */
 export type LogLine = {

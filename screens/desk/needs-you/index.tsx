@@ -100,13 +100,11 @@ export function NeedsYouScreen(): ReactElement {
           {...sheets.props('menu')}
           title={held.title}
           actions={[
-            ...held.remedies
-              .slice(1)
-              .map((remedy) => ({
-                icon: concernIcons[held.topic],
-                label: remedy.label,
-                onPress: () => apply(remedy),
-              })),
+            ...held.remedies.slice(1).map((remedy) => ({
+              icon: concernIcons[held.topic],
+              label: remedy.label,
+              onPress: () => apply(remedy),
+            })),
             ...stancesOn(held),
           ]}
         />
