@@ -1,6 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { sportArt } from '@/components/art/sportArt';
 import { TextField } from '@/components/fields/TextField';
@@ -68,9 +69,8 @@ export function ChooseStep({ draft, pasted, onPaste, onOpen }: Props): ReactElem
       <Panel variant="navy" art={sportArt[trip.sport]}>
         <Glyph icon={FileSpreadsheet} tone="accent" size="large" />
         <Words variant="heading">Any guest list, as it is</Words>
-        <Words variant="quiet">
-          From Excel, Google Contacts, Outlook, Eventbrite or a hotel. Import each new version, and
-          see just what has changed.
+        <Words variant="quiet" style={styles.clearOfArt}>
+          From Excel, Google Contacts, Outlook, Eventbrite or a hotel.
         </Words>
         <Words variant="capitals" tone="accent">
           xlsx · csv · vcf
@@ -95,3 +95,5 @@ export function ChooseStep({ draft, pasted, onPaste, onOpen }: Props): ReactElem
     </FormPage>
   );
 }
+
+const styles = StyleSheet.create({ clearOfArt: { maxWidth: '65%' } });

@@ -39,7 +39,7 @@ export function ChangeList({ table: { columns }, changes }: Props): ReactElement
         <ListRow
           leading={<Monogram name={String(cells[0])} />}
           title={String(cells[0])}
-          detail={dotted(...(notes.length > 0 ? notes : gistOf(cells)))}
+          detail={notes.join('\n') || dotted(...gistOf(cells))}
           status={<StateTag label={change} />}
         />
       )}
