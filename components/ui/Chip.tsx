@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { corner, space, Surface, themedStyles } from '@/theme';
+import { corner, space, Surface, themedStyles, usePalette } from '@/theme';
 
 import type { Action } from './ActionButton';
 import { Glyph } from './Glyph';
@@ -21,6 +21,8 @@ export function Chip({
   role = selected === undefined ? 'button' : 'radio',
 }: Props): ReactElement {
   const styles = useStyles();
+  // In the light scheme the inverse is navy, which would vanish on the band.
+  const standingOut = usePalette().isDark ? 'white' : 'inverse';
   return (
     <Tappable
       role={role}
@@ -29,7 +31,7 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <Surface name={selected ? 'inverse' : undefined} style={styles.pill}>
+      <Surface name={selected ? standingOut : undefined} style={styles.pill}>
         {icon && <Glyph icon={icon} size="small" />}
         <Words variant="label" numberOfLines={1} style={styles.label}>
           {label}

@@ -72,6 +72,6 @@ test('match day, and a fast start', async ({ openTrip }) => {
   await tap(page, 'Back');
   await tap(page, /^Green light 13:30/);
   await takePicture(page, 'fixture-small');
-  await tap(page, 'Move green light');
+  await tap(page, 'Move the start');
   await takePicture(page, 'fixture-move-small');
 });
