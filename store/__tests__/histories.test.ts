@@ -1,5 +1,5 @@
 import { countBy, difference, identity, keyBy, negate, omit } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { documentName } from '@/data/frame/paths';
 import { allRecords } from '@/data/frame/records';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Refused } from '@/api/failure';
 import { commands } from '@/data/frame/commands';
@@ -33,10 +33,11 @@ const WEIGHTS = {
   'room.assign': 12,
   'group.place': 9,
   'package.give': 9,
-  'pass.assign': 12,
+  'pass.assign': 18,
   'place.claim': 6,
   'place.give': 6,
-  'list.import': 6,
+  'list.import': 12,
+  'member.replace': 5,
 };
 
 const stepNames = Object.keys({ ...gestures, ...mishaps }).flatMap((name) =>

@@ -71,14 +71,14 @@ export async function furnish(send) {
     })),
   });
 
-  const tourId = await made('item', 'item.add', {
-    ...RACE,
-    title: 'Garage tour',
-    type: 'experience',
-    startAt: june(5, '10:00'),
-  });
-  await send('experience.edit', { id: tourId, from: {}, to: { places: 2, isClaimable: true } });
-  await send('place.give', { itemId: tourId, memberIds: [...last, guests[1]], mayWait: true });
+  for (const [title, memberIds] of [
+    ['Garage tour', [...last, guests[1]]],
+    ['Hot laps', [last[0]]],
+  ]) {
+    const itemId = await made('item', 'item.add', { ...RACE, title, type: 'experience' });
+    await send('experience.edit', { id: itemId, from: {}, to: { places: 2, isClaimable: true } });
+    await send('place.give', { itemId, memberIds, mayWait: true });
+  }
 
   for (const [number, memberIds] of [
     ['BA1', [ownerId, ...first]],

@@ -3,7 +3,7 @@ import { memoize, pick, pickBy, uniqBy } from 'es-toolkit';
 import { allRecords, noRecords } from '@/data/frame/records';
 
 /** Who did something, and what they saw or typed then, is history. It stays when people go. */
-const HISTORY = /^(by|createdBy|recordedBy|toMemberId|values|subject|causeIds)$/;
+const HISTORY = /^(by|createdBy|recordedBy|toMemberId|lost|subject|causeIds)$/;
 export const ID_AT_END = /[0-9a-f]{20}(-\d+)?$/;
 
 /** Every id that a value holds, with the path to it. */
