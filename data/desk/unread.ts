@@ -4,7 +4,7 @@ import { serverCommand } from '../frame/command';
 import type { TripRecords } from '../frame/records';
 import type { TimedOrder } from '../frame/timedWork';
 import { HOUR, type Instant, MINUTE } from '../time/instant';
-import { readershipOf } from '../updates/readership';
+import { getReadership } from '../updates/readership';
 import type { Announcement, ReadMarker } from '../updates/records';
 import { idsIn } from './concern';
 import type { UnreadNote } from './records';
@@ -26,7 +26,7 @@ export const unreadNotes = (
   stillWatched(records).map((news) => ({
     kind: 'unread',
     id: news.id,
-    memberIds: idsIn(readershipOf(news, records, markers).unread),
+    memberIds: idsIn(getReadership(news, records, markers).unread),
     notedAt: now,
   }));
 

@@ -12,7 +12,7 @@ import {
   whichAnnouncement,
 } from './announcementCommands';
 import { chasing, pushableOn } from './chasing';
-import { readershipOf } from './readership';
+import { getReadership } from './readership';
 import type { Announcement, Scheduled } from './records';
 
 export const correctionSchema = announcementSchema.pick({ body: true });
@@ -61,7 +61,7 @@ const remind = serverCommand({
   decide(records, { announcementId: id }, { actor, now, facts: [markers, pushable] }) {
     const announcement = records.announcement[id];
     if (!announcement) return announcementGone;
-    const { unread, offApp } = readershipOf(announcement, records, markers);
+    const { unread, offApp } = getReadership(announcement, records, markers);
     const people = [...unread, ...offApp].filter((member) => member.id !== actor.id);
     if (people.length === 0) return refuse('Everyone has read it');
     const title = `Reminder: ${tripOf(records).name}`;

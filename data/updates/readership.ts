@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit';
 
+import { carerIdOf, type Parties } from '../parties/parties';
 import type { Roster } from '../people/access';
 import type { Member } from '../people/records';
 import { hasTheApp, recipientsOf } from './recipients';
@@ -8,17 +9,21 @@ import { hasRead } from './seen';
 
 export type Readership = { read: Member[]; unread: Member[]; offApp: Member[]; total: number };
 
-export function readershipOf(
+/** A companion with no account has the read status of their party's lead. */
+export function getReadership(
   announcement: Announcement,
-  roster: Roster,
+  records: Roster & Parties,
   markers: ReadMarker[],
 ): Readership {
-  const readers = new Set(
-    markers.filter((marker) => hasRead(marker, announcement)).map(({ memberId }) => memberId),
-  );
-  const recipients = recipientsOf(announcement, roster);
-  const [read, others] = partition(recipients, ({ id }) => readers.has(id));
-  const [unread, offApp] = partition(others, hasTheApp);
+  const readerIds = new Set([
+    announcement.createdBy,
+    ...markers.filter((marker) => hasRead(marker, announcement)).map(({ memberId }) => memberId),
+  ]);
+  const getReader = (member: Member): Member =>
+    records.member[carerIdOf(records, member.id) ?? member.id] ?? member;
+  const recipients = recipientsOf(announcement, records);
+  const [read, others] = partition(recipients, (member) => readerIds.has(getReader(member).id));
+  const [unread, offApp] = partition(others, (member) => hasTheApp(getReader(member)));
   return { read, unread, offApp, total: recipients.length };
 }
 

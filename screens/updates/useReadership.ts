@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
 import { rosterOf } from '@/data/people/access';
-import { type Readership, readershipOf } from '@/data/updates/readership';
+import { type Readership, getReadership } from '@/data/updates/readership';
 import type { Announcement, ReadMarker } from '@/data/updates/records';
 import { type Live, useLive, type Watch } from '@/hooks/useLive';
 import { useTrip } from '@/hooks/useTrip';
@@ -20,9 +20,11 @@ export function useReadership(
   announcement: Announcement,
   markers: ReadMarker[] | undefined,
 ): Readership | undefined {
-  const roster = rosterOf(useTrip().records);
+  const { records } = useTrip();
+  const roster = rosterOf(records);
+  const { companion } = records;
   return useMemo(
-    () => markers && readershipOf(announcement, roster, markers),
-    [announcement, roster, markers],
+    () => markers && getReadership(announcement, { ...roster, companion }, markers),
+    [announcement, roster, companion, markers],
   );
 }

@@ -8,7 +8,7 @@ import { HOUR } from '../../time/instant';
 import { announcementsToRelease } from '../announcementCommands';
 import { announcementFormSchema } from '../announcementForm';
 import { describeChase } from '../chasing';
-import { describeReadership, readershipOf } from '../readership';
+import { describeReadership, getReadership } from '../readership';
 import { isUnread, seenIn } from '../seen';
 import { timelineOf } from '../timeline';
 
@@ -42,7 +42,7 @@ test('a reminder goes to those who have not read it, by e-mail if they have no a
     { memberId: tom.id, upTo: announcement.position, ids: [] },
     { memberId: ola.id, upTo: announcement.position - 1, ids: [] },
   ];
-  expect(describeReadership(readershipOf(announcement, trip.records, markers))).toBe(
+  expect(describeReadership(getReadership(announcement, trip.records, markers))).toBe(
     'Read by 1 of 3',
   );
 
@@ -54,6 +54,41 @@ test('a reminder goes to those who have not read it, by e-mail if they have no a
   expect(describeChase(trip.records.chase[id])).toBe(
     'Sent by push to 1 person and by e-mail to 1 person',
   );
+});
+
+describe('a child with no account', () => {
+  function addChild(lead) {
+    const input = { leadId: lead.id, memberId: null, name: 'Leo', isChild: true };
+    const { id } = trip.run(trip.owner, 'party.place', input);
+    return trip.records.member[id];
+  }
+  const createReadMarker = (member) => ({ ...seenIn(timelineFor(member)), memberId: member.id });
+
+  test('is listed as unread while the lead has not read the announcement', () => {
+    const child = addChild(tom);
+    const [announcement] = post().documents;
+    expect(getReadership(announcement, trip.records, []).unread).toContainEqual(child);
+  });
+
+  test('is listed as read once the lead has read the announcement', () => {
+    const child = addChild(tom);
+    const [announcement] = post().documents;
+    const markers = [createReadMarker(tom)];
+    expect(getReadership(announcement, trip.records, markers).read).toContainEqual(child);
+  });
+
+  test('is listed as read if the lead is the author', () => {
+    const child = addChild(trip.owner);
+    const [announcement] = post().documents;
+    expect(getReadership(announcement, trip.records, []).read).toContainEqual(child);
+  });
+
+  test('causes no reminder to a lead who has read the announcement', () => {
+    addChild(tom);
+    const { id } = post();
+    const { alerts } = run('remind', id, {}, [[createReadMarker(tom)], [tom.uid, ola.uid]]);
+    expect(alerts.flatMap(({ memberIds }) => memberIds)).toEqual([ola.id, jonah.id]);
+  });
 });
 
 test('someone who joins a group has not read its older announcements until they look', () => {
@@ -71,7 +106,7 @@ test('someone who joins a group has not read its older announcements until they 
   });
   const standing = (seen) => [
     describeReadership(
-      readershipOf(trip.records.announcement[id], trip.records, [{ ...seen, memberId: tom.id }]),
+      getReadership(trip.records.announcement[id], trip.records, [{ ...seen, memberId: tom.id }]),
     ),
     timelineFor(tom).filter((update) => isUnread(update, tom.id, seen)).length,
   ];
@@ -120,6 +155,24 @@ describe('sending later', () => {
     expect(
       timelineFor(tom).filter((update) => isUnread(update, tom.id, { upTo: position, ids: [] })),
     ).toMatchObject([{ body: 'Coach at 9', createdAt: sendAt, createdBy: trip.owner.id }]);
+  });
+
+  test('sendNow publishes the announcement immediately', () => {
+    const { id } = post({ sendAt: trip.now + HOUR });
+    run('sendNow', id);
+    expect(timelineFor(tom)).toMatchObject([{ id, createdAt: trip.now }]);
+  });
+
+  test('sendNow cancels the scheduled release', () => {
+    const { id } = post({ sendAt: trip.now + HOUR });
+    run('sendNow', id);
+    expect(announcementsToRelease(trip.records)).toEqual([]);
+  });
+
+  test('a repeated sendNow sends no second alert', () => {
+    const { id } = post({ sendAt: trip.now + HOUR, urgent: true });
+    expect(run('sendNow', id).alerts).toHaveLength(1);
+    expect(run('sendNow', id).alerts).toEqual([]);
   });
 
   test('refuses a time that has passed', () => {
