@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import History from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -20,6 +19,7 @@ import type { Instant } from '@/data/time/instant';
 import { formatDay, formatMoment } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
 import { countryName } from '@/data/trips/countries';
+import { useReach } from '@/hooks/useReach';
 import { useTrip } from '@/hooks/useTrip';
 
 import { useGoBack } from '../shared/useGoBack';
@@ -27,6 +27,7 @@ import { useAdvice } from './useAdvice';
 
 export function AdviceScreen(): ReactElement {
   const { trip } = useTrip();
+  const reach = useReach();
   const { advice, isStale, refreshing } = useAdvice();
   const { problem, busy, run } = refreshing;
   const dayOf = (instant: Instant): string => formatDay(dayAt(instant, trip.timeZone), 'withYear');
@@ -50,7 +51,7 @@ export function AdviceScreen(): ReactElement {
             variant="outline"
             icon={ExternalLink}
             label="Read the full advice"
-            onPress={() => openURL(url)}
+            onPress={() => reach.open(url)}
           />
         )
       }
