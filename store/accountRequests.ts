@@ -29,15 +29,21 @@ export const saveProfile =
 /** A failure needs no message: every alert is also in Updates, and the next call tries again. */
 export const registerForPushes =
   (options = { mayAsk: true }): Thunk<Promise<void>> =>
-  (dispatch, _getState, { push, backend }) =>
+  (dispatch, getState, { push, backend }) =>
     push
       .address(options)
       // Reminders wait for the same permission.
       .finally(() => options.mayAsk && dispatch(nudged()))
       .then(async (device) => {
-        if (!device) return;
-        dispatch(accountLearned({ device }));
-        await backend.registerDevice(device);
+        const registeredDevice = getState().session.account?.device;
+        if (device) {
+          dispatch(accountLearned({ device }));
+          await backend.registerDevice(device);
+        } else if (registeredDevice) {
+          // The notification permission was revoked. With no device, the server sends chases by e-mail.
+          await backend.unregisterDevice(registeredDevice);
+          dispatch(accountLearned({ device: undefined }));
+        }
       })
       .catch(noop);
 

@@ -22,7 +22,7 @@ export type Outside = {
   tripRunByCaller(tripId: string): Promise<TripRecords | undefined>;
   answers(headcountId: string): Promise<Answer[]>;
   readMarkers(): Promise<ReadMarker[]>;
-  /** Those of these users who have left a topic on. Nobody, where there is no push provider. */
+  /** Returns the `uids` that have a registered push device and have not muted `topic`. */
   pushable(uids: string[], topic: AlertTopic): Promise<string[]>;
   eraseTrip(): Promise<void>;
 };

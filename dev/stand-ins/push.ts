@@ -7,6 +7,7 @@ export const deskPushSender = (deskUrl: string): PushSender => ({
   register: async () => {},
   unregister: async () => {},
   forget: async () => {},
+  filterRegisteredUsers: async (userIds) => userIds,
   send: (userIds, title, body, urgent, path) =>
     deskClient(deskUrl).addPush({ userIds, title, body, urgent, path }),
 });

@@ -1,7 +1,7 @@
 import { MINUTE } from '@/data/time/instant';
 import { setUpWorld } from '@/test/support/world';
 
-import { signOut } from '../accountRequests';
+import { registerForPushes, signOut } from '../accountRequests';
 import { toggleNotifications } from '../sync/followMuted';
 
 const world = setUpWorld();
@@ -45,6 +45,13 @@ describe('a phone that takes pushes', () => {
     expect(tom.push.address.mock.calls).toEqual([[{ mayAsk: false }]]);
     expect(tom.backend.registerDevice).toHaveBeenCalledWith(DEVICE);
     expect(tom.isSilenced).toBeUndefined();
+  });
+
+  test('is unregistered once after the notification permission is revoked', async () => {
+    tom.push.address.mockResolvedValue(undefined);
+    await tom.dispatch(registerForPushes());
+    await tom.dispatch(registerForPushes());
+    expect(tom.backend.unregisterDevice.mock.calls).toEqual([[DEVICE]]);
   });
 
   test('is unregistered and silenced on signing out', async () => {

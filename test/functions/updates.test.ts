@@ -13,6 +13,8 @@ import { answerByRules } from './support/answerByRules';
 import { setUpServer } from './support/server';
 import { documentsIn, storedTrip } from './support/trip';
 
+jest.mock('firebase-functions/logger');
+
 const server = setUpServer();
 
 test('an urgent announcement queues one push and one mail, however often it is sent', async () => {
@@ -118,7 +120,13 @@ test('with no push provider, a chase and a reminder go by e-mail to just those c
   await tick(server.services);
 
   expect(sortBy(server.mails, ['to'])).toEqual([
-    { to: mira.email, subject: 'Reminder: Monaco weekend', text: expect.stringMatching(/^<b>Now<\/b>\n\nOpen in Awayside: .*trips\/\w+\?section=updates$/) },
+    {
+      to: mira.email,
+      subject: 'Reminder: Monaco weekend',
+      text: expect.stringMatching(
+        /^<b>Now<\/b>\n\nOpen in Awayside: .*trips\/\w+\?section=updates$/,
+      ),
+    },
     {
       to: tom.email,
       subject: 'We are waiting for you: Monaco weekend',
@@ -130,14 +138,43 @@ test('with no push provider, a chase and a reminder go by e-mail to just those c
   );
 });
 
+async function stubRegisteredUsers(filterRegisteredUsers) {
+  const push = await server.services.push();
+  server.services.push = async () => ({ ...push, filterRegisteredUsers });
+}
+
+async function openAndChaseHeadcount(trip) {
+  const { id: headcountId } = await trip.send('headcount.open', { label: 'Coach' });
+  await trip.send('headcount.chase', { headcountId });
+  await tick(server.services);
+}
+
+test('a member with no registered device is chased by e-mail', async () => {
+  const trip = await storedTrip(server);
+  const [mira, tom] = await trip.bringIn('Mira', 'Tom');
+  await stubRegisteredUsers(async () => [mira.uid]);
+  await openAndChaseHeadcount(trip);
+
+  expect(server.mails).toMatchObject([{ to: tom.email }]);
+  expect(await trip.all('chase')).toMatchObject([{ pushed: 1, mailed: 1 }]);
+});
+
+test('a chase goes by e-mail if the push provider fails', async () => {
+  const trip = await storedTrip(server);
+  const [mira] = await trip.bringIn('Mira');
+  await stubRegisteredUsers(() => Promise.reject(new Error('Service unavailable')));
+  await openAndChaseHeadcount(trip);
+
+  expect(server.mails).toMatchObject([{ to: mira.email }]);
+  expect(await trip.all('chase')).toMatchObject([{ pushed: 0, mailed: 1 }]);
+});
+
 test('someone who has turned headcount pushes off is chased by e-mail, and it says so', async () => {
   const trip = await storedTrip(server);
   const [mira, tom] = await trip.bringIn('Mira', 'Tom');
   await addPeople(server.services, trip, [{ name: 'Jonah' }]);
   await server.services.db.doc(paths.notifications(tom.uid)).set({ muted: ['headcounts'] });
-  const { id: headcountId } = await trip.send('headcount.open', { label: 'Coach' });
-  await trip.send('headcount.chase', { headcountId });
-  await tick(server.services);
+  await openAndChaseHeadcount(trip);
 
   expect(uniq(server.pushes.flatMap(({ userIds }) => userIds))).toEqual([mira.uid]);
   expect(server.mails).toMatchObject([{ to: tom.email }]);

@@ -6,6 +6,8 @@ export interface PushSender {
   unregister(device: Device, userId: string): Promise<void>;
   /** Unregisters all of a deleted user's devices. */
   forget(userId: string): Promise<void>;
+  /** Returns the subset of `userIds` that have at least one registered device. */
+  filterRegisteredUsers(userIds: string[]): Promise<string[]>;
   /** `path` is the screen that a tap opens. Put it in FCM's `data.path`, and in `body.path` beside APNs's `aps`. */
   send(
     userIds: string[],

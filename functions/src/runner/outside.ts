@@ -9,7 +9,7 @@ import type { Access } from '@/data/people/access';
 import { isAdmin } from '@/data/people/members';
 import type { Answer, ReadMarker } from '@/data/updates/records';
 
-import { listeningTo } from '../account/muted';
+import { filterPushRecipients } from '../devices/pushRecipients';
 import type { Services } from '../services';
 import { eraseTrip } from '../trips/eraseTrip';
 import { reserveInviteCode } from '../trips/inviteCodes';
@@ -34,8 +34,7 @@ export const outsideOf = (
 
   eraseTrip: () => eraseTrip(services.db, tripId),
 
-  pushable: async (uids, topic) =>
-    (await services.push()) ? listeningTo(services.db, topic, uids) : [],
+  pushable: (uids, topic) => filterPushRecipients(services, uids, topic),
 
   async tripRunByCaller(otherId) {
     const access =

@@ -32,6 +32,7 @@ export function setUpServer() {
       signInSecret: () => 'a secret for tests',
       mail: async () => ({ send: async (mail) => void server.mails.push(mail) }),
       push: async () => ({
+        filterRegisteredUsers: async (userIds) => userIds,
         send: async (userIds, title, body, urgent) =>
           void server.pushes.push({ userIds, title, body, urgent }),
       }),
