@@ -22,6 +22,7 @@ import { queueCommand } from '@/store/outbox/queueCommand';
 import { PersonGone } from '../people/PersonGone';
 import { FormPage } from '../shared/FormPage';
 import { useGoBack } from '../shared/useGoBack';
+import { MoneyField } from './MoneyField';
 
 const standings = [
   { value: 'guest', label: 'Guest' },
@@ -87,11 +88,10 @@ export function AffiliationEditorScreen({ route }: ScreenProps<'AffiliationEdito
             label="Public official"
             detail="Needs approval, whatever the value."
           />
-          <TextField
+          <MoneyField
             {...form.field('ownValue')}
             label={`Value in ${currency}`}
             icon={Scale}
-            inputMode="decimal"
             placeholder="From their package"
             hint="Fill this in to override what the packages come to."
           />

@@ -5,7 +5,6 @@ import Scale from 'lucide-react-native/icons/scale';
 import { type ReactElement, useState } from 'react';
 
 import { SelectField } from '@/components/fields/SelectField';
-import { TextField } from '@/components/fields/TextField';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { currencies, currencyNames, moneyAsTyped } from '@/data/clients/money';
@@ -21,6 +20,7 @@ import { askAfterOutbox } from '@/store/tripRequests';
 
 import { FormPage } from '../../shared/FormPage';
 import { useGoBack } from '../../shared/useGoBack';
+import { MoneyField } from '../MoneyField';
 
 const options = currencies.map((value) => ({ value, label: `${currencyNames[value]} (${value})` }));
 
@@ -62,22 +62,20 @@ export function RegisterTermsScreen({ navigation }: ScreenProps<'RegisterTerms'>
         options={options}
         hint="Changing it converts nothing, and approvals must be given again."
       />
-      <TextField
+      <MoneyField
         {...form.field('limit')}
         label="Limit for a guest"
         icon={Scale}
-        inputMode="decimal"
         placeholder="No limit"
         hint="Companions count towards it. Anyone over it needs approval."
       />
       <GroupLabel label="Packages" note="Value of one place" />
       {packages.map(({ id, name, people }) => (
-        <TextField
+        <MoneyField
           key={id}
           {...form.field(id)}
           label={name}
           icon={Gem}
-          inputMode="decimal"
           placeholder="No value"
           hint={countOfPeople(people.length)}
         />
