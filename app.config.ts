@@ -3,7 +3,19 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = 'com.awayside.app';
+/** Increment for each upload: both app stores reject a duplicate build number. */
+const BUILD_NUMBER = 1;
 const NAVY = '#1F3D63';
+
+const appUrl = process.env.EXPO_PUBLIC_APP_URL;
+
+/** The hosts of Universal Links (iOS) and App Links (Android). */
+const appLinkHosts = appUrl ? [new URL(appUrl).hostname] : undefined;
+
+const sentryOptions = { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT };
+const sentryPlugins: ExpoConfig['plugins'] = sentryOptions.project
+  ? [['@sentry/react-native/expo', sentryOptions]]
+  : [];
 
 const config: ExpoConfig = {
   name: 'Awayside',
@@ -13,13 +25,35 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    associatedDomains: appLinkHosts?.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
+    // Required to obtain an FCM token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+    // A backup would restore the auth token, personal data and a stale outbox on another device.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     // Without it, Android may hold a reminder back until after the meeting time.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+    // Expo's template and modules declare these permissions, which the app never uses.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+    intentFilters: appLinkHosts?.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: ['/join/', '/trips/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
   plugins: [
@@ -39,6 +73,8 @@ const config: ExpoConfig = {
           'Awayside shows your group where you are, on trips where you choose to share it, and only when you open the Map or answer a headcount.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // Never shown, but the App Store refuses the module's code without it.
+        motionUsagePermission: 'Awayside does not read your motion or fitness activity.',
       },
     ],
     [
@@ -47,6 +83,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_ANDROID_MAP_KEY }],
+    ...sentryPlugins,
   ],
 };
 

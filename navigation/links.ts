@@ -1,7 +1,8 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { mapValues } from 'es-toolkit';
+import { compact, mapValues } from 'es-toolkit';
 import { addEventListener, createURL, getInitialURL } from 'expo-linking';
 
+import { appUrl } from '@/api/settings';
 import { recordIdSchema } from '@/data/frame/ids';
 import { notificationTaps } from '@/device/notification-taps';
 
@@ -13,7 +14,7 @@ const isSound = ([name, value]: [string, unknown]): boolean =>
 const prefix = createURL('/');
 
 export const links: LinkingOptions<Routes> = {
-  prefixes: [prefix],
+  prefixes: compact([prefix, appUrl]),
 
   getInitialURL() {
     const path = notificationTaps.takeOpening();

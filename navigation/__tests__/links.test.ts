@@ -10,10 +10,15 @@ jest.mock('@/device/notification-taps', () => ({
   notificationTaps: { takeOpening: () => 'trips/ab12/advice' },
 }));
 
+jest.mock('@/api/settings', () => ({ appUrl: 'https://trips.example' }));
 jest.mock('../routes', () => ({ screens: {} }));
 
 test('a notification that starts the app opens it at its link', () => {
   expect(links.getInitialURL()).toBe('awayside://trips/ab12/advice');
+});
+
+test('the link prefixes include both the app scheme and appUrl', () => {
+  expect(links.prefixes).toEqual(['awayside://', 'https://trips.example']);
 });
 
 test.each([
