@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
-type Props<Row> = Pick<FlashListProps<Row>, 'scrollEnabled' | 'onScroll'> & {
+type Props<Row> = Pick<FlashListProps<Row>, 'scrollEnabled' | 'onScroll' | 'onEndReached'> & {
   rows: readonly Row[];
   keyOf: (row: Row) => string;
   /** Rows of one type share their views as they scroll by. */
@@ -12,6 +12,7 @@ type Props<Row> = Pick<FlashListProps<Row>, 'scrollEnabled' | 'onScroll'> & {
   renderRow: (row: Row, index: number) => ReactElement;
   /** What stands above the rows, and scrolls away with them. */
   header?: ReactNode;
+  footer?: ReactElement;
   empty?: ReactElement;
   ref?: Ref<FlashListRef<Row>>;
 };
@@ -29,6 +30,7 @@ export function LongList<Row>({
   typeOf,
   renderRow,
   header,
+  footer,
   empty,
   ...list
 }: Props<Row>): ReactElement {
@@ -45,6 +47,7 @@ export function LongList<Row>({
           <View />
         </View>
       }
+      ListFooterComponent={footer}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       keyboardDismissMode={DISMISSING}

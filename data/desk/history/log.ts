@@ -5,6 +5,7 @@ import type { Operation } from '../../frame/protocol';
 import type { Kind, TripRecords } from '../../frame/records';
 import type { Instant } from '../../time/instant';
 import { subjectsChanged } from '../subjects';
+import { getDeletedLabels, type LabelsById } from './labels';
 
 const thingKinds = [
   'item',
@@ -37,17 +38,20 @@ const settingNames = [
   'isPostponed',
 ] as const;
 
-/** The first few of some ids, and how many more there were. */
-type Few = { ids: string[]; more: number };
+/** At most `MAX_SAMPLE_IDS` ids. `more` is the number omitted. */
+export type IdSample = { ids: string[]; more: number };
 
-/** One operation. It holds nothing that anyone typed, so a name that is erased is in no entry. */
+/** One operation. `deletedLabels` is its only user-entered text, so no entry needs redacting. */
 export type LogLine = {
   name: string;
   by: string | null;
   madeAt: Instant;
   /** Places in its entry's `aboutIds`, which take far less room than the ids again. */
   about: number[];
-  named: Partial<Record<ThingKind | 'member', Few>>;
+  named: Partial<Record<ThingKind | 'member', IdSample>>;
+  /** The groups or rooms that the operation's `moves` took members out of. */
+  origins?: IdSample;
+  deletedLabels?: LabelsById;
   /** The names of the fields that an edit set. */
   fields: string[];
   /** What was picked from a fixed set of choices. */
@@ -67,7 +71,12 @@ export const LOG_PAGE = 100;
 
 export type LogQuery = { tripId: string; aboutId?: string; beforeSeq?: number };
 
-const MOST_IDS = 10;
+const MAX_SAMPLE_IDS = 10;
+
+const sampleIds = (ids: string[]): IdSample => ({
+  ids: ids.slice(0, MAX_SAMPLE_IDS),
+  more: Math.max(0, ids.length - MAX_SAMPLE_IDS),
+});
 
 /** Inputs that say how things stood, or who else was there, and not what is changed. */
 const BYSTANDERS =
@@ -83,54 +92,67 @@ function textsIn(value: unknown): string[] {
 
 type Step = { before: TripRecords; after: TripRecords; operation: Operation; by: string | null };
 
-export function logged(log: Log, { before, after, operation, by }: Step): Log {
+function getOriginIds({ name, input }: Operation): string[] {
+  if (name === 'group.place')
+    return commands[name].input.parse(input).moves.flatMap(({ leave }) => leave);
+  if (name === 'room.assign')
+    return commands[name].input.parse(input).moves.flatMap(({ from }) => from ?? []);
+  return [];
+}
+
+export function appendLogLine(log: Log, { before, after, operation, by }: Step): Log {
   const { name, madeAt } = operation;
-  // Parsed again, so that only what the command's schema lets through can be stored.
+  // Parsing strips the properties that the command's schema does not declare.
   const input = (isCommandName(name) ? commands[name].input.parse(operation.input) : {}) as Record<
     string,
     unknown
   >;
   const edit = isPlainObject(input.to) ? input.to : {};
-  const changed = [...subjectsChanged(before, after)];
-  const mentioned = uniq(textsIn(input));
-  const those = (kind: Kind, ids: string[]): string[] =>
+  const changedIds = [...subjectsChanged(before, after)];
+  const inputIds = uniq(textsIn(input));
+  const filterByKind = (kind: Kind, ids: string[]): string[] =>
     ids.filter((id) => Object.hasOwn(before[kind], id) || Object.hasOwn(after[kind], id));
 
-  function namedOf(kind: ThingKind | 'member'): string[] {
-    const touched = those(kind, changed);
+  function getNamedIds(kind: ThingKind | 'member'): string[] {
+    const changedOfKind = filterByKind(kind, changedIds);
     const ids = union(
-      those(kind, mentioned),
-      touched.filter((id) => !before[kind][id]),
+      filterByKind(kind, inputIds),
+      changedOfKind.filter((id) => !before[kind][id]),
     );
-    // Someone joins, and a flight is added again, without being named.
+    // `member.join`, and a repeated `leg.add` or `headcount.open`, change a record that `input` omits.
     return ids.length === 0 && (kind === 'member' || kind === 'leg' || kind === 'headcount')
-      ? touched
+      ? changedOfKind
       : ids;
   }
 
   const named: LogLine['named'] = {};
   for (const kind of ['member', ...thingKinds] as const) {
-    const ids = namedOf(kind);
-    if (ids.length > 0)
-      named[kind] = { ids: ids.slice(0, MOST_IDS), more: Math.max(0, ids.length - MOST_IDS) };
+    const ids = getNamedIds(kind);
+    if (ids.length > 0) named[kind] = sampleIds(ids);
   }
   const [itemId = ''] = named.item?.ids ?? [];
-  const ownIds = new Set(
-    (['member', 'item'] as const).flatMap((kind) => those(kind, [...mentioned, ...changed])),
+  const subjectIds = new Set(
+    (['member', 'item'] as const).flatMap((kind) =>
+      filterByKind(kind, [...inputIds, ...changedIds]),
+    ),
   );
-  const aboutIds = union(log.aboutIds, [...ownIds]);
+  const aboutIds = union(log.aboutIds, [...subjectIds]);
+  const originIds = uniq(getOriginIds(operation));
+  const deletedLabels = getDeletedLabels(before, after);
   const line: LogLine = {
     name,
     by,
     madeAt,
     named,
+    ...(originIds.length > 0 && { origins: sampleIds(originIds) }),
+    ...(Object.keys(deletedLabels).length > 0 && { deletedLabels }),
     fields: Object.keys(edit),
     settings: omitBy(pick({ ...input, ...edit }, settingNames), isNil) as LogLine['settings'],
     start: {
       was: before.item[itemId]?.startAt ?? null,
       now: after.item[itemId]?.startAt ?? null,
     },
-    about: aboutIds.flatMap((id, place) => (ownIds.has(id) ? place : [])),
+    about: aboutIds.flatMap((id, index) => (subjectIds.has(id) ? index : [])),
   };
   return { aboutIds, operations: [...log.operations, line] };
 }

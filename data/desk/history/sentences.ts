@@ -9,20 +9,20 @@ function itemEdited(t: Terms): string {
   return `${t.who} edited ${t.item}${t.fields('item')}`;
 }
 
-/** A command with no sentence here does not compile. */
+/** Every command needs an entry. `null` hides background jobs and an admin's private settings. */
 // prettier-ignore
-export const sentences: Record<CommandName, (t: Terms) => string> = {
+export const sentences: Record<CommandName, ((t: Terms) => string) | null> = {
   'trip.create': (t) => `${t.member} created the trip`,
   'trip.copy': () => 'The trip was copied from an earlier one',
   'trip.edit': (t) => `${t.who} edited the trip${t.fields('trip')}`,
-  'trip.advance': () => 'The trip’s status moved on with its dates',
+  'trip.advance': null,
   'trip.archive': (t) => `${t.who} archived the trip`,
   'trip.restore': (t) => `${t.who} restored the trip`,
   'trip.handOver': (t) => `${t.who} handed the trip over to ${t.member}`,
   'trip.delete': (t) => `${t.who} deleted the trip`,
   'trip.erase': () => 'The trip was erased',
   'location.share': (t) => `${t.who} ${t.isOn ? 'started' : 'stopped'} sharing their location`,
-  'advice.store': () => 'The travel advice was checked',
+  'advice.store': null,
   'account.erase': () => 'Someone deleted their account',
 
   'invite.renew': (t) => `${t.who} made a new invite code`,
@@ -47,7 +47,7 @@ export const sentences: Record<CommandName, (t: Terms) => string> = {
   'group.add': (t) => `${t.who} made ${t.group}`,
   'group.split': (t) => `${t.who} split ${t.member} into ${t.group}`,
   'group.edit': (t) => `${t.who} edited ${t.group}${t.fields('group')}`,
-  'group.place': (t) => (t.has('group') ? `${t.who} put ${t.member} in ${t.group}` : `${t.who} took ${t.member} out of a group`),
+  'group.place': (t) => (t.has('group') ? `${t.who} put ${t.member} in ${t.group}` : `${t.who} took ${t.member} out of ${t.origin('group')}`),
   'group.delete': (t) => `${t.who} deleted ${t.group}`,
   'hotel.add': (t) => `${t.who} added ${t.hotel}`,
   'hotel.edit': (t) => `${t.who} edited ${t.hotel}${t.fields('hotel')}`,
@@ -55,7 +55,7 @@ export const sentences: Record<CommandName, (t: Terms) => string> = {
   'room.add': (t) => `${t.who} added ${t.room} at ${t.hotel}`,
   'room.edit': (t) => `${t.who} edited ${t.room}`,
   'room.delete': (t) => `${t.who} deleted ${t.room}`,
-  'room.assign': (t) => (t.has('room') ? `${t.who} put ${t.member} in ${t.room}` : `${t.who} took ${t.member} out of a room`),
+  'room.assign': (t) => (t.has('room') ? `${t.who} put ${t.member} in ${t.room}` : `${t.who} took ${t.member} out of ${t.origin('room')}`),
   'room.setNeeds': (t) => `${t.who} changed the stay of ${t.member}${t.fields('roomNeeds')}`,
 
   'item.add': (t) => `${t.who} added ${t.item}`,
@@ -104,7 +104,7 @@ export const sentences: Record<CommandName, (t: Terms) => string> = {
   'announcement.pin': (t) => `${t.who} ${t.isPinned ? 'pinned' : 'unpinned'} ${t.announcement}`,
   'announcement.withdraw': (t) => `${t.who} withdrew ${t.announcement}`,
   'announcement.remind': (t) => `${t.who} reminded people to read ${t.announcement}`,
-  'unread.note': () => 'The readers of urgent news were checked',
+  'unread.note': null,
   'headcount.open': (t) => `${t.who} started the headcount ${t.headcount}`,
   'headcount.callRoll': (t) => `${t.who} started the roll call ${t.headcount}`,
   'headcount.ask': (t) => `${t.who} asked people to answer ${t.headcount}`,
@@ -112,7 +112,7 @@ export const sentences: Record<CommandName, (t: Terms) => string> = {
   'headcount.mark': (t) => `${t.who} marked ${t.member} as ${t.presence ?? 'counted'} in ${t.headcount}`,
   'headcount.unmark': (t) => `${t.who} took back the mark on ${t.member} in ${t.headcount}`,
   'headcount.chase': (t) => `${t.who} chased those missing from ${t.headcount}`,
-  'headcount.storeResult': (t) => `The result of ${t.headcount} was filed`,
+  'headcount.storeResult': null,
 
   'booking.edit': (t) => `${t.who} edited the booking${t.fields('booking')}`,
   'booking.setPrivacy': (t) => `${t.who} made the trip ${t.privacy === 'open' ? 'open' : 'discreet'}`,
@@ -135,6 +135,6 @@ export const sentences: Record<CommandName, (t: Terms) => string> = {
 
   'concern.take': (t) => `${t.who} took on a row of Needs you`,
   'concern.handBack': (t) => `${t.who} handed back a row of Needs you`,
-  'concern.snooze': (t) => `${t.who} snoozed a row of Needs you`,
-  'concern.wake': (t) => `${t.who} brought back a row of Needs you`,
+  'concern.snooze': null,
+  'concern.wake': null,
 };

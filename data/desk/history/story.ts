@@ -4,11 +4,12 @@ import { type CommandName, isCommandName } from '../../frame/commands';
 import type { TripRecords } from '../../frame/records';
 import type { Member } from '../../people/records';
 import { type Instant, MINUTE } from '../../time/instant';
+import type { LabelsById } from './labels';
 import type { LogEntry, LogLine } from './log';
 import { sentences } from './sentences';
-import { termsOf } from './terms';
+import { buildTerms, type Terms } from './terms';
 
-export type Happening = {
+export type HistoryRow = {
   id: string;
   at: Instant;
   by: Member | undefined;
@@ -47,29 +48,31 @@ const PAIRINGS: string[] = [
   'party.place',
 ] satisfies CommandName[];
 
-/** Newest first, as the entries come. The same thing done to one person after another is told once. */
-export function storyOf(entries: LogEntry[], records: TripRecords): Happening[] {
-  const runs: { id: string; sentAt: Instant; line: LogLine }[] = [];
+/** A newer version of the app can log a command that this version does not define. */
+const describeUnknownCommand = ({ who }: Terms): string => `${who} made a change`;
+
+type Run = { id: string; sentAt: Instant; line: LogLine; format: (terms: Terms) => string };
+
+/** Newest first, like `entries`. Consecutive lines that differ only in their members become one row. */
+export function buildHistory(entries: LogEntry[], records: TripRecords): HistoryRow[] {
+  const runs: Run[] = [];
+  const deletedLabels: LabelsById = {};
   for (const { seq, at, operations } of entries) {
-    for (const [place, line] of [...operations.entries()].reverse()) {
+    for (const [index, line] of [...operations.entries()].reverse()) {
+      const format = isCommandName(line.name) ? sentences[line.name] : describeUnknownCommand;
+      if (!format) continue;
+      Object.assign(deletedLabels, line.deletedLabels);
       const last = runs.at(-1);
       if (last && isRunOf(last.line, line)) last.line = together(last.line, line);
-      else runs.push({ id: `${seq}-${place}`, sentAt: at, line });
+      else runs.push({ id: `${seq}-${index}`, sentAt: at, line, format });
     }
   }
-  return runs.map(({ line, ...run }) => {
-    const terms = termsOf(line, records);
-    // A newer version of the app may have made it.
-    const sentence = isCommandName(line.name)
-      ? sentences[line.name](terms)
-      : `${terms.who} made a change`;
-    return {
-      ...run,
-      at: line.madeAt,
-      by: records.member[line.by ?? ''],
-      sentence: upperFirst(sentence),
-    };
-  });
+  return runs.map(({ line, format, ...run }) => ({
+    ...run,
+    at: line.madeAt,
+    by: records.member[line.by ?? ''],
+    sentence: upperFirst(format(buildTerms(line, records, deletedLabels))),
+  }));
 }
 
 /** A commit can hold many operations, of which only some are about one person or item. */

@@ -1,48 +1,15 @@
 import { compact, lowerFirst, mapValues, uniq } from 'es-toolkit';
 
-import { legName } from '../../flights/words';
 import type { TripRecords } from '../../frame/records';
 import { type Subject, subjects, type SubjectWording } from '../../notices/subjects';
-import { describeAllotment } from '../../passes/words';
 import { nameOf } from '../../people/members';
-import { roomName } from '../../rooms/words';
 import { listed } from '../../text/join';
-import { opening } from '../../text/opening';
 import { countOf, countOfPeople } from '../../text/plural';
 import type { Instant } from '../../time/instant';
 import { formatMoment } from '../../time/words';
 import { tripOf } from '../../trips/trip';
-import type { LogLine, ThingKind } from './log';
-
-type Naming = [
-  one: string,
-  many: string,
-  nameOf: (records: TripRecords, id: string) => string | undefined,
-];
-
-const quoted = (text: string | undefined): string | undefined => text && `“${opening(text, 50)}”`;
-
-const namings: Record<ThingKind | 'member', Naming> = {
-  member: ['someone who has left', 'people', ({ member }, id) => member[id]?.name],
-  item: ['an item', 'items', ({ item }, id) => item[id]?.title],
-  leg: ['a flight', 'flights', ({ leg }, id) => leg[id] && legName(leg[id])],
-  room: ['a room', 'rooms', ({ room }, id) => room[id] && roomName(room[id])],
-  hotel: ['a hotel', 'hotels', ({ hotel }, id) => hotel[id]?.name],
-  group: ['a group', 'groups', ({ group }, id) => group[id]?.name],
-  package: ['a package', 'packages', (records, id) => records.package[id]?.name],
-  allotment: [
-    'some seats',
-    'rows of seats',
-    ({ allotment }, id) => allotment[id] && describeAllotment(allotment[id]),
-  ],
-  headcount: ['a count', 'counts', ({ headcount }, id) => quoted(headcount[id]?.label)],
-  announcement: [
-    'an announcement',
-    'announcements',
-    ({ announcement }, id) => quoted(announcement[id]?.body),
-  ],
-  question: ['a question', 'questions', ({ question }, id) => quoted(question[id]?.text)],
-};
+import { labelRules, type LabelsById } from './labels';
+import type { IdSample, LogLine, ThingKind } from './log';
 
 const MOST_NAMED = 3;
 
@@ -54,41 +21,47 @@ export type Terms = Record<ThingKind | 'member' | 'who' | 'howMany', string> &
     person: (place: number) => string;
     /** ": notes and dress code", by the labels of that kind's form. */
     fields: (kind: Subject['kind']) => string;
+    /** The group or room that the members were moved out of. */
+    origin: (kind: 'group' | 'room') => string;
     was: string;
     now: string;
   };
 
-export function termsOf(
-  { by, named, fields, settings, start }: LogLine,
+export function buildTerms(
+  { by, named, origins, fields, settings, start }: LogLine,
   records: TripRecords,
+  deletedLabels: LabelsById,
 ): Terms {
-  const moment = (at: Instant | null): string =>
+  const formatStart = (at: Instant | null): string =>
     at === null ? '' : formatMoment(at, tripOf(records).timeZone);
 
-  const names = mapValues(namings, ([one, many, find], kind) => {
-    const { ids = [], more = 0 } = named[kind] ?? {};
-    const known = compact(ids.map((id) => find(records, id)));
-    if (ids.length <= 1 || (kind === 'item' && uniq(known).length === 1)) return known[0] ?? one;
-    return known.length === ids.length && ids.length <= MOST_NAMED
-      ? listed(known)
-      : countOf(ids.length + more, one, many);
-  });
+  function describeRecords(kind: ThingKind | 'member', sample: IdSample | undefined): string {
+    const [singular, plural, getLabel] = labelRules[kind];
+    const { ids = [], more = 0 } = sample ?? {};
+    const labels = compact(ids.map((id) => getLabel(records, id) ?? deletedLabels[id]));
+    if (ids.length <= 1 || (kind === 'item' && uniq(labels).length === 1))
+      return labels[0] ?? singular;
+    return labels.length === ids.length && ids.length <= MOST_NAMED
+      ? listed(labels)
+      : countOf(ids.length + more, singular, plural);
+  }
 
-  function labels(kind: Subject['kind']): string {
+  function describeFields(kind: Subject['kind']): string {
     const { typed }: SubjectWording = subjects[kind];
     const lines = typed(Object.fromEntries(fields.map((name) => [name, null])), records, '');
     return lines.length === 0 ? '' : `: ${listed(lines.map(({ label }) => lowerFirst(label)))}`;
   }
 
   return {
-    ...names,
+    ...mapValues(labelRules, (_rule, kind) => describeRecords(kind, named[kind])),
     ...settings,
     who: records.member[by ?? '']?.name ?? 'Someone who has left',
     howMany: countOfPeople((named.member?.ids.length ?? 0) + (named.member?.more ?? 0)),
     has: (kind) => kind in named,
-    person: (place) => nameOf(records, named.member?.ids[place] ?? ''),
-    fields: labels,
-    was: moment(start.was),
-    now: moment(start.now),
+    person: (index) => nameOf(records, named.member?.ids[index] ?? ''),
+    fields: describeFields,
+    origin: (kind) => describeRecords(kind, origins),
+    was: formatStart(start.was),
+    now: formatStart(start.now),
   };
 }

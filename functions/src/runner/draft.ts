@@ -1,5 +1,5 @@
 import { nextAdviceCheck } from '@/data/advice/cache';
-import { emptyLog, type Log, logged } from '@/data/desk/history/log';
+import { appendLogLine, emptyLog, type Log } from '@/data/desk/history/log';
 import { nextCheckAt } from '@/data/flights/watch';
 import type { Decision } from '@/data/frame/command';
 import type { Copy } from '@/data/frame/copy';
@@ -35,7 +35,7 @@ export function withDecision(
   const step = { before: draft.records, after: records, operation, by: actor?.id ?? null };
   return {
     records,
-    log: logged(draft.log, step),
+    log: appendLogLine(draft.log, step),
     deliveries: [
       ...draft.deliveries,
       ...deliveries,

@@ -1,9 +1,7 @@
 import History from 'lucide-react-native/icons/history';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Callout } from '@/components/ui/Callout';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadFailed } from '@/components/ui/LoadFailed';
@@ -11,7 +9,7 @@ import { LoadingRows } from '@/components/ui/LoadingRows';
 import { LongList } from '@/components/ui/LongList';
 import { Monogram } from '@/components/ui/Monogram';
 import { NothingYet } from '@/components/ui/NothingYet';
-import { type Happening, narrowedTo, storyOf } from '@/data/desk/history/story';
+import type { HistoryRow } from '@/data/desk/history/story';
 import { dotted } from '@/data/text/join';
 import { MINUTE } from '@/data/time/instant';
 import { formatDayFrom, formatMoment } from '@/data/time/words';
@@ -24,27 +22,23 @@ import { space } from '@/theme';
 import { PlainPage } from '../../shared/PlainPage';
 import { IconTile } from '../IconTile';
 import { SyncLine } from '../SyncLine';
-import { useLog } from './useLog';
+import { useHistory } from './useHistory';
 
 const SENT_LATE = 5 * MINUTE;
 
 export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
-  return <Story key={route.params.aboutId} aboutId={route.params.aboutId} />;
+  return <HistoryPage key={route.params.aboutId} aboutId={route.params.aboutId} />;
 }
 
-function Story({ aboutId }: { aboutId: string | undefined }): ReactElement {
+function HistoryPage({ aboutId }: { aboutId: string | undefined }): ReactElement {
   const { tripId, trip, records } = useTrip();
   const zone = trip.timeZone;
   const today = dayAt(useNow(), zone);
-  const { entries, hasMore, isLoading, hasFailed, loadMore } = useLog(aboutId);
-  const story = useMemo(
-    () => storyOf(narrowedTo(aboutId, entries), records),
-    [aboutId, entries, records],
-  );
+  const { rows, hasMore, hasFailed, loadMore } = useHistory(aboutId);
   const subject = aboutId && (records.member[aboutId]?.name ?? records.item[aboutId]?.title);
 
-  function renderRow({ at, sentAt, by, sentence }: Happening, index: number): ReactElement {
-    const [day, above] = [dayAt(sentAt, zone), story[index - 1]];
+  function renderRow({ at, sentAt, by, sentence }: HistoryRow, index: number): ReactElement {
+    const [day, above] = [dayAt(sentAt, zone), rows[index - 1]];
     return (
       <View>
         {(!above || dayAt(above.sentAt, zone) !== day) && (
@@ -67,11 +61,11 @@ function Story({ aboutId }: { aboutId: string | undefined }): ReactElement {
     );
   }
 
-  function inPlaceOfRows(): ReactElement {
-    if (isLoading) return <LoadingRows label="Loading the history" />;
-    return hasFailed ? (
-      <LoadFailed title="History needs a connection" onRetry={loadMore} />
-    ) : (
+  function renderFooter(): ReactElement | undefined {
+    if (hasFailed) return <LoadFailed title="History needs a connection" onRetry={loadMore} />;
+    if (hasMore) return <LoadingRows label="Loading the history" />;
+    if (rows.length > 0) return undefined;
+    return (
       <NothingYet
         icon={History}
         title="No changes yet"
@@ -81,30 +75,14 @@ function Story({ aboutId }: { aboutId: string | undefined }): ReactElement {
   }
 
   return (
-    <PlainPage
-      scroll={false}
-      eyebrow={subject ?? trip.name}
-      title="History"
-      footer={
-        hasMore && (
-          <>
-            {hasFailed && <Callout tone="alarm" title="History needs a connection" />}
-            <ActionButton
-              variant="outline"
-              label="Show earlier"
-              busy={isLoading}
-              onPress={loadMore}
-            />
-          </>
-        )
-      }
-    >
+    <PlainPage scroll={false} eyebrow={subject ?? trip.name} title="History">
       <LongList
-        rows={story}
+        rows={rows}
         keyOf={({ id }) => id}
         renderRow={renderRow}
         header={<SyncLine tripId={tripId} />}
-        empty={inPlaceOfRows()}
+        footer={renderFooter()}
+        onEndReached={hasFailed ? undefined : loadMore}
       />
     </PlainPage>
   );
