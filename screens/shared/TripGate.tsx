@@ -7,8 +7,8 @@ import { findTrip } from '@/data/trips/trip';
 import { useOpenTrip } from '@/hooks/useOpenTrip';
 import { useAppDispatch, useAppState } from '@/hooks/useStore';
 import { OpenTripContext } from '@/hooks/useTrip';
-import { selectIsStuck, tryAgainNow } from '@/store/sync/connection';
-import { tripOpened } from '@/store/sync/syncSlice';
+import { selectIsConfirmedNonMember, selectIsStuck, tryAgainNow } from '@/store/sync/connection';
+import { tasks, tripOpened } from '@/store/sync/syncSlice';
 import { selectRecords } from '@/store/tripView';
 
 import { DeadEnd } from './DeadEnd';
@@ -23,7 +23,8 @@ export function TripGate({ tripId, adminsOnly, children }: Props): ReactElement 
   const open = useOpenTrip(tripId);
   const records = useAppState((state) => selectRecords(state, tripId));
   const account = useAppState(({ session }) => session.account);
-  const isStuck = useAppState((state) => selectIsStuck(state, tripId));
+  const isStuck = useAppState((state) => selectIsStuck(state, records ? tripId : tasks.tripList));
+  const isNonMember = useAppState((state) => selectIsConfirmedNonMember(state, tripId));
   const hasDeparted = account?.departures.some((departure) => departure.tripId === tripId);
 
   useEffect(() => void dispatch(tripOpened(tripId)), [dispatch, tripId]);
@@ -36,8 +37,14 @@ export function TripGate({ tripId, adminsOnly, children }: Props): ReactElement 
       <DeadEnd title="For organisers only" detail="Ask an organiser if something needs changing." />
     );
   }
-  if (open) return <OpenTripContext value={open}>{children}</OpenTripContext>;
-  if (!records && account?.hasListedTrips && !isStuck) {
+  // A link can change `tripId` on a mounted route. `key` discards the previous trip's screen state.
+  if (open)
+    return (
+      <OpenTripContext key={tripId} value={open}>
+        {children}
+      </OpenTripContext>
+    );
+  if (isNonMember) {
     return (
       <DeadEnd title="You are not on this trip" detail="Ask its organiser for an invite code." />
     );

@@ -2,7 +2,7 @@ import { MINUTE } from '@/data/time/instant';
 import { inviteOf, tripOf } from '@/data/trips/trip';
 import { setUpWorld } from '@/test/support/world';
 
-import { selectIsStuck } from '../sync/connection';
+import { selectIsConfirmedNonMember, selectIsStuck } from '../sync/connection';
 import { tripOpened } from '../sync/syncSlice';
 
 const world = setUpWorld();
@@ -97,4 +97,21 @@ test('a finished trip costs one read until it is opened', async () => {
   tablet.dispatch(tripOpened(trip));
   await world.pass();
   expect(Object.values(tablet.shown(trip).member)).toMatchObject([{ name: 'Niamh' }]);
+});
+
+describe('a link to a trip that is absent from the persisted trip list', () => {
+  async function checkNonMemberAfterRestart(faults) {
+    const { tom } = await world.party();
+    tom.restart(faults);
+    await world.pass();
+    return selectIsConfirmedNonMember(tom.state, 'other-trip');
+  }
+
+  test('is rejected once the server has listed the trips', async () => {
+    expect(await checkNonMemberAfterRestart({})).toBe(true);
+  });
+
+  test.each(['holdsListeners', 'offline'])('is not rejected while %s is set', async (fault) => {
+    expect(await checkNonMemberAfterRestart({ [fault]: true })).toBe(false);
+  });
 });

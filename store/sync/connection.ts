@@ -1,5 +1,5 @@
 import type { AppState, Thunk } from '../store';
-import { nudged } from './syncSlice';
+import { nudged, tasks } from './syncSlice';
 
 export const selectIsOnline = ({ sync }: AppState): boolean =>
   sync.hasNetwork && sync.isServerInReach;
@@ -20,3 +20,7 @@ export const tryAgainNow = (): Thunk => (dispatch) => {
 /** Whether waiting for a task is pointless just now, so a screen should say so. */
 export const selectIsStuck = (state: AppState, task: string): boolean =>
   !selectIsOnline(state) || state.sync.failing[task] === true;
+
+/** The persisted trip list can predate a join, so only a list received since launch is conclusive. */
+export const selectIsConfirmedNonMember = (state: AppState, tripId: string): boolean =>
+  !state.trips[tripId] && selectIsOnline(state) && state.sync.failing[tasks.tripList] === false;
