@@ -18,7 +18,7 @@ import { staleLists } from './checks/lists';
 import { duplicatePeople, expiringInvite, peopleWithNoKin, requestsToJoin } from './checks/people';
 import { peopleWithNoPass, peopleWithNoRoom } from './checks/places';
 import { flightsThatMissAFixture, itemClashes, unconfirmedTimes } from './checks/plan';
-import { missingFromCounts, openCounts, unreadUrgentNews } from './checks/updates';
+import { checkOpenCounts, missingFromCounts, unreadUrgentNews } from './checks/updates';
 import { type Check, type Concern, HORIZON } from './concern';
 import { snoozedUntil } from './stances';
 
@@ -26,7 +26,7 @@ import { snoozedUntil } from './stances';
 const checks = [
   brokenFlights,
   missingFromCounts,
-  openCounts,
+  checkOpenCounts,
   lateFlights,
   unreadUrgentNews,
   arrivalsWithNoTransfer,

@@ -111,6 +111,27 @@ test('someone missing from a closed count is raised until they are ticked off', 
   expect(titlesOf(trip)).toEqual([]);
 });
 
+describe('an open roll call', () => {
+  function startRollCall() {
+    const trip = flyingTrip();
+    const tom = trip.join('Tom');
+    const headcountId = newId();
+    trip.send('headcount.callRoll', { label: 'Coach', id: headcountId });
+    return { trip, tom, headcountId };
+  }
+
+  test('reports the number of people missing', () => {
+    const { trip } = startRollCall();
+    expect(titlesOf(trip)).toEqual(['1 person is missing from a count']);
+  });
+
+  test('has no row once everyone is marked as here', () => {
+    const { trip, tom, headcountId } = startRollCall();
+    trip.send('headcount.mark', { headcountId, memberId: tom.id, presence: 'here' });
+    expect(titlesOf(trip)).toEqual([]);
+  });
+});
+
 test('a roll call’s missing are raised before the server has filed it', () => {
   const trip = flyingTrip();
   trip.join('Tom');

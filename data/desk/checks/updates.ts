@@ -6,7 +6,7 @@ import { describeAudience } from '../../people/audience';
 import { byName } from '../../people/members';
 import { dotted } from '../../text/join';
 import { opening } from '../../text/opening';
-import { countOfPeople } from '../../text/plural';
+import { countOf, countOfPeople } from '../../text/plural';
 import { HOUR, type Instant } from '../../time/instant';
 import type { Headcount } from '../../updates/records';
 import { stillMissing } from '../../updates/roll';
@@ -14,19 +14,26 @@ import { isOpenCount } from '../../updates/timeline';
 import { type Check, type Concern, idsIn, namesBriefly, peopleHave } from '../concern';
 import { newsToWatch, URGENT_FOR } from '../unread';
 
-/** Answers are not records, so only the row itself, while it is in view, knows how many are missing. */
-export const openCounts: Check = (records) =>
+export const describeMissingCount = (missingCount: number): string =>
+  `${countOf(missingCount, 'person is', 'people are')} missing from a count`;
+
+/** Answers are not in `records`, so who is missing is known only for a roll call. */
+export const checkOpenCounts: Check = (records) =>
   Object.values(records.headcount)
     .filter(isOpenCount)
-    .map((count) => ({
-      topic: 'count',
-      aboutId: count.id,
-      title: 'A count is still open',
-      detail: dotted(count.label, describeAudience(count.audience, records)),
-      bitesAt: count.startedAt,
-      causeIds: [count.id],
-      remedies: [{ label: 'Open the count', to: { screen: 'Headcount', headcountId: count.id } }],
-    }));
+    .flatMap((count): Concern | [] => {
+      const missing = count.isRollCall ? stillMissing(count, records, []) : undefined;
+      if (missing?.length === 0) return [];
+      return {
+        topic: 'count',
+        aboutId: count.id,
+        title: missing ? describeMissingCount(missing.length) : 'A count is still open',
+        detail: dotted(count.label, describeAudience(count.audience, records)),
+        bitesAt: count.startedAt,
+        causeIds: [count.id],
+        remedies: [{ label: 'Open the count', to: { screen: 'Headcount', headcountId: count.id } }],
+      };
+    });
 
 const STILL_LOOKING = 12 * HOUR;
 

@@ -3,51 +3,45 @@ import Hand from 'lucide-react-native/icons/hand';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { type Action, ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
 import { QuietLine } from '@/components/ui/QuietLine';
 import { RowWords } from '@/components/ui/RowWords';
 import type { Concern } from '@/data/desk/concern';
 import { refTo, takerOf } from '@/data/desk/stances';
-import { countOf } from '@/data/text/plural';
-import type { Headcount } from '@/data/updates/records';
-import { missingIn } from '@/data/updates/roll';
-import { isOpenCount } from '@/data/updates/timeline';
-import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 import { space } from '@/theme';
 
-import { useRoll } from '../../updates/useRoll';
 import { IconTile } from '../IconTile';
 import { concernIcons } from './concernIcons';
 
-type Props = { concern: Concern; isFirst: boolean; onFix: () => void; onMore: () => void };
+export type ConcernCardProps = {
+  concern: Concern;
+  title: string;
+  isAlarm: boolean;
+  isFirst: boolean;
+  fix: Action;
+  onMore: () => void;
+};
 
-export function ConcernCard({ concern, isFirst, onFix, onMore }: Props): ReactElement {
+export function ConcernCard({
+  concern,
+  title,
+  isAlarm,
+  isFirst,
+  fix,
+  onMore,
+}: ConcernCardProps): ReactElement {
   const { records, me } = useTrip();
-  const {
-    topic,
-    aboutId = '',
-    title,
-    detail,
-    bitesAt,
-    remedies: [remedy],
-  } = concern;
-  const isBiting = bitesAt <= useNow();
   const taker = takerOf(records, refTo(concern));
-  const count = records.headcount[aboutId];
 
   return (
     <View role="group" aria-label={title}>
       <Panel>
         <View style={styles.head}>
-          <IconTile icon={concernIcons[topic]} alarm={isBiting} />
-          {count && isOpenCount(count) ? (
-            <LiveCount count={count} title={title} detail={detail} />
-          ) : (
-            <RowWords title={title} detail={detail} />
-          )}
+          <IconTile icon={concernIcons[concern.topic]} alarm={isAlarm} />
+          <RowWords title={title} detail={concern.detail} />
         </View>
         {taker && (
           <QuietLine
@@ -57,12 +51,7 @@ export function ConcernCard({ concern, isFirst, onFix, onMore }: Props): ReactEl
         )}
         <View style={styles.buttons}>
           <View style={styles.fix}>
-            <ActionButton
-              compact
-              variant={isFirst ? 'lime' : 'outline'}
-              label={remedy.label}
-              onPress={onFix}
-            />
+            <ActionButton compact variant={isFirst ? 'lime' : 'outline'} {...fix} />
           </View>
           <IconButton
             variant="outline"
@@ -73,26 +62,6 @@ export function ConcernCard({ concern, isFirst, onFix, onMore }: Props): ReactEl
         </View>
       </Panel>
     </View>
-  );
-}
-
-function LiveCount({
-  count,
-  title,
-  detail,
-}: { count: Headcount } & Pick<Concern, 'title' | 'detail'>): ReactElement {
-  const { tally, isUnavailable, staleSince } = useRoll(count, { withNames: false });
-  if (!tally || isUnavailable || staleSince) return <RowWords title={title} detail={detail} />;
-  const missing = missingIn(tally);
-  return (
-    <RowWords
-      detail={detail}
-      title={
-        missing > 0
-          ? `${countOf(missing, 'person is', 'people are')} missing from a count`
-          : 'Everyone is here, so the count can close'
-      }
-    />
   );
 }
 

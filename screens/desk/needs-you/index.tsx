@@ -15,6 +15,7 @@ import { unreadNotes } from '@/data/desk/unread';
 import { applyChanges, type TripRecords } from '@/data/frame/records';
 import { countOf } from '@/data/text/plural';
 import { formatMoment } from '@/data/time/words';
+import { isOpenCount } from '@/data/updates/timeline';
 import { useNow } from '@/hooks/useNow';
 import { useQueue } from '@/hooks/useQueue';
 import { useSheets } from '@/hooks/useSheets';
@@ -27,6 +28,7 @@ import { SyncLine } from '../SyncLine';
 import { useFollow } from '../useFollow';
 import { ConcernCard } from './ConcernCard';
 import { concernIcons } from './concernIcons';
+import { LiveCountCard } from './LiveCountCard';
 import { useStances } from './useStances';
 
 export function NeedsYouScreen(): ReactElement {
@@ -58,21 +60,31 @@ export function NeedsYouScreen(): ReactElement {
     sheets.open('menu');
   }
 
+  function renderCard(concern: Concern): ReactElement {
+    const [remedy] = concern.remedies;
+    const headcount = records.headcount[concern.aboutId ?? ''];
+    const card = {
+      concern,
+      title: concern.title,
+      isAlarm: concern.bitesAt <= now,
+      isFirst: concern === awake[0],
+      fix: { label: remedy.label, onPress: () => apply(remedy) },
+      onMore: () => openMenu(concern),
+    };
+    return headcount && isOpenCount(headcount) ? (
+      <LiveCountCard key={concernId(concern)} headcount={headcount} {...card} />
+    ) : (
+      <ConcernCard key={concernId(concern)} {...card} />
+    );
+  }
+
   return (
     <PlainPage eyebrow={trip.name} title="Needs you">
       <SyncLine tripId={tripId} />
       {Object.entries(periods).map(([period, concerns]) => (
         <Fragment key={period}>
           <GroupLabel label={period} note={countOf(concerns.length, 'thing')} />
-          {concerns.map((concern) => (
-            <ConcernCard
-              key={concernId(concern)}
-              concern={concern}
-              isFirst={concern === awake[0]}
-              onFix={() => apply(concern.remedies[0])}
-              onMore={() => openMenu(concern)}
-            />
-          ))}
+          {concerns.map(renderCard)}
         </Fragment>
       ))}
       {awake.length === 0 && (
