@@ -8,8 +8,10 @@ import { idsFrom, operationIdFrom } from '@/data/frame/ids';
 import { paths } from '@/data/frame/paths';
 import { MAX_OPERATIONS_PER_CALL } from '@/data/frame/protocol';
 import { noDetails, type PersonDetails } from '@/data/people/details';
+import type { Instant } from '@/data/time/instant';
 import type { TripFields } from '@/data/trips/records';
 import type { Reply } from '@/data/updates/records';
+import type { Runner } from '@/functions/src/runner/runner';
 import { runnerFor } from '@/functions/src/runner/runnerFor';
 import type { Services } from '@/functions/src/services';
 import { accountFor } from '@/functions/src/sign-in/accounts';
@@ -31,23 +33,30 @@ export async function signUp(services: Services, { email, ...given }: Newcomer):
   return { ...user, ...profile };
 }
 
-/** Gives each order's id, which is also that of what it made. Throws if any is not done. */
-export async function runAs(
-  services: Services,
+/** Returns each order's operation id, which is also the id of the record it creates. Throws on a refusal. */
+export async function runOrders(
+  runner: Runner,
+  sentAt: Instant,
   tripId: string,
   user: Person,
   orders: Order[],
 ): Promise<string[]> {
-  const sentAt = services.now();
   const all = orders.map((order) => ({ ...order, id: newId(), madeAt: sentAt }));
   for (const operations of chunk(all, MAX_OPERATIONS_PER_CALL)) {
     const call = { tripId, sentAt, operations };
-    const outcomes = await runnerFor(services).runCall(call, { uid: user.uid, email: user.email });
+    const outcomes = await runner.runCall(call, { uid: user.uid, email: user.email });
     const failed = outcomes.find(({ status }) => status !== 'done');
     if (failed) throw new Error(`A staged command was not done: ${JSON.stringify(failed)}`);
   }
   return all.map(({ id }) => id);
 }
+
+export const runAs = (
+  services: Services,
+  tripId: string,
+  user: Person,
+  orders: Order[],
+): Promise<string[]> => runOrders(runnerFor(services), services.now(), tripId, user, orders);
 
 export async function stageTrip(
   services: Services,
