@@ -172,6 +172,30 @@ test('a second hotel’s list keeps the first stay, and one guest can come early
   expect(files.flatMap((file) => preview(trip, file).input.people)).toEqual([]);
 });
 
+describe('a row with a hotel and no room number', () => {
+  const file = 'Name,Hotel\nMira Holt,Plage';
+  const expectedNote = 'No room number, so no bed at Plage yet. Give them one in Rooms.';
+
+  test('creates the hotel', () => {
+    save(trip, file);
+    expect(Object.values(trip.records.hotel)).toMatchObject([{ name: 'Plage' }]);
+  });
+
+  test('reports that a new guest gets no bed', () => {
+    expect(preview(trip, file).added).toMatchObject([{ kept: [expectedNote] }]);
+  });
+
+  test('reports that a guest in another hotel is not moved', () => {
+    save(trip, 'Name,Hotel,Room\nMira Holt,Rocher,1\nTom Reyne,Plage,2');
+    expect(preview(trip, file).unchanged).toMatchObject([{ kept: [expectedNote] }]);
+  });
+
+  test('reports nothing for a guest with a bed in that hotel', () => {
+    save(trip, 'Name,Hotel,Room\nMira Holt,Plage,1');
+    expect(preview(trip, file).unchanged).toMatchObject([{ kept: [] }]);
+  });
+});
+
 test('a host column makes nobody a host until the admin agrees', () => {
   trip.run(trip.owner, 'booking.edit', {
     from: {},

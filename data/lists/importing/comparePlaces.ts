@@ -102,6 +102,15 @@ export const compareRoom: Compare = ({ records, staged, id, guest }) => {
   ];
 };
 
+/** A row with a hotel but no room number assigns no bed, since it does not say who shares. */
+export const reportMissingRoomNumber: Compare = ({ staged, id, guest }) => {
+  const hotel = hotelCalled(staged, guest.hotel);
+  const isDeclined = guest.rsvp === 'declined' || staged.member[id]?.rsvp === 'declined';
+  if (!hotel || guest.room || isDeclined) return [];
+  if (bedsOf(staged, id).some(({ hotelId }) => hotelId === hotel.id)) return [];
+  return [{ kept: [`No room number, so no bed at ${hotel.name} yet. Give them one in Rooms.`] }];
+};
+
 /** A person has one arrival and one departure, so a date between two hotels changes neither. */
 export const compareNights: Compare = ({ staged, id, guest }) => {
   const { arrival, departure } = needsOf(staged, id);

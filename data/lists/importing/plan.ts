@@ -13,7 +13,8 @@ import type { ListedGuest } from '../reading/guest';
 import type { ListReading, RowProblem } from '../reading/people';
 import { hostsIn, type NamedHost } from './compareHosts';
 import { comparePerson } from './comparePerson';
-import type { Difference } from './difference';
+import { reportMissingRoomNumber } from './comparePlaces';
+import { combined, type Difference } from './difference';
 import { makePlaces, newHotelsIn } from './making';
 import { type GuestRow, type Identities, type Lookalike, matchRows } from './matching';
 import { groupCalled, roomCalled } from './named';
@@ -94,10 +95,14 @@ export function compareList(
   const { compareHost, notStaff } = hostsIn(records, rows, answers.makesHosts);
 
   return {
-    rows: rows.map((row) => ({
-      ...row,
-      ...comparePerson({ records, staged, ...row }, compareHost),
-    })),
+    rows: rows.map((row) => {
+      const comparison = { records, staged, ...row };
+      const differences = [
+        comparePerson(comparison, compareHost),
+        ...reportMissingRoomNumber(comparison),
+      ];
+      return { ...row, ...combined(differences) };
+    }),
     problems: reading.problems,
     lookalikes,
     absent,
