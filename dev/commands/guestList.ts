@@ -8,7 +8,7 @@ import { isRefusal, refusalFor } from '@/data/frame/refusal';
 import { guessLayout, hasNames, likeliestSheet, unusedColumns } from '@/data/lists/reading/layout';
 import { refuseFileSize } from '@/data/lists/reading/limits';
 import { readPeople, type RowProblem } from '@/data/lists/reading/people';
-import { doubtfulSpellings, readSheets } from '@/data/lists/reading/sheets';
+import { listEncodingOptions, readSheets } from '@/data/lists/reading/sheets';
 import { opening } from '@/data/text/opening';
 import { daySchema } from '@/data/time/day';
 import { isCountryCode } from '@/data/trips/countries';
@@ -45,20 +45,20 @@ const sentence = ({ message, written, reason }: RowProblem): string =>
   `${message}${written && ` (${opening(written)})`}. ${reason}`;
 
 function readList(): object {
-  const { files, country, from, to, sheet: wanted, encoding } = readArguments();
+  const { files, country, from, to, sheet: sheetName, encoding } = readArguments();
   // npm runs scripts from the project's root, wherever it was called.
   const file = path.resolve(process.env.INIT_CWD ?? '', files[0]);
   const tooLarge = refuseFileSize(statSync(file).size);
   if (tooLarge) throw new Error(tooLarge.refusal);
   const bytes = readFileSync(file);
-  const spellings = doubtfulSpellings(bytes);
-  const chosen = spellings.find((spelling) => spelling.encoding === encoding);
-  if (encoding && !chosen) throw new Error('--encoding takes a name from doubtfulAccents');
-  const sheets = readSheets(chosen?.text ?? bytes);
+  const decodings = listEncodingOptions(bytes);
+  const selected = decodings.find((decoding) => decoding.encoding === encoding);
+  if (encoding && !selected) throw new Error('--encoding takes a name from doubtfulAccents');
+  const sheets = readSheets(selected?.text ?? bytes);
   if (isRefusal(sheets)) throw new Error(sheets.refusal);
 
-  const sheet = wanted ? sheets.find(({ name }) => name === wanted) : likeliestSheet(sheets);
-  if (!sheet) throw new Error(`This file has no sheet called “${wanted}”`);
+  const sheet = sheetName ? sheets.find(({ name }) => name === sheetName) : likeliestSheet(sheets);
+  if (!sheet) throw new Error(`This file has no sheet called “${sheetName}”`);
   const layout = guessLayout(sheet);
   if (!hasNames(layout)) throw new Error('No column of names was found. Head one “Name”.');
 
@@ -85,7 +85,7 @@ function readList(): object {
       message: faults.map(sentence).join(' '),
     })),
     unusedColumns: unusedColumns(sheet, layout),
-    doubtfulAccents: spellings.map((spelling) => omit(spelling, ['text'])),
+    doubtfulAccents: decodings.map((decoding) => omit(decoding, ['label', 'text'])),
   };
 }
 

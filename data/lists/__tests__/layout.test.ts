@@ -73,6 +73,18 @@ test.each([
     'Name,Arrival flight,Date,Return flight,Departure date',
     'name flightIn dateIn flightOut dateOut',
   ],
+  ['Vor- und Nachname;Telefon geschäftlich;Notfallnummer', 'name phone emergencyPhone'],
+  ['Name;Essenswünsche;Unverträglichkeiten;Zusage', 'name dietary dietary rsvp'],
+  ['Nom et prénom;Adresse de messagerie;Personne à prévenir', 'name email emergencyName'],
+  ['Nombre;Primer apellido;Segundo apellido;Nº de teléfono', 'name lastName secondSurname phone'],
+  ['Nombre;Entrada;Salida\nAna Ruiz;05/03/2027;08/03/2027', 'name dateIn dateOut'],
+  ['Nombre;Entrada\nAna Ruiz;Tribuna', 'name -'],
+  ['Name,Space number,Space category', 'name room roomType'],
+  ['Name,Country code,Mobile,Will you be attending?', 'name diallingCode phone rsvp'],
+  [
+    'Name,Allergies?,If yes please specify,Parking?,If yes please specify',
+    'name dietary dietary - -',
+  ],
 ])('matches %j', (text, fields) => {
   expect(matched(text)).toBe(fields);
 });

@@ -64,6 +64,12 @@ test.each([
   [{ Name: 'Mary Jane', Surname: 'Na' }, 'Mary Jane Na'],
   [{ Name: 'Tom Reyne', Surname: 'Reyne' }, 'Tom Reyne'],
   [{ Name: 'Müller', Vorname: 'Zoë' }, 'Zoë Müller'],
+  [{ Name: 'ŽIŽEK, ÅSA' }, 'Åsa Žižek'],
+  [{ Name: 'Anna DE SOUZA' }, 'Anna de Souza'],
+  [{ Name: 'Ana', 'Primer apellido': 'Ruiz', 'Segundo apellido': 'Gil' }, 'Ana Ruiz Gil'],
+  [{ Name: 'Ms Mira Holt', 'First name': 'Mira', 'Last name': 'Holt' }, 'Mira Holt'],
+  [{ Name: 'Michael Herr', 'First name': 'Michael', 'Last name': 'Herr' }, 'Michael Herr'],
+  [{ Name: '', 'First name': 'Mira', 'Middle name': 'N', 'Last name': 'Holt' }, 'Mira N Holt'],
 ])('the name in %j is %s', (cells, name) => {
   expect(readRow(cells)).toMatchObject({ name, rsvp: 'invited' });
 });
@@ -80,6 +86,8 @@ test.each([
   '05MAR',
   'Friday, March 5th, 2027',
   'Fri 5 Mar 10:05',
+  '5 Mar 9am',
+  '5 Mar 10.05',
   '5. März 2027',
   '5 de marzo de 2027',
   '46451',
@@ -108,6 +116,8 @@ test.each([
   ['Not Attending', 'declined'],
   ['CANCELLED', 'declined'],
   ['No', 'declined'],
+  ['Absent', 'declined'],
+  ['Absage', 'declined'],
 ])('the status %s is %s', (Status, rsvp) => {
   expect(readRow({ Status }).rsvp).toBe(rsvp);
 });
@@ -129,6 +139,15 @@ test.each([
   [{ Email: 'tom at example' }, 'email', 'Check e-mail address', 'not one address'],
   [{ Name: 'TBC', Room: '214' }, 'name', 'Check name', 'no name'],
   [{ Name: 'Zo\ufffd Holt' }, 'name', 'Check name', 'letter was lost'],
+  [{ Name: 'ZoÃ« Holt' }, 'name', 'Check name', 'garbled'],
+  [{ Name: 'Anna WeiÃŸ' }, 'name', 'Check name', 'garbled'],
+  [{ Company: 'Citro&#235;n' }, 'company', 'Check company', 'garbled'],
+  [{ Name: 'RenŽ Holt' }, 'name', 'Check name', 'garbled'],
+  [{ Name: 'Anna Wa³êsa' }, 'name', 'Check name', 'garbled'],
+  [{ Company: 'as above' }, 'company', 'Check company', 'another row'],
+  [{ Room: '"' }, 'room', 'Check room', 'another row'],
+  [{ Flight: 'BA552 10.05' }, 'flightIn', 'Check arrival flight', 'not a flight number'],
+  [{ Flight: 'BA552 5/3/27, AZ201 6/3/27' }, 'flightIn', 'Check arrival flight', 'not a flight'],
   [{ Company: '#REF!' }, 'company', 'Check company', 'spreadsheet error'],
   [{ Diet: 'no '.repeat(900) }, 'dietary', 'Check dietary notes', '500 characters'],
   [{ Room: '04-Dec' }, 'room', 'Check room', 'taken it for a date'],
@@ -208,4 +227,78 @@ test('the earlier flight is the arrival, whichever is called "out"', () => {
     { number: 'BA552', date: '2027-03-05', direction: 'in' },
     { number: 'BA553', date: '2027-03-08', direction: 'home' },
   ]);
+});
+
+test.each(['Tom & Ola Reyne', 'Mr and Mrs Reyne', 'Tom Reyne / Ola Reyne', 'Tom Reyne +1'])(
+  'the name %j needs confirmation as one person',
+  (Name) => {
+    expect(readRow({ Name })).toMatchObject({
+      reason: expect.stringContaining('more than one person'),
+      isDoubt: true,
+    });
+  },
+);
+
+test.each(['Coach A', 'Hotel Excelsior', 'Late additions:'])(
+  'the subheading %j needs confirmation as a person',
+  (subheading) => {
+    expect(read(`Name,Room\nTom Reyne,214\n${subheading},`).problems).toMatchObject([
+      { row: 3, reason: expect.stringContaining('heading'), isDoubt: true },
+    ]);
+  },
+);
+
+test.each(['Room total', 'Number of guests'])('skips the footer %j', (footer) => {
+  expect(read(`Name,Room\nTom Reyne,214\n${footer},1`)).toMatchObject({
+    people: [{ name: 'Tom Reyne' }],
+    problems: [],
+  });
+});
+
+test.each([
+  [{ Vegan: 'x', 'Nut allergy?': 'Yes', Halal: 'N' }, 'Vegan; Nut allergy'],
+  [{ 'Nut allergy': 'Severe' }, 'Nut allergy: Severe'],
+  [{ Vegetarian: 'FALSE', Allergien: 'keine' }, ''],
+  [{ 'Allergies?': 'Yes', 'If yes, which?': 'Sesame' }, 'Sesame'],
+  [{ 'Allergies?': 'Yes', 'If yes, which?': '' }, 'Yes'],
+])('the diet in %j is %j', (cells, expected) => {
+  expect(readRow(cells).dietary).toBe(expected);
+});
+
+test.each([
+  [{ 'Country code': 'France (+33)', Mobile: '06 12 34 56 78' }, '+33612345678'],
+  [{ 'Country code': '33', Mobile: '+44 20 7946 0022' }, '+442079460022'],
+  [{ 'Country code': 'GB', Mobile: '020 7946 0022' }, '+442079460022'],
+  [{ Phone: '020 7946 0022 (work)' }, '+442079460022'],
+])('the phone number in %j is %s', (cells, expected) => {
+  expect(readRow(cells).phoneE164).toBe(expected);
+});
+
+test("takes an Exchange contact's address from the display name", () => {
+  const cells = {
+    'E-mail Address': '/o=ExchangeLabs/ou=Exchange Administrative Group/cn=Recipients/cn=treyne',
+    'E-mail Display Name': 'Tom Reyne (tom@example.com)',
+  };
+  expect(readRow(cells).email).toBe('tom@example.com');
+});
+
+test.each([
+  { Flight: 'BA552 on 5 Mar' },
+  { Flight: 'BA 552, 05/03/2027' },
+  { Flight: 'BA552 LHR-FCO', Date: '5 Mar' },
+  { Flight: 'BA552 LHR/FCO 10:05', Date: '5 Mar' },
+])('%j is BA552 on 5 March', (cells) => {
+  expect(readRow(cells).flights).toMatchObject([{ number: 'BA552', date: '2027-03-05' }]);
+});
+
+test.each([
+  ['Importiert am 1.5.', []],
+  ['Reyne-5-3-A1B2', []],
+  ['Importers 2027', ['Importers 2027']],
+])('the group cell %j gives %j', (Group, expected) => {
+  expect(readRow({ Group }).groups).toEqual(expected);
+});
+
+test.each(['Room 214', '#214'])('strips the prefix from the room number %j', (Room) => {
+  expect(readRow({ Room }).room).toBe('214');
 });

@@ -74,3 +74,11 @@ test.each([
 ])('refuses %j', (text, refusal) => {
   expect(readContactCards(text)).toEqual({ refusal });
 });
+
+test.each([
+  ['FN:Dr. Mira Holt\nN:Holt;Mira;;Dr.;', 'Mira Holt'],
+  ['FN:Michael Herr\nN:Herr;Michael;;;', 'Michael Herr'],
+  ['FN:Sig Hansen', 'Sig Hansen'],
+])('the name in %j is %s', (lines, expected) => {
+  expect(readContactCards(`BEGIN:VCARD\n${lines}\nEND:VCARD`)[0].name).toBe(expected);
+});

@@ -12,6 +12,8 @@ const MARGIN_DAYS = 30;
 const NEAR_DAYS = 3;
 
 const TIME = /t?\d\d?[:h]\d\d(:\d\d(\.\d+)?)? ?([ap]m)?(z|[+-]\d\d:?\d\d)?/g;
+/** A time with no colon after a date, as in "5 Mar 9am" or "5 Mar 10.05". Group 1 is the date. */
+const TRAILING_TIME = /(\d.*) \d\d?((\.\d\d)? ?[ap]m|\.\d\d)$/;
 const EXCEL_DAY_ZERO = '1899-12-30';
 
 const monthNames = once(() => {
@@ -32,8 +34,8 @@ type Reading = { day: Day; order: string };
 
 const anyDay = daySchema('');
 
-function readingsOf(written: string, years: string[]): Reading[] {
-  const text = fold(written).replace(TIME, ' ').trim();
+function parseDateCandidates(written: string, years: string[]): Reading[] {
+  const text = fold(written).replace(TIME, ' ').replace(TRAILING_TIME, '$1').trim();
   if (/^\d{5}([.,]\d+)?$/.test(text)) {
     return [{ day: addDays(EXCEL_DAY_ZERO, parseInt(text, 10)), order: '' }];
   }
@@ -63,7 +65,7 @@ export function writtenDaySchema(
   const years = uniq(around(MARGIN_DAYS).map((day) => day.slice(0, 4)));
   const spans = [NEAR_DAYS, MARGIN_DAYS].map(around);
   const fitting = memoize((text: string): Reading[] => {
-    const readings = readingsOf(text, years);
+    const readings = parseDateCandidates(text, years);
     const fits = spans.map(([first, last]) =>
       readings.filter(({ day }) => day >= first && day <= last),
     );
@@ -75,7 +77,7 @@ export function writtenDaySchema(
   function reasonAgainst(text: string): string {
     const days = uniq(fitting(text).map(({ day }) => formatDay(day)));
     if (days.length > 1) return `It could be ${days.join(' or ')}. Write the month as a word.`;
-    return readingsOf(text, years).length > 0
+    return parseDateCandidates(text, years).length > 0
       ? `It is more than ${MARGIN_DAYS} days from the trip.`
       : 'It is not a date.';
   }

@@ -35,8 +35,20 @@ const SHORTENED = /^\+?\d([.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i;
 const ROUNDED = /^[1-9]\d{5,}0{5}$/;
 const MADE_A_DATE =
   /^(\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d{4}|\d\d?-[a-z]{3}|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)-\d\d)$/i;
+const MOJIBAKE_PATTERNS = [
+  // UTF-8 decoded as Windows-1252: "ZoÃ«".
+  /[Â-Å][¡-¿€‚ƒ„…†‡ˆ‰‹Œ‘“•–˜™›œŸ]|â€/,
+  // Another code page decoded as Windows-1252: "RenŽ", "Wa³êsa".
+  /\p{Ll}Ž|\p{L}[Ÿ³¹¿¤†‡ˆ‰‚„]\p{Ll}/u,
+  // An HTML entity that SheetJS does not decode: "Zo&euml;".
+  /&(#\d+|#x[\da-f]+|[a-z](acute|grave|uml|circ|tilde|cedil|ring|slash|caron|[ez]lig));/i,
+];
+const DITTO = /^(["“”〃]|''|ditto|(same )?as above)$/i;
 const DECLINED =
-  /^(n|no|non|nein|nee|false|0|cxl|no show|no,.*)$|declin|cancel|refund|regret|withdr|apolog|unable|(not|can.?t|no longer) (attend|com|go|travel|make)|abgesagt|storn|annul/;
+  /^(n|no|non|nein|nee|false|0|cxl|no show|no,.*)$|declin|cancel|refund|regret|withdr|apolog|unable|(not|can.?t|no longer) (attend|com|go|travel|make)|absent|abgesagt|absage|storn|annul/;
+
+/** Text beside a flight number: "(Heathrow)", "10:05" or "LHR-FCO". */
+const FLIGHT_ANNOTATION = /\(\D*\)|\b\d\d?:\d\d\b|\b[A-Z]{3} ?([-–>→/]|to) ?[A-Z]{3}\b/g;
 
 const ROOM_TYPES: Record<RoomType, RegExp> = {
   suite: /suite/,
@@ -44,22 +56,27 @@ const ROOM_TYPES: Record<RoomType, RegExp> = {
   single: /single|singol|sgl|einzel|individual|\b(dus|dsu)\b/,
   triple: /tripl|tpl|dreibett/,
   twin: /twin|twn|zweibett/,
-  double: /dou?ble|dbl|king|queen|doppel|matrimonial/,
+  double: /dou?ble|dbl|king|queen|kng|doppel|matrimonial/,
 };
 
 export const MAX_FLIGHTS_EACH_WAY = 6;
 
-const undamaged = z
+const cellSchema = z
   .string()
   .refine((text) => !/^#([A-Z/0]+[!?]|#{2,})$/.test(text), 'The cell holds a spreadsheet error.')
-  .refine((text) => !/[\ufffd\p{Cc}]/u.test(text), 'A letter was lost when the file was saved.');
+  .refine((text) => !/[\ufffd\p{Cc}]/u.test(text), 'A letter was lost when the file was saved.')
+  .refine(
+    (text) => !MOJIBAKE_PATTERNS.some((pattern) => pattern.test(text)),
+    'Its accents are garbled.',
+  )
+  .refine((text) => !DITTO.test(text), 'It points to another row. Write it out.');
 
 /** A form's own rule, with a reason that suits a cell. */
 const because = (rule: z.ZodType<string, string>, reason: string): z.ZodType<string, string> =>
-  undamaged.transform((text) => rule.safeParse(text).data).pipe(z.string(reason));
+  cellSchema.transform((text) => rule.safeParse(text).data).pipe(z.string(reason));
 
-const flightNumbers = undamaged
-  .transform((text) => text.replace(/\(\D*\)|\b\d\d?:\d\d\b/g, '').split(/[/,;+&]| then /))
+const flightNumbersSchema = cellSchema
+  .transform((text) => text.replace(FLIGHT_ANNOTATION, '').split(/[/,;+&]| then /))
   .transform((parts) => parts.filter((part) => part.trim()).map(normaliseFlightNumber))
   .pipe(
     z
@@ -88,31 +105,31 @@ export function guestSchema(
 
   return z
     .object({
-      name: undamaged
+      name: cellSchema
         .min(1, 'This row has no name.')
         .refine((text) => !/^\S+@\S+\.\w+$|^[\d +]+$/.test(text), 'It is not a name.')
         .pipe(details.name),
       email: because(details.email, 'It is not one address, such as mira@example.com.'),
       phone,
-      company: undamaged.pipe(affiliationSchema.shape.company),
-      jobTitle: undamaged.pipe(affiliationSchema.shape.jobTitle),
-      dietary: undamaged.pipe(details.dietary),
-      emergencyName: undamaged.pipe(details.emergencyName),
+      company: cellSchema.pipe(affiliationSchema.shape.company),
+      jobTitle: cellSchema.pipe(affiliationSchema.shape.jobTitle),
+      dietary: cellSchema.pipe(details.dietary),
+      emergencyName: cellSchema.pipe(details.emergencyName),
       emergencyPhone: phone,
-      rsvp: undamaged.transform((text) => (DECLINED.test(fold(text)) ? 'declined' : 'invited')),
-      groups: undamaged
+      rsvp: cellSchema.transform((text) => (DECLINED.test(fold(text)) ? 'declined' : 'invited')),
+      groups: cellSchema
         .pipe(optionalText(500))
         .transform((text) => uniqBy(compact(text.split(/\s*[;,]\s*/)), fold))
         .pipe(z.array(groupFieldsSchema.shape.name)),
-      package: undamaged.pipe(optionalText(packageFieldsSchema.shape.name.maxLength ?? 0)),
-      host: undamaged.pipe(optionalText(100)),
-      hotel: undamaged.pipe(optionalText(hotelFieldsSchema.shape.name.maxLength ?? 0)),
+      package: cellSchema.pipe(optionalText(packageFieldsSchema.shape.name.maxLength ?? 0)),
+      host: cellSchema.pipe(optionalText(100)),
+      hotel: cellSchema.pipe(optionalText(hotelFieldsSchema.shape.name.maxLength ?? 0)),
       roomType: z
         .string()
         .transform(
           (text): RoomType | '' => findKey(ROOM_TYPES, (words) => words.test(fold(text))) ?? '',
         ),
-      room: undamaged
+      room: cellSchema
         .pipe(roomFieldsSchema.shape.number)
         .refine(
           (text) => !SHORTENED.test(text) && !MADE_A_DATE.test(text),
@@ -120,9 +137,9 @@ export function guestSchema(
         ),
       checkIn: day,
       checkOut: day,
-      flightIn: flightNumbers,
+      flightIn: flightNumbersSchema,
       dateIn: day,
-      flightOut: flightNumbers,
+      flightOut: flightNumbersSchema,
       dateOut: day,
     })
     .transform((row, context) => {

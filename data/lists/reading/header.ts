@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 
-import { likelyField, squash, sureField } from './headings';
+import { likelyField, normaliseHeading, sureField } from './headings';
 import { type Row, type Sheet, tidy } from './rows';
 import { travelHeading } from './travelColumns';
 
@@ -22,7 +22,7 @@ function underSections(above: string[], headings: string[]): string[] {
   return headings.map((heading, index) => {
     if (!heading) return above[index] ?? '';
     const section = above.slice(0, index + 1).findLast(Boolean) ?? '';
-    return isSection(section) && UNDER_A_SECTION.test(squash(heading))
+    return isSection(section) && UNDER_A_SECTION.test(normaliseHeading(heading))
       ? `${section} ${heading}`
       : heading;
   });

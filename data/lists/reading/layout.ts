@@ -2,8 +2,8 @@ import { compact, maxBy, range } from 'es-toolkit';
 
 import type { Columns, ListField } from './fields';
 import { findHeader, rowsUnder } from './header';
-import { likelyField, sureField } from './headings';
-import { isHonorific } from './names';
+import { isFollowUpHeading, likelyField, sureField } from './headings';
+import { isHonorific, stripListMarker } from './names';
 import { mostly, type Row, sampleOf, type Sheet, tidy } from './rows';
 import { travelColumns } from './travelColumns';
 
@@ -12,12 +12,13 @@ export type Layout = { header: Row | undefined; columns: Columns };
 
 const SHARED: Columns = ['email', 'phone', 'phoneKind', 'dietary', 'groups'];
 
-function columnsByHeading(headings: string[], rows: Row[]): Columns {
+function matchColumnsByHeading(headings: string[], rows: Row[]): Columns {
   const travel = travelColumns(headings, rows);
   const sure = headings.map((heading, index) => sureField(heading) ?? travel[index] ?? null);
   const taken = sure.includes('firstName') ? [...sure, 'name'] : sure;
   return headings
-    .map((heading, index) => {
+    .map((heading, index): ListField | null => {
+      if (sure[index - 1] === 'dietary' && isFollowUpHeading(heading)) return 'dietary';
       const likely = likelyField(heading);
       if (sure[index] || taken.includes(likely)) return sure[index] ?? null;
       return sampleOf(rows, index).some(isHonorific) ? null : likely;
@@ -41,7 +42,8 @@ function nameColumns(rows: Row[], column: number, hasContacts: boolean): ListFie
   return nextIsWords && !mostly(names, / /) ? ['firstName', 'lastName'] : ['name'];
 }
 
-function columnsByContent(rows: Row[]): Columns {
+function matchColumnsByContent(rawRows: Row[]): Columns {
+  const rows = rawRows.map((row) => ({ ...row, cells: row.cells.map(stripListMarker) }));
   const width = Math.max(...rows.map(({ cells }) => cells.length));
   const samples = range(width).map((index) => sampleOf(rows, index));
   const columns = samples.map((values): ListField | null => {
@@ -59,7 +61,7 @@ export function guessLayout(sheet: Sheet): Layout {
   const rows = rowsUnder(header, sheet);
   return {
     header,
-    columns: header ? columnsByHeading(header.cells, rows) : columnsByContent(rows),
+    columns: header ? matchColumnsByHeading(header.cells, rows) : matchColumnsByContent(rows),
   };
 }
 

@@ -10,8 +10,20 @@ const PARTICLE = /^(van|von|de[lnr]?|della|d[aiu]|dos|la|ter|bin)$/;
 
 export const isHonorific = (text: string): boolean => ONLY_HONORIFIC.test(text);
 
-/** Turns round a hotel's "*Holt, Mira, Ms" and an airline's "HOLT/MIRA MS", but not "Sam Okoro, Jr.". */
-function firstNameFirst(name: string): string {
+/** Strips the "1. " or "• " of a list pasted from a message. */
+export const stripListMarker = (text: string): string =>
+  text.replace(/^(\d+[.)]|[-•]) (?=\p{L})/u, '');
+
+const stripHonorific = (name: string): string => name.replace(HONORIFIC_AT_AN_END, '');
+
+/** Strips an honorific only if the remainder equals `parts`, since Herr and Dame are also surnames. */
+export function normaliseDisplayName(displayName: string, parts: string[]): string {
+  const stripped = stripHonorific(displayName);
+  return stripped === compact(parts).join(' ') ? stripped : displayName;
+}
+
+/** Reorders a hotel's "*Holt, Mira, Ms" and an airline's "HOLT/MIRA MS", but not "Sam Okoro, Jr.". */
+function reorderName(name: string): string {
   const parts = name
     .replace(/^\*/, '')
     .split(/,|\/(?! )/)
@@ -19,17 +31,18 @@ function firstNameFirst(name: string): string {
   const [suffixes, others] = partition(compact(parts), (part) => SUFFIX.test(part));
   const [last, first, ...more] = others.filter((part, index) => !index || !isHonorific(part));
   if (!first || more.length > 0 || /[=<]/.test(name)) return name;
-  return [`${first.replace(HONORIFIC_AT_AN_END, '')} ${last}`, ...suffixes].join(', ');
+  return [`${stripHonorific(first)} ${last}`, ...suffixes].join(', ');
 }
 
-/** Mends "mira holt" and "Mira HOLT", and keeps the capitals that were chosen in "AJ deVries". */
-function withCapitals(name: string): string {
+/** Capitalises "mira holt" and "Mira HOLT", and preserves the mixed case of "AJ deVries". */
+function normaliseCase(name: string): string {
   if (!/^[\p{L}.'’-]+( [\p{L}.'’-]+)+$/u.test(name)) return name;
   const isOneCase = name === name.toLowerCase() || name === name.toUpperCase();
   return name
     .split(' ')
     .map((written, index, all) => {
-      if (!isOneCase && (written.length < 3 || written !== written.toUpperCase())) return written;
+      const isInitials = written.length < 3 && !/^(D[AEIU]|L[AE])$/.test(written);
+      if (!isOneCase && (isInitials || written !== written.toUpperCase())) return written;
       const word = written.toLowerCase();
       if (index > 0 && index < all.length - 1 && PARTICLE.test(word)) return word;
       if (/^(i{2,3}|iv)$/.test(word)) return word.toUpperCase();
@@ -40,13 +53,13 @@ function withCapitals(name: string): string {
 
 type NameParts = { whole: string; first: string; middle: string; last: string };
 
-function joined({ whole, first, middle, last }: NameParts): string {
+function joinNameParts({ whole, first, middle, last }: NameParts): string {
   // Beside "Surname" a column headed "Name" holds first names, and beside "Vorname" last ones.
   const isWhole =
     Boolean(first) === Boolean(last) ||
     (/[ ,/]/.test(whole) && isSubset(words(fold(whole)), words(fold(first || last))));
-  if (whole && isWhole) return firstNameFirst(whole);
+  if (whole && isWhole) return reorderName(normaliseDisplayName(whole, [first, middle, last]));
   return compact([first || whole, middle, last || whole]).join(' ');
 }
 
-export const nameFrom = (parts: NameParts): string => withCapitals(joined(parts));
+export const nameFrom = (parts: NameParts): string => normaliseCase(joinNameParts(parts));

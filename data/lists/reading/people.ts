@@ -7,7 +7,7 @@ import { guestSchema, type ListedGuest } from './guest';
 import { rowsUnder } from './header';
 import type { Layout } from './layout';
 import { type Row, type Sheet, tidy } from './rows';
-import { type GuestField, oneLine, type Written, writtenIn } from './written';
+import { type GuestField, oneLine, type Written, extractFields } from './written';
 
 export type RowProblem = {
   row: number;
@@ -27,7 +27,11 @@ export type RowFixes = Record<number, Partial<Written> & { confirmed?: boolean }
 export type ListReading = { people: (ListedGuest & { row: number })[]; problems: RowProblem[] };
 
 const FOOTER =
-  /^((grand |sub-? ?)?tota(ls?|le|al)\b|summe\b|gesamt|(sum|count|notes?)( ?[:=\d]|$)|(printed|generated|exported|(last )?updated|end of)\b|page \d|\d{1,4}( (guests|people|pax|rooms|rows|records|attendees)\b|$))/i;
+  /^((grand |sub-? ?)?tota(ls?|le|al)\b|\w+ totals?\b|(number|no\.) of |summe\b|gesamt|(sum|count|notes?)( ?[:=\d]|$)|(printed|generated|exported|(last )?updated|end of)\b|page \d|\d{1,4}( (guests|people|pax|rooms|rows|records|attendees)\b|$))/i;
+
+const MULTIPLE_NAMES = /\p{L} (&|\/|\+|and) \p{L}| \(?(\+ ?\d|plus one)\)?$/iu;
+const SUBHEADING =
+  /^((coach|bus|table|group|team) (\d+|\w)|hotel .*|staff|hosts|guests|vips?|reserves|.*:)$/i;
 
 /** Totals, footers and the headings of a second page name nobody. */
 function isAboutNobody({ cells }: Row, written: Written, { header }: Layout): boolean {
@@ -37,6 +41,15 @@ function isAboutNobody({ cells }: Row, written: Written, { header }: Layout): bo
   const labels = cells.map(tidy).filter((cell) => /\p{L}/u.test(cell));
   if (labels.length === 0 && FOOTER.test(written.name)) return true;
   return !Object.values(written).some(Boolean) || labels.some((label) => FOOTER.test(label));
+}
+
+/** Returns why the row needs the admin's confirmation, or undefined if it needs none. */
+function getRowWarning({ name, ...details }: Written, extraCells: string[]): string | undefined {
+  if (extraCells.some(tidy)) return 'It has more cells than there are headings.';
+  if (MULTIPLE_NAMES.test(name)) return 'It may be more than one person, and each needs a row.';
+  if (SUBHEADING.test(name) && !Object.values(details).some(Boolean)) {
+    return 'It looks like a heading, not a person.';
+  }
 }
 
 /** People can share a name, an e-mail or a phone. A name together with more is likely one person. */
@@ -58,7 +71,7 @@ export function readPeople(
     // A single column is pasted without quotes, so its commas separate nothing.
     const row = { number, cells: layout.columns.length === 1 ? [cells.join()] : cells };
     const { confirmed, ...typed } = fixes[number] ?? {};
-    const written = writtenIn(row, layout);
+    const written = extractFields(row, layout);
     if (isAboutNobody(row, written, layout)) return [];
     return {
       ...row,
@@ -88,8 +101,9 @@ export function readPeople(
         isDoubt,
       });
     };
-    if (!confirmed && cells.slice(layout.columns.length).some(tidy)) {
-      report('name', 'Check this row', 'It has more cells than there are headings.', true);
+    const warning = !confirmed && getRowWarning(written, cells.slice(layout.columns.length));
+    if (warning) {
+      report('name', 'Check this row', warning, true);
       continue;
     }
     const { data: guest, error } = schema.safeParse(written);

@@ -3,16 +3,20 @@ import Papa from 'papaparse';
 
 import { isRefusal, type Refusal, refuse } from '../../frame/refusal';
 import { countOf } from '../../text/plural';
+import { type Decoding, listDecodings } from './decodings';
 import { findHeader, rowsUnder } from './header';
 import { MAX_COLUMNS, MAX_ROWS, refuseFileSize } from './limits';
 import { filledRows, type Row, type Sheet } from './rows';
-import { type Source, type Spelling, spellingsOf, textOf } from './text';
+import { decodeText, type Source } from './text';
 import { readContactCards } from './vcard';
 import { isWorkbook, readWorkbook } from './workbook';
 
 const UNREADABLE = refuse(
   'This file cannot be read. Save it as .xlsx, .csv or .vcf, with no password.',
 );
+
+/** Many hotel systems export HTML or SpreadsheetML with an .xls extension. */
+const MARKUP_START = /^\s*<(\?xml|!doctype|html|table)/i;
 
 const onlySheet = (rows: Row[]): Sheet[] => [{ name: '', rows }];
 
@@ -41,10 +45,11 @@ function readCards(text: string): Sheet[] | Refusal {
   );
 }
 
-function parse(source: Source): Sheet[] | Refusal {
+function parseSource(source: Source): Sheet[] | Refusal {
   if (typeof source !== 'string' && isWorkbook(source)) return readWorkbook(source);
-  const text = textOf(source);
+  const text = decodeText(source);
   if (text.includes('\0')) return UNREADABLE;
+  if (MARKUP_START.test(text)) return readWorkbook(text.trim());
   return /^\s*begin:vcard/i.test(text) ? readCards(text) : readDelimited(text);
 }
 
@@ -63,15 +68,14 @@ function refuseShape(sheet: Sheet): Refusal | undefined {
 
 /** The first step. It brings SheetJS with it, so the app loads this module with `import()`. */
 export function readSheets(source: Source): [Sheet, ...Sheet[]] | Refusal {
-  const parsed = refuseFileSize(source.length) ?? attempt(() => parse(source))[1] ?? UNREADABLE;
+  const parsed =
+    refuseFileSize(source.length) ?? attempt(() => parseSource(source))[1] ?? UNREADABLE;
   if (isRefusal(parsed)) return parsed;
   const [first, ...others] = parsed.filter(({ rows }) => rows.length > 0);
   if (!first) return refuse('This list is empty');
   return parsed.map(refuseShape).find(Boolean) ?? [first, ...others];
 }
 
-/** The ways to read a text file whose encoding is in doubt, for an admin to choose among. */
-export function doubtfulSpellings(source: Source): Spelling[] {
-  const spellings = typeof source === 'string' || isWorkbook(source) ? [] : spellingsOf(source);
-  return spellings.length > 1 ? spellings : [];
-}
+/** Empty unless `source` is a text file whose encoding is ambiguous. */
+export const listEncodingOptions = (source: Source): Decoding[] =>
+  typeof source === 'string' || isWorkbook(source) ? [] : listDecodings(source);

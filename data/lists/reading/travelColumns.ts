@@ -10,7 +10,7 @@ const WAYS = {
   home: /\b(return(ing|s)?|home(ward)?|back|ruck|retour|ritorno|vuelta|regreso)\b/,
   outbound: /\b(outbound|outward)\b/,
   inbound: /\binbound\b/,
-  in: /\b(in|incoming|arr|arriv(al|es?|ing|ee|o)|hin|anreise|ankunft|aller|andata|ida|llegada|chegada|aankomst)\b/,
+  in: /\b(in|incoming|arr|arriv(al|es?|ing|ee|o)|hin|anreise|ankunft|aller|andata|ida|llegada|entrada|chegada|aankomst)\b/,
   out: /\b(out|outgoing|dep|depart(ure|s|ing)?|leav(es|ing)|abreise|partenza|salida|partida|vertrek)\b/,
 };
 const FILLER = /^(n[or]?|num|number|code|details|of|on|d[eiu]?|[12])$/;

@@ -1,9 +1,10 @@
-import { minBy } from 'es-toolkit';
+import { compact, minBy } from 'es-toolkit';
 import ICAL from 'ical.js';
 import iconv from 'iconv-lite';
 
 import { type Refusal, refuse } from '../../frame/refusal';
-import { type Source, textOf } from './text';
+import { normaliseDisplayName } from './names';
+import { decodeText, type Source } from './text';
 
 /** All as written on the card, and blank where it says nothing. */
 export type ContactCard = {
@@ -57,8 +58,9 @@ function readCard(card: ICAL.Component): ContactCard {
     return partsOf(minBy(usable, preference))[0] ?? '';
   };
   const [family, given, middle] = partsOf(card.getFirstProperty('n'));
+  const nameParts = compact([given, middle, family]);
   return {
-    name: best('fn') || [given, middle, family].filter(Boolean).join(' '),
+    name: normaliseDisplayName(best('fn'), nameParts) || nameParts.join(' '),
     email: best('email'),
     phone: best('tel').replace(/^tel:/i, ''),
     company: best('org'),
@@ -70,7 +72,7 @@ function readCard(card: ICAL.Component): ContactCard {
 export function readContactCards(source: Source): ContactCard[] | Refusal {
   try {
     // The parser gives one card bare, and several as a list.
-    const parsed: unknown[] = ICAL.parse(inVersion3(textOf(source)));
+    const parsed: unknown[] = ICAL.parse(inVersion3(decodeText(source)));
     const cards = (typeof parsed[0] === 'string' ? [parsed] : (parsed as unknown[][]))
       .map((card) => new ICAL.Component(card))
       .filter(({ name }) => name === 'vcard');

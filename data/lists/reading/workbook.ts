@@ -5,6 +5,7 @@ import { unzipSync, zipSync } from 'fflate';
 import { isRefusal, type Refusal } from '../../frame/refusal';
 import { MAX_COLUMNS, MAX_ROWS, refuseUnpackedSize } from './limits';
 import { filledRows, type Row, type Sheet } from './rows';
+import type { Source } from './text';
 
 const isZip = (bytes: Uint8Array): boolean => bytes.subarray(0, 4).join() === '80,75,3,4';
 
@@ -52,18 +53,28 @@ function rowsOf(sheet: WorkSheet | undefined, date1904?: boolean): Row[] {
 /** Enough to show that a sheet is over the limit, whatever lies above its headings. */
 const ROWS_TO_REFUSE = MAX_ROWS + 100;
 
-function sheetsOf(file: Uint8Array, sheetRows?: number): Sheet[] {
-  const book = read(file, { dense: true, cellNF: true, cellHTML: false, sheetRows });
+function parseSheets(file: Source, sheetRows?: number): Sheet[] {
+  const type = typeof file === 'string' ? 'string' : 'array';
+  const book = read(file, {
+    type,
+    raw: true,
+    dense: true,
+    cellNF: true,
+    cellHTML: false,
+    sheetRows,
+  });
   const sheets = book.SheetNames.filter((_, index) => !book.Workbook?.Sheets?.[index]?.Hidden).map(
     (name) => ({ name, rows: rowsOf(book.Sheets[name], book.Workbook?.WBProps?.date1904) }),
   );
-  const wasCut = sheetRows && sheets.some(({ name }) => book.Sheets[name]?.['!fullref']);
+  const wasTruncated = sheetRows && sheets.some(({ name }) => book.Sheets[name]?.['!fullref']);
   const mayFit = sheets.every(({ rows }) => rows.length < ROWS_TO_REFUSE);
-  return wasCut && mayFit ? sheetsOf(file) : sheets;
+  return wasTruncated && mayFit ? parseSheets(file) : sheets;
 }
 
 /** Gives the visible sheets. One that is far past the row limit is not read to its end. */
-export function readWorkbook(bytes: Uint8Array): Sheet[] | Refusal {
-  const file = isZip(bytes) ? unpacked(bytes) : bytes;
-  return isRefusal(file) ? file : sheetsOf(file, 2 * MAX_ROWS);
+export function readWorkbook(source: Source): Sheet[] | Refusal {
+  const rowLimit = 2 * MAX_ROWS;
+  if (typeof source === 'string' || !isZip(source)) return parseSheets(source, rowLimit);
+  const archive = unpacked(source);
+  return isRefusal(archive) ? archive : parseSheets(archive, rowLimit);
 }

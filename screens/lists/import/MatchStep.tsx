@@ -25,8 +25,8 @@ import { useTrip } from '@/hooks/useTrip';
 
 import { NumberCountryField } from '../../people/editor/NumberCountryField';
 import { PlainPage } from '../../shared/PlainPage';
-import { AccentChoice } from './AccentChoice';
 import { describeDraft, type DraftProps, startingOn } from './draft';
+import { EncodingField } from './EncodingField';
 import { useStepBack } from './useStepBack';
 
 type Props = DraftProps & { onBack: () => void; onNext: () => void };
@@ -47,7 +47,7 @@ export function MatchStep({ draft, onChange, onBack, onNext }: Props): ReactElem
   const [chosen, setChosen] = useState<FilledColumn>();
   const picker = useSheets<'field'>();
   const [used, unused] = partition(columns, ({ field }) => field !== null);
-  const has = (wanted: ListField): boolean => used.some(({ field }) => field === wanted);
+  const has = (target: ListField): boolean => used.some(({ field }) => field === target);
   const needsHotel = has('room') && !has('hotel');
   const hotelField = {
     label: 'Hotel for these rooms',
@@ -101,7 +101,7 @@ export function MatchStep({ draft, onChange, onBack, onNext }: Props): ReactElem
           }
         />
       )}
-      {draft.spelling && <AccentChoice draft={draft} onChange={onChange} />}
+      {draft.decodings.length > 0 && <EncodingField draft={draft} onChange={onChange} />}
       {needsHotel && hotels.length === 0 && (
         <TextField {...hotelField} placeholder="Hotel" maxLength={100} />
       )}

@@ -1,10 +1,11 @@
 import { isRefusal, type Refusal } from '@/data/frame/refusal';
 import type { ImportAnswers } from '@/data/lists/importing/plan';
+import type { Decoding } from '@/data/lists/reading/decodings';
 import { rowsUnder } from '@/data/lists/reading/header';
 import { guessLayout, type Layout, likeliestSheet } from '@/data/lists/reading/layout';
 import type { RowFixes } from '@/data/lists/reading/people';
 import type { Sheet } from '@/data/lists/reading/rows';
-import type { Source, Spelling } from '@/data/lists/reading/text';
+import type { Source } from '@/data/lists/reading/text';
 import { dotted } from '@/data/text/join';
 import { countOf } from '@/data/text/plural';
 import { homeCountry } from '@/device/region';
@@ -13,8 +14,8 @@ import { homeCountry } from '@/device/region';
 export type ImportDraft = ImportAnswers & {
   name: string;
   sheets: Sheet[];
-  spellings: Spelling[];
-  spelling: Spelling | undefined;
+  decodings: Decoding[];
+  encoding: string;
   sheet: Sheet;
   layout: Layout;
   country: string;
@@ -37,16 +38,16 @@ export const startingOn = (sheet: Sheet): OfOneSheet => ({
 });
 
 export async function openDraft(name: string, source: Source): Promise<ImportDraft | Refusal> {
-  const { readSheets, doubtfulSpellings } = await import('@/data/lists/reading/sheets');
+  const { readSheets, listEncodingOptions } = await import('@/data/lists/reading/sheets');
   const sheets = readSheets(source);
   if (isRefusal(sheets)) return sheets;
-  const spellings = doubtfulSpellings(source);
+  const decodings = listEncodingOptions(source);
   return {
     ...startingOn(likeliestSheet(sheets)),
     name,
     sheets,
-    spellings,
-    spelling: spellings[0],
+    decodings,
+    encoding: decodings[0]?.encoding ?? '',
     country: homeCountry(),
     hotel: '',
     makesHosts: false,
