@@ -4,6 +4,7 @@ import { attempt, memoize, uniq } from 'es-toolkit';
 
 import type { Day } from './day';
 import { type ClockTime, clockTime, DAY, type Instant } from './instant';
+import { resolveTimeZone } from './zoneAliases';
 
 export type WallTime = { day: Day; time: ClockTime };
 
@@ -11,7 +12,7 @@ export type WallTime = { day: Day; time: ClockTime };
 const formatterFor = memoize(
   (timeZone: string): Intl.DateTimeFormat =>
     new Intl.DateTimeFormat('en-GB', {
-      timeZone,
+      timeZone: resolveTimeZone(timeZone),
       hourCycle: 'h23',
       year: 'numeric',
       month: '2-digit',
@@ -40,7 +41,7 @@ export const clockAt = (instant: Instant, zone: string): ClockTime =>
 
 function readWithOffsetOf({ day, time }: WallTime, zone: string, daysAway: number): Instant {
   const asUtc = Date.parse(`${day}T${time}:00Z`);
-  return asUtc - getTimezoneOffset(zone, asUtc + daysAway * DAY);
+  return asUtc - getTimezoneOffset(resolveTimeZone(zone), asUtc + daysAway * DAY);
 }
 
 /** Each instant that shows this wall time: none if the clocks skip it, two if they repeat it. */
