@@ -7,10 +7,12 @@ import type { Services } from '../services';
 
 const TRIPS_AT_ONCE = 8;
 
+export const DUE_TIME_FIELDS = ['dueAt', 'flightsDueAt', 'adviceDueAt'] as const;
+
 /** Works on each trip whose time in that field has come. One trip's failure stops no other. */
 export async function forDueTrips(
   { db, now }: Services,
-  field: string,
+  field: (typeof DUE_TIME_FIELDS)[number],
   work: (trip: QueryDocumentSnapshot) => Promise<void>,
   concurrency = TRIPS_AT_ONCE,
 ): Promise<void> {
