@@ -2,31 +2,26 @@ import * as logger from 'firebase-functions/logger';
 
 import type { SignedInUser } from '@/data/account/signIn';
 import { adviceStaleAt } from '@/data/advice/cache';
-import { type Guidance, guidanceSchema } from '@/data/advice/records';
+import type { Guidance } from '@/data/advice/records';
 import type { TripRecords } from '@/data/frame/records';
 import { accessByUser } from '@/data/people/access';
 import { HOUR } from '@/data/time/instant';
 import { tripOf } from '@/data/trips/trip';
 
 import type { AdviceSource } from '../providers/advice';
-import { inTime } from '../providers/inTime';
 import { refusal } from '../refusal';
 import { runnerFor } from '../runner/runnerFor';
 import type { Services } from '../services';
 import { forDueTrips } from '../trips/dueTrips';
 import { unlessBeaten } from '../unlessBeaten';
+import { fetchGuidance } from './fetchGuidance';
 
 const RETRY_AFTER = HOUR;
 
 /** Gives nothing for a slow, failing or malformed answer. */
 async function askFor(source: AdviceSource, countryCode: string): Promise<Guidance | undefined> {
   try {
-    const {
-      url = null,
-      updatedAt,
-      ...words
-    } = await inTime((signal) => source.lookUp(countryCode, signal));
-    return guidanceSchema.parse({ ...words, url, updatedAt: Date.parse(updatedAt) });
+    return await fetchGuidance(source, countryCode);
   } catch (error) {
     logger.warn(`No travel advice for ${countryCode}`, error);
     return undefined;

@@ -33,7 +33,9 @@ const answerSchema = z.array(
   }),
 );
 
-async function readAnswer(answer: unknown, { number, date }: Leg): Promise<Sector[]> {
+type FlightQuery = Pick<Leg, 'number' | 'date'>;
+
+async function readAnswer(answer: unknown, { number, date }: FlightQuery): Promise<Sector[]> {
   const { airportWithCode } = await import('@/data/flights/airports');
   const airport = (code?: string | null): Airport | null =>
     attempt(() => airportWithCode(code ?? ''))[1];
@@ -54,13 +56,16 @@ async function readAnswer(answer: unknown, { number, date }: Leg): Promise<Secto
     });
 }
 
+/** Rejects if `source` times out, fails or returns an invalid response. */
+export async function fetchSectors(source: FlightSource, query: FlightQuery): Promise<Sector[]> {
+  const response = await inTime((signal) => source.lookUp(query.number, query.date, signal));
+  return readAnswer(response, query);
+}
+
 /** A slow, failing or malformed answer is the same as an empty one. */
 export async function askSource(source: FlightSource, leg: Leg): Promise<Sector[]> {
   try {
-    return await readAnswer(
-      await inTime((signal) => source.lookUp(leg.number, leg.date, signal)),
-      leg,
-    );
+    return await fetchSectors(source, leg);
   } catch (error) {
     logger.warn(`No status for ${leg.number} on ${leg.date}`, error);
     return [];
