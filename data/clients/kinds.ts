@@ -4,6 +4,7 @@ import { ADMINS, EVERYONE, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, type Mention } from '../frame/mentions';
 import { isCorporate } from './booking';
+import { getHostReaders } from './privacy';
 import type { Affiliation, Approval, Booking, Briefing, Hosting, RegisterTerms } from './records';
 
 const booking: KindRules<Booking> = {
@@ -25,14 +26,16 @@ const affiliation: KindRules<Affiliation> = {
 
 const hosting: KindRules<Hosting> = {
   readers: ({ id, hostId }, records) =>
-    isCorporate(records) ? [ADMINS, memberKey(id), memberKey(hostId)] : [ADMINS],
+    isCorporate(records) ? [ADMINS, memberKey(id), ...getHostReaders(records, hostId)] : [ADMINS],
   // A guest who declines stays their host's, for the report. The role never passes to a substitute.
   own: { tie: 'detail' },
   mentions: [belongsTo('hostId', 'booking')],
   copy: (record) => record,
 };
 
-const briefing: KindRules<Briefing> = { readers: ({ id }) => [ADMINS, memberKey(id)] };
+const briefing: KindRules<Briefing> = {
+  readers: ({ id }, records) => [ADMINS, ...getHostReaders(records, id)],
+};
 
 const registerTerms: KindRules<RegisterTerms> = {
   readers: () => [ADMINS],

@@ -2,7 +2,7 @@ import { compact, intersection, union } from 'es-toolkit';
 
 import { ADMINS, EVERYONE, type Key, memberKey } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
-import { isChild, partyOf } from '../parties/parties';
+import { carerIdOf, isChild, partyOf } from '../parties/parties';
 import { isAdmin } from '../people/members';
 import type { Contact } from '../people/records';
 import { sleepersIn } from '../rooms/beds';
@@ -12,8 +12,12 @@ import { guestsHostedBy, hostOf } from './hosts';
 
 // Who holds what of a person. `withCarers` then adds the lead of anyone who has no account.
 
+/** Empty for a host with no account in a party, or `withCarers` would give its lead the host's access. */
+export const getHostReaders = (records: TripRecords, hostId: string): Key[] =>
+  carerIdOf(records, hostId) ? [] : [memberKey(hostId)];
+
 export const hostKeys = (records: TripRecords, guestId: string): Key[] =>
-  compact([hostOf(records, guestId)]).map(({ id }) => memberKey(id));
+  compact([hostOf(records, guestId)]).flatMap(({ id }) => getHostReaders(records, id));
 
 /** Whether this person's details are kept from the group, even once they have joined. */
 export const isShielded = (records: TripRecords, id: string): boolean =>

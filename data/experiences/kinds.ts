@@ -1,7 +1,7 @@
 import { ADMINS } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, type Mention } from '../frame/mentions';
-import { itineraryKinds } from '../itinerary/kinds';
+import { itineraryKinds, requiresRedaction } from '../itinerary/kinds';
 import { holderAndAdmins } from '../passes/kinds';
 import type { Claim, Experience } from './records';
 
@@ -9,6 +9,12 @@ const experience: KindRules<Experience> = {
   readers({ id }, records) {
     const item = records.item[id];
     return item ? itineraryKinds.item.readers(item, records) : [ADMINS];
+  },
+  redaction: {
+    isRequired({ id }, records) {
+      const item = records.item[id];
+      return item !== undefined && requiresRedaction(item, records);
+    },
   },
   copy: (terms, { source }) => (source.item[terms.id] ? { ...terms, taken: 0, edits: {} } : null),
 };

@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import {
   applyChanges,
   noRecords,
@@ -12,7 +14,12 @@ import {
 export type Drop = { kind: 'drop'; id: string; targets: RecordRef[] };
 
 /** A document of a trip's records collection, with the last operation of the commit it came in. */
-export type RecordDocument = (TripRecord | Drop) & Stamp & { operationId: string };
+export type RecordDocument = (TripRecord | Drop) &
+  Stamp & {
+    operationId: string;
+    /** Set only on a redacted copy: the id of the member who reads it. */
+    recipientId?: string;
+  };
 
 /** Confirmed records, complete up to the commit that `cursor` numbers. */
 export type Copy = { cursor: number; records: TripRecords };
@@ -25,7 +32,9 @@ export function catchUp(copy: Copy, documents: RecordDocument[]): Copy {
   const put: (TripRecord & Stamp)[] = [];
   const drops: (Drop & Stamp)[] = [];
 
-  for (const { operationId: _operationId, ...document } of documents) {
+  // The server reads redacted copies too. At an equal `seq`, the record overwrites its copies.
+  const copiesFirst = partition(documents, ({ recipientId }) => recipientId !== undefined).flat();
+  for (const { operationId: _operationId, recipientId: _recipientId, ...document } of copiesFirst) {
     cursor = Math.max(cursor, document.seq);
     if (document.kind === 'drop') drops.push(document);
     else if (document.seq > (recordAt(copy.records, document)?.seq ?? 0)) put.push(document);

@@ -11,6 +11,8 @@ export const groupKey = (groupId: string): Key => `group:${groupId}`;
 
 export const packageKey = (packageId: string): Key => `package:${packageId}`;
 
+export const isMemberKey = (key: Key): boolean => key.startsWith('member:');
+
 export const keySchema = z.custom<Key>(
   (value) =>
     typeof value === 'string' &&

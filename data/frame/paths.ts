@@ -1,6 +1,9 @@
 import type { RecordRef } from './records';
 
-export const documentName = ({ kind, id }: { kind: string; id: string }): string => `${kind}.${id}`;
+type DocumentKey = { kind: string; id: string; recipientId?: string };
+
+export const documentName = ({ kind, id, recipientId }: DocumentKey): string =>
+  recipientId ? `${kind}.${id}.${recipientId}` : `${kind}.${id}`;
 
 /** Where the documents that both phone and server know lie in Firestore. */
 export const paths = {

@@ -6,6 +6,8 @@ import { withGroups } from './series';
 
 const group: KindRules<Group> = {
   readers: ({ id }) => [ADMINS, groupKey(id)],
+  // `readers` also lists the lead of each of its members who has no account.
+  redaction: { isRequired: () => true },
   copy: (record) => ({ ...record, edits: {} }),
 };
 

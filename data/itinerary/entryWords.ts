@@ -50,6 +50,8 @@ export function describeEntry(entry: Entry, zone: string, roster: Roster): strin
   if (item.state === 'draft') return dotted(describePart(entry), 'Only organisers see this yet');
   return dotted(
     dotted(describePart(entry), where) || itemTypeNames[item.type],
-    !isForEveryone(item.audience) && describeAudience(item.audience, roster),
+    !isForEveryone(item.audience) &&
+      !item.isAudienceRedacted &&
+      describeAudience(item.audience, roster),
   );
 }

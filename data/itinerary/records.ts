@@ -57,6 +57,8 @@ export type Item = SharedFields & {
   change: { was: Arrangement; isTold: boolean } | null;
   /** It was called off along with its fixture, and comes back when that does. */
   isOffWithFixture: boolean;
+  /** Set only on a redacted copy whose `audience` omits other members. */
+  isAudienceRedacted?: true;
   updatedAt: Instant;
   edits: EditMarks<ItemFields>;
 };

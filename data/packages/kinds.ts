@@ -5,6 +5,8 @@ import type { Holding, Package } from './records';
 
 const bundle: KindRules<Package> = {
   readers: ({ id }) => [ADMINS, packageKey(id)],
+  // `readers` also lists the lead of each of its members who has no account.
+  redaction: { isRequired: () => true },
   copy: (bought) => ({ ...bought, edits: {} }),
 };
 

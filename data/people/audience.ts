@@ -6,6 +6,7 @@ import {
   ADMINS,
   EVERYONE,
   groupKey,
+  isMemberKey,
   type Key,
   keySchema,
   memberKey,
@@ -104,6 +105,27 @@ export function withoutPeople(audience: Key[], memberIds: string[], roster: Rost
 /** The readers of a record that reaches its audience and the admins. */
 export const audienceAndAdmins = ({ audience }: { audience: Key[] }): Key[] =>
   isForEveryone(audience) ? [EVERYONE] : uniq([ADMINS, ...audience]);
+
+type SplitAudience = { memberKeys: Set<Key>; otherKeys: Key[] };
+
+// One audience is redacted once for each of its members.
+const splitAudienceCache = new WeakMap<Key[], SplitAudience>();
+
+function splitAudience(audience: Key[]): SplitAudience {
+  const cached = splitAudienceCache.get(audience);
+  if (cached) return cached;
+  const [memberKeys, otherKeys] = partition(audience, isMemberKey);
+  const split = { memberKeys: new Set(memberKeys), otherKeys };
+  splitAudienceCache.set(audience, split);
+  return split;
+}
+
+/** Removes from `record.audience` the key of each member who is not in `visibleIds`. */
+export function redactAudience<R extends { audience: Key[] }>(record: R, visibleIds: string[]): R {
+  const { memberKeys, otherKeys } = splitAudience(record.audience);
+  const visibleKeys = visibleIds.map(memberKey).filter((key) => memberKeys.has(key));
+  return { ...record, audience: [...otherKeys, ...visibleKeys] };
+}
 
 /** A set can go while something for it waits offline, which would then reach none of its people. */
 export const checkSetsStand = (roster: Roster, audience: Key[]): Refusal | undefined =>

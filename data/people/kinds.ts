@@ -1,5 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 
+import { guestsHostedBy } from '../clients/hosts';
 import { contactReaders, groupOrSelfAndHost } from '../clients/privacy';
 import { ADMINS, EVERYONE, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
@@ -19,6 +20,8 @@ const member: KindRules<Member> = {
 
 const contact: KindRules<Contact> = {
   readers: contactReaders,
+  // A host's `readers` lists their guests.
+  redaction: { isRequired: ({ id }, records) => guestsHostedBy(records, id).length > 0 },
   own: { tie: 'detail' },
   copy: (record) => ({ ...record, isOwn: false }),
 };

@@ -1,13 +1,14 @@
 import { ADMINS, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, inAudience, type Mention } from '../frame/mentions';
-import { audienceAndAdmins } from '../people/audience';
+import { audienceAndAdmins, redactAudience } from '../people/audience';
 import { addDays } from '../time/day';
 import { storedAnswer } from './questions';
 import type { Question, QuestionAnswer } from './records';
 
 const question: KindRules<Question> = {
   readers: audienceAndAdmins,
+  redaction: { isRequired: () => true, redactFields: redactAudience },
   mentions: [inAudience('audience', 'place')],
   copy: (record, { move }) => ({ ...record, dueOn: addDays(record.dueOn, move.days), edits: {} }),
 };

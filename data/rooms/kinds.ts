@@ -1,9 +1,11 @@
 import { without } from 'es-toolkit';
 
+import { hostOf } from '../clients/hosts';
 import { bedReaders } from '../clients/privacy';
 import { ADMINS, EVERYONE, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, type Heirs, inList, type Mention } from '../frame/mentions';
+import { sleepersIn } from './beds';
 import { bedsOnNightsOf, withDaysMoved } from './nights';
 import type { Bed, Hotel, Room, RoomNeeds } from './records';
 
@@ -31,6 +33,11 @@ const makingWay: Mention<Bed> = {
 
 const bed: KindRules<Bed> = {
   readers: bedReaders,
+  // `readers` would expose a guest's room-mates and host to each other.
+  redaction: {
+    isRequired: ({ memberId, roomId }, records) =>
+      hostOf(records, memberId) !== undefined && sleepersIn(records, roomId).length > 1,
+  },
   mentions: [makingWay, belongsTo('memberId', 'place')],
   copy: (record) => record,
 };

@@ -3,7 +3,7 @@ import { partition, unionBy } from 'es-toolkit';
 import { ADMINS, type Key } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, inAudience, inList, type Mention } from '../frame/mentions';
-import { audienceAndAdmins } from '../people/audience';
+import { audienceAndAdmins, redactAudience } from '../people/audience';
 import type {
   Announcement,
   Chase,
@@ -33,6 +33,7 @@ const inLines = <R extends { lines: { memberId: string }[] }>(): Mention<R> => (
 
 const announcement: KindRules<Announcement> = {
   readers: audienceAndAdmins,
+  redaction: { isRequired: () => true, redactFields: redactAudience },
   mentions: [inAudience('audience', 'detail')],
 };
 
@@ -43,6 +44,7 @@ const scheduled: KindRules<Scheduled> = {
 
 const headcount: KindRules<Headcount> = {
   readers: (count) => (count.isRollCall ? [ADMINS] : audienceAndAdmins(count)),
+  redaction: { isRequired: () => true, redactFields: redactAudience },
   mentions: [inAudience('audience', 'booking'), inList('counterIds', 'detail')],
 };
 

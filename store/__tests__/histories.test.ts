@@ -51,7 +51,7 @@ function expectShowsWhatItMayRead(phone, tripId) {
     .filter(
       ({ kind, readers }) => kind !== 'drop' && readers.some((key) => access.keys.includes(key)),
     )
-    .map((document) => omit(document, ['operationId']));
+    .map((document) => omit(document, ['operationId', 'recipientId']));
   expect(keyBy(allRecords(phone.shown(tripId)), documentName)).toEqual(
     keyBy(readable, documentName),
   );

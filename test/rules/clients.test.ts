@@ -45,7 +45,7 @@ const about = (person, path, people) =>
     ),
   );
 
-beforeEach(() => storeTrip(trip.records, { sharesLocation: true }));
+beforeEach(() => storeTrip(trip, { sharesLocation: true }));
 
 const thoseAllowed = (request) => allowedAmong(['niamh', 'mira', 'tom', 'hana'], request);
 
@@ -78,6 +78,19 @@ test.each([{ guestIds: [tom.id] }, { wards: { [tom.id]: ['all'] } }, { seesPings
   },
 );
 
+const getHeadcountReaders = (recipientId) =>
+  thoseAllowed((person) =>
+    getDoc(docAs(person, pathOf({ kind: 'headcount', id: count.id, recipientId }))),
+  );
+
+test('only admins read a headcount whose audience lists members', async () => {
+  expect(await getHeadcountReaders()).toEqual(['niamh']);
+});
+
+test('only its recipient reads a redacted copy', async () => {
+  expect(await getHeadcountReaders(mira.id)).toEqual(['mira']);
+});
+
 test('a lead answers for one of their party who is asked, in a document of their own', async () => {
   const answering = (member, idFor = (person) => `${person}.${member.id}`) =>
     thoseAllowed((person) =>
@@ -106,6 +119,6 @@ test('on a discreet trip a ping reaches only its sender and admins who share the
     'mira',
   ]);
 
-  await storeTrip(trip.records);
+  await storeTrip(trip);
   expect(await thoseAllowed(everyones)).toEqual([]);
 });

@@ -20,7 +20,7 @@ const surpriseId = trip.addExperience({ places: 1, revealsBefore: HOUR }, { stat
 
 const first = (kind) => Object.values(trip.records[kind])[0];
 
-beforeEach(() => storeTrip(trip.records));
+beforeEach(() => storeTrip(trip));
 
 const thoseAllowed = (request) => allowedAmong(['niamh', 'mira', 'tom'], request);
 

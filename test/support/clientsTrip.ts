@@ -57,8 +57,7 @@ export function clientsTrip() {
     /** The kinds of record about one person that reach another's phone. */
     heldOf: ({ id }, reader) =>
       uniq(
-        trip
-          .readableBy(reader, allRecords(trip.records))
+        allRecords(trip.getSyncedRecords(reader))
           .filter((record) => record.id === id || record.memberId === id)
           .map(({ kind }) => kind),
       ).sort(),

@@ -76,6 +76,6 @@ export function hospitalityTrip() {
     queueFor: (itemId) =>
       claimsOn(trip.records, itemId).map((claim) => `${nameOn(claim)}${claim.position || ''}`),
     /** All that the rules would let reach someone's phone, as text. */
-    reaching: (person) => JSON.stringify(trip.readableBy(person, allRecords(trip.records))),
+    reaching: (person) => JSON.stringify(allRecords(trip.getSyncedRecords(person))),
   });
 }

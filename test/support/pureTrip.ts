@@ -1,9 +1,10 @@
 import { admit } from '@/data/frame/admit';
 import { catchUp, emptyCopy } from '@/data/frame/copy';
 import { opens } from '@/data/frame/keys';
+import { documentName } from '@/data/frame/paths';
 import { applyChanges } from '@/data/frame/records';
 import { isRefusal } from '@/data/frame/refusal';
-import { accessBetween, documentsBetween } from '@/data/frame/settle';
+import { accessBetween, diffRecords } from '@/data/frame/settle';
 import { keysOf } from '@/data/people/access';
 import { noDetails } from '@/data/people/details';
 import { inviteOf } from '@/data/trips/trip';
@@ -18,6 +19,7 @@ const asMember = (person, id) => ({ ...person, id, key: `member:${id}` });
 /** A trip owned by Niamh, on which each command is one commit, with no server and no waiting. */
 export function pureTrip(fields = {}) {
   let copy = emptyCopy;
+  const stored = new Map();
 
   /** Gives the refusal, or else the operation's id with what its commit would write. */
   function decide(sender, name, input, { facts, madeAt = trip.now } = {}) {
@@ -28,9 +30,14 @@ export function pureTrip(fields = {}) {
     if (isRefusal(decision)) return decision;
 
     const decided = applyChanges(copy.records, decision);
-    const { documents } = documentsBetween(copy.records, decided, { seq, operationId: id });
+    const { documents, deleted } = diffRecords(copy.records, decided, {
+      seq,
+      operationId: id,
+    });
     const access = accessBetween(copy.records, decided);
     copy = catchUp(copy, documents);
+    for (const document of documents) stored.set(documentName(document), document);
+    for (const ref of deleted) stored.delete(documentName(ref));
     return {
       id,
       documents,
@@ -44,6 +51,10 @@ export function pureTrip(fields = {}) {
     now: PLANNING_TIME,
     get records() {
       return copy.records;
+    },
+    /** The records collection: records, redacted copies and drops. */
+    get documents() {
+      return [...stored.values()];
     },
     /** As sent by that person's phone. */
     run: ({ uid }, ...order) => decide({ uid, isServer: false }, ...order),
@@ -82,6 +93,9 @@ export function pureTrip(fields = {}) {
       Object.values(stamped).filter(({ readers }) =>
         opens(keysOf(copy.records.member[id], copy.records), readers),
       ),
+    /** The records that `member` has after a full sync. */
+    getSyncedRecords: (member) =>
+      catchUp(emptyCopy, trip.readableBy(member, trip.documents)).records,
   };
 
   const owner = personNamed('Niamh');

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { clientsTrip } from '@/test/support/clientsTrip';
 import { flown } from '@/test/support/flights';
 import { pureTrip } from '@/test/support/pureTrip';
@@ -73,6 +75,87 @@ test('a host holds their guest’s details and nobody else’s, and no value or 
   expect(trip.heldOf(mira, hana)).toEqual(['bed', 'contact', 'hosting', 'member', 'pass', 'stay']);
   expect(trip.heldOf(tom, hana)).toEqual(['member']);
   expect(trip.reaching(hana)).not.toMatch(/CC-77|ownValue/);
+});
+
+/** The kinds of record synced to `reader` that contain `member.id` in any field, `readers` included. */
+const getKindsContaining = (member, reader) =>
+  uniq(
+    allRecords(trip.getSyncedRecords(reader))
+      .filter((record) => JSON.stringify(record).includes(member.id))
+      .map(({ kind }) => kind),
+  ).sort();
+
+function assignSharedHost() {
+  trip.host(hana, ola);
+  return hana.id;
+}
+
+function addSharedFlight() {
+  const flight = { number: 'BA342', date: '2027-06-03', direction: 'in', typed: {} };
+  trip.send('leg.add', { ...flight, memberIds: [mira.id, ola.id] });
+  return Object.keys(trip.records.leg)[0];
+}
+
+describe.each([
+  ['host', 'contact', assignSharedHost],
+  ['question', 'question', () => trip.ask({ audience: [mira.key, ola.key] }).id],
+  ['transfer', 'item', () => trip.addItem({ type: 'transfer', audience: [mira.key, ola.key] })],
+  [
+    'tour',
+    'experience',
+    () => trip.addExperience({ places: 4 }, { audience: [mira.key, ola.key] }),
+  ],
+  ['flight', 'leg', addSharedFlight],
+])('of two guests who share a %s', (_, kind, addSharedRecord) => {
+  let recordId;
+  beforeEach(() => {
+    hosted();
+    recordId = addSharedRecord();
+  });
+
+  test(`each receives the ${kind} record`, () => {
+    expect(trip.getSyncedRecords(mira)[kind][recordId]).toBeDefined();
+    expect(trip.getSyncedRecords(ola)[kind][recordId]).toBeDefined();
+  });
+
+  test('one receives the other’s id only in the member record', () => {
+    expect(getKindsContaining(mira, ola)).toEqual(['member']);
+  });
+});
+
+test('a guest’s bed does not expose their host and room-mate to each other', () => {
+  hosted();
+  expect(getKindsContaining(tom, hana)).toEqual(['member']);
+  expect(getKindsContaining(hana, tom)).toEqual(['member']);
+});
+
+describe('a child’s package and group', () => {
+  let leo;
+  beforeEach(() => {
+    trip.setPrivacy('discreet');
+    leo = trip.addToParty(tom, 'Leo', true);
+    const packageId = trip.addPackage('Junior', 9, [leo, ivan]);
+    trip.addGroup('Mascots', [leo, ivan]);
+    trip.addExperience({ places: 4 }, { audience: [`package:${packageId}`] });
+  });
+
+  test('are synced to the lead', () => {
+    expect(trip.reaching(tom)).toMatch(/Mascots[^]*Garage tour[^]*Junior/);
+  });
+
+  test('expose neither the child nor the lead to their other members', () => {
+    expect(getKindsContaining(leo, ivan)).toEqual([]);
+    expect(getKindsContaining(tom, ivan)).toEqual(['member']);
+  });
+});
+
+test('the lead of a host with no account does not receive that host’s guests', () => {
+  hosted();
+  const jo = trip.addToParty(ola, 'Jo', false);
+  trip.affiliate(jo, { isStaff: true });
+  trip.host(jo, mira);
+  expect(trip.records.hosting[mira.id].hostId).toBe(jo.id);
+  expect(getKindsContaining(mira, ola)).toEqual(['member']);
 });
 
 test('a guest can reach their host, and never sees a VIP mark', () => {

@@ -52,8 +52,8 @@ test('telling reaches the item’s people alone, once, however many admins ask',
   const body = 'Race (Sun 6 Jun) has changed.\nTime: now 16:00, was 15:00.';
   expect(tell().alerts).toMatchObject([{ memberIds: [tom.id], body }]);
   expect(tell(mira)).toMatchObject({ documents: [], alerts: [] });
-  expect(trip.readableBy(tom, trip.records.announcement)).toMatchObject([{ body }]);
-  expect(trip.readableBy(ola, trip.records.announcement)).toEqual([]);
+  expect(Object.values(trip.getSyncedRecords(tom).announcement)).toMatchObject([{ body }]);
+  expect(trip.getSyncedRecords(ola).announcement).toEqual({});
 });
 
 test('changes add up until they are told, and the next starts from there', () => {

@@ -7,7 +7,7 @@ import { deliveriesFor, type Delivery } from '@/data/frame/delivery';
 import { documentName } from '@/data/frame/paths';
 import type { Operation } from '@/data/frame/protocol';
 import { applyChanges, type TripRecords } from '@/data/frame/records';
-import { accessBetween, documentsBetween } from '@/data/frame/settle';
+import { accessBetween, diffRecords } from '@/data/frame/settle';
 import { nextDueAt } from '@/data/frame/timedWork';
 import { invitationsBetween } from '@/data/joining/invitations';
 import type { Member } from '@/data/people/records';
@@ -51,7 +51,7 @@ export function changeFrom(stored: Copy, draft: Draft, at: Instant): Change | un
   if (operationId === undefined) return undefined;
 
   const seq = stored.cursor + 1;
-  const { documents, deleted } = documentsBetween(stored.records, records, { seq, operationId });
+  const { documents, deleted } = diffRecords(stored.records, records, { seq, operationId });
   if (documents.length === 0) return undefined;
   return {
     seq,

@@ -14,7 +14,13 @@ import { Monogram } from '@/components/ui/Monogram';
 import type { TripRecords } from '@/data/frame/records';
 import type { Item } from '@/data/itinerary/records';
 import { describeLength, describeMeeting, describeSpan } from '@/data/itinerary/words';
-import { describeAudience, isForEveryone, knowsAllIn, peopleIn } from '@/data/people/audience';
+import {
+  describeAudience,
+  isForEveryone,
+  knowsAllIn,
+  namesIn,
+  peopleIn,
+} from '@/data/people/audience';
 import { byName } from '@/data/people/members';
 import { dotted, listedBriefly } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
@@ -27,7 +33,10 @@ export function ItemFacts({ item, trip, roster, children }: Props): ReactElement
   const [isListing, setListing] = useState(false);
   const people = useMemo(() => byName(peopleIn(item.audience, roster)), [item.audience, roster]);
   const isLimited = item.id in roster.experience;
-  const knowsAll = knowsAllIn(item.audience, roster);
+  const isAudienceComplete = !item.isAudienceRedacted && knowsAllIn(item.audience, roster);
+  const audienceTitle = item.isAudienceRedacted
+    ? namesIn(item.audience, roster)
+    : describeAudience(item.audience, roster);
   const who =
     isForEveryone(item.audience) || isLimited
       ? `${isLimited ? 'Open to ' : ''}${countOfPeople(people.length)}`
@@ -54,9 +63,9 @@ export function ItemFacts({ item, trip, roster, children }: Props): ReactElement
       {item.dressCode !== '' && <FactRow icon={Shirt} title={item.dressCode} detail="Dress code" />}
       <FactRow
         icon={Users}
-        title={describeAudience(item.audience, roster)}
-        detail={knowsAll ? who : 'And others'}
-        onPress={knowsAll && people.length > 0 ? () => setListing(true) : undefined}
+        title={audienceTitle}
+        detail={isAudienceComplete ? who : 'And others'}
+        onPress={isAudienceComplete && people.length > 0 ? () => setListing(true) : undefined}
       />
       {item.venueName !== '' && (
         <FactRow icon={MapPin} title={item.venueName} detail="Venue" hairline={!item.place} />

@@ -4,6 +4,7 @@ import type { Order } from '@/data/frame/commands';
 import { memberKey } from '@/data/frame/keys';
 import { usualQuestions } from '@/data/questions/words';
 import { hospitalityOn } from '@/dev/samples/hospitality';
+import { ordersFor } from '@/dev/samples/plan';
 import { stageHotel } from '@/dev/samples/rooms';
 import { answerAs, bringIn, runAs, signUp } from '@/dev/samples/stage';
 
@@ -45,6 +46,16 @@ test('a corporate trip, as admin, host and guest', async ({ services, openTrip }
       input: { ...usualQuestions.Access!, audience: ['all'], dueOn: dayFromNow(5) },
     },
     flying('LH232', scene.trip.startDate, [felix.memberId]),
+    ...ordersFor(scene.trip, [
+      [
+        2,
+        '20:00',
+        null,
+        'meal',
+        'Private dinner',
+        { audience: [memberKey(felix.memberId), memberKey(hana.memberId)] },
+      ],
+    ]),
   );
   await run({
     name: 'question.answer',
@@ -87,6 +98,13 @@ test('a corporate trip, as admin, host and guest', async ({ services, openTrip }
     await finishSheet(admin, 'Switch to discreet');
     await expectOnlyHisName(guest);
     await tap(admin, 'Back');
+  });
+
+  await test.step('a shared item does not show who else is on it', async () => {
+    await tap(guest, /Private dinner/);
+    await expect(shown(guest, 'And others')).toBeVisible();
+    expect(await savedOn(guest)).not.toContain(memberKey(felix.memberId));
+    await tap(guest, 'Back');
   });
 
   await test.step('the guest writes an answer', async () => {

@@ -1,7 +1,6 @@
 import { keyBy } from 'es-toolkit';
 
 import { documentName } from '@/data/frame/paths';
-import { allRecords } from '@/data/frame/records';
 import { accessByUser } from '@/data/people/access';
 
 import { store, verdict } from './rules';
@@ -10,9 +9,9 @@ import { TRIP } from './world';
 export const pathOf = (stored) => `${TRIP}/records/${documentName(stored)}`;
 
 /** Stores the records and keys that real commands have made. */
-export const storeTrip = (records, moreAccess) =>
+export const storeTrip = ({ records, documents }, moreAccess) =>
   store({
-    ...keyBy(allRecords(records), pathOf),
+    ...keyBy(documents, pathOf),
     ...Object.fromEntries(
       [...accessByUser(records)].map(([uid, held]) => [
         `users/${uid}/${TRIP}`,
