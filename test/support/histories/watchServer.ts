@@ -5,6 +5,7 @@ import { catchUp, emptyCopy } from '@/data/frame/copy';
 import { documentName } from '@/data/frame/paths';
 import { allRecords, applyChanges } from '@/data/frame/records';
 
+import { findLeakedPaths } from './leaks';
 import { faultsIn, livingIds, placesLeftIn } from './soundness';
 
 const countFull = (records) =>
@@ -25,7 +26,7 @@ export function watchServer(ledger, note) {
     },
   };
 
-  function check(receipts, { documents, deleted, log }) {
+  function checkCommit(receipts, { documents, deleted, log }) {
     const fullBefore = countFull(copy.records);
     const caughtUp = catchUp(copy, documents);
     // What no key opens has no drop.
@@ -38,6 +39,7 @@ export function watchServer(ledger, note) {
     for (const id of living) everIds.add(id);
 
     const faults = faultsIn(records, difference([...everIds], living));
+    faults.push(...findLeakedPaths(records, documents).map((path) => `${path} leaks a member id`));
     // An operation gets one receipt, so one that is logged without a new receipt has landed before.
     const fromPhones = log.operations.filter(({ name }) => commands[name].who !== 'server');
     const done = [...receipts.values()].filter(({ verdict }) => verdict.status === 'done');
@@ -63,7 +65,7 @@ export function watchServer(ledger, note) {
     if (/is full|has only|would make|has gone to|left$/.test(refusals))
       note('a last place lost to a rival');
     if (result === 'beaten') note('a race between instances');
-    if (result === 'stored' && change) check(receipts, change);
+    if (result === 'stored' && change) checkCommit(receipts, change);
     return result;
   };
   return server;
