@@ -1,5 +1,7 @@
 import { clientsTrip } from '@/test/support/clientsTrip';
 
+import { itineraryText } from '../../lists/personal/letters';
+import { passLists } from '../../lists/tables/stay';
 import { swappingSeats } from '../../passes/assigning';
 import { formatMoney, moneyAsTyped, typedMoneySchema } from '../money';
 import { printedReport } from '../printedReport';
@@ -113,6 +115,21 @@ describe('once approved and seated', () => {
     ).toContain(owed);
     trip.approve(mira);
     expect(trip.heldOf(mira, mira)).toContain('pass');
+  });
+
+  test('the personal itinerary omits the pass while a new approval is required', () => {
+    const getItinerary = () =>
+      itineraryText(trip.records, trip.records.member[mira.id], 'Niamh', trip.now);
+    expect(getItinerary()).toContain('Your pass');
+    trip.affiliate(mira, { isOfficial: true });
+    expect(getItinerary()).not.toContain('Your pass');
+  });
+
+  test('the venue’s pass list omits a guest who requires a new approval', () => {
+    trip.affiliate(mira, { isOfficial: true });
+    const [list] = passLists(trip.records);
+    expect(list.table().lines.map(({ id }) => id)).toEqual([tom.id]);
+    expect(list.gap).toContain('1 person left off until approved');
   });
 
   test('a substitute gets the seat but not the approval', () => {

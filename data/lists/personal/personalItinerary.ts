@@ -1,5 +1,6 @@
 import { compact, uniq, upperFirst } from 'es-toolkit';
 
+import { checkIsCleared } from '../../clients/register';
 import { isDisrupted } from '../../flights/facts';
 import { journeysOf } from '../../flights/journeys';
 import {
@@ -72,9 +73,10 @@ const wordedDays = byTables(['item', 'trip'], ({ item, trip }) =>
 /** One person's flights, room and days, with their seat at each fixture. It names nobody else. */
 export function personalItinerary(records: TripRecords, member: Member): ItineraryPart[] {
   const own = new Set(ownItems(records, keysOf(member, records)));
-  function withSeat({ item, line }: { item: Item; line: ItineraryLine }): ItineraryLine {
+  const isAwaitingApproval = checkIsCleared(records, member.id) !== undefined;
+  function addSeat({ item, line }: { item: Item; line: ItineraryLine }): ItineraryLine {
     const pass = item.state === 'published' && passOf(records, item.id, member.id);
-    if (!pass) return line;
+    if (!pass || isAwaitingApproval) return line;
     const seat = dotted(
       ...uniq([areaName(pass), describeSeat(pass)]),
       pass.gate && `Gate ${pass.gate.replace(/^gate /i, '')}`,
@@ -105,7 +107,7 @@ export function personalItinerary(records: TripRecords, member: Member): Itinera
     { heading: 'Hotel', lines: rooms },
     ...wordedDays(records).map(({ heading, entries }) => ({
       heading,
-      lines: entries.filter(({ item }) => own.has(item)).map(withSeat),
+      lines: entries.filter(({ item }) => own.has(item)).map(addSeat),
     })),
   ].filter(({ lines }) => lines.length > 0);
 }

@@ -1,5 +1,6 @@
-import { compact, orderBy, sumBy, upperFirst } from 'es-toolkit';
+import { compact, orderBy, partition, sumBy, upperFirst } from 'es-toolkit';
 
+import { checkIsCleared } from '../../clients/register';
 import type { TripRecords } from '../../frame/records';
 import { groupsOf, peopleComing } from '../../groups/groups';
 import { seriesOf } from '../../groups/series';
@@ -12,6 +13,7 @@ import { countNights, hotelsOf, nightsOf } from '../../rooms/nights';
 import { waitingFor } from '../../rooms/unhoused';
 import { roomNoun, roomTypeName } from '../../rooms/words';
 import { fixturesOf } from '../../sport/fixtures/fixtures';
+import { dotted } from '../../text/join';
 import { countOfPeople } from '../../text/plural';
 import { dayCell, defineList, tallied, type TripList } from './table';
 
@@ -78,19 +80,27 @@ export function dietaryList(records: TripRecords): TripList {
 
 export const passLists = (records: TripRecords): TripList[] =>
   fixturesOf(records).map((fixture) => {
-    const entries = passesTo(records, fixture.id).map((pass) => ({
+    const [withheldPasses, issuedPasses] = partition(
+      passesTo(records, fixture.id),
+      ({ memberId }) => checkIsCleared(records, memberId) !== undefined,
+    );
+    const entries = issuedPasses.map((pass) => ({
       ...pass,
       id: pass.memberId,
       name: nameOf(records, pass.memberId),
     }));
-    const { length: waiting } = withoutPass(records, fixture);
+    const unseatedCount = withoutPass(records, fixture).length;
 
     return defineList({
       type: 'passes',
       subject: { id: fixture.id, name: fixture.title },
       title: 'Pass allocation',
       reader: 'the venue',
-      gap: waiting > 0 && `${countOfPeople(waiting)} with no pass yet`,
+      gap: dotted(
+        unseatedCount > 0 && `${countOfPeople(unseatedCount)} with no pass yet`,
+        withheldPasses.length > 0 &&
+          `${countOfPeople(withheldPasses.length)} left off until approved`,
+      ),
       entries,
       columns: [
         ['Seat', describeSeat, 'plain'],
