@@ -1,5 +1,6 @@
 import { unreadToNote } from '../desk/unread';
 import { surprisesToReveal } from '../experiences/commands';
+import { getPurgeOrders } from '../itinerary/purge';
 import type { Instant } from '../time/instant';
 import { nextStatusChange } from '../trips/status';
 import { announcementsToRelease } from '../updates/announcementCommands';
@@ -28,6 +29,7 @@ export const timedWork = (records: TripRecords): TimedOrder[] =>
     announcementsToRelease,
     surprisesToReveal,
     unreadToNote,
+    getPurgeOrders,
     erasures,
   ].flatMap((job) => job(records));
 

@@ -25,6 +25,7 @@ import {
   planSeenSchema,
   timesMovedAlong,
 } from './planMoves';
+import { getDependentRecords, purgeItem } from './purge';
 import { checkRoomFor, itemGone, newItem, saveByTime, saveInPlace, titleOf } from './saving';
 import { arrangementSchema, itemFieldsSchema } from './schema';
 import { checkTimes, MAX_PLANNABLE_DAYS } from './times';
@@ -132,20 +133,25 @@ const repeat = offlineCommand({
   }),
 });
 
-const remove = offlineCommand({
+const deleteItem = offlineCommand({
   input: z.object({ itemId: recordIdSchema }),
   who: 'admin',
-  decide: (_records, { itemId: id }) => ({
-    remove: [
-      { kind: 'item', id },
-      { kind: 'supplier', id },
-    ],
-  }),
+  decide(records, { itemId: id }, { now }) {
+    if (!records.item[id]) return {};
+    const hasDependents = getDependentRecords(records, id).length > 0;
+    return {
+      put: hasDependents ? [{ kind: 'itemTombstone', id, deletedAt: now }] : [],
+      remove: [
+        { kind: 'item', id },
+        { kind: 'supplier', id },
+      ],
+    };
+  },
   describe: (records, { itemId }) => ({ title: `Delete ${titleOf(records, itemId)}`, typed: [] }),
 });
 
 // Undo keeps the id, so that calendars and the edits waiting on other phones still find the item.
-const restore = offlineCommand({
+const restoreItem = offlineCommand({
   input: z.object({
     itemId: recordIdSchema,
     fields: itemFieldsSchema,
@@ -161,7 +167,11 @@ const restore = offlineCommand({
       { ...newItem(id, fields, madeAt), sortIndex, change },
       moveSince(trip, seen),
     );
-    return checkTimes(trip, item, item) ?? checkRoomFor(1, records) ?? saveInPlace(records, item);
+    return (
+      checkTimes(trip, item, item) ??
+      checkRoomFor(1, records) ??
+      mergeChanges(saveInPlace(records, item), { remove: [{ kind: 'itemTombstone', id }] })
+    );
   },
   describe: (records, { fields }) => add.describe(records, fields),
 });
@@ -170,6 +180,7 @@ export const itemCommands = {
   'item.add': add,
   'item.edit': edit,
   'item.repeat': repeat,
-  'item.delete': remove,
-  'item.restore': restore,
+  'item.delete': deleteItem,
+  'item.restore': restoreItem,
+  'item.purge': purgeItem,
 };

@@ -5,7 +5,7 @@ import { inAudience, inList } from '../frame/mentions';
 import type { TripRecords } from '../frame/records';
 import { audienceAndAdmins, redactAudience } from '../people/audience';
 import { itemCopied, supplierCopied } from '../sport/copying/itemCopied';
-import type { Item, Supplier } from './records';
+import type { Item, ItemTombstone, Supplier } from './records';
 
 /** On an open trip, the members listed in `audience` see each other as the item's attendees. */
 export const requiresRedaction = ({ audience }: Item, records: TripRecords): boolean =>
@@ -30,4 +30,6 @@ const supplier: KindRules<Supplier> = {
   copy: supplierCopied,
 };
 
-export const itineraryKinds = { item, supplier };
+const itemTombstone: KindRules<ItemTombstone> = { readers: () => [ADMINS] };
+
+export const itineraryKinds = { item, supplier, itemTombstone };

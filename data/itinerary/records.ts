@@ -66,6 +66,9 @@ export type Item = SharedFields & {
 /** Has its item's id, and exists only if something in it is filled in. */
 export type Supplier = SupplierFields & { kind: 'supplier'; id: string };
 
-export type ItineraryRecord = Item | Supplier;
+/** Has the id of a deleted item whose dependent records have not been purged yet. */
+export type ItemTombstone = { kind: 'itemTombstone'; id: string; deletedAt: Instant };
 
-export const noItineraryRecords = { item: {}, supplier: {} };
+export type ItineraryRecord = Item | Supplier | ItemTombstone;
+
+export const noItineraryRecords = { item: {}, supplier: {}, itemTombstone: {} };

@@ -62,6 +62,7 @@ export const sentences: Record<CommandName, ((t: Terms) => string) | null> = {
   'item.edit': itemEdited,
   'item.repeat': (t) => `${t.who} repeated ${t.item} on other days`,
   'item.delete': (t) => `${t.who} deleted ${t.item}, planned for ${t.was}`,
+  'item.purge': () => 'The seats and places of a deleted item were erased',
   'item.restore': (t) => `${t.who} brought back ${t.item}`,
   'item.place': (t) => `${t.who} reordered ${t.item} in its day`,
   'item.sortDay': (t) => `${t.who} sorted a day by time`,
