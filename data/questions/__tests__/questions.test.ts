@@ -54,9 +54,9 @@ test('someone whose choice is taken away is asked again', () => {
 
 test('a reminder goes to those who owe, and to a child’s adult', () => {
   [mira, tom].forEach((person) => trip.answer(person, id, person, 'M'));
-  expect(trip.send('question.remind', { id }, { facts: [mira.uid, tom.uid] }).alerts).toMatchObject([
-    { memberIds: [mira.id] },
-  ]);
+  expect(trip.send('question.remind', { id }, { facts: [mira.uid, tom.uid] }).alerts).toMatchObject(
+    [{ memberIds: [mira.id] }],
+  );
 });
 
 test('answers are overdue from midnight in the trip’s zone', () => {
