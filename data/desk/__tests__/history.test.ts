@@ -3,6 +3,7 @@ import { pureTrip } from '@/test/support/pureTrip';
 import { june } from '@/test/support/samples';
 
 import { leaving } from '../../groups/placing';
+import { formatFieldLabel } from '../history/labels';
 import { appendLogLine, emptyLog } from '../history/log';
 import { sentences } from '../history/sentences';
 import { buildHistory, narrowedTo } from '../history/story';
@@ -105,6 +106,16 @@ test.each(['Taxi for tom reyne', 'Call 020 7946 0777', 'Write to reyne@example.c
   },
 );
 
+test('an edited field is described by a noun', () => {
+  const trip = loggedTrip();
+  trip.editItem(trip.addItem(), { endAt: june(6, '19:00') });
+  expect(trip.story()[0]).toBe('Niamh edited Race: end time');
+});
+
+test('an acronym in a field label keeps its case', () => {
+  expect(formatFieldLabel('VIP')).toBe('VIP');
+});
+
 test('a snooze is hidden from the history', () => {
   const trip = loggedTrip();
   trip.send('concern.snooze', { id: 'room-', causeIds: [], until: june(6, '08:00') });
@@ -124,7 +135,7 @@ test('a run of ticks is one sentence', () => {
   ]);
 });
 
-test('the log holds nothing typed, so someone who has gone is named nowhere', () => {
+test('the log contains no personal data of a removed member', () => {
   const trip = loggedTrip();
   trip.remove(trip.add('Tom Reyne', { email: 'reyne@example.com', notes: 'Ring Reyne' }));
   expect(JSON.stringify(trip.entries)).not.toMatch(/reyne/i);

@@ -1,3 +1,5 @@
+import { lowerFirst } from 'es-toolkit';
+
 import { legName } from '../../flights/words';
 import type { TripRecords } from '../../frame/records';
 import { describeAllotment } from '../../passes/words';
@@ -36,6 +38,35 @@ export const labelRules: Record<ThingKind | 'member', LabelRule> = {
   ],
   question: ['a question', 'questions', ({ question }, id) => quoteText(question[id]?.text)],
 };
+
+/** Nouns for the form labels that are verbs or prepositions. */
+const fieldNouns: Record<string, string> = {
+  'Answer with': 'kind of answer',
+  Arrives: 'arrival day',
+  Ask: 'who is asked',
+  'Claims close': 'when claims close',
+  Due: 'due date',
+  Ends: 'end time',
+  For: 'who it is for',
+  From: 'where it starts',
+  'Gates open': 'when the gates open',
+  Lands: 'landing time',
+  Leaves: 'departure',
+  Map: 'pin on the map',
+  'Meet afterwards': 'where to meet afterwards',
+  'Needs a room': 'whether they need a room',
+  'Now lands': 'expected landing',
+  'Now leaves': 'expected departure',
+  'Share with': 'who they share with',
+  Starts: 'start time',
+  'Tied to': 'the fixture it follows',
+  To: 'arrival airport',
+  'Up to': 'last seat',
+};
+
+/** A form label for use mid-sentence. An acronym such as "VIP" keeps its case. */
+export const formatFieldLabel = (label: string): string =>
+  fieldNouns[label] ?? (label === label.toUpperCase() ? label : lowerFirst(label));
 
 export type LabelsById = Record<string, string>;
 

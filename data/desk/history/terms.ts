@@ -1,4 +1,4 @@
-import { compact, lowerFirst, mapValues, uniq } from 'es-toolkit';
+import { compact, mapValues, uniq } from 'es-toolkit';
 
 import type { TripRecords } from '../../frame/records';
 import { type Subject, subjects, type SubjectWording } from '../../notices/subjects';
@@ -8,7 +8,7 @@ import { countOf, countOfPeople } from '../../text/plural';
 import type { Instant } from '../../time/instant';
 import { formatMoment } from '../../time/words';
 import { tripOf } from '../../trips/trip';
-import { labelRules, type LabelsById } from './labels';
+import { formatFieldLabel, labelRules, type LabelsById } from './labels';
 import type { IdSample, LogLine, ThingKind } from './log';
 
 const MOST_NAMED = 3;
@@ -49,7 +49,9 @@ export function buildTerms(
   function describeFields(kind: Subject['kind']): string {
     const { typed }: SubjectWording = subjects[kind];
     const lines = typed(Object.fromEntries(fields.map((name) => [name, null])), records, '');
-    return lines.length === 0 ? '' : `: ${listed(lines.map(({ label }) => lowerFirst(label)))}`;
+    return lines.length === 0
+      ? ''
+      : `: ${listed(lines.map(({ label }) => formatFieldLabel(label)))}`;
   }
 
   return {
