@@ -3,22 +3,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
 import { QuietLine } from '@/components/ui/QuietLine';
-import { isAsked } from '@/data/updates/recipients';
 import type { Headcount } from '@/data/updates/records';
 import { replyNames } from '@/data/updates/roll';
-import { isOpenCount } from '@/data/updates/timeline';
 import { useTrip } from '@/hooks/useTrip';
-import { useUpdates } from '@/hooks/useUpdates';
 
 import { HeadcountUpdate } from './HeadcountUpdate';
+import { useAskedHeadcount } from './useAskedHeadcount';
 import { useOwnAnswer } from './useOwnAnswer';
 
 /** Follows the user into the sections that show no counts, until they have answered the latest. */
 export function PendingCount(): ReactElement | null {
-  const { records, me } = useTrip();
-  const headcount = useUpdates()
-    .timeline.filter(isOpenCount)
-    .find((count) => isAsked(count, me, records));
+  const headcount = useAskedHeadcount();
   return headcount ? <UntilAnswered key={headcount.id} headcount={headcount} /> : null;
 }
 

@@ -13,6 +13,7 @@ import type { Day } from '@/data/time/day';
 import { useTrip } from '@/hooks/useTrip';
 
 import { Spotlight } from '../../desk/Spotlight';
+import { useAskedHeadcount } from '../../updates/useAskedHeadcount';
 import { DayBlock } from './DayBlock';
 import { useDayList } from './useDayList';
 
@@ -25,10 +26,15 @@ export function ItinerarySection({ day, onDayInView }: Props): ReactElement {
   const { allDays, today, firstDay, shown, dayInView, jumpTo, onScroll } = useDayList(day, list);
   const frame = useRef<View>(null);
   const { page, isDragging, noteScroll } = useDragScroll(list, frame);
+  const askedHeadcountId = useAskedHeadcount()?.id;
   const hasItems = Object.keys(records.item).length > 0;
 
   useEffect(() => onDayInView(dayInView), [dayInView, onDayInView]);
   useEffect(() => noteScroll(0), [firstDay, noteScroll]);
+  // The answer buttons are in the list header, which may be scrolled out of the viewport.
+  useEffect(() => {
+    if (askedHeadcountId) list.current?.scrollToOffset({ offset: 0, animated: true });
+  }, [askedHeadcountId]);
 
   return (
     <>
