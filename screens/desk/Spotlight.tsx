@@ -14,6 +14,7 @@ import { useUpdates } from '@/hooks/useUpdates';
 
 import { ForYou } from '../clients/ForYou';
 import { HeadcountUpdate } from '../updates/HeadcountUpdate';
+import { PendingCount } from '../updates/PendingCount';
 import { AdminShortcuts } from './home/AdminShortcuts';
 import { DetailsOwed } from './home/DetailsOwed';
 import { NeedsYouBanner } from './home/NeedsYouBanner';
@@ -47,12 +48,21 @@ export function Spotlight({ day }: { day: Day }): ReactElement {
       <LostEdit />
       {canEdit && <NeedsYouBanner />}
       {isPresent && <NowCard />}
-      {timeline.filter(isOpenCount).map((headcount) => (
-        <HeadcountUpdate key={headcount.id} headcount={headcount} />
-      ))}
-      {canEdit ? <AdminShortcuts /> : <OwnTiles />}
-      {isPresent && <DetailsOwed />}
-      <ForYou />
+      {canEdit ? (
+        <>
+          <PendingCount />
+          <AdminShortcuts />
+        </>
+      ) : (
+        <>
+          {timeline.filter(isOpenCount).map((headcount) => (
+            <HeadcountUpdate key={headcount.id} headcount={headcount} />
+          ))}
+          <OwnTiles />
+          {isPresent && <DetailsOwed />}
+          <ForYou />
+        </>
+      )}
     </>
   );
 }

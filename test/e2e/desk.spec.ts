@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 
+import { LOG_PAGE } from '@/data/desk/history/log';
 import { itemLink, legLink, linkTo, pathInLink, tripPath } from '@/data/desk/links';
 import type { Order } from '@/data/frame/commands';
 import { proposeSeats } from '@/data/passes/proposal';
@@ -7,7 +9,7 @@ import { stageFlights, stageTransfers, timetabled } from '@/dev/samples/flights'
 import { ordersFor } from '@/dev/samples/plan';
 import { stageHotel } from '@/dev/samples/rooms';
 import { stageRugbyWeekend } from '@/dev/samples/rugbyWeekend';
-import { addPeople, bringIn, runAs } from '@/dev/samples/stage';
+import { addPeople, answerAs, bringIn, runAs } from '@/dev/samples/stage';
 import type { SourceFlight } from '@/functions/src/providers/flights';
 import { runnerFor } from '@/functions/src/runner/runnerFor';
 import type { Services } from '@/functions/src/services';
@@ -63,6 +65,7 @@ test('each job takes no more taps than it should, on the large sample', async ({
   await expect(shown(chiara, /^Ticket reference/)).toBeVisible();
 
   const { page } = await openTrip(owner!);
+  await expect(button(page, 'Pass')).toBeInViewport({ ratio: 1 });
   const home = page.url();
   async function job(name: string, most: number, doing: () => Promise<number | void>) {
     let aside = 0;
@@ -77,7 +80,7 @@ test('each job takes no more taps than it should, on the large sample', async ({
   }
 
   await job('Chase the missing', 2, async () => {
-    await tap(page, 'See answers');
+    await tap(page, 'Headcount');
     // Five were missing until Chiara's one tap.
     await tap(page, 'Chase 4');
     await expect(sheet(page)).toContainText('Sent by');
@@ -342,4 +345,50 @@ test('a change waits in view, enters the history, and its e-mail leads in throug
   await expect(mira.getByRole('tab', { name: 'Updates', selected: true })).toBeVisible();
   await tap(mira, 'Back');
   await expect(button(mira, 'Create trip')).toBeVisible();
+});
+
+test('a headcount that everyone has answered is closed from Needs you', async ({
+  openTrip,
+  services,
+}) => {
+  const { tripId, owner, travellers } = await setScene(services, { travellers: ['Mira Holt'] });
+  const [headcountId] = await runAs(services, tripId, owner, [
+    { name: 'headcount.open', input: { label: 'At the gate' } },
+  ]);
+  await answerAs(services, { tripId, headcountId: headcountId! }, travellers, 'here');
+
+  const { page } = await openTrip(owner);
+  await tap(page, /^1 thing needs you/);
+  await tap(page, 'Close count');
+  await expect(shown(page, 'Nothing needs you')).toBeVisible();
+});
+
+test('a new headcount scrolls its answer buttons into the viewport', async ({
+  openTrip,
+  services,
+}) => {
+  const { tripId, owner, travellers } = await setScene(services, {
+    travellers: ['Mira Holt'],
+    plan: range(10, 24).map((hour) => [1, `${hour}:00`, null, 'meal', `Course ${hour}`]),
+  });
+  const { page } = await openTrip(travellers[0]!);
+  await row(page, 'Course 23').scrollIntoViewIfNeeded();
+  await expect(shown(page, '10 days to go')).not.toBeInViewport();
+
+  await runAs(services, tripId, owner, [{ name: 'headcount.open', input: { label: 'Lobby' } }]);
+  await expect(button(page, "I'm here")).toBeInViewport({ ratio: 1 });
+});
+
+test('History loads the next page at the end of the list', async ({ openTrip, services }) => {
+  const scene = await setScene(services);
+  for (let index = 0; index < LOG_PAGE; index++) {
+    await addPeople(services, scene, [{ name: `Guest ${index}` }]);
+  }
+
+  const { page } = await openTrip(scene.owner);
+  await choose(page, 'Trip menu', 'History');
+  await expect(shown(page, /^Amara Bello /)).toHaveText([
+    `Amara Bello added ${LOG_PAGE} people to the roster`,
+    'Amara Bello created the trip',
+  ]);
 });

@@ -21,7 +21,7 @@ test('the organiser of a large trip', async ({ openPhone }) => {
   await takePicture(page, 'trips');
 
   await tap(page, /Rome Rugby Weekend/);
-  await expect(button(page, 'See answers')).toBeVisible();
+  await expect(button(page, 'Headcount')).toBeVisible();
   await takePicture(page, 'itinerary');
 
   await openSection(page, 'Itinerary');

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact, upperFirst } from 'es-toolkit';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
@@ -9,26 +10,43 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { Item } from '@/data/itinerary/records';
 import { offWord } from '@/data/itinerary/words';
+import { describeAudience } from '@/data/people/audience';
 import { fixtureAtHand } from '@/data/sport/fixtures/matchDay';
 import { describeStart } from '@/data/sport/fixtures/words';
 import { dotted } from '@/data/text/join';
 import { formatDay } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
 import { fixtureWords } from '@/data/trips/sports';
+import { countKindName } from '@/data/updates/counts';
+import type { Headcount } from '@/data/updates/records';
+import { isOpenCount } from '@/data/updates/timeline';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
+import { useUpdates } from '@/hooks/useUpdates';
 
+import { usePersonalLinks } from '../../clients/usePersonalLinks';
 import { useOwnFacts } from './useOwnFacts';
 
-/** The fixture at hand and an admin's own tiles, in one line, so that the plan still shows beneath. */
+/** One row of chips replaces a traveller's cards, so that the itinerary stays in the viewport. */
 export function AdminShortcuts(): ReactElement | null {
   const { navigate } = useNavigation();
   const { tripId, trip, records } = useTrip();
   const now = useNow();
   const { room, pass, flight } = useOwnFacts();
+  const personalLinks = usePersonalLinks();
+  const openCounts = useUpdates().timeline.filter(isOpenCount);
   const fixture = fixtureAtHand(records, now);
 
-  function fixtureShortcuts(item: Item): Action[] {
+  const buildCountShortcut = (count: Headcount): Action => ({
+    icon: ListChecks,
+    label: dotted(
+      countKindName(count),
+      openCounts.length > 1 && describeAudience(count.audience, records),
+    ),
+    onPress: () => navigate('Headcount', { tripId, headcountId: count.id }),
+  });
+
+  function buildFixtureShortcuts(item: Item): Action[] {
     const params = { tripId, fixtureId: item.id };
     const day = dayAt(item.startAt, trip.timeZone);
     const start = upperFirst(offWord(item) ?? describeStart(item, trip));
@@ -47,7 +65,9 @@ export function AdminShortcuts(): ReactElement | null {
   }
 
   const shortcuts = compact([
-    ...(fixture ? fixtureShortcuts(fixture) : []),
+    ...openCounts.map(buildCountShortcut),
+    ...(fixture ? buildFixtureShortcuts(fixture) : []),
+    ...personalLinks,
     room && { ...room, label: /\d/.test(room.value) ? `Room ${room.value}` : room.value },
     flight && { ...flight, label: dotted(flight.value, flight.alert) },
   ]);
@@ -55,8 +75,8 @@ export function AdminShortcuts(): ReactElement | null {
 
   return (
     <ChipRow label="At hand">
-      {shortcuts.map((shortcut) => (
-        <Chip key={shortcut.label} {...shortcut} />
+      {shortcuts.map((shortcut, index) => (
+        <Chip key={index} {...shortcut} />
       ))}
     </ChipRow>
   );

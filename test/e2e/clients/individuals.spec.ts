@@ -148,7 +148,7 @@ test('a family travels on one account', async ({ services, openTrip }) => {
       { name: 'headcount.open', input: { label: 'At the gate' } },
     ]);
     await admin.goto(`/trips/${scene.tripId}`);
-    await tap(admin, 'See answers');
+    await tap(admin, 'Headcount');
     await openSection(lead, 'Itinerary');
     await lead.getByRole('checkbox', { name: 'Leo Holt' }).click();
     await tap(lead, '2 of 3 here');
