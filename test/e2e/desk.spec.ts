@@ -392,3 +392,13 @@ test('History loads the next page at the end of the list', async ({ openTrip, se
     'Amara Bello created the trip',
   ]);
 });
+
+test('History loads when the connection is restored', async ({ openTrip, services }) => {
+  const { page, cutOff, reconnect } = await openTrip((await setScene(services)).owner);
+  cutOff();
+  await choose(page, 'Trip menu', 'History');
+  await expect(shown(page, 'History needs a connection')).toBeVisible();
+
+  reconnect();
+  await expect(shown(page, 'Amara Bello created the trip')).toBeVisible();
+});

@@ -125,6 +125,12 @@ describe('an open roll call', () => {
     expect(titlesOf(trip)).toEqual(['1 person is missing from a count']);
   });
 
+  test('is due immediately when `now` is rounded down to the minute', () => {
+    const { trip } = startRollCall();
+    const roundedNow = trip.now - MINUTE / 2;
+    expect(rowsOf(trip, roundedNow)[0].bitesAt).toBe(roundedNow);
+  });
+
   test('has no row once everyone is marked as here', () => {
     const { trip, tom, headcountId } = startRollCall();
     trip.send('headcount.mark', { headcountId, memberId: tom.id, presence: 'here' });

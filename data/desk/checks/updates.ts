@@ -18,7 +18,7 @@ export const describeMissingCount = (missingCount: number): string =>
   `${countOf(missingCount, 'person is', 'people are')} missing from a count`;
 
 /** Answers are not in `records`, so who is missing is known only for a roll call. */
-export const checkOpenCounts: Check = (records) =>
+export const checkOpenCounts: Check = (records, now) =>
   Object.values(records.headcount)
     .filter(isOpenCount)
     .flatMap((count): Concern | [] => {
@@ -29,7 +29,7 @@ export const checkOpenCounts: Check = (records) =>
         aboutId: count.id,
         title: missing ? describeMissingCount(missing.length) : 'A count is still open',
         detail: dotted(count.label, describeAudience(count.audience, records)),
-        bitesAt: count.startedAt,
+        bitesAt: now,
         causeIds: [count.id],
         remedies: [{ label: 'Open the count', to: { screen: 'Headcount', headcountId: count.id } }],
       };

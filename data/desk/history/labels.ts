@@ -1,4 +1,4 @@
-import { lowerFirst } from 'es-toolkit';
+import { lowerFirst, without } from 'es-toolkit';
 
 import { legName } from '../../flights/words';
 import type { TripRecords } from '../../frame/records';
@@ -70,17 +70,8 @@ export const formatFieldLabel = (label: string): string =>
 
 export type LabelsById = Record<string, string>;
 
-/** Excludes `member` and `announcement`: removing either must erase its text. */
-const RETAINED_KINDS = [
-  'item',
-  'leg',
-  'room',
-  'hotel',
-  'group',
-  'package',
-  'allotment',
-  'question',
-] as const;
+/** Removing a member or withdrawing an announcement must erase its text. */
+const RETAINED_KINDS = without(Object.keys(labelRules), 'member', 'announcement') as ThingKind[];
 
 const EMAIL_OR_PHONE_NUMBER = /\S@\S|(\d[\s().-]*){7}/;
 

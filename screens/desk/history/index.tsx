@@ -34,7 +34,7 @@ function HistoryPage({ aboutId }: { aboutId: string | undefined }): ReactElement
   const { tripId, trip, records } = useTrip();
   const zone = trip.timeZone;
   const today = dayAt(useNow(), zone);
-  const { rows, hasMore, hasFailed, loadMore } = useHistory(aboutId);
+  const { rows, hasMore, hasFailed, loadMore, retryLoad } = useHistory(aboutId);
   const subject = aboutId && (records.member[aboutId]?.name ?? records.item[aboutId]?.title);
 
   function renderRow({ at, sentAt, by, sentence }: HistoryRow, index: number): ReactElement {
@@ -62,7 +62,7 @@ function HistoryPage({ aboutId }: { aboutId: string | undefined }): ReactElement
   }
 
   function renderFooter(): ReactElement | undefined {
-    if (hasFailed) return <LoadFailed title="History needs a connection" onRetry={loadMore} />;
+    if (hasFailed) return <LoadFailed title="History needs a connection" onRetry={retryLoad} />;
     if (hasMore) return <LoadingRows label="Loading the history" />;
     if (rows.length > 0) return undefined;
     return (
