@@ -8,8 +8,11 @@ import { notificationTaps } from '@/device/notification-taps';
 
 import { type Routes, screens } from './routes';
 
-const isSound = ([name, value]: [string, unknown]): boolean =>
-  !/(Id|Of)$/.test(name) || recordIdSchema.optional().safeParse(value).success;
+/** `listId` identifies a computed list, such as "roster", and not a record. */
+const isRecordIdParam = (name: string): boolean => /(Id|Of)$/.test(name) && name !== 'listId';
+
+const isValidParam = ([name, value]: [string, unknown]): boolean =>
+  !isRecordIdParam(name) || recordIdSchema.optional().safeParse(value).success;
 
 const prefix = createURL('/');
 
@@ -39,7 +42,7 @@ export const links: LinkingOptions<Routes> = {
     const state = getStateFromPath(path, config);
     const linked = state?.routes.at(-1);
     const params: { tripId?: string } = linked?.params ?? {};
-    if (!Object.entries(params).every(isSound)) return undefined;
+    if (!Object.entries(params).every(isValidParam)) return undefined;
     if (!linked || !params.tripId || ['TripHome', 'UnsentChanges'].includes(linked.name))
       return state;
     return {
