@@ -41,6 +41,8 @@ export function TypingBox({
         aria-invalid={invalid}
         placeholderTextColor={palette.quiet}
         cursorColor={palette.text}
+        // iOS scrolls a multiline input above the keyboard only if its own scrolling is disabled.
+        scrollEnabled={false}
         onChangeText={onChange}
         onFocus={(event) => {
           setFocused(true);
