@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { CodeField } from '@/components/fields/CodeField';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Headline } from '@/components/ui/Headline';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '@/data/account/signIn';
+import { interceptBackButton } from '@/device/back-button';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useToast } from '@/hooks/useToast';
 import { requestSignInCode, signIn } from '@/store/accountRequests';
@@ -20,6 +21,9 @@ export function CodeStep({ email, onChangeAddress }: Props): ReactElement {
   const resending = useAttempt(() => requestSignInCode({ email }), {
     onDone: () => toast({ message: 'A new code is on its way' }),
   });
+
+  // SignIn is the only route in its stack, so Android's default Back action would exit the app.
+  useEffect(() => interceptBackButton(onChangeAddress), [onChangeAddress]);
 
   function type(typed: string): void {
     setCode(typed);
