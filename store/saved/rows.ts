@@ -3,7 +3,7 @@ import { attempt } from 'es-toolkit';
 import type { Storage } from '../ports';
 
 /** Part of every row's name, so that a later format can find these rows and carry them over. */
-const FORMAT = 1;
+export const FORMAT = 1;
 
 const ROOT = `awayside/${FORMAT}`;
 
