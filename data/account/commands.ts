@@ -11,7 +11,7 @@ import { isAdmin } from '../people/members';
 import { fold } from '../text/search';
 import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
-import { erasingOwnWords } from './ownWords';
+import { redactAuthoredText } from './authoredText';
 
 const identitySchema = z.object({
   uid: z.string(),
@@ -50,7 +50,7 @@ const erase = serverCommand({
         (!actor && fold(records.member[id]?.name ?? '') === fold(name)),
     );
     const leaverIds = compact([actor, ...theirs]).map(({ id }) => id);
-    const wardIds = leaverIds.flatMap((id) => companionsOf(records, id)).map(({ id }) => id);
+    const companionIds = leaverIds.flatMap((id) => companionsOf(records, id)).map(({ id }) => id);
     const removal = mergeChanges(removing(records, leaverIds), {
       put: family.map((contact) => ({
         ...contact,
@@ -59,13 +59,15 @@ const erase = serverCommand({
       })),
       remove: requestsBy(records, [uid]),
     });
-    const rest = applyChanges(records, removal);
+    const afterRemoval = applyChanges(records, removal);
+    const listCleanup = forgottenByLists(afterRemoval, { email, name });
+    const afterListCleanup = applyChanges(afterRemoval, listCleanup);
 
     return mergeChanges(
       removal,
-      forgottenByLists(rest, { email, name }),
-      erasingOwnWords(rest, actor, wardIds, identity),
-      actor?.role === 'owner' ? succession(rest, now) : {},
+      listCleanup,
+      redactAuthoredText(afterListCleanup, actor, companionIds, identity),
+      actor?.role === 'owner' ? succession(afterListCleanup, now) : {},
     );
   },
 });

@@ -29,3 +29,21 @@ test('a traveller’s profile erases nothing that they could not have written', 
 test('a name of one word is left wherever it is part of a text', () => {
   expect(erasedAs('coadmin', { ...MIRA, name: 'Desk', phoneE164: '' })).toEqual([NOTES, NOTES]);
 });
+
+test('a lead’s phone number is redacted from the answer that they gave for a companion', () => {
+  const trip = pureTrip();
+  const mira = trip.join('Mira');
+  const companion = { leadId: mira.id, memberId: null, name: 'Ewa', isChild: false };
+  const { id: memberId } = trip.run(trip.owner, 'party.place', companion);
+  const { id } = trip.run(trip.owner, 'question.ask', {
+    text: 'Who do we call?',
+    form: 'text',
+    choices: '',
+    audience: ['all'],
+    dueOn: '2027-05-20',
+  });
+  trip.run(mira, 'question.answer', { id, memberId, was: '', value: 'Call 020 7946 0777' });
+
+  trip.issue(mira, 'account.erase', { uid: mira.uid, ...MIRA });
+  expect(Object.values(trip.records.questionAnswer)).toMatchObject([{ value: 'Call [removed]' }]);
+});
