@@ -9,6 +9,7 @@ import {
   expect,
   finishSheet,
   mailTo,
+  openSection,
   pushesTo,
   setScene,
   sheet,
@@ -130,4 +131,17 @@ test('a ready opening survives a lost signal, and another waits for its time', a
   await runnerFor(earlier(services, -3 * HOUR)).runTimedWork(tripId);
   await expect(button(page, /^Read by 0 of 1/)).toHaveCount(2);
   await expect(shown(page, 'Not sent yet')).toBeHidden();
+});
+
+test('Send now publishes a scheduled announcement', async ({ openTrip, services }) => {
+  const { tripId, owner } = await setScene(services, { travellers: ['Mira Holt'] });
+  const input = { body: 'Good morning', urgent: false, sendAt: services.now() + HOUR };
+  await runAs(services, tripId, owner, [{ name: 'announcement.post', input }]);
+
+  const { page } = await openTrip(owner);
+  await openSection(page, 'Updates');
+  await tap(page, /Not sent yet/);
+  await tap(page, 'Send now');
+  await finishSheet(page, 'Send now');
+  await expect(page.getByRole('heading', { name: 'Read by 0 of 1' })).toBeVisible();
 });
