@@ -46,8 +46,8 @@ export function YourDataScreen(): ReactElement {
         </Panel>
       ))}
       <Words variant="quiet">
-        The download leaves out organisers’ notes and the hospitality register. Ask an organiser for
-        those.
+        The download leaves out organisers’ notes and ticks, and the hospitality register. Ask an
+        organiser for those.
       </Words>
     </PlainPage>
   );

@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import History from 'lucide-react-native/icons/history';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Luggage from 'lucide-react-native/icons/luggage';
+import Mail from 'lucide-react-native/icons/mail';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import User from 'lucide-react-native/icons/user';
@@ -29,6 +30,13 @@ export const holdings = [
     howLong: 'On a trip, until you leave it or it is deleted',
   },
   {
+    icon: Mail,
+    title: 'Invitations and requests',
+    what: 'What an organiser entered to invite you, or your name, e-mail and number when you ask to join.',
+    who: 'That trip’s organisers. Its travellers see your name if you are invited',
+    howLong: 'Until you are taken off its list, or your request is answered',
+  },
+  {
     icon: Luggage,
     title: 'Your trips',
     what: 'Your party, groups, plans, room and flights, and your package, passes and places.',
@@ -45,7 +53,7 @@ export const holdings = [
   {
     icon: Briefcase,
     title: 'On a corporate trip',
-    what: 'Your company, job title and host, and the value and approval of your hospitality.',
+    what: 'Your company, job title, cost centre and host, whether you are a VIP or a public official, and the value and approval of your hospitality.',
     who: 'The organisers. Your host sees your work, room and arrival',
     howLong: WHILE_ON_TRIP,
   },

@@ -237,6 +237,66 @@ test('a download has what is held about them, and nothing of anyone else’s or 
   expect([...theirs, ...others].filter((text) => file.includes(text))).toEqual(theirs);
 });
 
+describe('the data export', () => {
+  const getExport = async (user) => JSON.parse(await exportAccount(services, user));
+
+  test('lists the messages addressed to the user', async () => {
+    const { messages } = await getExport(zofia);
+    expect(messages.filter(({ channel }) => channel === 'mail')).toEqual([
+      {
+        channel: 'mail',
+        title: 'Urgent: Monaco weekend',
+        body: 'Coach at 10',
+        createdAt: '2027-03-05T09:00:00.000Z',
+      },
+    ]);
+  });
+
+  test('lists only the history entries that the user made', async () => {
+    await done(trip, 'location.share', { isOn: true }, { as: tom });
+    const { trips } = await getExport(tom);
+    expect(trips[0].changesMade).toEqual([
+      { action: 'location.share', madeAt: '2027-03-05T09:00:00.000Z' },
+    ]);
+  });
+
+  test('names the sent lists that include the user, except the hospitality register', async () => {
+    await importAndSendLists(trip);
+    const { trips } = await getExport(tom);
+    expect(trips[0].sentLists.map(({ type }) => type)).toEqual([
+      'arrivals',
+      'coaches',
+      'answers',
+      'emergency',
+      'roster',
+    ]);
+  });
+
+  test('includes the leaver record on a trip that the user has left', async () => {
+    await importAndSendLists(trip);
+    await done(trip, 'member.leave', {}, { as: tom });
+    expect((await getExport(tom)).recordsOnOtherTrips).toMatchObject([
+      { kind: 'leaver', name: 'Tom', email: tom.email },
+    ]);
+  });
+
+  test('includes a pending join request', async () => {
+    const otherTrip = await storedTrip(server);
+    await done(otherTrip, 'door.set', { admits: 'approved' });
+    await bringIn(services, otherTrip.tripId, [zofia]);
+    expect((await getExport(zofia)).recordsOnOtherTrips).toMatchObject([
+      { kind: 'joinRequest', phoneE164: ZOFIA.phoneE164 },
+    ]);
+  });
+});
+
+test('leaving a trip deletes the read marker', async () => {
+  const marker = services.db.doc(paths.seen(trip.tripId, tom.uid));
+  await marker.set({ memberId: tom.memberId, upTo: 1, ids: [] });
+  await done(trip, 'member.leave', {}, { as: tom });
+  expect((await marker.get()).exists).toBe(false);
+});
+
 test('an owner must first let go of their trips', async () => {
   await expect(deleteAccount(services, trip.owner.uid)).rejects.toMatchObject(
     refused('failed-precondition', 'Transfer or delete'),
@@ -299,6 +359,28 @@ test('after a deletion, no document in the whole database holds their details', 
     code: await inviteCodeOf(services, trip.tripId),
   });
   await expect(rejoining).rejects.toMatchObject(refused('unauthenticated', 'deleted'));
+});
+
+test('deletion redacts the user from the free text that they wrote as an admin', async () => {
+  const sendAsZofia = (name, input) => done(trip, name, input, { as: zofia });
+  const text = `Ask ${ZOFIA.displayName}`;
+  await sendAsZofia('item.add', { ...RACE, meetPoint: text, bring: text, bookingReference: text });
+  await sendAsZofia('package.add', { name: text, includes: text, bought: 1 });
+  await sendAsZofia('hotel.add', { name: text, checkIn: null, checkOut: null });
+  await sendAsZofia('booking.edit', { from: {}, to: { reference: text } });
+  const memberIds = [tom.memberId];
+  await sendAsZofia('group.add', { name: text, capacity: null, standsAlone: true, memberIds });
+  const question = { text, form: 'text', choices: '', audience: ['all'], dueOn: '2027-05-20' };
+  await sendAsZofia('question.ask', question);
+  const headcountId = await sendAsZofia('headcount.open', { label: text });
+  await sendAsZofia('headcount.chase', { headcountId });
+  const excuse = { headcountId, memberId: tom.memberId, presence: 'excused', reason: text };
+  await sendAsZofia('headcount.mark', excuse);
+  await sendAsZofia('headcount.close', { headcountId });
+  await importAndSendLists(trip);
+
+  await deleteAccount(services, zofia.uid);
+  expect(await tracesLeft()).toEqual([]);
 });
 
 describe.each([

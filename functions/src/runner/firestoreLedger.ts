@@ -42,7 +42,7 @@ function addChange(db: Firestore, batch: WriteBatch, tripId: string, change: Cha
   for (const { uid, access } of change.access) {
     const ref = db.doc(paths.access(uid, tripId));
     if (access) batch.set(ref, access);
-    else batch.delete(ref);
+    else batch.delete(ref).delete(db.doc(paths.seen(tripId, uid)));
     if (!access?.sharesLocation) batch.delete(db.collection(paths.pings(tripId)).doc(uid));
   }
   for (const { email, invitation } of change.invitations) {

@@ -65,8 +65,20 @@ export const QUERIES_BY_FILE: Record<string, FileQueries> = {
     ],
   },
   'functions/src/account/exportAccount.ts': {
-    clauses: ["where 'email' '=='"],
-    queries: [{ collectionId: 'invitations', where: { email: '==' } }],
+    clauses: [
+      "orderBy 'seq'",
+      "where 'email' '=='",
+      "collectionGroup 'records'",
+      "where 'email' '=='",
+      "where field 'array-contains-any'",
+    ],
+    queries: [
+      { collectionId: 'log', where: {}, orderBy: { field: 'seq', direction: 'asc' } },
+      { collectionId: 'invitations', where: { email: '==' } },
+      { collectionId: 'records', isCollectionGroup: true, where: { email: '==' } },
+      { collectionId: 'deliveries', where: { sent: 'array-contains-any' } },
+      { collectionId: 'deliveries', where: { unsent: 'array-contains-any' } },
+    ],
   },
   'functions/src/account/scrub.ts': {
     clauses: ["where 'verdict.status' '=='"],
