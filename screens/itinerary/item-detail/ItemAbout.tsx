@@ -11,14 +11,14 @@ import { SupplierPanel } from './SupplierPanel';
 
 /** When, where and who, with `children` among the facts, then the map, the notes and the supplier. */
 export function ItemAbout({ item, children }: { item: Item; children: ReactNode }): ReactElement {
-  const { trip, records } = useTrip();
+  const { trip, records, me } = useTrip();
   const reach = useReach();
   const supplier = records.supplier[item.id];
   const venue = { name: item.venueName || item.title, place: item.place };
 
   return (
     <>
-      <ItemFacts item={item} trip={trip} roster={records}>
+      <ItemFacts item={item} trip={trip} roster={records} viewer={me}>
         {children}
       </ItemFacts>
       {item.place && (

@@ -12,28 +12,24 @@ import { FactRow } from '@/components/ui/FactRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Monogram } from '@/components/ui/Monogram';
 import type { TripRecords } from '@/data/frame/records';
+import { canListAttendees } from '@/data/itinerary/attendees';
 import type { Item } from '@/data/itinerary/records';
 import { describeLength, describeMeeting, describeSpan } from '@/data/itinerary/words';
-import {
-  describeAudience,
-  isForEveryone,
-  knowsAllIn,
-  namesIn,
-  peopleIn,
-} from '@/data/people/audience';
+import { describeAudience, isForEveryone, namesIn, peopleIn } from '@/data/people/audience';
 import { byName } from '@/data/people/members';
+import type { Member } from '@/data/people/records';
 import { dotted, listedBriefly } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
 import { formatDuration } from '@/data/time/words';
 import type { Trip } from '@/data/trips/records';
 
-type Props = { item: Item; trip: Trip; roster: TripRecords; children: ReactNode };
+type Props = { item: Item; trip: Trip; roster: TripRecords; viewer: Member; children: ReactNode };
 
-export function ItemFacts({ item, trip, roster, children }: Props): ReactElement {
+export function ItemFacts({ item, trip, roster, viewer, children }: Props): ReactElement {
   const [isListing, setListing] = useState(false);
   const people = useMemo(() => byName(peopleIn(item.audience, roster)), [item.audience, roster]);
   const isLimited = item.id in roster.experience;
-  const isAudienceComplete = !item.isAudienceRedacted && knowsAllIn(item.audience, roster);
+  const isAudienceComplete = canListAttendees(item, roster, viewer);
   const audienceTitle = item.isAudienceRedacted
     ? namesIn(item.audience, roster)
     : describeAudience(item.audience, roster);
