@@ -12,12 +12,12 @@ import { tripOf } from '../trips/trip';
 import { bookingOf, organisationOf } from './booking';
 import { formatMoney, type Money } from './money';
 import { registerTermsOf } from './register';
-import { describeApprovals, HOW_TURNOUT_IS_JUDGED, tripReportOf, type Turnout } from './report';
+import { describeApprovals, HOW_TURNOUT_IS_JUDGED, buildTripReport, type Turnout } from './report';
 import { describeLimit } from './words';
 
 type Bar = { label: string; figure: string; part: number; whole: number };
 
-const MOST_BARS = 10;
+const MAX_BARS = 10;
 
 const chartStyle = html`<style>
   .chart {
@@ -41,6 +41,9 @@ const chartStyle = html`<style>
     flex: 1;
     height: 12pt;
   }
+  table + p {
+    margin-top: 6pt;
+  }
   td + td,
   th + th {
     width: 16%;
@@ -49,13 +52,13 @@ const chartStyle = html`<style>
 </style>`;
 
 /** Each bar is its whole, pale, with its part on top, all to the scale of the longest. */
-function barChart(bars: Bar[]): Markup {
+function renderBarChart(bars: Bar[]): Markup {
   const longest = Math.max(1, ...bars.map(({ whole }) => whole));
   const rect = (size: number, fill: string): Markup =>
     html`<rect width="${(100 * size) / longest}%" height="100%" rx="3" fill="${fill}" />`;
   return html`<section class="chart">
     ${bars
-      .slice(0, MOST_BARS)
+      .slice(0, MAX_BARS)
       .map(
         ({ label, figure, part, whole }) =>
           html`<div>
@@ -63,6 +66,7 @@ function barChart(bars: Bar[]): Markup {
             ><b>${figure}</b>
           </div>`,
       )}
+    ${bars.length > MAX_BARS && html`<p class="quiet">The ${MAX_BARS} largest of ${bars.length}</p>`}
   </section>`;
 }
 
@@ -73,7 +77,11 @@ const turnoutTable = (heading: string, rows: Turnout[]): Markup =>
   );
 
 export function printedReport(records: TripRecords, now: Instant): Printable {
-  const [trip, report, terms] = [tripOf(records), tripReportOf(records), registerTermsOf(records)];
+  const [trip, report, terms] = [
+    tripOf(records),
+    buildTripReport(records, now),
+    registerTermsOf(records),
+  ];
   const { travelCompany, reference } = bookingOf(records);
   const { turnout, byCompany, byCostCentre, passes } = report;
   const today = dayAt(now, trip.timeZone);
@@ -98,7 +106,7 @@ export function printedReport(records: TripRecords, now: Instant): Printable {
       { value: money(report.value), label: 'Hospitality value' },
     ]),
     html`<h2>Value by cost centre</h2>`,
-    barChart(
+    renderBarChart(
       byCostCentre.map(({ name, value }) => ({
         label: name,
         figure: money(value),
@@ -118,7 +126,7 @@ export function printedReport(records: TripRecords, now: Instant): Printable {
       out. ${money(report.unusedValue)} was held for guests who did not come.
     </p>`,
     html`<h2>Attendance by company</h2>`,
-    barChart(
+    renderBarChart(
       byCompany.map(({ name, came, invited }) => ({
         label: name,
         figure: `${came} of ${invited}`,

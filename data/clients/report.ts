@@ -6,6 +6,7 @@ import { carerIdOf } from '../parties/parties';
 import { allotmentsOf, passesOf, passesTo, seatCount } from '../passes/passes';
 import { fixturesOf } from '../sport/fixtures/fixtures';
 import { countOf } from '../text/plural';
+import type { Instant } from '../time/instant';
 import { lastCountedAt } from '../updates/lastCounted';
 import { companyOf, gatherBy, NO_HOST } from './guestLists';
 import { affiliationOf, hostOf } from './hosts';
@@ -34,7 +35,7 @@ export type TripReport = {
 };
 
 export const HOW_TURNOUT_IS_JUDGED =
-  'A guest came if they were counted here or handed a ticket. So did one who accepted and was never missing from a count. A pass is used if its holder came.';
+  'A guest came if they were counted here or handed a ticket. So did one who accepted and was never missing from a count. A pass is used if its fixture has started and its holder came. Passes include those of staff.';
 
 function thoseWhoCame(records: TripRecords): Set<string> {
   const counted = lastCountedAt(records, Object.values(records.marks));
@@ -52,11 +53,11 @@ function thoseWhoCame(records: TripRecords): Set<string> {
   );
 }
 
-export function tripReportOf(records: TripRecords): TripReport {
+export function buildTripReport(records: TripRecords, now: Instant): TripReport {
   const came = thoseWhoCame(records);
   const guestIds = Object.keys(records.member).filter((id) => !affiliationOf(records, id).isStaff);
   const lines = registerLines(records);
-  const worth = (some: RegisterLine[]): Money => sumBy(some, ({ value }) => value);
+  const sumValues = (subset: RegisterLine[]): Money => sumBy(subset, ({ value }) => value);
 
   function turnoutOf({ name, entries }: { name: string; entries: string[] }): Turnout {
     const [present, absent] = partition(entries, (id) => came.has(id));
@@ -77,7 +78,7 @@ export function tripReportOf(records: TripRecords): TripReport {
   ).map(({ name, entries }) => ({
     name,
     guests: sumBy(entries, ({ companions }) => 1 + companions.length),
-    value: worth(entries),
+    value: sumValues(entries),
   }));
 
   return {
@@ -86,17 +87,18 @@ export function tripReportOf(records: TripRecords): TripReport {
       gatherBy(guestIds, (id) => companyOf(records, id), 'No company').map(turnoutOf),
     ),
     byHost: largestFirst(hosted),
-    passes: fixturesOf(records).flatMap(({ id, title: name }) => {
+    passes: fixturesOf(records).flatMap(({ id, title: name, state, startAt }) => {
       const held = sumBy(allotmentsOf(records, id), seatCount);
       const given = passesTo(records, id).filter(
         ({ memberId }) => !checkIsCleared(records, memberId),
       );
-      const used = given.filter(({ memberId }) => came.has(memberId)).length;
+      const hasStarted = state === 'published' && startAt <= now;
+      const used = hasStarted ? given.filter(({ memberId }) => came.has(memberId)).length : 0;
       return held > 0 ? { id, name, held, given: given.length, used } : [];
     }),
     byCostCentre: sortBy(centres, [({ value }) => -value]),
-    value: worth(lines),
-    unusedValue: worth(
+    value: sumValues(lines),
+    unusedValue: sumValues(
       lines.filter(
         ({ member, companions }) => ![member, ...companions].some(({ id }) => came.has(id)),
       ),

@@ -19,7 +19,7 @@ import { registerTermsOf } from '@/data/clients/register';
 import {
   describeApprovals,
   HOW_TURNOUT_IS_JUDGED,
-  tripReportOf,
+  buildTripReport,
   type Turnout,
 } from '@/data/clients/report';
 import { dotted } from '@/data/text/join';
@@ -36,7 +36,7 @@ import { NotCorporate } from './NotCorporate';
 export function TripReportScreen(): ReactElement {
   const { trip, records } = useTrip();
   const [now, toast] = [useNow(), useToast()];
-  const report = useMemo(() => tripReportOf(records), [records]);
+  const report = useMemo(() => buildTripReport(records, now), [records, now]);
   if (!isCorporate(records)) return <NotCorporate />;
 
   const { turnout, value } = report;

@@ -1,4 +1,5 @@
 import { clientsTrip } from '@/test/support/clientsTrip';
+import { RACE } from '@/test/support/samples';
 
 import { itineraryText } from '../../lists/personal/letters';
 import { passLists } from '../../lists/tables/stay';
@@ -6,7 +7,7 @@ import { swappingSeats } from '../../passes/assigning';
 import { formatMoney, moneyAsTyped, typedMoneySchema } from '../money';
 import { printedReport } from '../printedReport';
 import { approvalsOwed } from '../register';
-import { tripReportOf } from '../report';
+import { buildTripReport } from '../report';
 
 let trip, mira, tom, gold;
 
@@ -174,7 +175,7 @@ describe('the report', () => {
   });
 
   test('adds up by company, host, fixture and cost centre', () => {
-    expect(tripReportOf(trip.records)).toMatchObject({
+    expect(buildTripReport(trip.records, RACE.startAt)).toMatchObject({
       turnout: { invited: 4, came: 2, absent: 2 },
       byCompany: [
         { invited: 3, came: 2, absent: 1 },
@@ -193,6 +194,22 @@ describe('the report', () => {
       unusedValue: 10,
       approved: 1,
     });
+  });
+
+  test('counts no pass as used before its fixture starts', () => {
+    const { passes } = buildTripReport(trip.records, RACE.startAt - 1);
+    expect(passes).toMatchObject([{ given: 3, used: 0 }]);
+  });
+
+  test('counts no pass as used for a cancelled fixture', () => {
+    trip.editItem(trip.raceId, { state: 'cancelled' });
+    const { passes } = buildTripReport(trip.records, RACE.startAt);
+    expect(passes).toMatchObject([{ given: 3, used: 0 }]);
+  });
+
+  test('labels a truncated chart', () => {
+    for (const company of 'ABCDEFGHI') trip.affiliate(trip.add(`Guest ${company}`), { company });
+    expect(printedReport(trip.records, trip.now).html).toContain('The 10 largest of 11');
   });
 
   test('prints users’ text as text', () => {
