@@ -1,5 +1,6 @@
 import { compact, keyBy, partition, union } from 'es-toolkit';
 
+import { isDiscreet } from '../clients/booking';
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
 import { describeGroups, groupLists } from '../groups/groups';
@@ -47,7 +48,7 @@ export const rosterRows = byTables(rowTables, (records): RosterRow[] =>
 );
 
 /** Those who have declined are in the whole list and their own, and in no other. */
-export function rosterFilters(records: TripRecords, forAdmin: boolean): RosterFilter[] {
+export function getRosterFilters(records: TripRecords, forAdmin: boolean): RosterFilter[] {
   const all = rosterRows(records);
   const [declined, coming] = partition(all, ({ member }) => member.rsvp === 'declined');
   const filter = (id: string, label: string, holds: (member: Member) => unknown): RosterFilter => ({
@@ -61,6 +62,13 @@ export function rosterFilters(records: TripRecords, forAdmin: boolean): RosterFi
     label: set.name,
     rows: compact(set.people.map(({ id }) => rowOf[id])),
   });
+  const detailFilters = [
+    filter('diet', 'Diets', ({ id }) => records.stay[id]?.dietary),
+    ...groupLists(records).map(({ group, people }) => setFilter({ ...group, people })),
+    ...packageLists(records).map(setFilter),
+  ];
+  // On a discreet trip a traveller lacks other members' details, so these counts would be wrong.
+  const hasAllDetails = forAdmin || !isDiscreet(records);
 
   return [
     { id: 'all', label: 'All', rows: all },
@@ -68,9 +76,7 @@ export function rosterFilters(records: TripRecords, forAdmin: boolean): RosterFi
     filter('invited', 'Invited', ({ rsvp }) => rsvp === 'invited'),
 
     filter('noRoom', 'No room', ({ id }) => forAdmin && withoutRoom(records).has(id)),
-    filter('diet', 'Diets', ({ id }) => records.stay[id]?.dietary),
-    ...groupLists(records).map(({ group, people }) => setFilter({ ...group, people })),
-    ...packageLists(records).map(setFilter),
+    ...(hasAllDetails ? detailFilters : []),
     { id: 'declined', label: 'Declined', rows: declined },
     filter('organisers', 'Organisers', ({ role }) => isAdmin(role)),
     filter(

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 
 import { clientsTrip } from '@/test/support/clientsTrip';
 import { flown } from '@/test/support/flights';
@@ -8,6 +8,7 @@ import { newId } from '@/test/support/samples';
 import { catchUp, emptyCopy } from '../../frame/copy';
 import { allRecords } from '../../frame/records';
 import { invitationsByAddress } from '../../joining/invitations';
+import { getRosterFilters } from '../../people/roster';
 import { bookingOf } from '../booking';
 
 let trip, mira, tom, ola, hana, ivan;
@@ -49,6 +50,14 @@ test('a discreet one leaves names, room-mates and the organisers’ numbers', ()
   expect(trip.heldOf(mira, ola)).toEqual(['member']);
   expect(trip.heldOf(mira, tom)).toEqual(['bed', 'member']);
   expect(trip.heldOf(trip.owner, ola)).toEqual(['contact', 'member']);
+});
+
+test('a discreet trip gives a traveller no roster filter by diet, group or package', () => {
+  const getFilterLabels = () =>
+    getRosterFilters(trip.getSyncedRecords(ola), false).map(({ label }) => label);
+  const openLabels = getFilterLabels();
+  trip.setPrivacy('discreet');
+  expect(difference(openLabels, getFilterLabels())).toEqual(['Diets', 'Coach A', 'Gold']);
 });
 
 test('the switch takes details off a phone that holds them', () => {

@@ -4,7 +4,7 @@ import { editBetween } from '../../frame/edit';
 import { packageKey } from '../../frame/keys';
 import { describeAudience, knowsAllIn } from '../../people/audience';
 import { describePlaces } from '../../people/removal';
-import { rosterFilters } from '../../people/roster';
+import { getRosterFilters } from '../../people/roster';
 import { recordsSeenBy } from '../../people/viewAs';
 import { packageMovesBack, toPackage } from '../giving';
 import { packageLists, packageOf } from '../packages';
@@ -71,7 +71,7 @@ test('a name is used once', () => {
 
 test('a package is a named audience and a filter on the roster', () => {
   expect(describeAudience([packageKey(gold), tom.key], trip.records)).toBe('Gold and 1 other');
-  const { rows } = rosterFilters(trip.records, true).find(({ label }) => label === 'Gold');
+  const { rows } = getRosterFilters(trip.records, true).find(({ label }) => label === 'Gold');
   expect(rows.map(({ member }) => member.name)).toEqual(['Mira', 'Ola']);
 });
 

@@ -2,7 +2,7 @@ import { bookEverything } from '@/test/support/bookings';
 import { pureTrip } from '@/test/support/pureTrip';
 
 import { contactsFormSchema, firstError, reviewContacts } from '../contactReview';
-import { rosterFilters, rosterRows, searchRoster } from '../roster';
+import { getRosterFilters, rosterRows, searchRoster } from '../roster';
 
 const trip = pureTrip();
 bookEverything(trip, trip.add('Zoë O’Neill', { phoneE164: '+442079460001', dietary: 'Vegan' }));
@@ -25,7 +25,7 @@ test.each([
 test('someone who declined is in no count, and a traveller is not told what they cannot know', () => {
   const counts = (forAdmin) =>
     Object.fromEntries(
-      rosterFilters(trip.records, forAdmin).map(({ label, rows }) => [label, rows.length]),
+      getRosterFilters(trip.records, forAdmin).map(({ label, rows }) => [label, rows.length]),
     );
   expect(counts(true)).toEqual({
     All: 3,

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { RowWordsProps } from '@/components/ui/RowWords';
 import {
   type RosterFilter,
-  rosterFilters,
+  getRosterFilters,
   type RosterRow,
   searchRoster,
 } from '@/data/people/roster';
@@ -26,7 +26,7 @@ export function useRoster(start: { filter?: string; query?: string } = {}): Rost
   const [chosenId, setFilterId] = useState(start.filter);
   const [query, setQuery] = useState(start.query ?? '');
 
-  const filters = useMemo(() => rosterFilters(records, amAdmin), [records, amAdmin]);
+  const filters = useMemo(() => getRosterFilters(records, amAdmin), [records, amAdmin]);
   const filter = filters.find(({ id }) => id === chosenId) ?? filters[0];
   const rows = useMemo(() => searchRoster(filter?.rows ?? [], query), [filter, query]);
 
