@@ -1,6 +1,9 @@
 import { read, utils } from '@e965/xlsx';
 import type { Page } from '@playwright/test';
+import iconv from 'iconv-lite';
 import { readFile } from 'node:fs/promises';
+
+import { runAs } from '@/dev/samples/stage';
 
 import { guestRows } from '../support/guestRows';
 import { expect, mailTo, test } from './support';
@@ -8,6 +11,7 @@ import {
   button,
   finishSheet,
   openSection,
+  pickDay,
   sheet,
   shown,
   tally,
@@ -15,7 +19,7 @@ import {
   textBox,
 } from './support/gestures';
 import { choose } from './support/itinerary';
-import { chooseWorkbook } from './support/lists';
+import { chooseFile, chooseWorkbook } from './support/lists';
 import { newAddress, setScene } from './support/scene';
 
 async function sendAs(page: Page, format: RegExp) {
@@ -145,4 +149,69 @@ test('pasted rows are matched by hand, and a guest with no app gets an itinerary
   await expect
     .poll(async () => JSON.stringify(await mailTo(email)))
     .toMatch(/Villa Flaminia.*Room 0412.*19:30.*Meet at the lobby/);
+});
+
+test('a Mac Roman file is imported in the selected encoding', async ({ openTrip, services }) => {
+  const { page } = await openTrip((await setScene(services)).owner);
+
+  await choose(page, 'Trip menu', 'Import a guest list');
+  await chooseFile(page, 'guests.csv', iconv.encode('Name\rRené Müller', 'macintosh'));
+  await tap(page, /^Check the accents/);
+  await sheet(page).getByRole('radio', { name: 'René, Müller' }).click();
+  await expect(sheet(page)).toBeHidden();
+  await tap(page, 'Check the changes');
+  await tap(page, 'Save 1 change');
+
+  await openSection(page, 'People');
+  await expect(shown(page, 'René Müller')).toBeVisible();
+});
+
+test('an ambiguous date is resolved with the date picker', async ({ openTrip, services }) => {
+  const year = new Date().getFullYear() + 1;
+  const { owner } = await setScene(services, {
+    startDate: `${year}-03-15`,
+    endDate: `${year}-03-20`,
+  });
+  const { page } = await openTrip(owner);
+
+  await choose(page, 'Trip menu', 'Import a guest list');
+  await textBox(page, 'Or paste rows').fill(`Name,Flight,Date\nMira Holt,BA552,03/04/${year}`);
+  await tap(page, 'Use these rows');
+  await tap(page, 'Check the changes');
+  await tap(page, 'Fix row 2');
+  await expect(shown(page, /It could be \w+ 3 Apr or \w+ 4 Mar/)).toBeVisible();
+  await pickDay(page, 'Arrival date', `${year}-03-04`);
+  await finishSheet(page, 'Use this');
+
+  await expect(shown(page, /BA ?552 on .*4 Mar/)).toBeVisible();
+});
+
+test('a larger room and a new host are saved after consent', async ({ openTrip, services }) => {
+  const { owner, tripId } = await setScene(services);
+  await runAs(services, tripId, owner, [
+    {
+      name: 'booking.edit',
+      input: { from: {}, to: { clientType: 'corporate', organisation: 'Northgate' } },
+    },
+  ]);
+  const { page } = await openTrip(owner);
+  async function previewRows(rows: string) {
+    await choose(page, 'Trip menu', 'Import a guest list');
+    await chooseFile(page, 'guests.csv', Buffer.from(rows));
+    await tap(page, 'Check the changes');
+  }
+  await previewRows('Name,Room\nCallum Reid,214');
+  await tap(page, 'Save 1 change');
+  await expect(shown(page, 'Saved 1 change')).toBeVisible();
+
+  const secondVersion = 'Name,Room,Host\nCallum Reid,214,\nMira Holt,214,Callum Reid';
+  await previewRows(secondVersion);
+  await expect(tally(page, '1 To fix')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Make space for them' }).click();
+  await page.getByRole('checkbox', { name: 'Let Callum Reid host' }).click();
+  await tap(page, 'Save 1 change');
+
+  await previewRows(secondVersion);
+  await expect(shown(page, '2 unchanged')).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
 });
