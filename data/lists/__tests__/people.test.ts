@@ -302,3 +302,18 @@ test.each([
 test.each(['Room 214', '#214'])('strips the prefix from the room number %j', (Room) => {
   expect(readRow({ Room }).room).toBe('214');
 });
+
+describe('correcting one of two ambiguous dates', () => {
+  const file = 'Name,Check-in\nTom Reyne,03/04/27\nOla Reyne,03/04/27';
+  const trip = { startDate: '2027-03-01', endDate: '2027-04-20' };
+
+  test('applies the selected day/month order to the other row', () => {
+    const { people } = read(file, { ...trip, fixes: { 2: { checkIn: '2027-03-04' } } });
+    expect(people.map(({ checkIn }) => checkIn)).toEqual(['2027-03-04', '2027-03-04']);
+  });
+
+  test('leaves the other row ambiguous if the correction matches neither order', () => {
+    const { problems } = read(file, { ...trip, fixes: { 2: { checkIn: '2027-03-10' } } });
+    expect(problems).toMatchObject([{ row: 3, field: 'checkIn' }]);
+  });
+});

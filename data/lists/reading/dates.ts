@@ -56,27 +56,36 @@ function parseDateCandidates(written: string, years: string[]): Reading[] {
   });
 }
 
-/** The trip settles day and month. Where it fits both ways, the list's other dates do. */
-export function writtenDaySchema(
-  allDates: string[],
+/** A date cell's text, and the day that the admin selected in its place, if any. */
+export type DateCell = { text: string; correction: string | undefined };
+
+/** Resolves day/month order by the trip's dates, then by the unambiguous or corrected `dateCells`. */
+export function createDateCellSchema(
+  dateCells: DateCell[],
   { startDate, endDate }: TripDates,
 ): z.ZodType<Day | '', string> {
   const around = (days: number): [Day, Day] => [addDays(startDate, -days), addDays(endDate, days)];
   const years = uniq(around(MARGIN_DAYS).map((day) => day.slice(0, 4)));
   const spans = [NEAR_DAYS, MARGIN_DAYS].map(around);
-  const fitting = memoize((text: string): Reading[] => {
+  const getCandidatesInRange = memoize((text: string): Reading[] => {
     const readings = parseDateCandidates(text, years);
     const fits = spans.map(([first, last]) =>
       readings.filter(({ day }) => day >= first && day <= last),
     );
     return fits.find((found) => found.length > 0) ?? [];
   });
-  const settled = allDates.map((text) => fitting(text)).filter((found) => found.length === 1);
-  const ordersUsed = new Set(settled.flat().map(({ order }) => order));
+  const resolved = dateCells
+    .map(({ text, correction }) =>
+      getCandidatesInRange(text).filter(
+        ({ day }) => correction === undefined || day === correction,
+      ),
+    )
+    .filter((candidates) => candidates.length === 1);
+  const ordersUsed = new Set(resolved.flat().map(({ order }) => order));
 
-  function reasonAgainst(text: string): string {
-    const days = uniq(fitting(text).map(({ day }) => formatDay(day)));
-    if (days.length > 1) return `It could be ${days.join(' or ')}. Write the month as a word.`;
+  function getErrorMessage(text: string): string {
+    const days = uniq(getCandidatesInRange(text).map(({ day }) => formatDay(day)));
+    if (days.length > 1) return `It could be ${days.join(' or ')}.`;
     return parseDateCandidates(text, years).length > 0
       ? `It is more than ${MARGIN_DAYS} days from the trip.`
       : 'It is not a date.';
@@ -84,11 +93,11 @@ export function writtenDaySchema(
 
   return z.string().transform((text, context) => {
     if (!text) return '';
-    const readings = uniqBy(fitting(text), ({ day }) => day);
+    const readings = uniqBy(getCandidatesInRange(text), ({ day }) => day);
     const [only, rival] =
       readings.length > 1 ? readings.filter(({ order }) => ordersUsed.has(order)) : readings;
     if (only && !rival) return only.day;
-    context.addIssue(reasonAgainst(text));
+    context.addIssue(getErrorMessage(text));
     return z.NEVER;
   });
 }

@@ -1,13 +1,13 @@
 import { mapValues, uniqBy } from 'es-toolkit';
 
 import { fold } from '../../text/search';
-import { type TripDates, writtenDaySchema } from './dates';
+import { createDateCellSchema, type TripDates } from './dates';
 import { listFieldLabels } from './fields';
 import { guestSchema, type ListedGuest } from './guest';
 import { rowsUnder } from './header';
 import type { Layout } from './layout';
 import { type Row, type Sheet, tidy } from './rows';
-import { type GuestField, oneLine, type Written, extractFields } from './written';
+import { DATE_FIELDS, extractFields, type GuestField, oneLine, type Written } from './written';
 
 export type RowProblem = {
   row: number;
@@ -76,16 +76,12 @@ export function readPeople(
     return {
       ...row,
       confirmed,
+      dateCells: DATE_FIELDS.map((field) => ({ text: written[field], correction: typed[field] })),
       written: { ...written, ...mapValues(typed, (text) => oneLine(tidy(text))) },
     };
   });
-  const dates = rows.flatMap(({ written }) => [
-    written.dateIn,
-    written.dateOut,
-    written.checkIn,
-    written.checkOut,
-  ]);
-  const schema = guestSchema(homeCountry, writtenDaySchema(dates, trip));
+  const dateCells = rows.flatMap((row) => row.dateCells);
+  const schema = guestSchema(homeCountry, createDateCellSchema(dateCells, trip));
   const firstRows = new Map<string, number>();
   const { people, problems }: ListReading = { people: [], problems: [] };
 

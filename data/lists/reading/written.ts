@@ -11,6 +11,8 @@ export type GuestField = Exclude<
   'firstName' | 'middleName' | 'lastName' | 'secondSurname' | 'phoneKind' | 'diallingCode'
 >;
 
+export const DATE_FIELDS: GuestField[] = ['checkIn', 'checkOut', 'dateIn', 'dateOut'];
+
 /** What a row says for each field, gathered from its columns and not yet checked. */
 export type Written = Record<GuestField, string>;
 

@@ -9,7 +9,7 @@ import { SideBySide } from '@/components/ui/SideBySide';
 import { Words } from '@/components/ui/Words';
 import { listFieldLabels } from '@/data/lists/reading/fields';
 import type { RowFixes, RowProblem } from '@/data/lists/reading/people';
-import type { GuestField, Written } from '@/data/lists/reading/written';
+import { DATE_FIELDS, type GuestField, type Written } from '@/data/lists/reading/written';
 import { bookableDays } from '@/data/rooms/nights';
 import { dotted } from '@/data/text/join';
 import { opening } from '@/data/text/opening';
@@ -19,8 +19,6 @@ import { useTrip } from '@/hooks/useTrip';
 import type { DraftProps } from './draft';
 
 type Props = DraftProps & { problem: RowProblem; onClose: () => void };
-
-const DATES: GuestField[] = ['checkIn', 'checkOut', 'dateIn', 'dateOut'];
 
 const keypads: Partial<Record<GuestField, 'tel' | 'email'>> = {
   phone: 'tel',
@@ -75,7 +73,7 @@ export function FixSheet({ problem, draft, onChange, onClose }: Props): ReactEle
       }
     >
       {isDoubt && <Words>{reason}</Words>}
-      {DATES.includes(field) && (
+      {DATE_FIELDS.includes(field) && (
         <DayField
           label={label}
           error={dotted(written && `“${opening(written, 40)}”`, reason)}
@@ -85,7 +83,7 @@ export function FixSheet({ problem, draft, onChange, onClose }: Props): ReactEle
           onChange={(day) => setDays({ [field]: day })}
         />
       )}
-      {!isDoubt && !DATES.includes(field) && (
+      {!isDoubt && !DATE_FIELDS.includes(field) && (
         <TextField
           label={label}
           error={reason}
