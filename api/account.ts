@@ -10,7 +10,7 @@ import { paths } from '@/data/frame/paths';
 import type { AccountBackend } from './backend';
 import type { Firebase } from './firebase';
 import { listenToDocument } from './listen';
-import { call, writeNow } from './request';
+import { callFunction, writeNow } from './request';
 
 export function accountBackend(firebase: Firebase): AccountBackend {
   const { auth, db } = firebase;
@@ -24,10 +24,14 @@ export function accountBackend(firebase: Firebase): AccountBackend {
       return String(claims[VERIFIED_EMAIL_CLAIM]);
     },
 
-    requestSignInCode: (request) => call(firebase, 'requestSignInCode', request),
+    requestSignInCode: (request) => callFunction(firebase, 'requestSignInCode', request),
 
     async signIn(attempt) {
-      const { token } = await call<{ token: string }>(firebase, 'verifySignInCode', attempt);
+      const { token } = await callFunction<{ token: string }>(
+        firebase,
+        'verifySignInCode',
+        attempt,
+      );
       await signInWithCustomToken(auth, token);
     },
 
@@ -49,10 +53,10 @@ export function accountBackend(firebase: Firebase): AccountBackend {
       ),
     saveMuted: (uid, muted) => writeNow(firebase, paths.notifications(uid), { muted }),
 
-    exportAccount: () => call(firebase, 'exportAccount', null),
-    deleteAccount: () => call(firebase, 'deleteAccount', null),
+    exportAccount: () => callFunction(firebase, 'exportAccount', null),
+    deleteAccount: () => callFunction(firebase, 'deleteAccount', null),
 
-    registerDevice: (device) => call(firebase, 'registerDevice', device),
-    unregisterDevice: (device) => call(firebase, 'unregisterDevice', device),
+    registerDevice: (device) => callFunction(firebase, 'registerDevice', device),
+    unregisterDevice: (device) => callFunction(firebase, 'unregisterDevice', device),
   };
 }

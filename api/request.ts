@@ -8,7 +8,9 @@ import { Refused } from './failure';
 import type { Firebase } from './firebase';
 import { checkConnection } from './reconnect';
 
-const TIME_LIMIT = 20 * SECOND;
+const BASE_TIMEOUT_MS = 20 * SECOND;
+/** About 40 kbit/s, the upload rate of a weak mobile signal. */
+const MIN_UPLOAD_CHARACTERS_PER_SECOND = 5_000;
 
 function ownErrorFor(error: unknown): unknown {
   // When a token cannot be refreshed the SDK calls without one, so that answer is not final.
@@ -19,10 +21,14 @@ function ownErrorFor(error: unknown): unknown {
   return isRefusal ? new Refused(error.message.replace(/ \[\d+]$/, '')) : error;
 }
 
-// The limit covers the whole request, as the SDK's own starts only once it has refreshed its token.
-async function answerTo<T>({ db }: Firebase, request: Promise<T>): Promise<T> {
+// `timeoutMs` covers the whole request. The SDK's timeout starts only after the token refresh.
+async function awaitResponse<T>(
+  { db }: Firebase,
+  request: Promise<T>,
+  timeoutMs: number,
+): Promise<T> {
   try {
-    return await Promise.race([request, timeout(TIME_LIMIT)]);
+    return await Promise.race([request, timeout(timeoutMs)]);
   } catch (thrown) {
     const error = ownErrorFor(thrown);
     if (!(error instanceof Refused)) checkConnection(db);
@@ -30,23 +36,25 @@ async function answerTo<T>({ db }: Firebase, request: Promise<T>): Promise<T> {
   }
 }
 
-export async function call<Output>(
+export async function callFunction<Output>(
   firebase: Firebase,
   name: string,
   input: unknown,
 ): Promise<Output> {
-  // The SDK would send an undefined field as null, which a schema takes for a wrong type.
-  const sent: unknown = JSON.parse(JSON.stringify(input));
-  const { data } = await answerTo(
-    firebase,
-    httpsCallable<unknown, Output>(firebase.functions, name)(sent),
-  );
+  const json = JSON.stringify(input);
+  // The SDK serializes an undefined field as null, which fails schema validation.
+  const payload: unknown = JSON.parse(json);
+  const uploadSeconds = Math.floor(json.length / MIN_UPLOAD_CHARACTERS_PER_SECOND);
+  const timeoutMs = BASE_TIMEOUT_MS + uploadSeconds * SECOND;
+
+  const callable = httpsCallable<unknown, Output>(firebase.functions, name, { timeout: timeoutMs });
+  const { data } = await awaitResponse(firebase, callable(payload), timeoutMs);
   return data;
 }
 
 /** Offline, a plain write would hang and then land late. A transaction fails instead. */
 export const writeNow = (firebase: Firebase, path: string, data: DocumentData): Promise<void> =>
-  answerTo(
+  awaitResponse(
     firebase,
     runTransaction(
       firebase.db,
@@ -55,4 +63,5 @@ export const writeNow = (firebase: Firebase, path: string, data: DocumentData): 
         maxAttempts: 1,
       },
     ),
+    BASE_TIMEOUT_MS,
   );

@@ -20,7 +20,7 @@ import type { TripsBackend } from './backend';
 import type { Firebase } from './firebase';
 import { listenToQuery } from './listen';
 import { reconnect, renewIfRefused } from './reconnect';
-import { call } from './request';
+import { callFunction } from './request';
 
 export function tripsBackend(firebase: Firebase): TripsBackend {
   const { db } = firebase;
@@ -57,11 +57,11 @@ export function tripsBackend(firebase: Firebase): TripsBackend {
       });
     },
 
-    runCommands: (commands) => call(firebase, 'runCommands', commands),
-    joinTrip: (join) => call(firebase, 'joinTrip', join),
-    refreshFlights: (legs) => call(firebase, 'refreshFlights', legs),
-    sendInvitations: (invite) => call(firebase, 'sendInvitations', invite),
-    sendItineraries: (mailing) => call(firebase, 'sendItineraries', mailing),
+    runCommands: (commands) => callFunction(firebase, 'runCommands', commands),
+    joinTrip: (join) => callFunction(firebase, 'joinTrip', join),
+    refreshFlights: (legs) => callFunction(firebase, 'refreshFlights', legs),
+    sendInvitations: (invite) => callFunction(firebase, 'sendInvitations', invite),
+    sendItineraries: (mailing) => callFunction(firebase, 'sendItineraries', mailing),
 
     watchInvitations: (email, listener) =>
       listenToQuery(
@@ -70,7 +70,7 @@ export function tripsBackend(firebase: Firebase): TripsBackend {
         ({ docs }) => docs.map((invitation) => invitation.data() as StoredInvitation),
       ),
 
-    refreshAdvice: (tripId) => call(firebase, 'refreshAdvice', { tripId }),
+    refreshAdvice: (tripId) => callFunction(firebase, 'refreshAdvice', { tripId }),
     reconnect: () => reconnect(db),
   };
 }

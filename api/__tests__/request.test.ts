@@ -1,9 +1,9 @@
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { runTransaction } from 'firebase/firestore';
 import { FunctionsError, httpsCallable } from 'firebase/functions';
 
 import { Refused } from '../failure';
-import { call, writeNow } from '../request';
+import { callFunction, writeNow } from '../request';
 
 jest.mock('firebase/firestore');
 jest.mock('firebase/functions', () => ({
@@ -14,7 +14,7 @@ jest.useFakeTimers();
 
 function failureOf(...answer) {
   httpsCallable.mockReturnValue(() => Promise.reject(new FunctionsError(...answer)));
-  return call({}, 'joinTrip', {}).catch((error) => error);
+  return callFunction({}, 'joinTrip', {}).catch((error) => error);
 }
 
 test('a refusal arrives in the server’s own words', async () => {
@@ -33,14 +33,30 @@ test.each([
 test('a call or a write that hangs fails after 20 seconds', async () => {
   httpsCallable.mockReturnValue(() => new Promise(noop));
   runTransaction.mockReturnValue(new Promise(noop));
-  const ends = Promise.allSettled([call({}, 'joinTrip', {}), writeNow({}, 'users/tom', {})]);
+  const ends = Promise.allSettled([
+    callFunction({}, 'joinTrip', {}),
+    writeNow({}, 'users/tom', {}),
+  ]);
   await jest.advanceTimersByTimeAsync(20_000);
   expect(await ends).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+});
+
+test('a 200 KB call succeeds when its response takes 50 seconds', async () => {
+  httpsCallable.mockReturnValue(() => delay(50_000).then(() => ({ data: 'saved' })));
+  const response = callFunction({}, 'runCommands', { rows: 'x'.repeat(200_000) });
+  await jest.advanceTimersByTimeAsync(50_000);
+  expect(await response).toBe('saved');
+});
+
+test('a 1 MB call raises the SDK timeout above its default of 70 seconds', async () => {
+  httpsCallable.mockReturnValue(jest.fn().mockResolvedValue({}));
+  await callFunction({}, 'runCommands', { rows: 'x'.repeat(1_000_000) });
+  expect(httpsCallable).toHaveBeenLastCalledWith(undefined, 'runCommands', { timeout: 220_000 });
 });
 
 test('a field that is undefined is left out, as it is once an outbox has been saved', async () => {
   const send = jest.fn().mockResolvedValue({});
   httpsCallable.mockReturnValue(send);
-  await call({}, 'runCommands', { input: { seen: undefined, endAt: null } });
+  await callFunction({}, 'runCommands', { input: { seen: undefined, endAt: null } });
   expect(send.mock.lastCall).toStrictEqual([{ input: { endAt: null } }]);
 });
