@@ -1,7 +1,7 @@
 import { compact, union } from 'es-toolkit';
 
 import { removing } from '../frame/handOver';
-import { documentName } from '../frame/paths';
+import { getDocumentName } from '../frame/paths';
 import { allRecords, type TripRecord, type TripRecords } from '../frame/records';
 import type { Member } from '../people/records';
 import { recordsSeenBy } from '../people/viewAs';
@@ -15,11 +15,12 @@ const idsIn = (record: TripRecord): unknown[] =>
  */
 export function recordsAbout(member: Member, records: TripRecords): TripRecord[] {
   const { put, remove } = removing(records, [member.id]);
-  const naming = new Set([...put, ...remove].map(documentName));
+  const naming = new Set([...put, ...remove].map(getDocumentName));
   const readable = allRecords(recordsSeenBy(member, records));
   const theirs = readable.filter(
     (record) =>
-      naming.has(documentName(record)) || ('createdBy' in record && record.createdBy === member.id),
+      naming.has(getDocumentName(record)) ||
+      ('createdBy' in record && record.createdBy === member.id),
   );
   const pointedTo = new Set(theirs.flatMap(idsIn));
   const things = readable.filter(({ id }) => pointedTo.has(id) && !records.member[id]);

@@ -2,7 +2,7 @@ import type { RecordRef } from './records';
 
 type DocumentKey = { kind: string; id: string; recipientId?: string };
 
-export const documentName = ({ kind, id, recipientId }: DocumentKey): string =>
+export const getDocumentName = ({ kind, id, recipientId }: DocumentKey): string =>
   recipientId ? `${kind}.${id}.${recipientId}` : `${kind}.${id}`;
 
 /** Where the documents that both phone and server know lie in Firestore. */
@@ -15,7 +15,7 @@ export const paths = {
   trip: (tripId: string): string => `trips/${tripId}`,
   records: (tripId: string): string => `trips/${tripId}/records`,
   record: (tripId: string, ref: RecordRef): string =>
-    `trips/${tripId}/records/${documentName(ref)}`,
+    `trips/${tripId}/records/${getDocumentName(ref)}`,
   log: (tripId: string): string => `trips/${tripId}/log`,
   readMarkers: (tripId: string): string => `trips/${tripId}/seen`,
   seen: (tripId: string, uid: string): string => `trips/${tripId}/seen/${uid}`,

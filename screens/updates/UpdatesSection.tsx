@@ -8,7 +8,7 @@ import { GroupLabel } from '@/components/ui/GroupLabel';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { destinationOfNotice } from '@/data/desk/noticeDestination';
-import { documentName } from '@/data/frame/paths';
+import { getDocumentName } from '@/data/frame/paths';
 import { describeNotice } from '@/data/notices/describe';
 import { formatDayFrom } from '@/data/time/words';
 import { clockAt, dayAt } from '@/data/time/zoned';
@@ -85,7 +85,7 @@ export function UpdatesSection(): ReactElement {
   return (
     <LongList
       rows={rows}
-      keyOf={documentName}
+      keyOf={getDocumentName}
       typeOf={({ kind }) => kind}
       renderRow={renderRow}
       empty={

@@ -1,7 +1,7 @@
 import { countBy, difference, identity, keyBy, negate, omit } from 'es-toolkit';
 import * as fc from 'fast-check';
 
-import { documentName } from '@/data/frame/paths';
+import { getDocumentName } from '@/data/frame/paths';
 import { allRecords } from '@/data/frame/records';
 import { MINUTE, SECOND } from '@/data/time/instant';
 import { isOver } from '@/data/trips/status';
@@ -52,8 +52,8 @@ function expectShowsWhatItMayRead(phone, tripId) {
       ({ kind, readers }) => kind !== 'drop' && readers.some((key) => access.keys.includes(key)),
     )
     .map((document) => omit(document, ['operationId', 'recipientId']));
-  expect(keyBy(allRecords(phone.shown(tripId)), documentName)).toEqual(
-    keyBy(readable, documentName),
+  expect(keyBy(allRecords(phone.shown(tripId)), getDocumentName)).toEqual(
+    keyBy(readable, getDocumentName),
   );
 }
 

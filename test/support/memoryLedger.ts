@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 
-import { documentName } from '@/data/frame/paths';
+import { getDocumentName } from '@/data/frame/paths';
 
 /** A `Ledger`, together with the rest of what Firestore would hold. */
 export function memoryLedger() {
@@ -70,7 +70,7 @@ export function memoryLedger() {
   function store(tripId, change) {
     const { commits, documents } = ledger.trip(tripId);
     commits.push(change);
-    for (const document of change.documents) documents.set(documentName(document), document);
+    for (const document of change.documents) documents.set(getDocumentName(document), document);
     for (const name of change.deleted) documents.delete(name);
     for (const { uid, access } of change.access) {
       if (access) ledger.accessOf(uid).set(tripId, access);

@@ -1,7 +1,7 @@
 import { admit } from '@/data/frame/admit';
 import { catchUp, emptyCopy } from '@/data/frame/copy';
 import { opens } from '@/data/frame/keys';
-import { documentName } from '@/data/frame/paths';
+import { getDocumentName } from '@/data/frame/paths';
 import { applyChanges } from '@/data/frame/records';
 import { isRefusal } from '@/data/frame/refusal';
 import { accessBetween, diffRecords } from '@/data/frame/settle';
@@ -36,8 +36,8 @@ export function pureTrip(fields = {}) {
     });
     const access = accessBetween(copy.records, decided);
     copy = catchUp(copy, documents);
-    for (const document of documents) stored.set(documentName(document), document);
-    for (const ref of deleted) stored.delete(documentName(ref));
+    for (const document of documents) stored.set(getDocumentName(document), document);
+    for (const ref of deleted) stored.delete(getDocumentName(ref));
     return {
       id,
       documents,

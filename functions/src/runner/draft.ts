@@ -4,7 +4,7 @@ import { nextCheckAt } from '@/data/flights/watch';
 import type { Decision } from '@/data/frame/command';
 import type { Copy } from '@/data/frame/copy';
 import { deliveriesFor, type Delivery } from '@/data/frame/delivery';
-import { documentName } from '@/data/frame/paths';
+import { getDocumentName } from '@/data/frame/paths';
 import type { Operation } from '@/data/frame/protocol';
 import { applyChanges, type TripRecords } from '@/data/frame/records';
 import { accessBetween, diffRecords } from '@/data/frame/settle';
@@ -58,7 +58,7 @@ export function changeFrom(stored: Copy, draft: Draft, at: Instant): Change | un
     at,
     log,
     documents,
-    deleted: deleted.map(documentName),
+    deleted: deleted.map(getDocumentName),
     access: accessBetween(stored.records, records),
     invitations: invitationsBetween(stored.records, records),
     deliveries,

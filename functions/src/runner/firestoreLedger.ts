@@ -3,7 +3,7 @@ import * as logger from 'firebase-functions/logger';
 
 import type { LogEntry } from '@/data/desk/history/log';
 import type { RecordDocument } from '@/data/frame/copy';
-import { documentName, paths } from '@/data/frame/paths';
+import { getDocumentName, paths } from '@/data/frame/paths';
 import type { StoredInvitation } from '@/data/joining/invitations';
 import type { Instant } from '@/data/time/instant';
 
@@ -37,7 +37,8 @@ function addChange(db: Firestore, batch: WriteBatch, tripId: string, change: Cha
   if (seq === 1) batch.create(trip, { ...head, createdAt: at } satisfies Head);
   else batch.update(trip, head);
 
-  for (const document of change.documents) batch.set(records.doc(documentName(document)), document);
+  for (const document of change.documents)
+    batch.set(records.doc(getDocumentName(document)), document);
   for (const name of change.deleted) batch.delete(records.doc(name));
   for (const { uid, access } of change.access) {
     const ref = db.doc(paths.access(uid, tripId));

@@ -1,12 +1,12 @@
 import { keyBy } from 'es-toolkit';
 
-import { documentName } from '@/data/frame/paths';
+import { getDocumentName } from '@/data/frame/paths';
 import { accessByUser } from '@/data/people/access';
 
 import { store, verdict } from './rules';
 import { TRIP } from './world';
 
-export const pathOf = (stored) => `${TRIP}/records/${documentName(stored)}`;
+export const pathOf = (stored) => `${TRIP}/records/${getDocumentName(stored)}`;
 
 /** Stores the records and keys that real commands have made. */
 export const storeTrip = ({ records, documents }, moreAccess) =>

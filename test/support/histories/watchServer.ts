@@ -2,7 +2,7 @@ import { countBy, difference } from 'es-toolkit';
 
 import { commands } from '@/data/frame/commands';
 import { catchUp, emptyCopy } from '@/data/frame/copy';
-import { documentName } from '@/data/frame/paths';
+import { getDocumentName } from '@/data/frame/paths';
 import { allRecords, applyChanges } from '@/data/frame/records';
 
 import { findLeakedPaths } from './leaks';
@@ -31,7 +31,7 @@ export function watchServer(ledger, note) {
     const caughtUp = catchUp(copy, documents);
     // What no key opens has no drop.
     const remove = allRecords(caughtUp.records).filter((record) =>
-      deleted.includes(documentName(record)),
+      deleted.includes(getDocumentName(record)),
     );
     const records = applyChanges(caughtUp.records, { remove });
     copy = { ...caughtUp, records };
