@@ -4,7 +4,7 @@ import type { Instant } from '../time/instant';
 import { findTrip } from '../trips/trip';
 import type { Decision, Outside, ServerCommand, Who } from './command';
 import { commands, isCommandName } from './commands';
-import { followedUp } from './followUps';
+import { addFollowUps } from './followUps';
 import { idsFrom } from './ids';
 import type { Operation } from './protocol';
 import type { TripRecords } from './records';
@@ -58,7 +58,7 @@ export function admit(
     decide({ now, seq, facts, isPartial }) {
       const context = { actor, facts, now, madeAt, seq, newId: idsFrom(id) };
       const decision = command.decide(records, data, context);
-      return isRefusal(decision) || isPartial ? decision : followedUp(records, decision, context);
+      return isRefusal(decision) || isPartial ? decision : addFollowUps(records, decision, context);
     },
   };
 }

@@ -24,16 +24,19 @@ const followUps: FollowUp[] = [
   keepLeavers,
 ];
 
-/** Adds what must follow whichever command ran, so that no command can forget it. */
-export const followedUp = (
+/** Extends `decision` with the changes of each follow-up, so that no command can omit them. */
+export function addFollowUps(
   before: TripRecords,
   decision: Decision,
   context: AnyonesContext,
-): Decision =>
-  followUps.reduce(
-    (soFar, step) => ({
-      ...soFar,
-      ...mergeDecisions(soFar, step(applyChanges(before, soFar), before, context)),
-    }),
-    decision,
-  );
+): Decision {
+  let merged = decision;
+  let records = applyChanges(before, decision);
+  for (const decideFollowUp of followUps) {
+    const followUp = decideFollowUp(records, before, context);
+    merged = { ...merged, ...mergeDecisions(merged, followUp) };
+    // `applyChanges` copies each changed table, and most follow-ups change nothing.
+    if (followUp.put?.length || followUp.remove?.length) records = applyChanges(before, merged);
+  }
+  return merged;
+}

@@ -44,5 +44,7 @@ const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
 
 export const rulesFor = (record: TripRecord): KindRules<TripRecord> => kinds[record.kind];
 
+export const hasRedaction = (kind: Kind): boolean => kinds[kind].redaction !== undefined;
+
 export const readersOf = (record: TripRecord, records: TripRecords): Key[] =>
   withCarers(rulesFor(record).readers(record, records), records);

@@ -1,6 +1,8 @@
-import { difference, isEqual, omit } from 'es-toolkit';
+import { difference, isEqual, omit, pick } from 'es-toolkit';
 
 import { type Access, accessByUser } from '../people/access';
+import { byTablesRead } from './byTablesRead';
+import { getChangedKinds } from './changedKinds';
 import type { Drop, RecordDocument } from './copy';
 import { type Key, memberKey } from './keys';
 import { rulesFor } from './kinds';
@@ -88,12 +90,14 @@ export function diffRecords(
     addDrop(record, difference(previous?.readers ?? [], currentKeys));
   }
 
-  for (const record of allRecords(decided)) {
+  const changedKinds = getChangedKinds(stored, decided);
+  for (const record of allRecords(pick(decided, changedKinds))) {
     const storedRecord = recordAt(stored, record);
     const previous = storedRecord && getStoredVersion(storedRecord, stored);
     writeChanges(previous, { record, ...getDistribution(record, decided) });
   }
-  for (const record of allRecords(stored).filter((ref) => !recordAt(decided, ref))) {
+  for (const record of allRecords(pick(stored, changedKinds))) {
+    if (recordAt(decided, record)) continue;
     const { readers, copies } = getStoredVersion(record, stored);
     deleted.push(record);
     addDrop(record, readers);
@@ -102,8 +106,10 @@ export function diffRecords(
   return { documents, deleted };
 }
 
+const getCachedAccess = byTablesRead(accessByUser);
+
 export function accessBetween(stored: TripRecords, decided: TripRecords): AccessChange[] {
-  const [before, after] = [accessByUser(stored), accessByUser(decided)];
+  const [before, after] = [getCachedAccess(stored), getCachedAccess(decided)];
   return [...new Set([...before.keys(), ...after.keys()])]
     .filter((uid) => !isEqual(before.get(uid), after.get(uid)))
     .map((uid) => ({ uid, access: after.get(uid) }));

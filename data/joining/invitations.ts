@@ -2,6 +2,7 @@ import { groupBy, isEqual, sortBy, union } from 'es-toolkit';
 
 import { bookingOf, organisationOf } from '../clients/booking';
 import type { Privacy } from '../clients/records';
+import { byTablesRead } from '../frame/byTablesRead';
 import type { TripRecords } from '../frame/records';
 import { isChild } from '../parties/parties';
 import { byName } from '../people/members';
@@ -68,8 +69,10 @@ export function invitationsByAddress(records: TripRecords): Map<string, Invitati
   );
 }
 
+const getCachedInvitations = byTablesRead(invitationsByAddress);
+
 export function invitationsBetween(stored: TripRecords, decided: TripRecords): InvitationChange[] {
-  const [before, after] = [invitationsByAddress(stored), invitationsByAddress(decided)];
+  const [before, after] = [getCachedInvitations(stored), getCachedInvitations(decided)];
   return union([...before.keys()], [...after.keys()])
     .filter((email) => !isEqual(before.get(email), after.get(email)))
     .map((email) => ({ email, invitation: after.get(email) }));
