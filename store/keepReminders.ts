@@ -1,5 +1,6 @@
 import { delay, noop, sortBy } from 'es-toolkit';
 
+import { byTablesRead } from '@/data/frame/byTablesRead';
 import { type Reminder, remindersFor } from '@/data/itinerary/reminders';
 import { type Instant, SECOND } from '@/data/time/instant';
 import { findTrip } from '@/data/trips/trip';
@@ -12,12 +13,16 @@ import { until } from './until';
 /** iOS keeps only 64. The rest are set as these pass, whenever the app is opened. */
 export const MOST_REMINDERS = 60;
 
+const getCachedReminders = byTablesRead(remindersFor);
+
 function comingReminders(state: AppState, now: Instant): Reminder[] {
   if (selectMuted(state)?.includes('reminders')) return [];
   const all = Object.entries(state.trips).flatMap(([tripId, { access }]) => {
     const records = selectRecords(state, tripId);
     const trip = records && findTrip(records);
-    return trip && trip.status !== 'archived' ? remindersFor(records, access.keys, tripId) : [];
+    return trip && trip.status !== 'archived'
+      ? getCachedReminders(records, access.keys, tripId)
+      : [];
   });
   return sortBy(
     all.filter(({ at }) => at > now),

@@ -29,26 +29,23 @@ export const decideOnPhone = weakMapMemoize(
 export const isOnItsWay = ({ status }: OutboxEntry): boolean =>
   status === 'waiting' || status === 'accepted';
 
-/** What the screen shows: the confirmed records, with the user's own waiting changes on top. */
-export function recordsShown(
-  tripId: string,
-  held: HeldTrip,
-  outbox: OutboxEntry[],
-  uid: string | undefined,
-): TripRecords {
-  let { records } = held.copy;
-  for (const entry of outbox) {
-    if (entry.tripId !== tripId || !isOnItsWay(entry) || entry.hasLanded) continue;
-    const next = decideOnPhone(records, entry.operation, uid);
-    if (!isRefusal(next)) records = next;
-  }
-  return records;
-}
+/** Returns the confirmed records with the pending operations applied. Memoized, as every row's selector calls it. */
+export const applyOutbox = weakMapMemoize(
+  (tripId: string, trip: HeldTrip, outbox: OutboxEntry[], uid: string | undefined): TripRecords => {
+    let { records } = trip.copy;
+    for (const entry of outbox) {
+      if (entry.tripId !== tripId || !isOnItsWay(entry) || entry.hasLanded) continue;
+      const next = decideOnPhone(records, entry.operation, uid);
+      if (!isRefusal(next)) records = next;
+    }
+    return records;
+  },
+);
 
 export function selectRecords(
   { trips, outbox, session }: AppState,
   tripId: string,
 ): TripRecords | undefined {
   const held = Object.hasOwn(trips, tripId) ? trips[tripId] : undefined;
-  return held && recordsShown(tripId, held, outbox, session.account?.uid);
+  return held && applyOutbox(tripId, held, outbox, session.account?.uid);
 }

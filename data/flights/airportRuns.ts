@@ -1,6 +1,5 @@
-import { groupBy, uniq } from 'es-toolkit';
-
 import { byTables } from '../frame/byTables';
+import { opens } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
 import { isScheduled } from '../itinerary/schedule';
@@ -21,20 +20,14 @@ export const isAtAirport = ({ place }: Item, airport: Airport | null): boolean =
 const namesAirport = ({ title, venueName }: Item, { code }: Airport): boolean =>
   [title, venueName].some((text) => /airport/i.test(text) || text.split(/\W/).includes(code));
 
-const transfersByKey = byTables(['item'], (tables) =>
-  groupBy(
-    Object.values(tables.item)
-      .filter((item) => item.type === 'transfer' && isScheduled(item))
-      .flatMap((item) => item.audience.map((key) => ({ key, item }))),
-    ({ key }) => key,
-  ),
+const getScheduledTransfers = byTables(['item'], (tables) =>
+  Object.values(tables.item).filter((item) => item.type === 'transfer' && isScheduled(item)),
 );
 
-function transfersOf(memberIds: string[], records: TripRecords): Item[] {
-  const byKey = transfersByKey(records);
-  const keys = uniq(membersAmong(records, memberIds).flatMap((member) => keysOf(member, records)));
-  return uniq(keys.flatMap((key) => byKey[key] ?? []).map(({ item }) => item));
-}
+const isForAnyTraveller = ({ audience }: Item, leg: Leg, records: TripRecords): boolean =>
+  membersAmong(records, leg.travellerIds).some((member) =>
+    opens(keysOf(member, records), audience),
+  );
 
 /** Those of its people's transfers that serve one end of a leg, going by their time and their words or pin. */
 export function airportRunsFor(
@@ -49,8 +42,9 @@ export function airportRunsFor(
     side === 'arrival'
       ? [first, Math.max(scheduledAt ?? at, at) + LATEST_PICK_UP]
       : [first - EARLIEST_SET_OFF, at];
-  return transfersOf(leg.travellerIds, records)
+  return getScheduledTransfers(records)
     .filter(({ startAt }) => from <= startAt && startAt <= until)
     .filter((item) => namesAirport(item, airport) || isAtAirport(item, airport))
+    .filter((item) => isForAnyTraveller(item, leg, records))
     .map((item) => ({ item, gap: Math.abs(item.startAt - first) }));
 }

@@ -1,7 +1,9 @@
-import { sortBy, takeWhile, uniq } from 'es-toolkit';
+import { intersection, sortBy, takeWhile, uniq } from 'es-toolkit';
 
 import { attendeesOf } from '../experiences/claims';
+import { EVERYONE } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
+import { peopleIn } from '../people/audience';
 import type { Member } from '../people/records';
 import { listedBriefly } from '../text/join';
 import { countOf } from '../text/plural';
@@ -25,6 +27,14 @@ const isOnePlace = (one: SharedFields, other: SharedFields): boolean =>
   fold(one.venueName) === fold(other.venueName) &&
   ![one.type, other.type].includes('transfer');
 
+function countSharedMembers(first: Member[], second: Member[], records: TripRecords): number {
+  // Most items are for everyone, which needs no intersection.
+  const memberCount = peopleIn([EVERYONE], records).length;
+  if (first.length === memberCount) return second.length;
+  if (second.length === memberCount) return first.length;
+  return intersection(first, second).length;
+}
+
 /** The items that would put some of this one's people in two places at once. */
 export function clashesOf(
   item: SharedFields & { id?: string },
@@ -33,13 +43,12 @@ export function clashesOf(
   among: Item[] = Object.values(records.item),
 ): Clash[] {
   if (!takesUpTime(item)) return [];
-  const itsPeople = new Set(going);
   const clashes = among
     .filter((other) => other.id !== item.id && takesUpTime(other) && !isOnePlace(item, other))
     .filter((other) => dueAt(other) < overAt(item) && dueAt(item) < overAt(other))
     .map((other) => ({
       other,
-      people: attendeesOf(other, records).filter((one) => itsPeople.has(one)).length,
+      people: countSharedMembers(going, attendeesOf(other, records), records),
       from: Math.max(dueAt(item), dueAt(other)),
     }));
   return sortBy(

@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from 'es-toolkit';
 
+import { memoizeByIdentity } from '../frame/memoizeByIdentity';
 import type { Table } from '../frame/records';
 import { addDays, type Day, daysBetween, eachDay } from '../time/day';
 import type { Instant } from '../time/instant';
@@ -52,6 +53,9 @@ export function entriesOf(item: Item, zone: string): Entry[] {
   return entries;
 }
 
+// Each item costs two `Intl` conversions, which are slow on phones.
+const getCachedEntries = memoizeByIdentity(entriesOf);
+
 /** Items stand in the admins' order, and the rest of a stay fits in among them by its time. */
 function arrange(entries: Entry[]): Entry[] {
   const arranged = entries.filter(({ part }) => part === 'start');
@@ -67,7 +71,9 @@ function arrange(entries: Entry[]): Entry[] {
 
 /** Every day of the trip, and any other day on which an item falls, so that none is hidden. */
 export function plannedDays(items: Table<Item>, trip: TripFields): PlannedDay[] {
-  const entries = inOrder(Object.values(items)).flatMap((item) => entriesOf(item, trip.timeZone));
+  const entries = inOrder(Object.values(items)).flatMap((item) =>
+    getCachedEntries(item, trip.timeZone),
+  );
   const byDay = groupBy(entries, ({ day }) => day);
   const days = new Set([
     ...eachDay(trip.startDate, trip.endDate),

@@ -26,20 +26,32 @@ export const audienceSchema = z.array(keySchema).max(MAX_MEMBERS);
 
 export const isForEveryone = (audience: Key[]): boolean => audience.includes(EVERYONE);
 
+/** The members who have not declined, and for each key the indexes of those who hold it. */
+const getAudienceIndex = byTables(rosterTables, (roster) => {
+  const members = Object.values(roster.member).filter(({ rsvp }) => rsvp !== 'declined');
+  const indexesByKey: Partial<Record<Key, number[]>> = {};
+  for (const [index, member] of members.entries()) {
+    for (const key of keysOf(member, roster)) (indexesByKey[key] ??= []).push(index);
+  }
+  return { members, indexesByKey };
+});
+
+/** Returns the members of `audience` in roster order. The array may be shared, so do not mutate it. */
 export function peopleIn(audience: readonly Key[], roster: Roster): Member[] {
-  const wanted = new Set(audience);
-  return Object.values(roster.member).filter(
-    (member) => member.rsvp !== 'declined' && keysOf(member, roster).some((key) => wanted.has(key)),
-  );
+  const { members, indexesByKey } = getAudienceIndex(roster);
+  if (audience.includes(EVERYONE)) return members;
+  return uniq(audience.flatMap((key) => indexesByKey[key] ?? []))
+    .sort((a, b) => a - b)
+    .flatMap((index) => members[index] ?? []);
 }
 
 /** People who can be chosen by one name: a group or a package. */
 export type NamedSet = { key: Key; name: string };
 
-export const namedSets = (roster: Roster): NamedSet[] => [
+export const namedSets = byTables(rosterTables, (roster): NamedSet[] => [
   ...byName(Object.values(roster.group)).map(({ id, name }) => ({ key: groupKey(id), name })),
   ...packagesInOrder(roster).map(({ id, name }) => ({ key: packageKey(id), name })),
-];
+]);
 
 /** The names of an audience's sets, and the people who are in none of them. */
 function partsOf(audience: Key[], roster: Roster): [setNames: string[], others: Member[]] {

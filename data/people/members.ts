@@ -1,7 +1,9 @@
 import { compact, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
+import { byTables } from '../frame/byTables';
 import { recordIdSchema } from '../frame/ids';
+import { memoizeByIdentity } from '../frame/memoizeByIdentity';
 import type { Table, TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
 import { countOfPeople } from '../text/plural';
@@ -24,21 +26,29 @@ export const rsvpNames: Record<Rsvp, string> = {
 
 export const isAdmin = (role: Role): boolean => role !== 'traveller';
 
+const getMembersByUid = byTables(
+  ['member'],
+  (tables) => new Map(Object.values(tables.member).map((member) => [member.uid, member])),
+);
+
 export const memberWithAccount = (records: TripRecords, uid: string): Member | undefined =>
-  Object.values(records.member).find((member) => member.uid === uid);
+  getMembersByUid(records).get(uid);
 
 /** Organisers come and go, but what they wrote stays. */
 export const authorName = (members: Table<Member>, memberId: string): string =>
   members[memberId]?.name ?? 'A former organiser';
 
+// Cached per record, because a collator on every comparison is slow on phones.
+const getSortKey = memoizeByIdentity(
+  ({ id, name }: { id: string; name: string }) =>
+    `${fold(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'))}\t${id}`,
+);
+
 /** Puts Table 2 before Table 10. */
 export function byName<Named extends { id: string; name: string }>(all: Named[]): Named[] {
-  // Folded once each: a collator on every comparison is slow on phones.
-  const orderOf = ({ id, name }: Named): string =>
-    `${fold(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'))}\t${id}`;
   return all
-    .map((named) => ({ named, order: orderOf(named) }))
-    .sort((a, b) => (a.order < b.order ? -1 : 1))
+    .map((named) => ({ named, sortKey: getSortKey(named) }))
+    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
     .map(({ named }) => named);
 }
 

@@ -1,7 +1,10 @@
 import { deburr, sortBy } from 'es-toolkit';
 
-/** Text as search and sorting see it: blind to case and accents. */
-export const fold = (text: string): string => deburr(text).toLowerCase().replaceAll('’', "'");
+const NON_ASCII = /[\u0080-\uffff]+/g;
+
+/** Normalizes case and accents for search and sorting. ASCII skips `deburr`, which is slow per character. */
+export const fold = (text: string): string =>
+  text.replace(NON_ASCII, deburr).toLowerCase().replaceAll('’', "'");
 
 /** The query is a whole name in the text, or starts the text, or starts a word, or none of these. */
 const distance = (text: string, query: string): number =>

@@ -8,7 +8,6 @@ import type { TripRecords } from '../../frame/records';
 import { peopleComing } from '../../groups/groups';
 import { packageOf } from '../../packages/packages';
 import { isChild, whoToCall } from '../../parties/parties';
-import { displayPhone } from '../../people/phone';
 import type { Member } from '../../people/records';
 import { answerTotals, askingsOf, questionsInOrder } from '../../questions/questions';
 import { describeRoom } from '../../rooms/words';
@@ -16,7 +15,14 @@ import { dotted } from '../../text/join';
 import { countOfPeople } from '../../text/plural';
 import { dayAt } from '../../time/zoned';
 import { tripOf } from '../../trips/trip';
-import { dayCell, defineList, type ListColumn, tallied, type TripList } from './table';
+import {
+  dayCell,
+  defineList,
+  formatPhoneCell,
+  type ListColumn,
+  tallied,
+  type TripList,
+} from './table';
 import { numberToCall } from './travel';
 
 export function answersList(records: TripRecords): TripList {
@@ -97,7 +103,7 @@ export function registerList(records: TripRecords): TripList {
 
 export const kinColumns = ({ emergency }: TripRecords): ListColumn<{ id: string }>[] => [
   ['Emergency contact', ({ id }) => emergency[id]?.name],
-  ['Emergency phone', ({ id }) => displayPhone(emergency[id]?.phoneE164 ?? '')],
+  ['Emergency phone', ({ id }) => formatPhoneCell(emergency[id])],
 ];
 
 export function emergencySheet(records: TripRecords): TripList {

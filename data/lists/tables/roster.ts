@@ -9,7 +9,6 @@ import type { TripRecords } from '../../frame/records';
 import { groupsOf } from '../../groups/groups';
 import { packageOf } from '../../packages/packages';
 import { byName, rsvpNames } from '../../people/members';
-import { displayPhone } from '../../people/phone';
 import type { Member } from '../../people/records';
 import { roomsOf } from '../../rooms/beds';
 import { type Nights, nightsOf } from '../../rooms/nights';
@@ -17,7 +16,7 @@ import type { Room } from '../../rooms/records';
 import { hotelName, roomName, roomTypeName } from '../../rooms/words';
 import { dotted } from '../../text/join';
 import { kinColumns } from './office';
-import { dayCell, defineList, type ListColumn, type TripList } from './table';
+import { dayCell, defineList, formatPhoneCell, type ListColumn, type TripList } from './table';
 
 type Entry = Member & { room?: Room; nights?: Nights; flights: Record<Way, Leg[]>; more: string };
 
@@ -69,7 +68,7 @@ export function wholeRoster(records: TripRecords): TripList {
     columns: [
       ['RSVP', ({ rsvp }) => rsvpNames[rsvp], 'plain'],
       ['E-mail', ({ id }) => records.contact[id]?.email],
-      ['Mobile', ({ id }) => displayPhone(records.contact[id]?.phoneE164 ?? '')],
+      ['Mobile', ({ id }) => formatPhoneCell(records.contact[id])],
       hasWork && ['Company', ({ id }) => records.affiliation[id]?.company],
       hasWork && ['Job title', ({ id }) => records.affiliation[id]?.jobTitle],
       isCorporate(records) && ['Host', ({ id }) => hostOf(records, id)?.name],

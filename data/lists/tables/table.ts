@@ -1,5 +1,7 @@
 import { compact, memoize, once } from 'es-toolkit';
 
+import { memoizeByIdentity } from '../../frame/memoizeByIdentity';
+import { displayPhone } from '../../people/phone';
 import { fold } from '../../text/search';
 import type { Day } from '../../time/day';
 import { formatDay } from '../../time/words';
@@ -81,6 +83,14 @@ export function defineList<Entry extends { id: string; name: string }>({
 /** How often each label comes up, however it is spelt. */
 export const tallied = (labels: string[]): Tally[] =>
   inBunches(labels, fold).map((same) => ({ label: same[0], value: same.length }));
+
+// One number appears in several lists, and parsing it costs more than any other cell.
+const formatRecordPhone = memoizeByIdentity(({ phoneE164 }: { phoneE164: string }) =>
+  displayPhone(phoneE164),
+);
+
+export const formatPhoneCell = (record: { phoneE164: string } | undefined): string =>
+  record ? formatRecordPhone(record) : '';
 
 /** With the month as a word, which no reader can take for the day. */
 export const dayCell: (day: Day) => string = memoize((day: Day) => formatDay(day, 'withYear'));

@@ -1,12 +1,13 @@
 import { differenceBy, sortBy } from 'es-toolkit';
 
 import { boardOf } from '../../flights/boards';
-import { isBroken } from '../../flights/facts';
+import { isBroken, type LegEnd } from '../../flights/facts';
 import { withNoFlight } from '../../flights/journeys';
 import type { Leg, Side } from '../../flights/records';
 import { ridesOf } from '../../flights/transfers';
 import { clockAtAirport, legName, statusWords, terminalWords } from '../../flights/words';
 import { memberKey } from '../../frame/keys';
+import { memoizeByIdentity } from '../../frame/memoizeByIdentity';
 import type { TripRecords } from '../../frame/records';
 import { groupLists, peopleComing } from '../../groups/groups';
 import type { Item } from '../../itinerary/records';
@@ -14,13 +15,13 @@ import { describeSpan } from '../../itinerary/words';
 import { whoToCall } from '../../parties/parties';
 import { describeAudience, peopleIn } from '../../people/audience';
 import { byName, membersAmong, nameOf } from '../../people/members';
-import { displayPhone } from '../../people/phone';
 import { dotted, listed } from '../../text/join';
 import { countOfPeople } from '../../text/plural';
+import type { Day } from '../../time/day';
 import { formatDay } from '../../time/words';
 import { clockAt, dayAt } from '../../time/zoned';
 import { tripOf } from '../../trips/trip';
-import { dayCell, defineList, tallied, type TripList } from './table';
+import { dayCell, defineList, formatPhoneCell, tallied, type TripList } from './table';
 
 const boards = {
   arrival: { type: 'arrivals', title: 'Arrivals', way: 'in', time: 'Lands' },
@@ -30,8 +31,13 @@ const boards = {
 /** A child's number is never given out: their adult's is. */
 export const numberToCall = (records: TripRecords, id: string): string =>
   records.member[id]
-    ? displayPhone(records.contact[whoToCall(records, records.member[id]).id]?.phoneE164 ?? '')
+    ? formatPhoneCell(records.contact[whoToCall(records, records.member[id]).id])
     : '';
+
+// The passengers of one flight share one `LegEnd` object.
+const formatFlightTime = memoizeByIdentity(({ at, airport }: LegEnd, day: Day) =>
+  clockAtAirport(at, airport, day),
+);
 
 export function flightList(records: TripRecords, side: Side): TripList {
   const { way, time, ...cover } = boards[side];
@@ -57,7 +63,7 @@ export function flightList(records: TripRecords, side: Side): TripList {
     columns: [
       ['Flight', ({ leg }) => dotted(legName(leg), isBroken(leg) && statusWords(leg)), 'plain'],
       ['Date', ({ day }) => dayCell(day), 'plain'],
-      [time, ({ end, day }) => clockAtAirport(end.at, end.airport, day), 'plain'],
+      [time, ({ end, day }) => formatFlightTime(end, day), 'plain'],
       ['Airport', ({ end }) => dotted(end.airport?.code, terminalWords(end.terminal)), 'plain'],
       ['Transfer', ({ leg, id }) => pickUp(leg, id), 'plain'],
       ['Mobile', ({ id }) => numberToCall(records, id)],

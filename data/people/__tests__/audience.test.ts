@@ -3,7 +3,13 @@ import { newId } from '@/test/support/samples';
 
 import { groupKey } from '../../frame/keys';
 import { applyChanges } from '../../frame/records';
-import { currentAudience, describeAudience, withoutPeople, withPeople } from '../audience';
+import {
+  currentAudience,
+  describeAudience,
+  peopleIn,
+  withoutPeople,
+  withPeople,
+} from '../audience';
 
 const trip = pureTrip();
 const [mira, tom, ola] = ['Mira', 'Tom', 'Ola'].map((name) => trip.join(name));
@@ -31,4 +37,22 @@ test('a group stays whole until one of its people is left out', () => {
 
 test('an empty group stays in an audience, and a deleted one does not', () => {
   expect(currentAudience([emptyTable, groupKey(newId())], roster)).toEqual([emptyTable]);
+});
+
+describe('peopleIn', () => {
+  const getMemberIds = (audience, records = roster) =>
+    peopleIn(audience, records).map(({ id }) => id);
+
+  test('returns members in roster order, whatever the order of the keys', () => {
+    expect(getMemberIds([ola.key, coach])).toEqual([mira.id, tom.id, ola.id]);
+  });
+
+  test('returns a member who holds two of the keys once', () => {
+    expect(getMemberIds([coach, mira.key])).toEqual([mira.id, tom.id]);
+  });
+
+  test('omits a member who has declined', () => {
+    const records = applyChanges(roster, { put: [{ ...roster.member[tom.id], rsvp: 'declined' }] });
+    expect(getMemberIds([coach], records)).toEqual([mira.id]);
+  });
 });

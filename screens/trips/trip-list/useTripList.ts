@@ -7,7 +7,7 @@ import { useAppState } from '@/hooks/useStore';
 import type { AppState } from '@/store/store';
 import { selectIsStuck } from '@/store/sync/connection';
 import { tasks } from '@/store/sync/syncSlice';
-import { recordsShown } from '@/store/tripView';
+import { applyOutbox } from '@/store/tripView';
 
 type TripList = TripsByPeriod & { state: 'ready' | 'empty' | 'loading' | 'failed' };
 
@@ -23,7 +23,7 @@ const selectPeriods = createSelector(
       Object.entries(trips)
         .filter(([, { copy }]) => findTrip(copy.records))
         .map(([tripId, held]) =>
-          summarise({ ...held, tripId, records: recordsShown(tripId, held, outbox, uid) }, now),
+          summarise({ ...held, tripId, records: applyOutbox(tripId, held, outbox, uid) }, now),
         ),
     ),
 );
