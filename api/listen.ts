@@ -1,3 +1,4 @@
+import { throttle } from 'es-toolkit';
 import {
   type DocumentReference,
   type DocumentSnapshot,
@@ -10,6 +11,8 @@ import type { Listener, Stop } from './backend';
 import { renewIfRefused } from './reconnect';
 
 const WITH_METADATA = { includeMetadataChanges: true };
+
+const THROTTLE_INTERVAL_MS = 200;
 
 /** A snapshot from the cache is not the truth: offline, it is empty. */
 const confirmedOnly =
@@ -37,3 +40,20 @@ export const listenToQuery = <T>(
   onSnapshot(query, WITH_METADATA, confirmedOnly(listener, read), (error) =>
     listener.onError(renewIfRefused(query.firestore, error)),
   );
+
+/** For a collection that all members write to at once. Reads only the latest snapshot of each interval. */
+export function listenToQueryThrottled<T>(
+  query: Query,
+  listener: Listener<T>,
+  read: (snapshot: QuerySnapshot) => T,
+): Stop {
+  const handleSnapshot = throttle(confirmedOnly(listener, read), THROTTLE_INTERVAL_MS);
+  const unsubscribe = onSnapshot(query, WITH_METADATA, handleSnapshot, (error) => {
+    handleSnapshot.flush();
+    listener.onError(renewIfRefused(query.firestore, error));
+  });
+  return () => {
+    handleSnapshot.cancel();
+    unsubscribe();
+  };
+}

@@ -5,7 +5,7 @@ import { type Ping, PING_LIFE } from '@/data/map/pings';
 
 import type { MapBackend } from './backend';
 import type { Firebase } from './firebase';
-import { listenToQuery } from './listen';
+import { listenToQueryThrottled } from './listen';
 import { writeNow } from './request';
 
 export const mapBackend = (firebase: Firebase): MapBackend => ({
@@ -16,7 +16,7 @@ export const mapBackend = (firebase: Firebase): MapBackend => ({
         ? where('memberId', '==', onlyOf)
         : where('at', '>', Timestamp.fromMillis(Date.now() - PING_LIFE)),
     );
-    return listenToQuery(recent, listener, ({ docs }) =>
+    return listenToQueryThrottled(recent, listener, ({ docs }) =>
       docs.map((ping) => ({
         ...(ping.data() as Ping),
         at: (ping.get('at') as Timestamp).toMillis(),

@@ -14,7 +14,7 @@ import type { Answer, ReadMarker, RollLine } from '@/data/updates/records';
 
 import type { CountRef, UpdatesBackend } from './backend';
 import type { Firebase } from './firebase';
-import { listenToDocument, listenToQuery } from './listen';
+import { listenToDocument, listenToQuery, listenToQueryThrottled } from './listen';
 import { writeNow } from './request';
 
 const answersPath = ({ tripId, headcountId }: CountRef): string =>
@@ -39,7 +39,7 @@ export function updatesBackend(firebase: Firebase): UpdatesBackend {
     saveSeen: (tripId, uid, seen) => writeNow(firebase, paths.seen(tripId, uid), seen),
 
     watchReadMarkers: (tripId, listener) =>
-      listenToQuery(collection(db, paths.readMarkers(tripId)), listener, ({ docs }) =>
+      listenToQueryThrottled(collection(db, paths.readMarkers(tripId)), listener, ({ docs }) =>
         docs.map((marker) => marker.data() as ReadMarker),
       ),
 
@@ -51,7 +51,9 @@ export function updatesBackend(firebase: Firebase): UpdatesBackend {
       ),
 
     watchAnswers: (count, listener) =>
-      listenToQuery(collection(db, answersPath(count)), listener, ({ docs }) => docs.map(answerIn)),
+      listenToQueryThrottled(collection(db, answersPath(count)), listener, ({ docs }) =>
+        docs.map(answerIn),
+      ),
 
     watchOwnAnswer: (count, uid, listener) =>
       listenToDocument(doc(db, answersPath(count), uid), listener, (answer) =>

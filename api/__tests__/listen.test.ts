@@ -1,5 +1,6 @@
 import { onSnapshot } from 'firebase/firestore';
 
+import { listenToQueryThrottled } from '../listen';
 import { tripsBackend } from '../trips';
 
 jest.mock('firebase/firestore');
@@ -29,4 +30,42 @@ test('each record is passed on once', () => {
   snapshot([4]);
   snapshot([4, 6]);
   expect(heard).toEqual([[4], [6]]);
+});
+
+describe('a throttled listener, after a burst of three snapshots', () => {
+  let events, stopListening, emitError;
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    onSnapshot.mockReturnValue(jest.fn());
+    events = [];
+    const listener = { onValue: (size) => events.push(size), onError: () => events.push('error') };
+    stopListening = listenToQueryThrottled({}, listener, ({ size }) => size);
+    const [, , onNext, onError] = onSnapshot.mock.lastCall;
+    emitError = onError;
+    for (const size of [1, 2, 3]) onNext({ size, metadata: { fromCache: false } });
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('delivers the first one immediately', () => {
+    expect(events).toEqual([1]);
+  });
+
+  test('delivers only the last one when the interval ends', () => {
+    jest.runAllTimers();
+    expect(events).toEqual([1, 3]);
+  });
+
+  test('delivers the pending one before an error', () => {
+    emitError(new Error('Unavailable'));
+    jest.runAllTimers();
+    expect(events).toEqual([1, 3, 'error']);
+  });
+
+  test('discards the pending one when stopped', () => {
+    stopListening();
+    jest.runAllTimers();
+    expect(events).toEqual([1]);
+  });
 });

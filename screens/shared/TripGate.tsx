@@ -6,12 +6,12 @@ import { LoadingRows } from '@/components/ui/LoadingRows';
 import { findTrip } from '@/data/trips/trip';
 import { useOpenTrip } from '@/hooks/useOpenTrip';
 import { useAppDispatch, useAppState } from '@/hooks/useStore';
-import { OpenTripContext } from '@/hooks/useTrip';
 import { selectIsConfirmedNonMember, selectIsStuck, tryAgainNow } from '@/store/sync/connection';
 import { tasks, tripOpened } from '@/store/sync/syncSlice';
 import { selectRecords } from '@/store/tripView';
 
 import { DeadEnd } from './DeadEnd';
+import { OpenTripProvider } from './OpenTripProvider';
 import { PlainPage } from './PlainPage';
 
 type Props = { tripId: string; adminsOnly?: boolean; children: ReactNode };
@@ -40,9 +40,9 @@ export function TripGate({ tripId, adminsOnly, children }: Props): ReactElement 
   // A link can change `tripId` on a mounted route. `key` discards the previous trip's screen state.
   if (open)
     return (
-      <OpenTripContext key={tripId} value={open}>
+      <OpenTripProvider key={tripId} value={open}>
         {children}
-      </OpenTripContext>
+      </OpenTripProvider>
     );
   if (isNonMember) {
     return (
