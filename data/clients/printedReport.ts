@@ -12,7 +12,7 @@ import { tripOf } from '../trips/trip';
 import { bookingOf, organisationOf } from './booking';
 import { formatMoney, type Money } from './money';
 import { registerTermsOf } from './register';
-import { describeApprovals, HOW_TURNOUT_IS_JUDGED, buildTripReport, type Turnout } from './report';
+import { buildTripReport, describeApprovals, type Turnout, type TurnoutText } from './report';
 import { describeLimit } from './words';
 
 type Bar = { label: string; figure: string; part: number; whole: number };
@@ -70,10 +70,10 @@ function renderBarChart(bars: Bar[]): Markup {
   </section>`;
 }
 
-const turnoutTable = (heading: string, rows: Turnout[]): Markup =>
+const renderTurnoutTable = (heading: string, rows: Turnout[], text: TurnoutText): Markup =>
   printedTable(
-    [heading, 'Invited', 'Came', 'Did not'],
-    rows.map(({ name, invited, came, absent }) => [name, invited, came, absent]),
+    [heading, 'Invited', text.attending, text.absent],
+    rows.map(({ name, invited, attending, absent }) => [name, invited, attending, absent]),
   );
 
 export function printedReport(records: TripRecords, now: Instant): Printable {
@@ -83,7 +83,7 @@ export function printedReport(records: TripRecords, now: Instant): Printable {
     registerTermsOf(records),
   ];
   const { travelCompany, reference } = bookingOf(records);
-  const { turnout, byCompany, byCostCentre, passes } = report;
+  const { text, turnout, byCompany, byCostCentre, passes } = report;
   const today = dayAt(now, trip.timeZone);
   const money = (amount: Money): string => formatMoney(amount, terms.currency);
 
@@ -101,8 +101,8 @@ export function printedReport(records: TripRecords, now: Instant): Printable {
     chartStyle,
     printedTallies([
       { value: turnout.invited, label: 'Guests invited' },
-      { value: turnout.came, label: 'Came' },
-      { value: turnout.absent, label: 'Did not' },
+      { value: turnout.attending, label: text.attending },
+      { value: turnout.absent, label: text.absent },
       { value: money(report.value), label: 'Hospitality value' },
     ]),
     html`<h2>Value by cost centre</h2>`,
@@ -123,20 +123,21 @@ export function printedReport(records: TripRecords, now: Instant): Printable {
     ),
     html`<p class="quiet">
       ${describeLimit(terms)}. ${describeApprovals(report)}. Staff and those who declined are left
-      out. ${money(report.unusedValue)} was held for guests who did not come.
+      out.
+      ${report.hasStarted && `${money(report.unusedValue)} was held for guests who did not come.`}
     </p>`,
     html`<h2>Attendance by company</h2>`,
     renderBarChart(
-      byCompany.map(({ name, came, invited }) => ({
+      byCompany.map(({ name, attending, invited }) => ({
         label: name,
-        figure: `${came} of ${invited}`,
-        part: came,
+        figure: `${attending} of ${invited}`,
+        part: attending,
         whole: invited,
       })),
     ),
-    turnoutTable('Company', [...byCompany, turnout]),
+    renderTurnoutTable('Company', [...byCompany, turnout], text),
     html`<h2>Attendance by host</h2>`,
-    turnoutTable('Host', report.byHost),
+    renderTurnoutTable('Host', report.byHost, text),
     html`${
       passes.length > 0 && [
         html`<h2>Passes</h2>`,
@@ -146,7 +147,7 @@ export function printedReport(records: TripRecords, now: Instant): Printable {
         ),
       ]
     }`,
-    html`<p class="quiet">${HOW_TURNOUT_IS_JUDGED}</p>`,
+    html`<p class="quiet">${text.method}</p>`,
     html`<p class="quiet">
       ${dotted(travelCompany && `Booked with ${travelCompany}`, reference)}
     </p>`,

@@ -1,4 +1,4 @@
-import { partition, sortBy, sumBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 
 import type { TripRecords } from '../frame/records';
 import { peopleComing } from '../groups/groups';
@@ -7,6 +7,8 @@ import { allotmentsOf, passesOf, passesTo, seatCount } from '../passes/passes';
 import { fixturesOf } from '../sport/fixtures/fixtures';
 import { countOf } from '../text/plural';
 import type { Instant } from '../time/instant';
+import { statusByClock } from '../trips/status';
+import { tripOf } from '../trips/trip';
 import { lastCountedAt } from '../updates/lastCounted';
 import { companyOf, gatherBy, NO_HOST } from './guestLists';
 import { affiliationOf, hostOf } from './hosts';
@@ -19,9 +21,15 @@ import {
   registrantId,
 } from './register';
 
-export type Turnout = { name: string; invited: number; came: number; absent: number };
+/** Until the trip starts, `attending` counts acceptances and `absent` counts declines. */
+export type Turnout = { name: string; invited: number; attending: number; absent: number };
+
+/** The labels of a `Turnout`'s counts, and a note on how they are computed. */
+export type TurnoutText = { attending: string; absent: string; method: string };
 
 export type TripReport = {
+  hasStarted: boolean;
+  text: TurnoutText;
   turnout: Turnout;
   byCompany: Turnout[];
   byHost: Turnout[];
@@ -34,40 +42,62 @@ export type TripReport = {
   owed: number;
 };
 
-export const HOW_TURNOUT_IS_JUDGED =
-  'A guest came if they were counted here or handed a ticket. So did one who accepted and was never missing from a count. A pass is used if its fixture has started and its holder came. Passes include those of staff.';
+const TURNOUT_TEXT: TurnoutText = {
+  attending: 'Came',
+  absent: 'Did not',
+  method:
+    'A guest came if they were counted here or handed a ticket. So did one who accepted and was never missing from a count. A pass is used if its fixture has started and its holder came. Passes include those of staff.',
+};
 
-function thoseWhoCame(records: TripRecords): Set<string> {
+const REPLIES_TEXT: TurnoutText = {
+  attending: 'Accepted',
+  absent: 'Declined',
+  method:
+    'The trip has not started, so these are replies. Guests who have neither accepted nor declined count only as invited. Passes include those of staff.',
+};
+
+const hasAccepted = (records: TripRecords, memberId: string): boolean =>
+  records.member[carerIdOf(records, memberId) ?? memberId]?.rsvp === 'joined';
+
+/** The members who came or, if `hasStarted` is false, who have accepted. */
+function getAttendingIds(records: TripRecords, hasStarted: boolean): Set<string> {
+  const memberIds = peopleComing(records).map(({ id }) => id);
+  if (!hasStarted) return new Set(memberIds.filter((id) => hasAccepted(records, id)));
+
   const counted = lastCountedAt(records, Object.values(records.marks));
   const missed = new Set(
     Object.values(records.headcountResult).flatMap(({ missingIds }) => missingIds),
   );
-  const hasAccepted = (id: string): boolean =>
-    records.member[carerIdOf(records, id) ?? id]?.rsvp === 'joined';
   const wasSeen = (id: string): boolean =>
     counted.has(id) || passesOf(records, id).some(({ isHandedOver }) => isHandedOver);
   return new Set(
-    peopleComing(records)
-      .map(({ id }) => id)
-      .filter((id) => wasSeen(id) || (hasAccepted(id) && !missed.has(id))),
+    memberIds.filter((id) => wasSeen(id) || (hasAccepted(records, id) && !missed.has(id))),
   );
 }
 
 export function buildTripReport(records: TripRecords, now: Instant): TripReport {
-  const came = thoseWhoCame(records);
+  const hasStarted = statusByClock(tripOf(records), now) !== 'planning';
+  const attendingIds = getAttendingIds(records, hasStarted);
+  const isAttending = (id: string): boolean => attendingIds.has(id);
+  const isAbsent = (id: string): boolean =>
+    hasStarted ? !isAttending(id) : records.member[id]?.rsvp === 'declined';
   const guestIds = Object.keys(records.member).filter((id) => !affiliationOf(records, id).isStaff);
   const lines = registerLines(records);
   const sumValues = (subset: RegisterLine[]): Money => sumBy(subset, ({ value }) => value);
 
-  function turnoutOf({ name, entries }: { name: string; entries: string[] }): Turnout {
-    const [present, absent] = partition(entries, (id) => came.has(id));
-    return { name, invited: entries.length, came: present.length, absent: absent.length };
+  function countTurnout({ name, entries }: { name: string; entries: string[] }): Turnout {
+    return {
+      name,
+      invited: entries.length,
+      attending: entries.filter(isAttending).length,
+      absent: entries.filter(isAbsent).length,
+    };
   }
 
   const hostIdFor = (id: string): string =>
     (hostOf(records, id) ?? hostOf(records, registrantId(records, id)))?.id ?? '';
   const hosted = gatherBy(guestIds, hostIdFor, '').map(({ name: hostId, entries }) =>
-    turnoutOf({ name: records.member[hostId]?.name ?? NO_HOST, entries }),
+    countTurnout({ name: records.member[hostId]?.name ?? NO_HOST, entries }),
   );
   const largestFirst = (rows: Turnout[]): Turnout[] =>
     sortBy(rows, [({ invited }) => -invited, 'name']);
@@ -82,9 +112,11 @@ export function buildTripReport(records: TripRecords, now: Instant): TripReport 
   }));
 
   return {
-    turnout: turnoutOf({ name: 'All guests', entries: guestIds }),
+    hasStarted,
+    text: hasStarted ? TURNOUT_TEXT : REPLIES_TEXT,
+    turnout: countTurnout({ name: 'All guests', entries: guestIds }),
     byCompany: largestFirst(
-      gatherBy(guestIds, (id) => companyOf(records, id), 'No company').map(turnoutOf),
+      gatherBy(guestIds, (id) => companyOf(records, id), 'No company').map(countTurnout),
     ),
     byHost: largestFirst(hosted),
     passes: fixturesOf(records).flatMap(({ id, title: name, state, startAt }) => {
@@ -92,15 +124,17 @@ export function buildTripReport(records: TripRecords, now: Instant): TripReport 
       const given = passesTo(records, id).filter(
         ({ memberId }) => !checkIsCleared(records, memberId),
       );
-      const hasStarted = state === 'published' && startAt <= now;
-      const used = hasStarted ? given.filter(({ memberId }) => came.has(memberId)).length : 0;
+      const hasFixtureStarted = state === 'published' && startAt <= now;
+      const used = hasFixtureStarted
+        ? given.filter(({ memberId }) => isAttending(memberId)).length
+        : 0;
       return held > 0 ? { id, name, held, given: given.length, used } : [];
     }),
     byCostCentre: sortBy(centres, [({ value }) => -value]),
     value: sumValues(lines),
     unusedValue: sumValues(
-      lines.filter(
-        ({ member, companions }) => ![member, ...companions].some(({ id }) => came.has(id)),
+      lines.filter(({ member, companions }) =>
+        [member, ...companions].every(({ id }) => isAbsent(id)),
       ),
     ),
     approved: lines.filter(({ owed, grants }) => !owed && grants.length > 0).length,

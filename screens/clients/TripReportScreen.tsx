@@ -16,12 +16,7 @@ import { isCorporate, organisationOf } from '@/data/clients/booking';
 import { formatMoney } from '@/data/clients/money';
 import { printedReport } from '@/data/clients/printedReport';
 import { registerTermsOf } from '@/data/clients/register';
-import {
-  describeApprovals,
-  HOW_TURNOUT_IS_JUDGED,
-  buildTripReport,
-  type Turnout,
-} from '@/data/clients/report';
+import { buildTripReport, describeApprovals, type Turnout } from '@/data/clients/report';
 import { dotted } from '@/data/text/join';
 import { countOf } from '@/data/text/plural';
 import { isOver } from '@/data/trips/status';
@@ -39,19 +34,19 @@ export function TripReportScreen(): ReactElement {
   const report = useMemo(() => buildTripReport(records, now), [records, now]);
   if (!isCorporate(records)) return <NotCorporate />;
 
-  const { turnout, value } = report;
+  const { text, turnout, value } = report;
   const { currency } = registerTermsOf(records);
   const share = (): void =>
     void sharePdf(printedReport(records, now)).catch(() =>
       toast({ message: 'The PDF could not be made. Try again.' }),
     );
 
-  const turnoutBy = (label: string, rows: Turnout[]): ReactNode =>
+  const renderTurnout = (label: string, rows: Turnout[]): ReactNode =>
     rows.length > 0 && (
       <View>
-        <GroupLabel label={label} note="Came" />
-        {rows.map(({ name, came, invited }, index) => (
-          <QuotaRow key={index} title={name} taken={came} total={invited} />
+        <GroupLabel label={label} note={text.attending} />
+        {rows.map(({ name, attending, invited }, index) => (
+          <QuotaRow key={index} title={name} taken={attending} total={invited} />
         ))}
       </View>
     );
@@ -65,8 +60,8 @@ export function TripReportScreen(): ReactElement {
     >
       <TallyRow>
         <TallyTile value={turnout.invited} label="Invited" />
-        <TallyTile value={turnout.came} label="Came" />
-        <TallyTile value={turnout.absent} label="Did not" />
+        <TallyTile value={turnout.attending} label={text.attending} />
+        <TallyTile value={turnout.absent} label={text.absent} />
       </TallyRow>
       <Panel variant="navy">
         <Headline
@@ -102,9 +97,9 @@ export function TripReportScreen(): ReactElement {
           ))}
         </View>
       )}
-      {turnoutBy('By company', report.byCompany)}
-      {turnoutBy('By host', report.byHost)}
-      <Words variant="quiet">{HOW_TURNOUT_IS_JUDGED}</Words>
+      {renderTurnout('By company', report.byCompany)}
+      {renderTurnout('By host', report.byHost)}
+      <Words variant="quiet">{text.method}</Words>
     </PlainPage>
   );
 }

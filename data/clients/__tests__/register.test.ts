@@ -1,5 +1,5 @@
 import { clientsTrip } from '@/test/support/clientsTrip';
-import { RACE } from '@/test/support/samples';
+import { june, RACE } from '@/test/support/samples';
 
 import { itineraryText } from '../../lists/personal/letters';
 import { passLists } from '../../lists/tables/stay';
@@ -176,13 +176,13 @@ describe('the report', () => {
 
   test('adds up by company, host, fixture and cost centre', () => {
     expect(buildTripReport(trip.records, RACE.startAt)).toMatchObject({
-      turnout: { invited: 4, came: 2, absent: 2 },
+      turnout: { invited: 4, attending: 2, absent: 2 },
       byCompany: [
-        { invited: 3, came: 2, absent: 1 },
-        { name: 'No company', invited: 1, came: 0 },
+        { invited: 3, attending: 2, absent: 1 },
+        { name: 'No company', invited: 1, attending: 0 },
       ],
       byHost: [
-        { name: 'Niamh', invited: 3, came: 2 },
+        { name: 'Niamh', invited: 3, attending: 2 },
         { name: 'No host', invited: 1 },
       ],
       passes: [{ held: 9, given: 3, used: 2 }],
@@ -194,6 +194,27 @@ describe('the report', () => {
       unusedValue: 10,
       approved: 1,
     });
+  });
+
+  test('counts replies until the trip starts', () => {
+    trip.add('Unanswered guest');
+    expect(buildTripReport(trip.records, june(2, '23:59'))).toMatchObject({
+      text: { attending: 'Accepted', absent: 'Declined' },
+      turnout: { invited: 5, attending: 3, absent: 1 },
+      unusedValue: 0,
+    });
+  });
+
+  test('counts attendance from the trip’s first day', () => {
+    expect(buildTripReport(trip.records, june(3, '00:00'))).toMatchObject({
+      text: { attending: 'Came', absent: 'Did not' },
+      turnout: { invited: 4, attending: 2, absent: 2 },
+    });
+  });
+
+  test('prints no attendance before the trip starts', () => {
+    const printed = printedReport(trip.records, june(2, '23:59')).html;
+    expect(printed).not.toMatch(/\bcame\b|did not/i);
   });
 
   test('counts no pass as used before its fixture starts', () => {
