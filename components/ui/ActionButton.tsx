@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { size, space } from '@/theme';
 
 import { ButtonFace, type ButtonLook } from './ButtonFace';
 import { Glyph } from './Glyph';
+import { NarrowColumnContext } from './SideBySide';
 import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
@@ -33,6 +34,7 @@ export function ActionButton({
   disabled,
   spokenLabel = label,
 }: Props): ReactElement {
+  const isNarrow = useContext(NarrowColumnContext);
   return (
     <Tappable
       label={spokenLabel}
@@ -41,7 +43,7 @@ export function ActionButton({
       onPress={() => onPress()}
     >
       <ButtonFace look={variant} dimmed={disabled} style={[styles.face, !compact && styles.full]}>
-        {busy ? <Spinner /> : icon && <Glyph icon={icon} />}
+        {busy ? <Spinner /> : icon && !isNarrow && <Glyph icon={icon} />}
         <Words variant="strong" centred style={[styles.label, compact && styles.compactLabel]}>
           {label}
         </Words>
