@@ -74,7 +74,7 @@ export const holdings = [
   {
     icon: History,
     title: 'A trip’s history',
-    what: 'Who changed what, and when. It holds nothing that was typed.',
+    what: 'Who changed what, and when. Of what was typed, it keeps only the titles of deleted things.',
     who: 'Only the organisers',
     howLong: 'With the trip, and without your name once you leave',
   },
