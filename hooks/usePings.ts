@@ -14,7 +14,7 @@ import { useAppDispatch, useAppState } from './useStore';
 import { useTrip } from './useTrip';
 
 /** False while an admin views the trip as someone else, whose location is not theirs to give. */
-export function useIsSharing(): boolean {
+function useIsSharing(): boolean {
   const { tripId, isViewingAs } = useTrip();
   return useAppState((state) => !isViewingAs && selectIsSharing(state, tripId));
 }

@@ -21,9 +21,9 @@ const reducer = combineSlices(sessionSlice, tripsSlice, outboxSlice, syncSlice, 
 export type AppState = ReturnType<typeof reducer>;
 
 /** The parts of a signed-in session that are not plain state. */
-export type Session = { uid: string; shelf: Shelf; nextTurn: () => number; end: () => void };
+type Session = { uid: string; shelf: Shelf; nextTurn: () => number; end: () => void };
 
-export type Tools = Ports & {
+type Tools = Ports & {
   session: { current?: Session };
   waitFor: (test: (state: AppState) => boolean, atMost: number) => Promise<void>;
 };

@@ -1,4 +1,4 @@
-export { brand, type Palette, type SurfaceName, type Tone } from './colours';
+export { brand, type SurfaceName, type Tone } from './colours';
 export { Look, PICKER_LOCALE } from './Look';
 export { corner, size, space } from './sizes';
 export { Surface } from './Surface';

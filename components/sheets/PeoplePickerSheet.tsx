@@ -22,7 +22,7 @@ import { SearchableList } from './SearchableList';
 import { SetChips } from './SetChips';
 import { Sheet, type SheetBasics } from './Sheet';
 
-export type PickablePerson = { id: string; name: string; detail?: string };
+type PickablePerson = { id: string; name: string; detail?: string };
 
 type Props = SheetBasics & {
   roster: Roster;

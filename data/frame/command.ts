@@ -62,7 +62,7 @@ export type Description = { title: string; typed: { label: string; text: string 
 
 type ActorOf<W extends Who> = W extends 'anyone' | 'server' ? Member | undefined : Member;
 
-export type Command<Input = unknown, W extends Who = Who, Facts = unknown> = {
+type Command<Input = unknown, W extends Who = Who, Facts = unknown> = {
   input: z.ZodType<Input>;
   who: W;
   /** An archived trip refuses every other command. */

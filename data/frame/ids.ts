@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const OPERATION_ID_LENGTH = 20;
+const OPERATION_ID_LENGTH = 20;
 
 export const operationIdSchema = z.hex().lowercase().length(OPERATION_ID_LENGTH);
 

@@ -8,7 +8,7 @@ import type { TripRecords } from './records';
 export type Copying = { source: TripRecords; move: PlanMove; now: Instant };
 
 /** For a kind whose readers must not receive each other's member ids. See `redaction.ts`. */
-export type Redaction<R> = {
+type Redaction<R> = {
   isRequired(record: R, records: TripRecords): boolean;
   /** Removes the member ids that are not in `visibleIds`. Omit it if only `readers` holds any. */
   redactFields?(record: R, visibleIds: string[]): R;

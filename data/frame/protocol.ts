@@ -16,7 +16,7 @@ export const MAX_QUEUED_LENGTH = 300_000;
 export const TOO_LARGE = 'That is too much to send at once. Do it in smaller parts.';
 export const TOO_MANY_CALLS = 'That is a lot of requests at once. Try again in a minute.';
 
-export const operationSchema = z.object({
+const operationSchema = z.object({
   id: operationIdSchema,
   name: z.string().max(64),
   input: z.unknown(),

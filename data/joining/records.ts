@@ -6,7 +6,7 @@ export const admitsChoices = ['anyone', 'approved', 'roster'] as const;
 export type Admits = (typeof admitsChoices)[number];
 
 /** Someone who was sent away, by the mark of their address, with the code that stood at the time. */
-export type Bar = { mark: number; code: string };
+type Bar = { mark: number; code: string };
 
 /** Who may come in. It outlasts each code. */
 export type Door = { kind: 'door'; id: 'door'; admits: Admits; bars: Bar[] };

@@ -70,7 +70,7 @@ const release = serverCommand({
 });
 
 /** An address would let someone claim the place, and notes are the organisers' own. */
-export const NOT_FOR_LEADS: (keyof PersonDetails)[] = ['email', 'notes'];
+const NOT_FOR_LEADS: (keyof PersonDetails)[] = ['email', 'notes'];
 
 const editDetails = offlineCommand({
   ...rosterCommands['member.edit'],

@@ -9,7 +9,7 @@ import { detailsOf } from './person';
 /** Someone from an address book, as it has them or as the admin has corrected them. */
 export type PickedContact = Pick<PersonDetails, 'name' | 'email' | 'phoneE164'> & { id: string };
 
-export type ContactErrors = Partial<Record<keyof PersonDetails, string>>;
+type ContactErrors = Partial<Record<keyof PersonDetails, string>>;
 
 export type ReviewedContact = {
   contact: PickedContact;

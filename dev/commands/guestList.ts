@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { isRefusal, refusalFor } from '@/data/frame/refusal';
-import { guessLayout, hasNames, likeliestSheet, unusedColumns } from '@/data/lists/reading/layout';
+import { filledColumns, guessLayout, hasNames, likeliestSheet } from '@/data/lists/reading/layout';
 import { refuseFileSize } from '@/data/lists/reading/limits';
 import { readPeople, type RowProblem } from '@/data/lists/reading/people';
 import { listEncodingOptions, readSheets } from '@/data/lists/reading/sheets';
@@ -84,7 +84,9 @@ function readList(): object {
       fields: faults.map(({ field }) => field),
       message: faults.map(sentence).join(' '),
     })),
-    unusedColumns: unusedColumns(sheet, layout),
+    unusedColumns: filledColumns(sheet, layout)
+      .filter(({ field }) => !field)
+      .map(({ heading }) => heading),
     doubtfulAccents: decodings.map((decoding) => omit(decoding, ['label', 'text'])),
   };
 }

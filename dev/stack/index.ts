@@ -1,5 +1,5 @@
-export { type DeskClient, deskClient } from '../desk/client';
+export { deskClient } from '../desk/client';
 export { type Stack, stackFor } from './layout';
 export { stackServices } from './services';
-export { appSettings, callableUrl, PROJECT_ID, REGION } from './settings';
+export { PROJECT_ID, REGION } from './settings';
 export { withStack } from './testStack';

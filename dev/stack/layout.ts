@@ -24,7 +24,7 @@ const PORT_OFFSETS = {
 };
 
 export type Purpose = keyof typeof DEFAULT_BASES;
-export type Part = keyof typeof PORT_OFFSETS;
+type Part = keyof typeof PORT_OFFSETS;
 
 /** Where one stack listens and keeps its files. Any process can work it out from the base port. */
 export type Stack = {

@@ -11,9 +11,6 @@ export const smtpUrl = ({ ports }: Stack): string => `smtp://${LOOPBACK}:${ports
 
 export const clockFile = (stack: Stack): string => stack.file('clock');
 
-export const callableUrl = (stack: Stack, name: string): string =>
-  `${stack.url('functions')}/${PROJECT_ID}/${REGION}/${name}`;
-
 /** The settings of an app that reaches this computer at `host`. */
 export const appSettings = (stack: Stack, host = LOOPBACK): Record<string, string> => ({
   EXPO_PUBLIC_FIREBASE_API_KEY: 'local-api-key',

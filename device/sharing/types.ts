@@ -1,7 +1,7 @@
 /** Says what it did, since a copy shows nothing by itself. */
 export type ShareText = (text: string) => Promise<'shared' | 'copied'>;
 
-export type SharedFile = { name: string; mimeType: string } & (
+type SharedFile = { name: string; mimeType: string } & (
   { text: string } | { bytes: Uint8Array<ArrayBuffer> }
 );
 

@@ -5,7 +5,7 @@ import type { Outcome } from '@/data/frame/protocol';
 
 import { copyChanged, type OutboxEntry, sessionClosed, sessionOpened, tripsListed } from '../state';
 
-export const CRASHES_BEFORE_SETTING_ASIDE = 4;
+const CRASHES_BEFORE_SETTING_ASIDE = 4;
 
 type Answered = { cursor: number; outcomes: Record<string, Outcome> };
 

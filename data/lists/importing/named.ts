@@ -17,7 +17,7 @@ import type { GuestUpdate } from './schema';
 const byKey = <R>(table: Table<R>, keyOf: (record: R) => string): Map<string, R> =>
   new Map(Object.values(table).map((record) => [keyOf(record), record]));
 
-export const doorKey = (hotelId: string, number: string): string => `${hotelId} ${nameKey(number)}`;
+const doorKey = (hotelId: string, number: string): string => `${hotelId} ${nameKey(number)}`;
 
 const namedPlaces = byTables(['group', 'package', 'hotel', 'room'], (records) => ({
   group: byKey(records.group, ({ name }) => nameKey(name)),

@@ -95,9 +95,6 @@ export function filledColumns(sheet: Sheet, { header, columns }: Layout): Filled
   });
 }
 
-export const unusedColumns = (sheet: Sheet, layout: Layout): string[] =>
-  filledColumns(sheet, layout).flatMap(({ heading, field }) => (field ? [] : heading));
-
 /** A field that only one column can give is taken from the column that had it. */
 export const withColumn = (
   { header, columns }: Layout,

@@ -9,7 +9,7 @@ import { type Claim, claimDelivery } from './claim';
 import { type Courier, courierFor } from './courier';
 import type { StoredDelivery } from './storedDelivery';
 
-export const GIVE_UP_AFTER = 6 * HOUR;
+const GIVE_UP_AFTER = 6 * HOUR;
 
 /** Sent together and recorded in one write, since a document takes only so many a second. */
 const WAVE_SIZE = 20;

@@ -10,7 +10,7 @@ import type { Services } from '../services';
 import { invitationRef } from './invitationRef';
 import { tripIdOfCode } from './inviteCodes';
 
-export const WRONG_CODES_PER_HOUR = 10;
+const WRONG_CODES_PER_HOUR = 10;
 
 export async function joinTrip(
   services: Services,

@@ -2,7 +2,7 @@ export { expect } from '@playwright/test';
 
 export { codeSentTo, mailTo, pushesTo, setAdvice } from './desk';
 export { test } from './fixtures';
-export type { Phone, PhoneOptions } from './phone';
+export type { Phone } from './phone';
 export { takePicture } from './picture';
 export * from './gestures';
 export * from './scene';
