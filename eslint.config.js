@@ -53,6 +53,15 @@ const ROUTE_TYPES_ONLY = [
 ].map((rule) => ({ ...rule, message: 'Screens import only types from navigation/routes.' }));
 const APP_BANS = [NO_SERVER_SDK, NO_ICON_BARREL];
 
+/** TypeScript and browsers accept these built-ins, but they are undefined on a device. */
+const UNSUPPORTED_BY_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 const banImports = (files, patterns) => ({
   files,
   ignores: TESTS,
@@ -85,6 +94,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { object: 'process', property: 'env', message: 'Only api/settings.ts reads settings.' },
+        ...UNSUPPORTED_BY_HERMES,
       ],
     },
   },

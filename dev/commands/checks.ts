@@ -13,7 +13,7 @@ export const CHECKS = {
   lint: ['eslint', '--max-warnings=0'],
   formatting: ['prettier', '--check', '.'],
   types: ['tsc'],
-  unit: jest('unit', 'components'),
+  unit: jest('unit', 'components', 'android'),
   server: [...jest('rules', 'functions'), '--runInBand'],
   journeys: ['playwright', 'test', '--project=e2e', '--retries=0'],
   release: [...jest('release'), '--runInBand'],

@@ -90,6 +90,13 @@ export function memoryBackend({ ledger, runner }, line, signedInUser) {
     joinTrip: (call) => line.request(join, call),
     reconnect: async () => undefined,
 
+    // The in-memory server stores no invitations, pings or log, and has no providers.
+    watchInvitations: (_email, listener) => line.listen(listener, () => []),
+    watchPings: (_tripId, listener) => line.listen(listener, () => []),
+    fetchLog: () => line.request(() => []),
+    refreshAdvice: () => line.request(noop),
+    refreshFlights: () => line.request(() => ({})),
+
     watchSeen: (tripId, uid, listener) => line.listen(listener, () => seenBy(tripId, uid)),
     saveSeen: (tripId, uid, marker) =>
       write(() => {
@@ -105,6 +112,14 @@ export function memoryBackend({ ledger, runner }, line, signedInUser) {
     watchAnswers: (count, listener) => line.listen(listener, () => [...answersTo(count).values()]),
     watchOwnAnswer: (count, uid, listener) =>
       line.listen(listener, () => answersTo(count).get(uid) ?? null),
+    watchAnswersOf: (tripId, answerRefs, listener) =>
+      line.listen(listener, () =>
+        answerRefs.flatMap(({ headcountId, memberId }) =>
+          [...answersTo({ tripId, headcountId }).values()].filter(
+            (answer) => answer.memberId === memberId,
+          ),
+        ),
+      ),
     saveAnswer: (count, uid, answer) =>
       write(() => answersTo(count).set(uid, { ...answer, at: Date.now() })),
   };
