@@ -2,7 +2,7 @@ import { countBy } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import type { Key } from '@/data/frame/keys';
-import { describeGroups, peopleComing } from '@/data/groups/groups';
+import { describeGroups } from '@/data/groups/groups';
 import { keysOf, type Roster } from '@/data/people/access';
 import {
   currentAudience,
@@ -11,6 +11,7 @@ import {
   withoutPeople,
   withPeople,
 } from '@/data/people/audience';
+import { getParticipants } from '@/data/people/participants';
 import { dotted } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
 import { searchBy } from '@/data/text/search';
@@ -53,7 +54,7 @@ export function PeoplePickerSheet({
   const offered = useMemo(
     () =>
       people ??
-      peopleComing(roster).map(({ id, name }) => ({
+      getParticipants(roster).map(({ id, name }) => ({
         id,
         name,
         detail: describeGroups(roster, id),

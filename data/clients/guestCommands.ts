@@ -6,9 +6,9 @@ import { decideEdit, editSchema } from '../frame/decideEdit';
 import { recordIdSchema } from '../frame/ids';
 import { mergeChanges, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import { checkIsComing } from '../groups/placing';
 import { isChild } from '../parties/parties';
 import { MAX_MEMBERS, nameOf, NOT_ON_TRIP } from '../people/members';
+import { checkIsParticipant } from '../people/participants';
 import { countOf } from '../text/plural';
 import { isCorporate } from './booking';
 import { affiliationOf, guestsHostedBy } from './hosts';
@@ -23,7 +23,7 @@ export function checkHosting(records: TripRecords, { id, hostId }: Hosting): Ref
     return refuse(`Only an adult guest has a host, which ${nameOf(records, id)} is not`);
   }
   return affiliationOf(records, hostId).isStaff
-    ? checkIsComing(records, hostId)
+    ? checkIsParticipant(records, hostId)
     : refuse(`${nameOf(records, hostId)} is a guest, and only staff can host`);
 }
 

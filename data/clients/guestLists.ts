@@ -1,9 +1,9 @@
 import { difference, groupBy, partition } from 'es-toolkit';
 
 import type { TripRecords } from '../frame/records';
-import { peopleComing } from '../groups/groups';
 import { isChild } from '../parties/parties';
 import { byName, membersAmong } from '../people/members';
+import { getParticipants } from '../people/participants';
 import type { Member } from '../people/records';
 import { countOf, countOfPeople } from '../text/plural';
 import { fold } from '../text/search';
@@ -46,10 +46,10 @@ export function gatherBy<T>(
 }
 
 export const staffComing = (records: TripRecords): Member[] =>
-  peopleComing(records).filter(({ id }) => affiliationOf(records, id).isStaff);
+  getParticipants(records).filter(({ id }) => affiliationOf(records, id).isStaff);
 
 export const adultGuests = (records: TripRecords): Member[] =>
-  peopleComing(records).filter(
+  getParticipants(records).filter(
     ({ id }) => !affiliationOf(records, id).isStaff && !isChild(records, id),
   );
 
@@ -74,7 +74,7 @@ function byHost(records: TripRecords): GuestSection[] {
 function byCompany(records: TripRecords): GuestSection[] {
   const staff = staffComing(records);
   const companies = gatherBy(
-    difference(peopleComing(records), staff),
+    difference(getParticipants(records), staff),
     ({ id }) => companyOf(records, id),
     'No company',
   );

@@ -3,8 +3,8 @@ import { sumBy } from 'es-toolkit';
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import { peopleComing } from '../groups/groups';
 import { companionsOf } from '../parties/parties';
+import { getParticipants } from '../people/participants';
 import type { Member } from '../people/records';
 import { isCorporate } from './booking';
 import { affiliationOf } from './hosts';
@@ -92,7 +92,7 @@ const register = byTables(
       return { member, affiliation, companions, ...worth, owed, grants };
     }
 
-    const lines = (isCorporate(records) ? peopleComing(records) : [])
+    const lines = (isCorporate(records) ? getParticipants(records) : [])
       .filter((member) => isGuest(member) && registrantId(records, member.id) === member.id)
       .map(lineFor);
     const byMember = new Map(

@@ -1,9 +1,9 @@
 import { sortBy, sumBy } from 'es-toolkit';
 
 import type { TripRecords } from '../frame/records';
-import { peopleComing } from '../groups/groups';
 import { carerIdOf } from '../parties/parties';
 import { allotmentsOf, passesOf, passesTo, seatCount } from '../passes/passes';
+import { getParticipants } from '../people/participants';
 import { fixturesOf } from '../sport/fixtures/fixtures';
 import { countOf } from '../text/plural';
 import type { Instant } from '../time/instant';
@@ -61,7 +61,7 @@ const hasAccepted = (records: TripRecords, memberId: string): boolean =>
 
 /** The members who came or, if `hasStarted` is false, who have accepted. */
 function getAttendingIds(records: TripRecords, hasStarted: boolean): Set<string> {
-  const memberIds = peopleComing(records).map(({ id }) => id);
+  const memberIds = getParticipants(records).map(({ id }) => id);
   if (!hasStarted) return new Set(memberIds.filter((id) => hasAccepted(records, id)));
 
   const counted = lastCountedAt(records, Object.values(records.marks));

@@ -4,10 +4,10 @@ import { byTables } from '../frame/byTables';
 import { type Key, memberKey, opens } from '../frame/keys';
 import type { Changes, TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import { checkIsComing } from '../groups/placing';
 import type { Item, SharedFields } from '../itinerary/records';
 import { keysOf } from '../people/access';
 import { peopleIn } from '../people/audience';
+import { checkIsParticipant } from '../people/participants';
 import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
 import { type Claim, type Experience, type ExperienceTerms, HAS_PLACE } from './records';
@@ -50,7 +50,7 @@ export function checkIsFor(
 ): Refusal | undefined {
   const member = records.member[memberId];
   return (
-    checkIsComing(records, memberId) ??
+    checkIsParticipant(records, memberId) ??
     (member && !opens(keysOf(member, records), item.audience)
       ? refuse(`${item.title} is not open to ${member.name}`)
       : undefined)

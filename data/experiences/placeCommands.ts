@@ -5,8 +5,8 @@ import { offlineCommand, serverCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
 import type { Changes, TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import { namesOfPeople } from '../groups/words';
 import { titleOf } from '../itinerary/saving';
+import { getMemberNames } from '../people/memberNames';
 import { memberIdsSchema, nameOf } from '../people/members';
 import { listed } from '../text/join';
 import { checkIsFor, checkIsOpen, claimOf, claimsOn, hasPlace, placesLeft } from './claims';
@@ -87,7 +87,7 @@ const give = offlineCommand({
   },
   describe: (records, { itemId, memberIds }) => ({
     title: `Give places at ${titleOf(records, itemId)}`,
-    typed: [{ label: 'To', text: listed(namesOfPeople(records, memberIds)) }],
+    typed: [{ label: 'To', text: listed(getMemberNames(records, memberIds)) }],
   }),
 });
 

@@ -3,9 +3,9 @@ import { difference, differenceBy, isEqual, partition, uniqBy } from 'es-toolkit
 import { type Decision, mergeDecisions } from '../frame/command';
 import type { FollowUp } from '../frame/followUps';
 import { recordAt, type TripRecord, type TripRecords } from '../frame/records';
-import { thoseComing } from '../groups/placing';
 import type { Item } from '../itinerary/records';
 import { peopleIn } from '../people/audience';
+import { filterParticipantIds } from '../people/participants';
 import type { Instant } from '../time/instant';
 import { claimsOn, hasPlace, isSurprise, lapsedClaims } from './claims';
 import { tellAboutPlace } from './news';
@@ -64,7 +64,7 @@ function settle(
   return mergeDecisions(
     changes,
     tellAboutPlace(memberIdsOf(placed.filter(({ isTold }) => !isTold)), item, 'placed', context),
-    tellAboutPlace(thoseComing(records, allBut(knew)), item, 'lost', context),
+    tellAboutPlace(filterParticipantIds(records, allBut(knew)), item, 'lost', context),
     tellAboutPlace(allBut(surprised.map(({ id }) => id)), item, 'revealed', context),
   );
 }

@@ -4,11 +4,12 @@ import { uniq } from 'es-toolkit';
 import type { Description } from '../frame/command';
 import type { TripRecords } from '../frame/records';
 import { typedLines } from '../frame/typedLines';
-import { describeSize, nameOrCount } from '../groups/words';
+import { describeSize } from '../groups/words';
 import type { Item } from '../itinerary/records';
 import { titleOf } from '../itinerary/saving';
 import { describeMeeting } from '../itinerary/words';
 import { describeAudience } from '../people/audience';
+import { formatNameOrCount } from '../people/memberNames';
 import { isAdmin } from '../people/members';
 import type { Member } from '../people/records';
 import { dotted, listedBriefly } from '../text/join';
@@ -99,7 +100,7 @@ export function describePlacesFor(
 export function describeLapses(records: TripRecords, now: Instant): string | undefined {
   const lapsed = Object.values(records.item).flatMap((item) => lapsedClaims(records, item, now));
   if (lapsed.length === 0) return undefined;
-  const who = nameOrCount(records, uniq(lapsed.map(({ memberId }) => memberId)));
+  const who = formatNameOrCount(records, uniq(lapsed.map(({ memberId }) => memberId)));
   const titles = listedBriefly(uniq(lapsed.map(({ itemId }) => titleOf(records, itemId))));
   return `${who} would lose their ${lapsed.some(hasPlace) ? 'place at' : 'turn for'} ${titles}`;
 }

@@ -7,6 +7,7 @@ import { recordIdSchema } from '../frame/ids';
 import { mergeChanges, type TripRecords } from '../frame/records';
 import { isRefusal, type Refusal, refuse } from '../frame/refusal';
 import { blameFor, overruledNotices } from '../notices/overruled';
+import { filterParticipantIds } from '../people/participants';
 import { formatDay } from '../time/words';
 import { knownFacts, noFacts } from './facts';
 import {
@@ -15,7 +16,6 @@ import {
   legFor,
   legGone,
   mayBeSameSector,
-  stillComing,
   withTravellers,
   withTyping,
 } from './legs';
@@ -146,7 +146,7 @@ const setOwnWay = offlineCommand({
   input: z.object({ memberIds: travellerIdsSchema, way: z.enum(ways), isOwnWay: z.boolean() }),
   who: 'admin',
   decide(records, { memberIds, way, isOwnWay }) {
-    const marks = stillComing(memberIds, records).map((id): OwnWay => ({
+    const marks = filterParticipantIds(records, memberIds).map((id): OwnWay => ({
       kind: 'ownWay',
       id,
       ways: (isOwnWay ? union : difference)(records.ownWay[id]?.ways ?? [], [way]),

@@ -1,8 +1,9 @@
-import { compact, union, uniq } from 'es-toolkit';
+import { compact, union } from 'es-toolkit';
 
 import type { Merged } from '../frame/edit';
 import type { Table, TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
+import { filterParticipantIds } from '../people/participants';
 import { countOf } from '../text/plural';
 import { type Day, daysBetween } from '../time/day';
 import type { Instant } from '../time/instant';
@@ -70,15 +71,9 @@ export function legFor(legs: Table<Leg>, asked: NewLeg, addedAt: Instant): Leg |
   };
 }
 
-/** Leaves out whoever has gone or declined since they were chosen. */
-export const stillComing = (
-  memberIds: string[],
-  { member }: Pick<TripRecords, 'member'>,
-): string[] => uniq(memberIds).filter((id) => member[id] && member[id].rsvp !== 'declined');
-
 export const withTravellers = (leg: Leg, memberIds: string[], records: TripRecords): Leg => ({
   ...leg,
-  travellerIds: union(leg.travellerIds, stillComing(memberIds, records)),
+  travellerIds: union(leg.travellerIds, filterParticipantIds(records, memberIds)),
 });
 
 export const legFieldsOf = ({

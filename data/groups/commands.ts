@@ -7,6 +7,7 @@ import { recordIdSchema } from '../frame/ids';
 import { groupKey } from '../frame/keys';
 import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
 import { isRefusal, type Refusal, refuse } from '../frame/refusal';
+import { formatNameOrCount, getMemberNames } from '../people/memberNames';
 import { MAX_MEMBERS } from '../people/members';
 import type { Member } from '../people/records';
 import { listed } from '../text/join';
@@ -18,7 +19,7 @@ import { groupGone, joining, leaving, placePeople } from './placing';
 import { type Group, MAX_GROUPS_EACH } from './records';
 import { groupFieldsSchema, MAX_GROUPS } from './schema';
 import { seriesOf } from './series';
-import { describeGroupFields, groupName, nameOrCount, namesOfPeople } from './words';
+import { describeGroupFields, groupName } from './words';
 
 const groupIdsSchema = z.array(recordIdSchema).max(MAX_GROUPS_EACH);
 
@@ -63,7 +64,7 @@ const add = offlineCommand({
     checkName(records, group.name) ?? fillGroups(records, [group], newId),
   describe: (records, { name, memberIds }) => ({
     title: `Add ${name}`,
-    typed: [{ label: 'People', text: listed(namesOfPeople(records, memberIds)) }],
+    typed: [{ label: 'People', text: listed(getMemberNames(records, memberIds)) }],
   }),
 });
 
@@ -75,7 +76,7 @@ const split = offlineCommand({
     title: `Split into ${countOf(groups.length, 'group')}`,
     typed: groups.map(({ name, memberIds }) => ({
       label: name,
-      text: nameOrCount(records, memberIds),
+      text: formatNameOrCount(records, memberIds),
     })),
   }),
 });
@@ -131,7 +132,7 @@ const place = offlineCommand({
       { label: 'Into', text: named('join') },
       { label: 'Out of', text: named('leave') },
     ];
-    const who = nameOrCount(
+    const who = formatNameOrCount(
       records,
       moves.map(({ memberId }) => memberId),
     );

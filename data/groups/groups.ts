@@ -1,22 +1,19 @@
 import { byTables } from '../frame/byTables';
 import type { Roster } from '../people/access';
 import { byName } from '../people/members';
+import { getParticipants } from '../people/participants';
 import type { Member } from '../people/records';
 import { dotted } from '../text/join';
 import type { Group } from './records';
 
 export type GroupList = { group: Group; people: Member[] };
 
-export const peopleComing = byTables(['member'], ({ member }) =>
-  byName(Object.values(member).filter(({ rsvp }) => rsvp !== 'declined')),
-);
-
 const groupIndex = byTables(['placing', 'group', 'member'], (roster) => {
   const lists = new Map<string, GroupList>(
     byName(Object.values(roster.group)).map((group) => [group.id, { group, people: [] }]),
   );
   const byMember = new Map<string, Group[]>();
-  for (const member of peopleComing(roster)) {
+  for (const member of getParticipants(roster)) {
     byMember.set(member.id, []);
     for (const id of roster.placing[member.id]?.groupIds ?? []) lists.get(id)?.people.push(member);
   }

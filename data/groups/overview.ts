@@ -1,8 +1,9 @@
 import { difference, groupBy, partition } from 'es-toolkit';
 
 import type { Roster } from '../people/access';
+import { getParticipants } from '../people/participants';
 import type { Member } from '../people/records';
-import { type GroupList, groupLists, peopleComing } from './groups';
+import { type GroupList, groupLists } from './groups';
 import { seriesOf, seriesWord } from './series';
 
 export type Series = { word: string; lists: GroupList[]; unplaced: Member[] };
@@ -18,7 +19,7 @@ export function groupsBySeries(roster: Roster): { series: Series[]; others: Grou
       word: seriesWord(lists[0]?.group.name ?? '') ?? '',
       lists,
       unplaced: difference(
-        peopleComing(roster),
+        getParticipants(roster),
         lists.flatMap(({ people }) => people),
       ),
     }),

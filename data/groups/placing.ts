@@ -2,11 +2,11 @@ import { compact, difference, partition, uniq } from 'es-toolkit';
 
 import { applyChanges, type Changes, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import { NOT_ON_TRIP } from '../people/members';
+import { formatNameOrCount } from '../people/memberNames';
+import { checkIsParticipant } from '../people/participants';
 import { groupListOf } from './groups';
 import { MAX_GROUPS_EACH, type Placing } from './records';
 import { withGroups } from './series';
-import { nameOrCount } from './words';
 
 export type GroupMove = { memberId: string; join: string[]; leave: string[] };
 
@@ -17,12 +17,6 @@ export const joining = (groupId: string, memberIds: string[]): GroupMove[] =>
 
 export const leaving = (groupId: string, memberIds: string[]): GroupMove[] =>
   memberIds.map((memberId) => ({ memberId, join: [], leave: [groupId] }));
-
-export function checkIsComing({ member }: TripRecords, memberId: string): Refusal | undefined {
-  const person = member[memberId];
-  if (!person) return refuse(NOT_ON_TRIP);
-  return person.rsvp === 'declined' ? refuse(`${person.name} is not coming`) : undefined;
-}
 
 function placingsAfter(records: TripRecords, moves: GroupMove[]): Placing[] {
   const placings = new Map<string, Placing>();
@@ -37,7 +31,7 @@ function placingsAfter(records: TripRecords, moves: GroupMove[]): Placing[] {
 /** Makes all of the moves or none, so two people can change places between full coaches. */
 export function placePeople(records: TripRecords, moves: GroupMove[]): Changes | Refusal {
   const joiners = moves.filter(({ join }) => join.length > 0);
-  const [absent] = compact(joiners.map(({ memberId }) => checkIsComing(records, memberId)));
+  const [absent] = compact(joiners.map(({ memberId }) => checkIsParticipant(records, memberId)));
   if (absent) return absent;
 
   const [put, remove] = partition(
@@ -47,7 +41,7 @@ export function placePeople(records: TripRecords, moves: GroupMove[]): Changes |
   const busiest = put.find(({ groupIds }) => groupIds.length > MAX_GROUPS_EACH);
   if (busiest) {
     return refuse(
-      `${nameOrCount(records, [busiest.id])} can be in at most ${MAX_GROUPS_EACH} groups`,
+      `${formatNameOrCount(records, [busiest.id])} can be in at most ${MAX_GROUPS_EACH} groups`,
     );
   }
 
@@ -69,9 +63,6 @@ export const groupMovesBack = (records: TripRecords, moves: GroupMove[]): GroupM
     const before = records.placing[id]?.groupIds ?? [];
     return { memberId: id, join: difference(before, after), leave: difference(after, before) };
   });
-
-export const thoseComing = (records: TripRecords, memberIds: string[]): string[] =>
-  memberIds.filter((id) => !checkIsComing(records, id));
 
 /** Someone in a full group gives up their place, and takes the one that the newcomer leaves. */
 export function changingPlaces(

@@ -7,17 +7,6 @@ import type { GroupFields } from './records';
 export const groupName = (records: TripRecords, groupId: string): string =>
   records.group[groupId]?.name ?? 'a group';
 
-export const namesOfPeople = (
-  { member }: Pick<TripRecords, 'member'>,
-  memberIds: string[],
-): string[] => memberIds.flatMap((id) => member[id]?.name ?? []);
-
-/** "Mira Holt" or "3 people". */
-export function nameOrCount(records: TripRecords, memberIds: string[]): string {
-  const [only, ...others] = namesOfPeople(records, memberIds);
-  return only && others.length === 0 ? only : countOfPeople(memberIds.length);
-}
-
 /** "12 people" or "47 of 49 places". */
 export const describeSize = (size: number, capacity: number | null): string =>
   capacity === null ? countOfPeople(size) : `${size} of ${countOf(capacity, 'place')}`;

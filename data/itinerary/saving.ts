@@ -1,7 +1,7 @@
 import { type Changes, mergeChanges, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import { thoseComing } from '../groups/placing';
 import { currentAudience } from '../people/audience';
+import { filterParticipantIds } from '../people/participants';
 import { countOf } from '../text/plural';
 import type { Instant } from '../time/instant';
 import { dayAt } from '../time/zoned';
@@ -47,7 +47,7 @@ export const saveInPlace = (records: TripRecords, item: WholeItem): Changes =>
     {
       ...item,
       audience: currentAudience(item.audience, records),
-      organiserIds: thoseComing(records, item.organiserIds),
+      organiserIds: filterParticipantIds(records, item.organiserIds),
     },
     records.supplier[item.id],
   );

@@ -8,7 +8,7 @@ import { packageKey } from '../frame/keys';
 import { mergeChanges, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
 import { keptForItsPeople } from '../groups/dissolving';
-import { nameOrCount } from '../groups/words';
+import { formatNameOrCount } from '../people/memberNames';
 import { MAX_MEMBERS, nameOf } from '../people/members';
 import { listed } from '../text/join';
 import { countOfPeople } from '../text/plural';
@@ -69,7 +69,7 @@ const give = offlineCommand({
   who: 'admin',
   decide: (records, { moves }) => givePackages(records, moves),
   describe: (records, { moves }) => ({
-    title: `Change the package of ${nameOrCount(
+    title: `Change the package of ${formatNameOrCount(
       records,
       moves.map(({ memberId }) => memberId),
     )}`,

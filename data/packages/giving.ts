@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit';
 
 import { applyChanges, type Changes, type RecordRef, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import { checkIsComing } from '../groups/placing';
+import { checkIsParticipant } from '../people/participants';
 import { packageLists } from './packages';
 import type { Holding } from './records';
 
@@ -25,7 +25,7 @@ export function givePackages(records: TripRecords, moves: PackageMove[]): Change
       remove.push({ kind: 'holding', id });
       continue;
     }
-    const fault = records.package[packageId] ? checkIsComing(records, id) : packageGone;
+    const fault = records.package[packageId] ? checkIsParticipant(records, id) : packageGone;
     if (fault) return fault;
     put.push({ kind: 'holding', id, packageId });
   }

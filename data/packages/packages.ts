@@ -2,7 +2,7 @@ import { groupBy, sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
-import { peopleComing } from '../groups/groups';
+import { getParticipants } from '../people/participants';
 import type { Member } from '../people/records';
 import type { Package } from './records';
 
@@ -18,7 +18,10 @@ export const packageOf = (records: Holdings, memberId: string): Package | undefi
 
 /** Every package in its order, with its people by name. */
 export const packageLists = byTables(['holding', 'package', 'member'], (records): PackageList[] => {
-  const holders = groupBy(peopleComing(records), ({ id }) => records.holding[id]?.packageId ?? '');
+  const holders = groupBy(
+    getParticipants(records),
+    ({ id }) => records.holding[id]?.packageId ?? '',
+  );
   return packagesInOrder(records).map((each) => ({ ...each, people: holders[each.id] ?? [] }));
 });
 
@@ -26,4 +29,4 @@ export const packageLists = byTables(['holding', 'package', 'member'], (records)
 export const withoutPackage = (records: TripRecords): Member[] =>
   packageLists(records).length === 0
     ? []
-    : peopleComing(records).filter(({ id }) => !records.holding[id]);
+    : getParticipants(records).filter(({ id }) => !records.holding[id]);

@@ -4,9 +4,9 @@ import { offlineCommand, serverCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
 import { applyChanges, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import { checkIsComing } from '../groups/placing';
 import { noDetails, type PersonDetails } from '../people/details';
 import { checkRosterTakes, nameOf, NOT_ON_TRIP } from '../people/members';
+import { checkIsParticipant } from '../people/participants';
 import { newPerson } from '../people/person';
 import { rosterCommands } from '../people/rosterCommands';
 import { optionalText } from '../text/schemas';
@@ -44,7 +44,7 @@ function checkCompanion(
   const others = partyOf(records, leadId).filter((member) => member.id !== id);
   return others.length >= MAX_PARTY
     ? refuse(`A party holds at most ${MAX_PARTY} people`)
-    : checkIsComing(records, leadId);
+    : checkIsParticipant(records, leadId);
 }
 
 const place = serverCommand({

@@ -4,10 +4,10 @@ import { byTables } from '../frame/byTables';
 import type { InputOf } from '../frame/commands';
 import { opens } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
-import { peopleComing } from '../groups/groups';
 import { selfAndWards } from '../parties/parties';
 import { keysOf } from '../people/access';
 import { peopleIn } from '../people/audience';
+import { getParticipants } from '../people/participants';
 import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
 import { dayAt } from '../time/zoned';
@@ -48,7 +48,7 @@ function askingOf(records: TripRecords, question: Question, member: Member): Ask
 
 /** Everyone whom a question asks, by name. */
 export const askingsOf = (records: TripRecords, question: Question): Asking[] =>
-  intersection(peopleComing(records), peopleIn(question.audience, records)).map((member) =>
+  intersection(getParticipants(records), peopleIn(question.audience, records)).map((member) =>
     askingOf(records, question, member),
   );
 

@@ -6,7 +6,7 @@ import { decideEdit, editSchema } from '../frame/decideEdit';
 import { recordIdSchema } from '../frame/ids';
 import { applyChanges, mergeChanges, type TripRecords } from '../frame/records';
 import { isRefusal, type Refusal, refuse } from '../frame/refusal';
-import { nameOrCount, namesOfPeople } from '../groups/words';
+import { formatNameOrCount, getMemberNames } from '../people/memberNames';
 import { MAX_MEMBERS } from '../people/members';
 import { listed, listedBriefly } from '../text/join';
 import { countOf, countOfPeople } from '../text/plural';
@@ -132,10 +132,10 @@ const assign = offlineCommand({
   describe(records, { moves }) {
     const idsIn = (some: BedMove[]): string[] => uniq(some.map(({ memberId }) => memberId));
     return {
-      title: `Move ${nameOrCount(records, idsIn(moves))}`,
+      title: `Move ${formatNameOrCount(records, idsIn(moves))}`,
       typed: Object.entries(groupBy(moves, ({ to }) => to ?? '')).map(([roomId, theirs]) => ({
         label: roomId ? roomNameOf(records, roomId) : 'No room',
-        text: listed(namesOfPeople(records, idsIn(theirs))),
+        text: listed(getMemberNames(records, idsIn(theirs))),
       })),
     };
   },

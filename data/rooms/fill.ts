@@ -11,8 +11,8 @@ import {
 } from 'es-toolkit';
 
 import { setsWhoStayTogether, sharesWithAnyone } from '../groups/together';
-import { namesOfPeople } from '../groups/words';
 import { isChild } from '../parties/parties';
+import { getMemberNames } from '../people/memberNames';
 import { listed } from '../text/join';
 import { roomLists, roomsOf } from './beds';
 import type { BedMove } from './moves';
@@ -153,7 +153,7 @@ export function doubtsAbout(records: Lodgings, filling: Filling): string[] {
     everyone,
   );
   return compact([
-    missed.length > 0 && `Asked to share with ${listed(namesOfPeople(records, missed))}`,
+    missed.length > 0 && `Asked to share with ${listed(getMemberNames(records, missed))}`,
     wished[0] && !wished.includes(room.type) && `Asked for a ${roomNoun(wished[0])}`,
     wished.length === 0 && everyone.length > 1 && hasOneBed(room) && 'One bed',
   ]);

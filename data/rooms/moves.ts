@@ -3,8 +3,8 @@ import { compact, difference, groupBy, partition, uniq } from 'es-toolkit';
 import type { Context } from '../frame/command';
 import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import { checkIsComing } from '../groups/placing';
 import { OVERRULED, overruledNotices } from '../notices/overruled';
+import { checkIsParticipant } from '../people/participants';
 import { countOf } from '../text/plural';
 import { freeBeds, roomListOf, sleepersIn } from './beds';
 import { bedsOf, bedsOnNightsOf, hotelsClash, type Lodgings } from './nights';
@@ -99,7 +99,7 @@ export function moveBeds(
   const overtaken: Bed[] = [];
 
   for (const { memberId, from, to } of moves) {
-    const absent = to && checkIsComing(records, memberId);
+    const absent = to && checkIsParticipant(records, memberId);
     if (absent) return absent;
     const hotelId = records.room[to ?? from ?? '']?.hotelId;
     const beds = held.get(memberId) ?? bedsOf(records, memberId);

@@ -5,10 +5,10 @@ import { offlineCommand } from '../frame/command';
 import { decideEdit, editSchema } from '../frame/decideEdit';
 import { mergeChanges } from '../frame/records';
 import { refusalFor, refuse } from '../frame/refusal';
-import { checkIsComing, thoseComing } from '../groups/placing';
 import { moveSince, planSeenSchema } from '../itinerary/planMoves';
 import { speaksFor } from '../parties/parties';
 import { isAdmin } from '../people/members';
+import { checkIsParticipant, filterParticipantIds } from '../people/participants';
 import { tripOf } from '../trips/trip';
 import { bedsOf, checkNights, needsOf, nightsBetween, withDaysMoved } from './nights';
 import { roomNeedsSchema } from './schema';
@@ -25,14 +25,14 @@ export const setRoomNeeds = offlineCommand({
     const isOwnWish =
       speaksFor(records, actor, id) && isEqual(omit(asked.to, ['shareWith', 'wishedType']), {});
     if (!isAdmin(actor.role) && !isOwnWish) return refuse('Only organisers can do that');
-    const absent = checkIsComing(records, id);
+    const absent = checkIsParticipant(records, id);
     if (absent) return absent;
 
     const { edited, notices } = decideEdit(records, needsOf(records, id), asked, context, [
       'arrival',
       'departure',
     ]);
-    const shareWith = thoseComing(records, without(edited.shareWith, id));
+    const shareWith = filterParticipantIds(records, without(edited.shareWith, id));
     const needs = { ...edited, shareWith };
     const { error } = roomNeedsSchema.safeParse(needs);
     if (error) return refusalFor(error);

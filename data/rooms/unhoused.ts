@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
-import { peopleComing } from '../groups/groups';
+import { getParticipants } from '../people/participants';
 import type { Member } from '../people/records';
 import {
   bedsOf,
@@ -34,7 +34,7 @@ function lacksBed(records: Lodgings, memberId: string, hotelId: string): boolean
 
 const waitingByHotel = byTables(lodgingTables, (records) =>
   mapValues(records.hotel, (hotel) =>
-    peopleComing(records).filter(({ id }) => lacksBed(records, id, hotel.id)),
+    getParticipants(records).filter(({ id }) => lacksBed(records, id, hotel.id)),
   ),
 );
 

@@ -2,7 +2,7 @@ import { capitalize, countBy, intersection } from 'es-toolkit';
 
 import type { Description } from '../frame/command';
 import { typedLines } from '../frame/typedLines';
-import { namesOfPeople } from '../groups/words';
+import { getMemberNames } from '../people/memberNames';
 import { dotted, listed, listedBriefly } from '../text/join';
 import { countOf } from '../text/plural';
 import type { Day } from '../time/day';
@@ -89,7 +89,7 @@ export const describeRoomNeeds = (
     arrival: ['Arrives', formatDay],
     departure: ['Leaves', formatDay],
     staysElsewhere: ['Needs a room', (elsewhere) => (elsewhere ? 'No' : 'Yes')],
-    shareWith: ['Share with', (ids) => listed(namesOfPeople(records, ids))],
+    shareWith: ['Share with', (ids) => listed(getMemberNames(records, ids))],
     wishedType: ['Room type', roomTypeName],
   });
 
@@ -99,7 +99,7 @@ export const needsName = ({ member }: Lodgings, id: string): string =>
 /** "Wants a twin with Hana Sato", or nothing for someone who has not said. */
 export function describeWish(records: Lodgings, memberId: string): string {
   const { shareWith, wishedType } = needsOf(records, memberId);
-  const names = listed(namesOfPeople(records, shareWith));
+  const names = listed(getMemberNames(records, shareWith));
   if (!wishedType) return names && `Wants to share with ${names}`;
   return `Wants a ${roomNoun(wishedType)}${names && ` with ${names}`}`;
 }
@@ -113,5 +113,5 @@ export function describeAskers(records: Lodgings, memberIds: string[]): string {
     return memberIds.some((id) => records.companion[id]) ? 'One party' : 'Share at another hotel';
   return askers.length === memberIds.length
     ? 'Asked to share'
-    : `${listed(namesOfPeople(records, askers))} asked`;
+    : `${listed(getMemberNames(records, askers))} asked`;
 }

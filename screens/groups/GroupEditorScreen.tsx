@@ -11,7 +11,7 @@ import { editBetween } from '@/data/frame/edit';
 import type { GroupFields } from '@/data/groups/records';
 import { groupFormSchema } from '@/data/groups/schema';
 import { seriesWord } from '@/data/groups/series';
-import { namesOfPeople } from '@/data/groups/words';
+import { getMemberNames } from '@/data/people/memberNames';
 import { listedBriefly } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
 import { useFields } from '@/hooks/useFields';
@@ -101,7 +101,7 @@ export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactE
         <Callout
           icon={Users}
           title={`Starts with ${countOfPeople(memberIds.length)}`}
-          detail={listedBriefly(namesOfPeople(records, memberIds))}
+          detail={listedBriefly(getMemberNames(records, memberIds))}
         />
       )}
       <Callout

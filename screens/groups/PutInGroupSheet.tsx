@@ -15,8 +15,10 @@ import {
   groupLists,
   groupsOf,
 } from '@/data/groups/groups';
-import { changingPlaces, joining, leaving, thoseComing } from '@/data/groups/placing';
-import { describeSize, nameOrCount } from '@/data/groups/words';
+import { changingPlaces, joining, leaving } from '@/data/groups/placing';
+import { describeSize } from '@/data/groups/words';
+import { formatNameOrCount } from '@/data/people/memberNames';
+import { filterParticipantIds } from '@/data/people/participants';
 import { describeRoom } from '@/data/rooms/words';
 import { dotted } from '@/data/text/join';
 import type { SheetState } from '@/hooks/useSheets';
@@ -41,8 +43,8 @@ export function PutInGroupSheet({
   const { tripId, records } = useTrip();
   const { move, question, forget } = useGroupMoves({ onSending: leave, onDone });
   const [fullId, setFullId] = useState('');
-  const ids = thoseComing(records, memberIds);
-  const who = nameOrCount(records, ids);
+  const ids = filterParticipantIds(records, memberIds);
+  const who = formatNameOrCount(records, ids);
   const full = groupListOf(records, fullId);
   const outsiders = ({ group }: GroupList): string[] =>
     ids.filter((id) => !groupsOf(records, id).includes(group));

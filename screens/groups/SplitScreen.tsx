@@ -17,7 +17,7 @@ import { EVERYONE } from '@/data/frame/keys';
 import { refusalFor } from '@/data/frame/refusal';
 import type { NewGroup } from '@/data/groups/commands';
 import { groupsInSeries, partedBy, proposeSplit, splitSchema } from '@/data/groups/split';
-import { namesOfPeople } from '@/data/groups/words';
+import { getMemberNames } from '@/data/people/memberNames';
 import { listedBriefly } from '@/data/text/join';
 import { countOf } from '@/data/text/plural';
 import { useFields } from '@/hooks/useFields';
@@ -56,7 +56,7 @@ export function SplitScreen(): ReactElement {
   });
   const { data: split, error } = splitSchema.safeParse(form.values);
   const groups: NewGroup[] = split ? proposeSplit(records, split) : [];
-  const parted = namesOfPeople(records, partedBy(records, groups));
+  const parted = getMemberNames(records, partedBy(records, groups));
 
   function chooseKind(word: string): void {
     setKind(word);
@@ -129,7 +129,7 @@ export function SplitScreen(): ReactElement {
           <GroupRow
             name={name}
             capacity={capacity}
-            people={namesOfPeople(records, memberIds)}
+            people={getMemberNames(records, memberIds)}
             namesAll={opened === name}
             onPress={() => setOpened(opened === name ? undefined : name)}
           />

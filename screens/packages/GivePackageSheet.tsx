@@ -13,10 +13,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { describeLapses } from '@/data/experiences/words';
 import { applyChanges } from '@/data/frame/records';
 import { isRefusal } from '@/data/frame/refusal';
-import { thoseComing } from '@/data/groups/placing';
-import { nameOrCount } from '@/data/groups/words';
 import { givePackages, toPackage } from '@/data/packages/giving';
 import { packageLists } from '@/data/packages/packages';
+import { formatNameOrCount } from '@/data/people/memberNames';
+import { filterParticipantIds } from '@/data/people/participants';
 import { dotted } from '@/data/text/join';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
@@ -35,7 +35,7 @@ export function GivePackageSheet({
   const [now, move] = [useNow(), usePackageMoves()];
   const [chosenId, setChosenId] = useState<string | null>();
   const [partnerId, setPartnerId] = useState('');
-  const ids = thoseComing(records, memberIds);
+  const ids = filterParticipantIds(records, memberIds);
   const held = uniq(ids.map((id) => records.holding[id]?.packageId ?? null));
   const heldId = held.length === 1 ? held[0] : undefined;
   const packageId = chosenId === undefined ? heldId : chosenId;
@@ -82,7 +82,7 @@ export function GivePackageSheet({
   return (
     <Sheet
       visible={visible}
-      eyebrow={nameOrCount(records, ids)}
+      eyebrow={formatNameOrCount(records, ids)}
       title="Choose a package"
       onClose={close}
       footer={

@@ -1,7 +1,7 @@
 import { foreseeLapses } from '@/data/experiences/foreseeing';
 import type { Order } from '@/data/frame/commands';
-import { nameOrCount } from '@/data/groups/words';
 import { type PackageMove, packageMovesBack } from '@/data/packages/giving';
+import { formatNameOrCount } from '@/data/people/memberNames';
 import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 import { useUndoable } from '@/hooks/useUndoable';
@@ -20,7 +20,7 @@ export function usePackageMoves(): (moves: PackageMove[]) => Promise<boolean> {
     const memberIds = moves.map(({ memberId }) => memberId);
     return queue(
       giving(moves),
-      `Changed the package of ${nameOrCount(records, memberIds)}`,
+      `Changed the package of ${formatNameOrCount(records, memberIds)}`,
       foreseeLapses(records, giving(moves), me, now)
         ? undefined
         : giving(packageMovesBack(records, moves)),

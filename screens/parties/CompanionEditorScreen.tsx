@@ -7,10 +7,10 @@ import { ChoiceChips } from '@/components/fields/ChoiceChips';
 import { SelectField } from '@/components/fields/SelectField';
 import type { Option } from '@/components/sheets/OptionSheet';
 import { Callout } from '@/components/ui/Callout';
-import { peopleComing } from '@/data/groups/groups';
 import { companionSchema } from '@/data/parties/commands';
 import { partyOf } from '@/data/parties/parties';
 import { nameOf } from '@/data/people/members';
+import { getParticipants } from '@/data/people/participants';
 import type { Member } from '@/data/people/records';
 import { useFields } from '@/hooks/useFields';
 import { useSheets } from '@/hooks/useSheets';
@@ -51,7 +51,7 @@ export function CompanionEditorScreen({
   const { leadId, memberId } = form.values;
   const age = form.field('isChild');
   const lead = nameOf(records, leadId);
-  const unattached = peopleComing(records).filter(({ id }) => !records.companion[id]);
+  const unattached = getParticipants(records).filter(({ id }) => !records.companion[id]);
 
   return (
     <FormPage

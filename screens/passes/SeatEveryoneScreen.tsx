@@ -11,13 +11,13 @@ import { NothingYet } from '@/components/ui/NothingYet';
 import { TallyRow } from '@/components/ui/TallyRow';
 import { TallyTile } from '@/components/ui/TallyTile';
 import { checkIsCleared } from '@/data/clients/register';
-import { namesOfPeople } from '@/data/groups/words';
 import type { Item } from '@/data/itinerary/records';
 import { packageOf } from '@/data/packages/packages';
 import { passesTo } from '@/data/passes/passes';
 import { planSeating } from '@/data/passes/seatingPlan';
 import { allotmentName, countOfPasses } from '@/data/passes/words';
 import { peopleIn } from '@/data/people/audience';
+import { getMemberNames } from '@/data/people/memberNames';
 import { byName, nameOf } from '@/data/people/members';
 import { describeRoom } from '@/data/rooms/words';
 import { dotted, listedBriefly } from '@/data/text/join';
@@ -105,7 +105,7 @@ function Proposal({ fixture, people }: { fixture: Item; people?: string }): Reac
               <Callout
                 icon={Users}
                 title="Not beside who they came with"
-                detail={listedBriefly(namesOfPeople(records, apartIds))}
+                detail={listedBriefly(getMemberNames(records, apartIds))}
               />
             )}
             {passesTo(records, fixture.id).length > 0 && (

@@ -3,8 +3,8 @@ import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
-import { namesOfPeople } from '@/data/groups/words';
 import { packageLists, packageOf } from '@/data/packages/packages';
+import { getMemberNames } from '@/data/people/memberNames';
 import { listedBriefly } from '@/data/text/join';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
@@ -28,7 +28,7 @@ export function Seatless({
     (id) => hasPackageLeft && !packageOf(records, id),
   );
   const titleFor = (ids: string[]): string =>
-    `No seat for ${listedBriefly(namesOfPeople(records, ids))}`;
+    `No seat for ${listedBriefly(getMemberNames(records, ids))}`;
 
   return (
     <>

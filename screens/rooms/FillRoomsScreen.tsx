@@ -11,7 +11,7 @@ import { Monogram } from '@/components/ui/Monogram';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { TallyRow } from '@/components/ui/TallyRow';
 import { TallyTile } from '@/components/ui/TallyTile';
-import { namesOfPeople } from '@/data/groups/words';
+import { getMemberNames } from '@/data/people/memberNames';
 import { doubtsAbout, type Filling, movesFor, proposeFill } from '@/data/rooms/fill';
 import { describeAskers, hotelName } from '@/data/rooms/words';
 import { dotted, listed } from '@/data/text/join';
@@ -45,7 +45,7 @@ export function FillRoomsScreen({ route }: ScreenProps<'FillRooms'>): ReactEleme
   );
   const moves = movesFor(agreed);
   const unplaced = leftOut.flat().length + movesFor(skipped).length;
-  const named = (ids: string[]): string => listed(namesOfPeople(records, ids));
+  const named = (ids: string[]): string => listed(getMemberNames(records, ids));
   const section = (heading: string, rows: Row[], note?: string): Row[] =>
     rows.length > 0 ? [{ heading, note }, ...rows] : [];
 

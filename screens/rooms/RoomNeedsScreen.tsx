@@ -10,10 +10,10 @@ import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
 import { Callout } from '@/components/ui/Callout';
 import { editBetween } from '@/data/frame/edit';
 import { memberKey } from '@/data/frame/keys';
-import { peopleComing } from '@/data/groups/groups';
-import { namesOfPeople } from '@/data/groups/words';
 import { planSeenIn } from '@/data/itinerary/planMoves';
 import { speaksFor } from '@/data/parties/parties';
+import { getMemberNames } from '@/data/people/memberNames';
+import { getParticipants } from '@/data/people/participants';
 import { needsOf } from '@/data/rooms/nights';
 import { MAX_BEDS, roomNeedsSchema } from '@/data/rooms/schema';
 import { listed } from '@/data/text/join';
@@ -64,7 +64,7 @@ export function RoomNeedsScreen({ route }: ScreenProps<'RoomNeeds'>): ReactEleme
         label="Share with"
         icon={HeartHandshake}
         placeholder="Nobody in particular"
-        value={listed(namesOfPeople(records, shareWith.value))}
+        value={listed(getMemberNames(records, shareWith.value))}
         error={shareWith.error}
         onPress={() => sheets.open('people')}
         onClear={() => shareWith.onChange([])}
@@ -99,7 +99,7 @@ export function RoomNeedsScreen({ route }: ScreenProps<'RoomNeeds'>): ReactEleme
         {...sheets.props('people')}
         title="Share with"
         roster={records}
-        people={peopleComing(records).filter((other) => other.id !== id)}
+        people={getParticipants(records).filter((other) => other.id !== id)}
         most={MAX_BEDS - 1}
         value={shareWith.value.map(memberKey)}
         onChange={(_audience, ids) => shareWith.onChange(ids)}

@@ -12,8 +12,8 @@ import { NothingYet } from '@/components/ui/NothingYet';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { TallyRow } from '@/components/ui/TallyRow';
 import { TallyTile } from '@/components/ui/TallyTile';
-import { peopleComing } from '@/data/groups/groups';
-import { nameOrCount } from '@/data/groups/words';
+import { formatNameOrCount } from '@/data/people/memberNames';
+import { getParticipants } from '@/data/people/participants';
 import { freeBeds, nightsNeeded, type RoomList, roomListOf } from '@/data/rooms/beds';
 import { movesInto } from '@/data/rooms/moves';
 import { hotelNights, nightsOf } from '@/data/rooms/nights';
@@ -54,7 +54,7 @@ function RoomPage({ list }: { list: RoomList }): ReactElement {
   const [name, free] = [roomName(room), freeBeds(list)];
   const nights = nightsNeeded(records, list) ?? hotelNights(records, room.hotelId);
   const others = difference(
-    union(waitingFor(records, room.hotelId), peopleComing(records)),
+    union(waitingFor(records, room.hotelId), getParticipants(records)),
     people,
   );
 
@@ -127,7 +127,7 @@ function RoomPage({ list }: { list: RoomList }): ReactElement {
           detail: dotted(describeRoom(records, id) || 'No room', describeWish(records, id)),
         }))}
         onChoose={(id) =>
-          move(movesInto(records, room, [id]), `Put ${nameOrCount(records, [id])} in ${name}`)
+          move(movesInto(records, room, [id]), `Put ${formatNameOrCount(records, [id])} in ${name}`)
         }
       />
       <ConfirmDelete

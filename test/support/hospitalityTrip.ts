@@ -4,11 +4,11 @@ import { claimsOn } from '@/data/experiences/claims';
 import { wholeExperience } from '@/data/experiences/schema';
 import { editBetween } from '@/data/frame/edit';
 import { allRecords } from '@/data/frame/records';
-import { peopleComing } from '@/data/groups/groups';
 import { toPackage } from '@/data/packages/giving';
 import { allotmentFormOf, allotmentFormSchema } from '@/data/passes/form';
 import { passesTo, passOf } from '@/data/passes/passes';
 import { planSeating } from '@/data/passes/seatingPlan';
+import { getParticipants } from '@/data/people/participants';
 
 import { lodgedTrip } from './lodgedTrip';
 import { june } from './samples';
@@ -31,7 +31,7 @@ export function hospitalityTrip() {
     planSeating(
       trip.records,
       trip.records.item[raceId],
-      without(idsOf(peopleComing(trip.records)), trip.owner.id),
+      without(idsOf(getParticipants(trip.records)), trip.owner.id),
       startsAgain,
     );
   const assign = (moves) => send('pass.assign', { itemId: raceId, moves });

@@ -1,9 +1,9 @@
 import { inRange, partition, sortBy } from 'es-toolkit';
 
 import { memberKey } from '../../frame/keys';
-import { peopleComing } from '../../groups/groups';
 import { doorOf } from '../../joining/door';
 import { likelyDuplicates } from '../../people/duplicates';
+import { getParticipants } from '../../people/participants';
 import { listedBriefly } from '../../text/join';
 import { countOf, countOfPeople } from '../../text/plural';
 import { DAY } from '../../time/instant';
@@ -21,7 +21,7 @@ import {
 } from '../concern';
 
 export const peopleWithNoKin: Check = (records) => {
-  const [covered, people] = partition(peopleComing(records), ({ id }) =>
+  const [covered, people] = partition(getParticipants(records), ({ id }) =>
     Boolean(records.emergency[id]?.phoneE164),
   );
   if (covered.length === 0 || people.length === 0) return [];
@@ -97,7 +97,7 @@ export const expiringInvite: Check = (records, now) => {
     doorOf(records).admits === 'roster'
   )
     return [];
-  const isAnyoneAwaited = peopleComing(records).some(({ rsvp }) => rsvp === 'invited');
+  const isAnyoneAwaited = getParticipants(records).some(({ rsvp }) => rsvp === 'invited');
   if (invite.expiresAt > tripStartsAt(records) && !isAnyoneAwaited) return [];
   return [
     {

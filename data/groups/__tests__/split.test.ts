@@ -1,9 +1,9 @@
 import { lodgedTrip } from '@/test/support/lodgedTrip';
 
 import { groupKey } from '../../frame/keys';
+import { getMemberNames } from '../../people/memberNames';
 import { describeGroups, groupLists } from '../groups';
 import { partedBy, proposeSplit } from '../split';
-import { namesOfPeople } from '../words';
 
 let trip, people;
 beforeEach(() => {
@@ -25,7 +25,7 @@ function split(word, places, more) {
     dealsAfresh: false,
     ...more,
   });
-  const parted = namesOfPeople(trip.records, partedBy(trip.records, groups));
+  const parted = getMemberNames(trip.records, partedBy(trip.records, groups));
   expect(trip.send('group.split', { groups }).refusal).toBeUndefined();
   return {
     sizes: Object.fromEntries(

@@ -3,9 +3,9 @@ import { uniqBy } from 'es-toolkit';
 import { isCorporate } from '../../clients/booking';
 import { affiliationOf, hostOf } from '../../clients/hosts';
 import type { TripRecords } from '../../frame/records';
-import { peopleComing } from '../../groups/groups';
 import { isChild } from '../../parties/parties';
 import { nameKey } from '../../people/duplicates';
+import { getParticipants } from '../../people/participants';
 import { type Compare, type Difference, fromTo } from './difference';
 import { inBunches } from './making';
 import type { GuestRow } from './matching';
@@ -24,7 +24,7 @@ export function hostsIn(
     rows.filter(({ guest }) => guest.rsvp === 'declined').map(({ id, guest }) => id || guest.row),
   );
   const people = [
-    ...peopleComing(records).map(({ id, name }) => ({ ref: id, id, name })),
+    ...getParticipants(records).map(({ id, name }) => ({ ref: id, id, name })),
     ...rows.map(({ id, guest }) => ({ ref: id || guest.row, id, name: guest.name })),
   ]
     .filter(

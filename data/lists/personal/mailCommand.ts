@@ -5,9 +5,9 @@ import { serverCommand } from '../../frame/command';
 import type { Delivery } from '../../frame/delivery';
 import type { TripRecords } from '../../frame/records';
 import { refuse } from '../../frame/refusal';
-import { thoseComing } from '../../groups/placing';
 import { carerIdOf } from '../../parties/parties';
 import { isAdmin, memberIdsSchema, membersAmong } from '../../people/members';
+import { filterParticipantIds } from '../../people/participants';
 import type { Member } from '../../people/records';
 import { tripOf } from '../../trips/trip';
 import { itineraryText } from './letters';
@@ -25,8 +25,8 @@ export const mailItineraries = serverCommand({
   who: 'server',
   decide(records, { memberIds }, { actor, now }) {
     if (!actor || !isAdmin(actor.role)) return refuse('Only organisers can do that');
-    const members = membersAmong(records, thoseComing(records, memberIds)).filter((member) =>
-      itineraryAddress(records, member),
+    const members = membersAmong(records, filterParticipantIds(records, memberIds)).filter(
+      (member) => itineraryAddress(records, member),
     );
     if (members.length === 0)
       return refuse('Choose someone who is coming and has an e-mail address');

@@ -5,9 +5,9 @@ import { formatMoney } from '../../clients/money';
 import { registerLines, registerTermsOf } from '../../clients/register';
 import { registerStanding } from '../../clients/words';
 import type { TripRecords } from '../../frame/records';
-import { peopleComing } from '../../groups/groups';
 import { packageOf } from '../../packages/packages';
 import { isChild, whoToCall } from '../../parties/parties';
+import { getParticipants } from '../../people/participants';
 import type { Member } from '../../people/records';
 import { answerTotals, askingsOf, questionsInOrder } from '../../questions/questions';
 import { describeRoom } from '../../rooms/words';
@@ -42,7 +42,7 @@ export function answersList(records: TripRecords): TripList {
     type: 'answers',
     title: 'Answers',
     reader: 'the organisers',
-    entries: peopleComing(records).filter(({ id }) =>
+    entries: getParticipants(records).filter(({ id }) =>
       questions.some(({ byMember }) => byMember[id]),
     ),
     columns: questions.map(({ heading, byMember }) => [
@@ -107,7 +107,7 @@ export const kinColumns = ({ emergency }: TripRecords): ListColumn<{ id: string 
 ];
 
 export function emergencySheet(records: TripRecords): TripList {
-  const entries = peopleComing(records);
+  const entries = getParticipants(records);
   const { length: waiting } = entries.filter(({ id }) => !records.emergency[id]?.phoneE164);
 
   return defineList<Member>({

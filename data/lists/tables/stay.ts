@@ -2,12 +2,13 @@ import { compact, orderBy, partition, sumBy, upperFirst } from 'es-toolkit';
 
 import { checkIsCleared } from '../../clients/register';
 import type { TripRecords } from '../../frame/records';
-import { groupsOf, peopleComing } from '../../groups/groups';
+import { groupsOf } from '../../groups/groups';
 import { seriesOf } from '../../groups/series';
 import { packageOf } from '../../packages/packages';
 import { passesTo, withoutPass } from '../../passes/passes';
 import { areaName, describeSeat } from '../../passes/words';
 import { nameOf } from '../../people/members';
+import { getParticipants } from '../../people/participants';
 import { nightsNeeded, roomLists } from '../../rooms/beds';
 import { countNights, hotelsOf, nightsOf } from '../../rooms/nights';
 import { waitingFor } from '../../rooms/unhoused';
@@ -53,7 +54,7 @@ export const roomingLists = (records: TripRecords): TripList[] =>
 const NO_DIET = /^(none|no|nil|n\/?a|-|)\.?$/i;
 
 export function dietaryList(records: TripRecords): TripList {
-  const everyone = peopleComing(records).map(({ id, name }) => ({
+  const everyone = getParticipants(records).map(({ id, name }) => ({
     id,
     name,
     diet: records.stay[id]?.dietary ?? '',

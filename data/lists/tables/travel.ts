@@ -9,12 +9,13 @@ import { clockAtAirport, legName, statusWords, terminalWords } from '../../fligh
 import { memberKey } from '../../frame/keys';
 import { memoizeByIdentity } from '../../frame/memoizeByIdentity';
 import type { TripRecords } from '../../frame/records';
-import { groupLists, peopleComing } from '../../groups/groups';
+import { groupLists } from '../../groups/groups';
 import type { Item } from '../../itinerary/records';
 import { describeSpan } from '../../itinerary/words';
 import { whoToCall } from '../../parties/parties';
 import { describeAudience, peopleIn } from '../../people/audience';
 import { byName, membersAmong, nameOf } from '../../people/members';
+import { getParticipants } from '../../people/participants';
 import { dotted, listed } from '../../text/join';
 import { countOfPeople } from '../../text/plural';
 import type { Day } from '../../time/day';
@@ -124,7 +125,7 @@ export function coachList(records: TripRecords): TripList {
     .flatMap(({ group, people }) =>
       people.map(({ id, name }) => ({ id, name, coach: group.name })),
     );
-  const { length: waiting } = differenceBy(peopleComing(records), entries, ({ id }) => id);
+  const { length: waiting } = differenceBy(getParticipants(records), entries, ({ id }) => id);
 
   return defineList({
     type: 'coaches',

@@ -2,8 +2,8 @@ import { pickBy, range } from 'es-toolkit';
 
 import { lodgedTrip } from '@/test/support/lodgedTrip';
 
-import { namesOfPeople } from '../../groups/words';
 import { noDetails } from '../../people/details';
+import { getMemberNames } from '../../people/memberNames';
 import { doubtsAbout, movesFor, proposeFill } from '../fill';
 import { withoutRoom } from '../unhoused';
 
@@ -16,7 +16,7 @@ beforeEach(() => {
 
 const wish = (person, others, wishedType = null) =>
   trip.setNeeds(person, { shareWith: others.map(({ id }) => id), wishedType });
-const named = (ids) => namesOfPeople(trip.records, ids).sort().join(' ');
+const named = (ids) => getMemberNames(trip.records, ids).sort().join(' ');
 
 /** Saves the proposal, and gives who is then in each room that it used. */
 function fill(options) {

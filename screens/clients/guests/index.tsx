@@ -21,7 +21,7 @@ import { type GuestView, staffComing } from '@/data/clients/guestLists';
 import { guestsByHost } from '@/data/clients/hosts';
 import { approvalsOwed, registerTermsOf } from '@/data/clients/register';
 import { describeLimit } from '@/data/clients/words';
-import { peopleComing } from '@/data/groups/groups';
+import { getParticipants } from '@/data/people/participants';
 import { dotted } from '@/data/text/join';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
@@ -65,7 +65,7 @@ export function GuestsScreen({
     <>
       <TallyRow>
         <TallyTile
-          value={peopleComing(records).length - staffComing(records).length}
+          value={getParticipants(records).length - staffComing(records).length}
           label="Guests"
         />
         <TallyTile value={Object.keys(guestsByHost(records)).length} label="Hosts" />

@@ -7,13 +7,14 @@ import {
   legFormSchema,
   reportedFor,
 } from '@/data/flights/form';
-import { legFieldsOf, legFor, legWithId, stillComing } from '@/data/flights/legs';
+import { legFieldsOf, legFor, legWithId } from '@/data/flights/legs';
 import { directions, type FlightFacts, type Leg } from '@/data/flights/records';
 import type { NewLeg } from '@/data/flights/schema';
 import { legName } from '@/data/flights/words';
 import type { OfflineCommandName, Order } from '@/data/frame/commands';
 import { editBetween } from '@/data/frame/edit';
 import { isRefusal } from '@/data/frame/refusal';
+import { filterParticipantIds } from '@/data/people/participants';
 import { type Fields, useFields } from '@/hooks/useFields';
 import { useToast } from '@/hooks/useToast';
 import { useTrip } from '@/hooks/useTrip';
@@ -39,7 +40,7 @@ export function useLegForm({
     const direction =
       leaving?.direction ?? directions.find((each) => each === params.direction) ?? 'in';
     const date = leaving?.date ?? (direction === 'home' ? trip.endDate : trip.startDate);
-    return blankLegForm(date, direction, stillComing(chosenPeople(params) ?? [], records));
+    return blankLegForm(date, direction, filterParticipantIds(records, chosenPeople(params) ?? []));
   }
 
   function orderFor(asked: NewLeg): Order<OfflineCommandName> {

@@ -11,10 +11,10 @@ import { Monogram } from '@/components/ui/Monogram';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { StateTag } from '@/components/ui/StateTag';
 import { memberKey } from '@/data/frame/keys';
-import { peopleComing } from '@/data/groups/groups';
 import { itineraryAddress } from '@/data/lists/personal/mailCommand';
 import { rosterOf } from '@/data/people/access';
 import { membersAmong } from '@/data/people/members';
+import { getParticipants } from '@/data/people/participants';
 import type { Member } from '@/data/people/records';
 import { dotted } from '@/data/text/join';
 import { searchBy } from '@/data/text/search';
@@ -33,7 +33,7 @@ export function ItinerariesScreen({ navigation }: ScreenProps<'Itineraries'>): R
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<Member[]>([]);
   const people = useMemo(
-    () => partition(peopleComing(records), ({ uid }) => uid === null).flat(),
+    () => partition(getParticipants(records), ({ uid }) => uid === null).flat(),
     [records],
   );
   const reachable = useMemo(

@@ -8,10 +8,10 @@ import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { Panel } from '@/components/ui/Panel';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { peopleComing } from '@/data/groups/groups';
 import { printedItinerary } from '@/data/lists/personal/letters';
 import { itineraryAddress } from '@/data/lists/personal/mailCommand';
 import { personalItinerary } from '@/data/lists/personal/personalItinerary';
+import { getParticipants } from '@/data/people/participants';
 import { sharePdf } from '@/device/printing';
 import { useSheets } from '@/hooks/useSheets';
 import { useToast } from '@/hooks/useToast';
@@ -26,7 +26,7 @@ import { ConfirmMail } from './ConfirmMail';
 export function PersonalItineraryScreen({ route }: ScreenProps<'PersonalItinerary'>): ReactElement {
   const { records, canEdit } = useTrip();
   const [sheets, toast] = [useSheets<'mail'>(), useToast()];
-  const member = peopleComing(records).find(({ id }) => id === route.params.memberId);
+  const member = getParticipants(records).find(({ id }) => id === route.params.memberId);
   if (!member) return <PersonGone />;
 
   const parts = personalItinerary(records, member);
