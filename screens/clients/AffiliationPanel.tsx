@@ -19,8 +19,8 @@ import { countOf } from '@/data/text/plural';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
+import { CallButton } from '../shared/CallButton';
 import { PersonRow } from '../shared/PersonRow';
-import { CallButton } from '../updates/CallButton';
 import { HostSheet } from './HostSheet';
 
 /** A person's company, host and value, for their detail screen. A guest sees only who their own host is. */

@@ -21,8 +21,8 @@ import { dotted } from '@/data/text/join';
 import { useTrip } from '@/hooks/useTrip';
 import { space } from '@/theme';
 
+import { CallButton } from '../shared/CallButton';
 import { useGoBack } from '../shared/useGoBack';
-import { CallButton } from '../updates/CallButton';
 import { IconTile } from './IconTile';
 import { useFollow } from './useFollow';
 

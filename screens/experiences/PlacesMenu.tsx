@@ -9,7 +9,7 @@ import type { Item } from '@/data/itinerary/records';
 import type { Sheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
-import { ConfirmDelete } from '../groups/ConfirmDelete';
+import { ConfirmDelete } from '../shared/ConfirmDelete';
 import { useGoBack } from '../shared/useGoBack';
 
 export type PlacesSheet = 'menu' | 'lift';

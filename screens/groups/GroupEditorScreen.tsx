@@ -21,9 +21,9 @@ import type { ScreenProps } from '@/navigation/routes';
 import { queueCommand } from '@/store/outbox/queueCommand';
 
 import { OrderLapseWarning } from '../experiences/OrderLapseWarning';
+import { Deleted } from '../shared/Deleted';
 import { FormPage } from '../shared/FormPage';
 import { useGoBack } from '../shared/useGoBack';
-import { Deleted } from './Deleted';
 
 export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactElement {
   const { groupId: id, people } = route.params;

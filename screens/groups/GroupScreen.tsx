@@ -20,11 +20,11 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { Deleted } from '../shared/Deleted';
 import { EditOrDelete } from '../shared/EditOrDelete';
 import { menuButton } from '../shared/menuButton';
+import { PersonToPlace } from '../shared/PersonToPlace';
 import { PlainPage } from '../shared/PlainPage';
-import { Deleted } from './Deleted';
-import { PersonToPlace } from './PersonToPlace';
 import { PutInGroupSheet } from './PutInGroupSheet';
 import { useGroupMoves } from './useGroupMoves';
 

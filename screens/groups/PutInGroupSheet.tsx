@@ -24,8 +24,8 @@ import { dotted } from '@/data/text/join';
 import type { SheetState } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
-import { NotComing } from './NotComing';
-import { SwapList } from './SwapList';
+import { NotComing } from '../shared/NotComing';
+import { SwapList } from '../shared/SwapList';
 import { useGroupMoves } from './useGroupMoves';
 
 export type PlacingSheetProps = SheetState & { memberIds: string[]; onDone?: () => void };

@@ -16,9 +16,9 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { PersonToPlace } from '../groups/PersonToPlace';
 import { EditOrDelete } from '../shared/EditOrDelete';
 import { menuButton } from '../shared/menuButton';
+import { PersonToPlace } from '../shared/PersonToPlace';
 import { PlainPage } from '../shared/PlainPage';
 import { GivePackageSheet } from './GivePackageSheet';
 import { PackageCard } from './PackageCard';

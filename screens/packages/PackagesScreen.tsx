@@ -19,7 +19,7 @@ import { dotted } from '@/data/text/join';
 import { opening } from '@/data/text/opening';
 import { useTrip } from '@/hooks/useTrip';
 
-import { PersonToPlace } from '../groups/PersonToPlace';
+import { PersonToPlace } from '../shared/PersonToPlace';
 import { PlainPage } from '../shared/PlainPage';
 import { GivePackageSheet } from './GivePackageSheet';
 

@@ -24,7 +24,7 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
 import { ApprovalsWanted } from '../clients/ApprovalsWanted';
-import { PersonToPlace } from '../groups/PersonToPlace';
+import { PersonToPlace } from '../shared/PersonToPlace';
 import { ChooseSeatSheet } from './ChooseSeatSheet';
 
 /** What is held for a fixture, how much is given out, and who still has no pass. */

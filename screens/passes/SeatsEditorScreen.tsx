@@ -31,7 +31,7 @@ import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 import { queueCommand } from '@/store/outbox/queueCommand';
 
-import { ConfirmDelete } from '../groups/ConfirmDelete';
+import { ConfirmDelete } from '../shared/ConfirmDelete';
 import { FormPage } from '../shared/FormPage';
 import { useGoBack } from '../shared/useGoBack';
 import { SeatsGone } from './SeatsGone';

@@ -29,8 +29,8 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { Deleted } from '../groups/Deleted';
 import { ListHeading } from '../groups/ListHeading';
+import { Deleted } from '../shared/Deleted';
 import { EditOrDelete } from '../shared/EditOrDelete';
 import { menuButton } from '../shared/menuButton';
 import { PersonRow } from '../shared/PersonRow';

@@ -16,9 +16,9 @@ import { bedsOnNightsOf, hotelsOf } from '@/data/rooms/nights';
 import { describeWish, roomName, roomNameOf } from '@/data/rooms/words';
 import { useTrip } from '@/hooks/useTrip';
 
-import { NotComing } from '../groups/NotComing';
 import type { PlacingSheetProps } from '../groups/PutInGroupSheet';
-import { SwapList } from '../groups/SwapList';
+import { NotComing } from '../shared/NotComing';
+import { SwapList } from '../shared/SwapList';
 import { HotelChips } from './HotelChips';
 import { RoomRow, roomSearchText } from './RoomRow';
 import { useBedMoves } from './useBedMoves';

@@ -14,7 +14,7 @@ import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 import { queueCommand } from '@/store/outbox/queueCommand';
 
-import { Deleted } from '../groups/Deleted';
+import { Deleted } from '../shared/Deleted';
 import { FormPage } from '../shared/FormPage';
 import { useGoBack } from '../shared/useGoBack';
 import { RoomRow } from './RoomRow';

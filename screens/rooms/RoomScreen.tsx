@@ -31,9 +31,9 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ConfirmDelete } from '../groups/ConfirmDelete';
-import { Deleted } from '../groups/Deleted';
-import { PersonToPlace } from '../groups/PersonToPlace';
+import { ConfirmDelete } from '../shared/ConfirmDelete';
+import { Deleted } from '../shared/Deleted';
+import { PersonToPlace } from '../shared/PersonToPlace';
 import { PlainPage } from '../shared/PlainPage';
 import { useGoBack } from '../shared/useGoBack';
 import { PutInRoomSheet } from './PutInRoomSheet';

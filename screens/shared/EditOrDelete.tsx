@@ -7,7 +7,7 @@ import { MenuSheet } from '@/components/sheets/MenuSheet';
 import type { OfflineCommandName, Order } from '@/data/frame/commands';
 import type { Sheets } from '@/hooks/useSheets';
 
-import { ConfirmDelete } from '../groups/ConfirmDelete';
+import { ConfirmDelete } from './ConfirmDelete';
 import { useGoBack } from './useGoBack';
 
 type Props = {

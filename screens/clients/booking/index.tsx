@@ -22,9 +22,9 @@ import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 import { space } from '@/theme';
 
+import { CallButton } from '../../shared/CallButton';
 import { PersonRow } from '../../shared/PersonRow';
 import { PlainPage } from '../../shared/PlainPage';
-import { CallButton } from '../../updates/CallButton';
 import { PrivacyPanel } from './PrivacyPanel';
 
 export function BookingScreen({ navigation }: ScreenProps<'Booking'>): ReactElement {

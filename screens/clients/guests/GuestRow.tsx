@@ -13,8 +13,8 @@ import type { Member } from '@/data/people/records';
 import { dotted } from '@/data/text/join';
 import { useTrip } from '@/hooks/useTrip';
 
-import { PersonToPlace } from '../../groups/PersonToPlace';
 import { PersonRow } from '../../shared/PersonRow';
+import { PersonToPlace } from '../../shared/PersonToPlace';
 
 type Props = { member: Member; view: GuestView; onChooseHost: (guestId: string) => void };
 

@@ -19,8 +19,8 @@ import { useNow } from '@/hooks/useNow';
 import { useTrip } from '@/hooks/useTrip';
 import { space } from '@/theme';
 
+import { CallButton } from '../../shared/CallButton';
 import { PersonRow } from '../../shared/PersonRow';
-import { CallButton } from '../../updates/CallButton';
 import type { HostedGuest } from './useHostedGuests';
 
 export function GuestCard({ member, brief, standing }: HostedGuest): ReactElement {

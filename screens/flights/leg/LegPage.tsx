@@ -7,9 +7,7 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { GroupLabel } from '@/components/ui/GroupLabel';
-import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
-import { Monogram } from '@/components/ui/Monogram';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { isMet } from '@/data/flights/boards';
 import { isDisrupted } from '@/data/flights/facts';
@@ -34,6 +32,7 @@ import { useTrip } from '@/hooks/useTrip';
 
 import { LostEdit } from '../../desk/LostEdit';
 import { SyncLine } from '../../desk/SyncLine';
+import { PersonRow } from '../../shared/PersonRow';
 import { PlainPage } from '../../shared/PlainPage';
 import { LegCard } from '../parts/LegCard';
 import { RideRow } from '../parts/RideRow';
@@ -123,18 +122,17 @@ export function LegPage({ leg }: { leg: Leg }): ReactElement {
         rows={travellers}
         keyOf={({ id }) => id}
         header={header}
-        renderRow={({ id: memberId, name }) => {
+        renderRow={(member) => {
+          const memberId = member.id;
           const { before, after } = connectionsOf(records, leg, memberId);
           return (
-            <ListRow
-              leading={<Monogram name={name} />}
-              title={name}
+            <PersonRow
+              member={member}
               detail={dotted(
                 sides.some((side) => isMet(records, { leg, memberId }, side)) && 'Met',
                 before.length > 0 && `Comes from ${legName(before.at(-1))}`,
                 after.length > 0 && `Goes on by ${legName(after[0])}`,
               )}
-              onPress={() => navigate('Traveller', { tripId, memberId })}
             />
           );
         }}

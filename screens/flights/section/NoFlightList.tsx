@@ -3,9 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 
 import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
-import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
-import { Monogram } from '@/components/ui/Monogram';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { SegmentBar } from '@/components/ui/SegmentBar';
 import { TallyRow } from '@/components/ui/TallyRow';
@@ -19,6 +17,7 @@ import type { Member } from '@/data/people/records';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
+import { PersonRow } from '../../shared/PersonRow';
 import { PersonFlightMenu, type PersonSheet } from '../person/PersonFlightMenu';
 import { useFlightEdits } from '../useFlightEdits';
 
@@ -51,9 +50,8 @@ export function NoFlightList(): ReactElement {
         rows={shown === 'either' ? flightless : lacking(shown)}
         keyOf={({ member }) => member.id}
         renderRow={({ member, missing }) => (
-          <ListRow
-            leading={<Monogram name={member.name} />}
-            title={member.name}
+          <PersonRow
+            member={member}
             alert={noFlightWords(missing)}
             onPress={canEdit ? () => open(member) : undefined}
           />

@@ -5,9 +5,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { SearchField } from '@/components/fields/SearchField';
 import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
-import { Monogram } from '@/components/ui/Monogram';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { StateTag } from '@/components/ui/StateTag';
 import { memberKey } from '@/data/frame/keys';
@@ -24,6 +22,7 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { PersonRow } from '../../shared/PersonRow';
 import { PlainPage } from '../../shared/PlainPage';
 import { ConfirmMail } from './ConfirmMail';
 
@@ -49,9 +48,8 @@ export function ItinerariesScreen({ navigation }: ScreenProps<'Itineraries'>): R
   function renderRow(member: Member): ReactElement {
     const sentAt = records.itineraryMail[member.id]?.sentAt;
     return (
-      <ListRow
-        leading={<Monogram name={member.name} />}
-        title={member.name}
+      <PersonRow
+        member={member}
         detail={dotted(
           member.uid ? 'Has the app' : 'Not on the app',
           !itineraryAddress(records, member) && 'No e-mail',

@@ -17,7 +17,7 @@ import type { Member } from '@/data/people/records';
 import type { Reach } from '@/hooks/useReach';
 import { useTrip } from '@/hooks/useTrip';
 
-import { CallButton } from '../../updates/CallButton';
+import { CallButton } from '../../shared/CallButton';
 
 type Props = { member: Member; reach?: Reach };
 

@@ -15,7 +15,7 @@ import { countOf, countOfPeople } from '@/data/text/plural';
 import type { Sheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 
-import { ConfirmDelete } from '../../groups/ConfirmDelete';
+import { ConfirmDelete } from '../../shared/ConfirmDelete';
 
 export type HotelSheet = 'menu' | 'deleteEmpty' | 'deleteHotel';
 

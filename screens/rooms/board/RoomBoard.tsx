@@ -23,7 +23,7 @@ import { countOf } from '@/data/text/plural';
 import { searchBy } from '@/data/text/search';
 import { useTrip } from '@/hooks/useTrip';
 
-import { PersonToPlace } from '../../groups/PersonToPlace';
+import { PersonToPlace } from '../../shared/PersonToPlace';
 import { PutInRoomSheet } from '../PutInRoomSheet';
 import { RoomRow, roomSearchText } from '../RoomRow';
 

@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
-import { ListRow } from '@/components/ui/ListRow';
 import { LoadFailed } from '@/components/ui/LoadFailed';
 import { LoadingRows } from '@/components/ui/LoadingRows';
 import { LongList } from '@/components/ui/LongList';
-import { Monogram } from '@/components/ui/Monogram';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { ProgressLine } from '@/components/ui/ProgressLine';
 import { SegmentBar } from '@/components/ui/SegmentBar';
@@ -23,8 +20,9 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useTrip } from '@/hooks/useTrip';
 import { tryAgainNow } from '@/store/sync/connection';
 
+import { CallButton } from '../../shared/CallButton';
+import { PersonRow } from '../../shared/PersonRow';
 import { PlainPage } from '../../shared/PlainPage';
-import { CallButton } from '../CallButton';
 import { ChaseButton } from '../ChaseButton';
 import { NewsCard } from '../NewsCard';
 import { useReadership, useReadMarkers } from '../useReadership';
@@ -45,8 +43,7 @@ type Props = Pick<TopLineProps, 'action'> & { announcement: Announcement };
 
 export function ReadersPage({ announcement, action }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const { navigate } = useNavigation();
-  const { tripId, trip, records, canEdit } = useTrip();
+  const { trip, records, canEdit } = useTrip();
   const { value: markers, staleSince, isUnavailable } = useReadMarkers(true);
   const readership = useReadership(announcement, markers);
   const [shown, setShown] = useState<Standing>('unread');
@@ -71,13 +68,11 @@ export function ReadersPage({ announcement, action }: Props): ReactElement {
   function renderRow(member: Member): ReactElement {
     const email = records.contact[member.id]?.email;
     return (
-      <ListRow
-        leading={<Monogram name={member.name} />}
-        title={member.name}
+      <PersonRow
+        member={member}
         alert={shown === 'offApp' && !email ? 'No e-mail address' : undefined}
         detail={shown === 'offApp' ? email : describeGroups(records, member.id)}
         trailing={shown !== 'read' && <CallButton member={member} />}
-        onPress={() => navigate('Traveller', { tripId, memberId: member.id })}
       />
     );
   }

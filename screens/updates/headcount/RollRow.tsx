@@ -15,7 +15,7 @@ import { describeSighting } from '@/data/updates/whereabouts';
 import { useTrip } from '@/hooks/useTrip';
 import { corner, size, Surface } from '@/theme';
 
-import { CallButton } from '../CallButton';
+import { CallButton } from '../../shared/CallButton';
 import type { Clues } from './useClues';
 import type { Marking } from './useMarking';
 

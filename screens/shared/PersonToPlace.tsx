@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { Monogram } from '@/components/ui/Monogram';
 import type { RowWordsProps } from '@/components/ui/RowWords';
 import type { Member } from '@/data/people/records';
 import { useTrip } from '@/hooks/useTrip';
+
+import { PersonRow } from './PersonRow';
 
 type Props = Pick<RowWordsProps, 'alert' | 'detail'> & {
   member: Member;
@@ -16,13 +15,11 @@ type Props = Pick<RowWordsProps, 'alert' | 'detail'> & {
 
 /** Opens the person, with a button beside them that moves them. */
 export function PersonToPlace({ member, verb, onPlace, ...words }: Props): ReactElement {
-  const { navigate } = useNavigation();
-  const { tripId, canEdit } = useTrip();
+  const { canEdit } = useTrip();
   return (
-    <ListRow
+    <PersonRow
       {...words}
-      leading={<Monogram name={member.name} />}
-      title={member.name}
+      member={member}
       trailing={
         canEdit && (
           <ActionButton
@@ -34,7 +31,6 @@ export function PersonToPlace({ member, verb, onPlace, ...words }: Props): React
           />
         )
       }
-      onPress={() => navigate('Traveller', { tripId, memberId: member.id })}
     />
   );
 }
