@@ -5,6 +5,7 @@ import { bedReaders } from '../clients/privacy';
 import { ADMINS, EVERYONE, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
 import { belongsTo, type Heirs, inList, type Mention } from '../frame/mentions';
+import { carerIdOf } from '../parties/parties';
 import { sleepersIn } from './beds';
 import { bedsOnNightsOf, withDaysMoved } from './nights';
 import type { Bed, Hotel, Room, RoomNeeds } from './records';
@@ -33,10 +34,14 @@ const makingWay: Mention<Bed> = {
 
 const bed: KindRules<Bed> = {
   readers: bedReaders,
-  // `readers` would expose a guest's room-mates and host to each other.
+  // In a shared room, `readers` would expose one occupant's host or party lead to the others.
   redaction: {
-    isRequired: ({ memberId, roomId }, records) =>
-      hostOf(records, memberId) !== undefined && sleepersIn(records, roomId).length > 1,
+    isRequired({ memberId, roomId }, records) {
+      const occupants = sleepersIn(records, roomId);
+      const isReadByHost = hostOf(records, memberId) !== undefined;
+      const isReadByLead = occupants.some(({ id }) => carerIdOf(records, id) !== undefined);
+      return occupants.length > 1 && (isReadByHost || isReadByLead);
+    },
   },
   mentions: [makingWay, belongsTo('memberId', 'place')],
   copy: (record) => record,

@@ -138,6 +138,22 @@ test('a guest’s bed does not expose their host and room-mate to each other', (
   expect(getKindsContaining(hana, tom)).toEqual(['member']);
 });
 
+test.each([
+  ['partner', false],
+  ['child', true],
+])('a room shared with a lead’s %s does not expose the lead', (_, isChild) => {
+  trip.setPrivacy('discreet');
+  trip.putInRoom('2', ola, trip.addToParty(tom, 'Leo', isChild));
+  expect(getKindsContaining(tom, ola)).toEqual(['member']);
+});
+
+test('a room shared with another party’s child does not expose the child', () => {
+  trip.setPrivacy('discreet');
+  const leo = trip.addToParty(tom, 'Leo', true);
+  trip.putInRoom('2', ola, leo);
+  expect(getKindsContaining(leo, ola)).toEqual([]);
+});
+
 describe('a child’s package and group', () => {
   let leo;
   beforeEach(() => {
