@@ -1,6 +1,7 @@
-import { countBy, difference, identity, keyBy, negate, omit } from 'es-toolkit';
+import { countBy, difference, identity, intersection, keyBy, negate, omit } from 'es-toolkit';
 import * as fc from 'fast-check';
 
+import { commands } from '@/data/frame/commands';
 import { getDocumentName } from '@/data/frame/paths';
 import { allRecords } from '@/data/frame/records';
 import { MINUTE, SECOND } from '@/data/time/instant';
@@ -68,6 +69,14 @@ function expectLandedOrExplained({ id, name, phone }, tripId, note) {
   if (hasLanded) expect(entry.reason).toBe('You are no longer on this trip');
 }
 
+function expectOutboxOrderKept(phone, sent, tripId) {
+  const queuedIds = sent
+    .filter((command) => command.phone === phone && commands[command.name].waitsOffline)
+    .map(({ id }) => id);
+  const decidedIds = [...world.ledger.trip(tripId).receipts.keys()];
+  expect(intersection(decidedIds, queuedIds)).toEqual(intersection(queuedIds, decidedIds));
+}
+
 async function expectAllIsWell({ phones, server, sent, tripId }, note) {
   for (const phone of phones) phone.line.set(GOOD_LINE);
   await world.pass();
@@ -76,6 +85,7 @@ async function expectAllIsWell({ phones, server, sent, tripId }, note) {
 
   expect(server.faults.slice(0, 1)).toEqual([]);
   for (const command of sent) expectLandedOrExplained(command, tripId, note);
+  for (const phone of phones) expectOutboxOrderKept(phone, sent, tripId);
   for (const phone of phones) expectShowsWhatItMayRead(phone, tripId);
   if (phones.some(({ state }) => state.session.account.departures.length > 0))
     note('a phone that lost the trip');

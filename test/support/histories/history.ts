@@ -34,6 +34,7 @@ const WEIGHTS = {
   'group.place': 9,
   'package.give': 9,
   'pass.assign': 18,
+  'experience.edit': 12,
   'place.claim': 6,
   'place.give': 6,
   'list.import': 12,
