@@ -5,22 +5,27 @@ import { hasRedaction } from './kinds';
 import type { Kind, Table, TripRecords } from './records';
 import { getDistribution } from './redaction';
 
-/** Creates a cached check that every record of `kind` has up-to-date `readers` and no redacted copies. */
-const getReadersCheck = memoize((kind: Kind) =>
-  byTablesRead((records) =>
-    Object.values<Table[string]>(records[kind]).every((record) => {
-      const { readers, copies } = getDistribution(record, records);
-      return copies.size === 0 && isEqual(readers, record.readers);
-    }),
-  ),
+/** Creates a view of the distributions of `kind`, cached until a table that it reads changes. */
+const getDistributionView = memoize((kind: Kind) =>
+  byTablesRead((records) => {
+    const tableRecords = Object.values<Table[string]>(records[kind]);
+    const distributions = tableRecords.map((record) => getDistribution(record, records));
+    return {
+      hasCurrentReaders: distributions.every(({ readers }, index) =>
+        isEqual(readers, tableRecords[index]?.readers),
+      ),
+      copies: distributions.map(({ copies }) => copies),
+    };
+  }),
 );
 
 function isKindUnchanged(kind: Kind, stored: TripRecords, decided: TripRecords): boolean {
   if (stored[kind] !== decided[kind]) return false;
-  const checkReaders = getReadersCheck(kind);
-  // Copies that exist only in `stored` must be deleted.
-  if (hasRedaction(kind) && !checkReaders(stored)) return false;
-  return checkReaders(decided);
+  const getView = getDistributionView(kind);
+  if (!hasRedaction(kind)) return getView(decided).hasCurrentReaders;
+  const storedView = getView(stored);
+  const decidedView = getView(decided);
+  return decidedView.hasCurrentReaders && isEqual(storedView.copies, decidedView.copies);
 }
 
 /** Returns the kinds whose documents may differ between `stored` and `decided`. */

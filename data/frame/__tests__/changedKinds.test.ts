@@ -26,3 +26,20 @@ test('a kind that is stored with outdated readers is changed', () => {
   const stored = putRecord({ ...trip.records.invite.invite, readers: ['all'] });
   expect(getChangedKinds(stored, stored)).toEqual(['invite']);
 });
+
+describe('a kind with redacted copies', () => {
+  beforeEach(() => {
+    const audience = [mira.key, trip.join('Tom').key];
+    trip.send('announcement.post', { body: 'Lobby at six', urgent: false, audience });
+  });
+
+  test('is unchanged while its recipients are the same', () => {
+    const decided = putRecord({ ...trip.records.member[mira.id], name: 'Mira Holt' });
+    expect(getChangedKinds(trip.records, decided)).not.toContain('announcement');
+  });
+
+  test('is changed when a recipient no longer needs a copy', () => {
+    const decided = putRecord({ ...trip.records.member[mira.id], role: 'coadmin' });
+    expect(getChangedKinds(trip.records, decided)).toContain('announcement');
+  });
+});
