@@ -4,7 +4,10 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
-type Props<Row> = Pick<FlashListProps<Row>, 'scrollEnabled' | 'onScroll' | 'onEndReached'> & {
+type Props<Row> = Pick<
+  FlashListProps<Row>,
+  'scrollEnabled' | 'onScroll' | 'onEndReached' | 'overrideProps'
+> & {
   rows: readonly Row[];
   keyOf: (row: Row) => string;
   /** Rows of one type share their views as they scroll by. */
@@ -23,6 +26,9 @@ const SHOW_NEW_ROWS = { disabled: true };
 // A browser would count as a drag the scroll that a shrinking list makes by itself.
 const DISMISSING = Platform.OS === 'web' ? 'none' : 'on-drag';
 
+// The default on phones, in points. A browser's default is twice this.
+const DRAW_DISTANCE = 250;
+
 /** A page's body that draws only the rows in view, so 500 cost what 50 do. */
 export function LongList<Row>({
   rows,
@@ -38,6 +44,7 @@ export function LongList<Row>({
     <FlashList
       {...list}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={({ item, index }) => renderRow(item, index)}

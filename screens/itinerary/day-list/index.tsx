@@ -19,6 +19,9 @@ import { useDayList } from './useDayList';
 
 type Props = { day?: Day; onDayInView: (day: Day) => void };
 
+// One day can fill several screens, and the list's default is to mount two before it measures.
+const ONE_DAY_PER_BATCH = { initialDrawBatchSize: 1 };
+
 export function ItinerarySection({ day, onDayInView }: Props): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, records, canEdit } = useTrip();
@@ -48,6 +51,7 @@ export function ItinerarySection({ day, onDayInView }: Props): ReactElement {
           rows={hasItems ? shown : []}
           keyOf={(planned) => planned.day}
           renderRow={(planned) => <DayBlock key={planned.day} planned={planned} page={page} />}
+          overrideProps={ONE_DAY_PER_BATCH}
           scrollEnabled={!isDragging}
           onScroll={({ nativeEvent: { contentOffset } }) => {
             noteScroll(contentOffset.y);
