@@ -16,7 +16,7 @@ export const addressBook: Contacts = {
     if (file.size > MOST_MEGABYTES * 2 ** 20)
       return refuse(`That file is over ${MOST_MEGABYTES} MB. Export fewer contacts.`);
 
-    const { readContactCards } = await import('@/data/lists/reading/vcard');
+    const { readContactCards } = await import('@/data/lists/fileFormats');
     const cards = readContactCards(await file.bytes());
     if (isRefusal(cards)) return cards;
     return cards.map(({ name, email, phone }, index) => ({

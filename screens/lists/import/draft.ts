@@ -38,7 +38,7 @@ export const startingOn = (sheet: Sheet): OfOneSheet => ({
 });
 
 export async function openDraft(name: string, source: Source): Promise<ImportDraft | Refusal> {
-  const { readSheets, listEncodingOptions } = await import('@/data/lists/reading/sheets');
+  const { readSheets, listEncodingOptions } = await import('@/data/lists/fileFormats');
   const sheets = readSheets(source);
   if (isRefusal(sheets)) return sheets;
   const decodings = listEncodingOptions(source);

@@ -24,7 +24,7 @@ export async function shareList(
   const title = dotted(changes ? `${list.title} changes` : list.title, list.subject?.name);
   if (format === 'pdf') return sharePdf(printedList(records, title, table, Date.now()));
 
-  const { csvOf, workbookOf } = await import('@/data/lists/writing/spreadsheet');
+  const { csvOf, workbookOf } = await import('@/data/lists/fileFormats');
   const name = `${fileNameFrom(title, letterhead(records))} ${dayAt(Date.now(), tripOf(records).timeZone)}.${format}`;
   return shareFile(
     format === 'csv'
