@@ -4,6 +4,7 @@ import { keepLeavers } from '../lists/sent/leavers';
 import { settleParties } from '../parties/settling';
 import type { Member } from '../people/records';
 import { settleRoomNeeds } from '../rooms/settling';
+import { syncHeadcountAudiences } from '../updates/occasions';
 import { type Context, type Decision, mergeDecisions } from './command';
 import { applyChanges, type TripRecords } from './records';
 
@@ -20,6 +21,7 @@ const followUps: FollowUp[] = [
   settleParties,
   settleRoomNeeds,
   settleExperiences,
+  syncHeadcountAudiences,
   settleHosts,
   keepLeavers,
 ];

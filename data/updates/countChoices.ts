@@ -5,13 +5,14 @@ import { endOf } from '../flights/facts';
 import { legsInOrder } from '../flights/journeys';
 import type { Leg } from '../flights/records';
 import { legName } from '../flights/words';
-import { EVERYONE, type Key, memberKey } from '../frame/keys';
+import { EVERYONE, type Key } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
 import { dueAt } from '../itinerary/schedule';
 import { isForEveryone, namedSets } from '../people/audience';
 import { HOUR, type Instant } from '../time/instant';
 import { formatDay } from '../time/words';
+import { getLegAudience } from './occasions';
 import type { Headcount } from './records';
 import { firstItemFor, itemsToCome } from './suggestions';
 
@@ -41,7 +42,7 @@ const itemOccasion = (item: Item): Occasion => ({
 function legOccasion(leg: Leg): Occasion {
   const name = `Flight ${legName(leg)}, ${formatDay(leg.date, 'short')}`;
   const { at } = endOf(leg, leg.direction === 'in' ? 'arrival' : 'departure');
-  const audience = leg.travellerIds.map(memberKey);
+  const audience = getLegAudience(leg);
   return { name, label: name, audience, occasionId: leg.id, at: at ?? Date.parse(leg.date) };
 }
 

@@ -23,6 +23,7 @@ import {
   twinOf,
   whichCount,
 } from './counts';
+import { getOccasionAudience } from './occasions';
 import { postedBy } from './posted';
 import { peopleCounted } from './recipients';
 import type { Headcount } from './records';
@@ -40,7 +41,7 @@ const startSchema = z.object({
 type CountStart = z.infer<typeof startSchema>;
 
 /** A new roll call, or the count that another admin has started at the other door. */
-function started(
+function startCount(
   records: TripRecords,
   {
     id,
@@ -55,7 +56,8 @@ function started(
     kind: 'headcount',
     ...postedBy(context),
     id,
-    audience: currentAudience(audience, records),
+    // The input's `audience` is stale when a count is repeated or was queued offline.
+    audience: getOccasionAudience(records, occasionId) ?? currentAudience(audience, records),
     label,
     occasionId,
     isRollCall: true,
@@ -92,7 +94,7 @@ const open = serverCommand({
   input: startSchema,
   who: 'admin',
   decide(records, input, context) {
-    const count = started(records, { ...input, id: context.newId() }, context);
+    const count = startCount(records, { ...input, id: context.newId() }, context);
     return isRefusal(count) ? count : asking(records, count, context);
   },
 });
@@ -102,7 +104,7 @@ const callRoll = offlineCommand({
   who: 'admin',
   decide(records, input, context) {
     if (findCount(records, input.id)) return {};
-    const count = started(records, input, context);
+    const count = startCount(records, input, context);
     return isRefusal(count) ? count : { put: [count] };
   },
   describe: (_records, { label }) => ({ title: `Start a roll call: ${label}`, typed: [] }),
