@@ -5,6 +5,7 @@ import { serverCommand } from '../frame/command';
 import { removing } from '../frame/handOver';
 import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
 import { requestsBy } from '../joining/entering';
+import { eraseNameHashes } from '../lists/importing/removedNames';
 import { forgottenByLists } from '../lists/sent/leavers';
 import { companionsOf } from '../parties/parties';
 import { isAdmin } from '../people/members';
@@ -66,6 +67,7 @@ const erase = serverCommand({
     return mergeChanges(
       removal,
       listCleanup,
+      eraseNameHashes(records, afterRemoval, name),
       redactAuthoredText(afterListCleanup, actor, companionIds, identity),
       actor?.role === 'owner' ? succession(afterListCleanup, now) : {},
     );

@@ -1,7 +1,8 @@
-import { omit } from 'es-toolkit';
+import { omit, union } from 'es-toolkit';
 
 import { ADMINS, type Key } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
+import { hashName } from './importing/removedNames';
 import type { ItineraryMail, ListedNames } from './records';
 
 const forAdmins = { readers: (): Key[] => [ADMINS] };
@@ -15,9 +16,13 @@ const listedNames: KindRules<ListedNames> = {
         const going = [...heirs].filter(([id]) => id in record.names);
         if (going.length === 0) return record;
         const passed = going.flatMap(([id, heir]) => (heir ? [[heir, record.names[id]]] : []));
+        const removedHashes = Object.entries(record.names)
+          .filter(([memberId]) => heirs.get(memberId) === null)
+          .map(([, name]) => hashName(name));
         return {
           ...record,
           names: { ...omit(record.names, [...heirs.keys()]), ...Object.fromEntries(passed) },
+          removedNameHashes: union(record.removedNameHashes ?? [], removedHashes),
         };
       },
     },

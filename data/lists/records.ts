@@ -22,7 +22,13 @@ export type Leaver = {
 };
 
 /** What the last import called each member, which their profile may not. */
-export type ListedNames = { kind: 'listedNames'; id: 'listedNames'; names: Record<string, string> };
+export type ListedNames = {
+  kind: 'listedNames';
+  id: 'listedNames';
+  names: Record<string, string>;
+  /** Hashes of the names of removed members, so that an outdated file does not add them again. */
+  removedNameHashes?: string[];
+};
 
 /** Has its member's id. */
 export type ItineraryMail = { kind: 'itineraryMail'; id: string; sentAt: Instant };

@@ -26,6 +26,7 @@ import {
 } from './applying';
 import { makePlaces } from './making';
 import { listedNamesOf } from './matching';
+import { getRemovedNameHashes } from './removedNames';
 import { type ImportedRow, importSchema, type ListImport, type PersonRef } from './schema';
 import { sizeOf, typeOnGrowing } from './space';
 
@@ -78,6 +79,7 @@ export const importList = serverCommand({
       ...listedNamesOf(records),
       ...Object.fromEntries(rows.map(({ id, listedAs }) => [id, listedAs])),
     };
+    const removedNameHashes = getRemovedNameHashes(records);
     const enlarged = input.sizes.flatMap(({ kind, id, size }) => {
       const place = records[kind][id];
       if (!place || size <= sizeOf(place)) return [];
@@ -103,7 +105,7 @@ export const importList = serverCommand({
             ),
             ...doorAfter(latest, { welcome: compact(updates.map(({ email }) => email)) }),
             ...enlarged,
-            { kind: 'listedNames', id: 'listedNames', names },
+            { kind: 'listedNames', id: 'listedNames', names, removedNameHashes },
           ],
         }),
         (latest) => makePlaces(latest, updates, input.hotels, context),

@@ -18,6 +18,7 @@ import { combined, type Difference } from './difference';
 import { makePlaces, newHotelsIn } from './making';
 import { type GuestRow, type Identities, type Lookalike, matchRows } from './matching';
 import { groupCalled, roomCalled } from './named';
+import { getRemovedNameHashes, hashName } from './removedNames';
 
 /** `id` is the member's, and is empty for someone new. */
 export type ComparedRow = Difference & { id: string; guest: GuestRow };
@@ -28,6 +29,8 @@ export type ComparedList = {
   lookalikes: Lookalike[];
   /** Travellers who are on the trip and not in the file. */
   absent: Member[];
+  /** Rows of people who were removed or replaced since an earlier import. They are not in `rows`. */
+  removedGuests: GuestRow[];
   notStaff: NamedHost[];
   hotels: HotelFields[];
   refusal: Refusal | undefined;
@@ -71,10 +74,16 @@ export function compareList(
       return Boolean(isAllKnown) && lines.length + kept.length === 0;
     },
   );
-  const rows = difference(
+  const unambiguousGuests = difference(
     reading.people,
     lookalikes.map(({ guest }) => guest),
-  ).map((guest) => {
+  );
+  const removedNameHashes = new Set(getRemovedNameHashes(records));
+  const removedGuests = unambiguousGuests.filter((guest) => {
+    const isConfirmedNew = answers.identities[guest.row] === null;
+    return !matched.has(guest) && !isConfirmedNew && removedNameHashes.has(hashName(guest.name));
+  });
+  const rows = difference(unambiguousGuests, removedGuests).map((guest) => {
     const id = matched.get(guest)?.id ?? '';
     return { id, guest: housed(guest, id) };
   });
@@ -106,6 +115,7 @@ export function compareList(
     problems: reading.problems,
     lookalikes,
     absent,
+    removedGuests,
     notStaff,
     hotels,
     refusal: isRefusal(made) ? made : undefined,

@@ -24,7 +24,7 @@ type Props = DraftProps & { onBack: () => void };
 export function CheckStep({ draft, onChange, onBack }: Props): ReactElement {
   const { tripId } = useTrip();
   const [finish, toast, review] = [useStepBack(onBack), useToast(), useReview(draft)];
-  const { added, changed, problems, lookalikes, input, refusal } = review;
+  const { added, changed, problems, lookalikes, removedGuests, input, refusal } = review;
   const [fixing, setFixing] = useState<number>();
   const problem = problems.find(({ row }) => row === fixing);
   const lookalike = lookalikes.find(({ guest }) => guest.row === fixing);
@@ -41,7 +41,7 @@ export function CheckStep({ draft, onChange, onBack }: Props): ReactElement {
     },
   );
   const saved = input.people.length;
-  const skipped = added.length + changed.length + problems.length + lookalikes.length - saved;
+  const skipped = [added, changed, problems, lookalikes, removedGuests].flat().length - saved;
   const trouble = refusal?.refusal ?? (saved > 0 && saving.problem?.message);
   const sheet = { draft, onChange, onClose: () => setFixing(undefined) };
 

@@ -27,17 +27,19 @@ type Entry = { key: string } & (
   | { type: 'heading'; label: string; note?: string }
   | { type: 'fix'; row: number; name: string; message: string }
   | { type: 'change'; row: number; name: string; lines: string[] }
+  | { type: 'removed'; row: number; name: string }
   | { type: 'absent' }
   | { type: 'kept'; names: string[]; why: string }
 );
 
-function entriesIn({
+function buildEntries({
   added,
   changed,
   unchanged,
   problems,
   lookalikes,
   absent,
+  removedGuests,
 }: Props['review']): Entry[] {
   const section = (label: string, entries: Entry[], note?: string): Entry[] =>
     entries.length > 0 ? [{ type: 'heading', key: label, label, note }, ...entries] : [];
@@ -76,6 +78,10 @@ function entriesIn({
     ...(absent.length > 0 ? [{ type: 'absent', key: 'absent' } as const] : []),
     ...section('New', changes(added), changed.length > 0 ? undefined : note),
     ...section(
+      'No longer on the trip',
+      removedGuests.map(({ row, name }) => ({ type: 'removed', key: String(row), row, name })),
+    ),
+    ...section(
       'Left as it is',
       inBunches(kept, ({ why }) => why).map((same) => ({
         type: 'kept',
@@ -89,7 +95,7 @@ function entriesIn({
 
 export function ReviewList({ review, draft, onChange, onFix }: Props): ReactElement {
   const { added, changed, unchanged } = review;
-  const entries = useMemo(() => entriesIn(review), [review]);
+  const entries = useMemo(() => buildEntries(review), [review]);
   const toFix = entries.filter(
     (entry) => entry.type === 'fix' && !draft.unticked.includes(entry.row),
   ).length;
@@ -101,6 +107,23 @@ export function ReviewList({ review, draft, onChange, onFix }: Props): ReactElem
       return <ListRow title={listedBriefly(entry.names)} detail={entry.why} />;
     const { row, name } = entry;
     const person = { leading: <Monogram name={name} />, title: opening(name) || 'No name' };
+    if (entry.type === 'removed') {
+      return (
+        <ListRow
+          {...person}
+          detail={dotted('Skipped', `row\u00a0${row}`)}
+          trailing={
+            <ActionButton
+              variant="outline"
+              compact
+              label="Add again"
+              spokenLabel={`Add again: ${name}`}
+              onPress={() => onChange({ identities: { ...draft.identities, [row]: null } })}
+            />
+          }
+        />
+      );
+    }
     const isSkipped = draft.unticked.includes(row);
 
     return entry.type === 'change' ? (
