@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
+import { transferHospitalityValue } from '../clients/substitutes';
 import { serverCommand } from '../frame/command';
 import { merging, removing, replacing } from '../frame/handOver';
 import { recordIdSchema } from '../frame/ids';
@@ -78,9 +79,14 @@ const replace = serverCommand({
       addressesToBar(records, [leaver]),
       [detailsOf(withHeir, heir).email],
     ];
-    return mergeChanges(arrival, replacing(withHeir, memberId, heirId), {
-      put: doorAfter(records, { barred, welcome }),
-    });
+    return mergeChanges(
+      arrival,
+      replacing(withHeir, memberId, heirId),
+      transferHospitalityValue(withHeir, memberId, heirId),
+      {
+        put: doorAfter(records, { barred, welcome }),
+      },
+    );
   },
 });
 

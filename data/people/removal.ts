@@ -1,5 +1,6 @@
 import { compact, countBy, uniq } from 'es-toolkit';
 
+import { isCorporate } from '../clients/booking';
 import { freeing } from '../frame/handOver';
 import type { TripRecords } from '../frame/records';
 import { groupsOf } from '../groups/groups';
@@ -56,7 +57,14 @@ export function describeRemoval(records: TripRecords, members: Member[]): string
 }
 
 export const describeReplacement = (records: TripRecords, leaver: Member): string =>
-  `The substitute takes over the room, groups and itinerary items, and any package, passes and places. ${leaver.name} comes off the trip, and their flights, details and role go with them. ${describeChildrenLeft(records, [leaver])}`.trim();
+  compact([
+    'The substitute takes over the room, groups and itinerary items, and any package, passes and places.',
+    isCorporate(records) &&
+      leaver.id in records.approval &&
+      'They get no pass until they are approved.',
+    `${leaver.name} comes off the trip, and their flights, details and role go with them.`,
+    describeChildrenLeft(records, [leaver]),
+  ]).join(' ');
 
 export const mayKnowCode = (records: TripRecords, { id, uid }: Member): boolean =>
   uid !== null || memoOf(records, id).invitedAt !== null;

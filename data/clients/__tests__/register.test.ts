@@ -4,6 +4,7 @@ import { june, RACE } from '@/test/support/samples';
 import { itineraryText } from '../../lists/personal/letters';
 import { passLists } from '../../lists/tables/stay';
 import { swappingSeats } from '../../passes/assigning';
+import { describeReplacement } from '../../people/removal';
 import { formatMoney, moneyAsTyped, typedMoneySchema } from '../money';
 import { printedReport } from '../printedReport';
 import { approvalsOwed } from '../register';
@@ -139,6 +140,34 @@ describe('once approved and seated', () => {
     expect(trip.heldOf(tom, tom)).not.toContain('pass');
     trip.approve(tom);
     expect(trip.heldOf(tom, tom)).toContain('pass');
+  });
+
+  test('the admin is warned that a substitute needs approval', () => {
+    expect(describeReplacement(trip.records, mira)).toContain('no pass until they are approved');
+    expect(describeReplacement(trip.records, tom)).not.toContain('approved');
+  });
+});
+
+describe('a substitute for an unapproved guest with an overridden value', () => {
+  const replaceMira = () => trip.send('member.replace', { memberId: mira.id, substitute: tom.id });
+  beforeEach(
+    () => void trip.affiliate(mira, { ownValue: 300000, costCentre: 'Sales', company: 'Lumen' }),
+  );
+
+  test('inherits the value, and so needs approval', () => {
+    replaceMira();
+    expect(trip.lineOf(tom)).toMatchObject({ value: 300000, owed: 'over the limit' });
+  });
+
+  test('inherits the cost centre but not the company', () => {
+    replaceMira();
+    expect(trip.lineOf(tom).affiliation).toMatchObject({ costCentre: 'Sales', company: '' });
+  });
+
+  test('is valued at the package price if the override included companions', () => {
+    bringPartner();
+    replaceMira();
+    expect(trip.lineOf(tom).value).toBe(100010);
   });
 });
 
