@@ -11,7 +11,7 @@ import {
 } from 'es-toolkit';
 
 import { setsWhoStayTogether, sharesWithAnyone } from '../groups/together';
-import { isChild } from '../parties/parties';
+import { isChild, partyOf } from '../parties/parties';
 import { getMemberNames } from '../people/memberNames';
 import { listed } from '../text/join';
 import { roomLists, roomsOf } from './beds';
@@ -77,6 +77,16 @@ function bestEmptyRoom(records: Lodgings, fillings: Filling[], set: string[]): F
   );
 }
 
+/** Splits `set` to fit the largest empty room, if all its members are in parties. */
+function splitParty(records: Lodgings, fillings: Filling[], set: string[]): string[][] {
+  const emptyRooms = fillings.filter((filling) => everyoneIn(filling).length === 0);
+  const maxCapacity = Math.max(0, ...emptyRooms.map(({ room }) => room.capacity));
+  const isParty = set.every((id) => partyOf(records, id).length > 0);
+  return isParty && maxCapacity > 1
+    ? setsWhoStayTogether(records, set, { within: 'room', most: maxCapacity })
+    : [set];
+}
+
 /** Moves nobody who has a room. People who want to share get one together, or are left out together. */
 export function proposeFill(
   records: Lodgings,
@@ -122,6 +132,20 @@ export function proposeFill(
     everyoneIn(filling).every(isEasy);
 
   const leftOut: string[][] = [];
+  function assignRoom(set: string[]): void {
+    const shared = mayPair(set) ? fillings.find(takesAStranger) : undefined;
+    const hasAdult = set.some((id) => !isChild(records, id));
+    const filling = shared ?? (hasAdult && bestEmptyRoom(records, fillings, set));
+    if (shared) shared.hasStrangers = true;
+    if (filling) {
+      filling.newcomers.push(...set);
+      return;
+    }
+    const subsets = splitParty(records, fillings, set);
+    if (subsets.length > 1) subsets.forEach(assignRoom);
+    else leftOut.push(set);
+  }
+
   const rest = setsOf(
     difference(
       waiting,
@@ -133,12 +157,7 @@ export function proposeFill(
     (ids) => -typesWishedBy(records, ids).length,
     (ids) => Number(mayPair(ids)),
   ])) {
-    const shared = mayPair(set) ? fillings.find(takesAStranger) : undefined;
-    const hasAdult = set.some((id) => !isChild(records, id));
-    const filling = shared ?? (hasAdult && bestEmptyRoom(records, fillings, set));
-    if (shared) shared.hasStrangers = true;
-    if (filling) filling.newcomers.push(...set);
-    else leftOut.push(set);
+    assignRoom(set);
   }
   return { fillings: fillings.filter(({ newcomers }) => newcomers.length > 0), leftOut };
 }

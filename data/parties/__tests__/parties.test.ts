@@ -120,6 +120,14 @@ describe('staying together', () => {
     ).toEqual(['Ava,Mira', 'Jo,Leo', 'Niamh,Tom']);
   });
 
+  test('a party is split across twins once another has the only family room', () => {
+    trip.addToParty(tom, 'Ana', false);
+    trip.addToParty(tom, 'Max', true);
+    trip.addRooms('1 family, 3 twins');
+    const occupantNames = fill().fillings.map(({ newcomers }) => namesOf(newcomers));
+    expect(occupantNames.sort()).toEqual(['Ana', 'Ava,Jo,Leo,Mira', 'Max,Tom', 'Niamh']);
+  });
+
   test('a child is never put alone or with a stranger', () => {
     trip.remove(jo, tom);
     trip.addRooms('1-3');
