@@ -67,10 +67,12 @@ export function PeoplePickerSheet({
       members.flatMap((member) => keysOf(member, roster)),
       (key) => key,
     );
+    // An empty group is a valid audience, but selects nobody from a fixed list of `people`.
+    const minSize = people ? 1 : 0;
     return namedSets(roster)
       .map((set) => ({ ...set, size: sizes[set.key] ?? 0 }))
-      .filter(({ size }) => size <= (most ?? Infinity));
-  }, [offered, roster, most]);
+      .filter(({ size }) => size >= minSize && size <= (most ?? Infinity));
+  }, [offered, people, roster, most]);
   const audience = draft ?? value;
   const ticked = new Set(peopleIn(audience, roster).map(idOf));
   const chosenIds = offered.map(idOf).filter((id) => ticked.has(id));

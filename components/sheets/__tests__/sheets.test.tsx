@@ -62,7 +62,7 @@ describe('the people picker', () => {
 
   const roster = {
     member: keyBy(people, ({ id }) => id),
-    group: { a: { id: 'a', name: 'Coach A' } },
+    group: { a: { id: 'a', name: 'Coach A' }, b: { id: 'b', name: 'Coach B' } },
     placing: { m7: { groupIds: ['a'] }, m8: { groupIds: ['a'] } },
     package: {},
     holding: {},
@@ -77,6 +77,10 @@ describe('the people picker', () => {
     fireEvent.press(screen.getByRole('checkbox', { name: 'Coach A · 2' }));
     fireEvent.press(screen.getByRole('button', { name: 'Done · 3 people' }));
     expect(act).toHaveBeenCalledWith(expect.arrayContaining(['group:a']), ['m1', 'm7', 'm8']);
+  });
+
+  test('omits a group that contains none of the listed people', () => {
+    expect(screen.queryByRole('checkbox', { name: /^Coach B/ })).toBeNull();
   });
 
   test('draws only the first rows of a long list', () => {
