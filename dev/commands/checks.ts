@@ -13,6 +13,9 @@ export const CHECKS = {
   lint: ['eslint', '--max-warnings=0'],
   formatting: ['prettier', '--check', '.'],
   types: ['tsc'],
+  unused: ['knip'],
+  // Reports shipped code that only tests or dev tools import.
+  unusedInRelease: ['knip', '--production'],
   unit: jest('unit', 'components', 'android'),
   server: [...jest('rules', 'functions'), '--runInBand'],
   journeys: ['playwright', 'test', '--project=e2e', '--retries=0'],

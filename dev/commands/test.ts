@@ -25,7 +25,7 @@ runCommand(async () => {
   requireJava();
   requireChromium();
 
-  await check('lint', 'formatting', 'types', 'unit');
+  await check('lint', 'formatting', 'types', 'unused', 'unusedInRelease', 'unit');
   await withStack(stackFor('test'), { web: true }, () => check('server', 'journeys'));
   await check('release');
 
