@@ -11,7 +11,7 @@ import type { Item } from '../itinerary/records';
 import { dueAt, isOnNow, nextItem, ownItems } from '../itinerary/schedule';
 import { passOf } from '../passes/passes';
 import type { Pass } from '../passes/records';
-import { areaName } from '../passes/words';
+import { areaName, formatGate } from '../passes/words';
 import { keysOf } from '../people/access';
 import type { Member } from '../people/records';
 import { roomsOf } from '../rooms/beds';
@@ -131,8 +131,8 @@ export const passAtHand = (
   now: Instant,
 ): Pass | undefined => passOf(records, fixtureAtHand(records, now)?.id ?? '', memberId);
 
-/** "Gate 14", whether or not the word was typed. */
+/** Returns the gate of `pass`, or its seat or area if it has no gate. */
 export function describeWayIn(pass: Pass): string {
-  if (pass.gate) return /gate/i.test(pass.gate) ? pass.gate : `Gate ${pass.gate}`;
+  if (pass.gate) return formatGate(pass.gate);
   return pass.admission === 'seats' ? `Seat ${pass.number}` : areaName(pass);
 }

@@ -41,6 +41,10 @@ export const describeSeat = (
     ? describeRange({ ...seat, first: seat.number, last: seat.number })
     : areaName(seat);
 
+/** Prefixes `gate` with "Gate", unless it is empty or already contains that word. */
+export const formatGate = (gate: string): string =>
+  gate === '' || /gate/i.test(gate) ? gate : `Gate ${gate}`;
+
 export const countOfPasses = (count: number): string => countOf(count, 'pass', 'passes');
 
 export function allotmentName({ allotment }: TripRecords, id: string): string {

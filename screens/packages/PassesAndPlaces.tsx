@@ -9,7 +9,7 @@ import { Panel } from '@/components/ui/Panel';
 import { claimOf } from '@/data/experiences/claims';
 import { describeClaim } from '@/data/experiences/words';
 import { passOf } from '@/data/passes/passes';
-import { describeSeat } from '@/data/passes/words';
+import { describeSeat, formatGate } from '@/data/passes/words';
 import type { Member } from '@/data/people/records';
 import { dotted } from '@/data/text/join';
 import { useTrip } from '@/hooks/useTrip';
@@ -28,7 +28,7 @@ export function PassesAndPlaces({ member }: { member: Member }): ReactNode {
         id: pass.id,
         icon: Ticket,
         title: describeSeat(pass),
-        detail: dotted(title, pass.gate && `Gate ${pass.gate}`),
+        detail: dotted(title, formatGate(pass.gate)),
         onPress: () =>
           amAdmin
             ? navigate('Seat', seatRoute(tripId, pass))

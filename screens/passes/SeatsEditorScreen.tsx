@@ -21,6 +21,7 @@ import {
   countOfPasses,
   describeAllotment,
   describeRange,
+  formatGate,
 } from '@/data/passes/words';
 import { dotted } from '@/data/text/join';
 import { opening } from '@/data/text/opening';
@@ -114,7 +115,7 @@ export function SeatsEditorScreen({ route }: ScreenProps<'SeatsEditor'>): ReactE
         <Panel variant="navy">
           <Headline
             variant="heading"
-            eyebrow={dotted(values.area, allotments[0]?.gate && `Gate ${allotments[0].gate}`)}
+            eyebrow={dotted(values.area, formatGate(values.gate.trim()))}
             title={countOf(sumBy(allotments, seatCount), admission === 'seats' ? 'seat' : 'place')}
             detail={
               admission === 'seats' ? opening(dotted(...allotments.map(describeRange))) : undefined

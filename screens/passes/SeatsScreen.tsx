@@ -15,7 +15,7 @@ import type { Item } from '@/data/itinerary/records';
 import { seatId } from '@/data/passes/passes';
 import { seatFilters, type SeatLine, seatLines } from '@/data/passes/seatList';
 import { tiersOf } from '@/data/passes/tiers';
-import { describeAllotment } from '@/data/passes/words';
+import { describeAllotment, formatGate } from '@/data/passes/words';
 import { dotted } from '@/data/text/join';
 import { searchBy } from '@/data/text/search';
 import { useTrip } from '@/hooks/useTrip';
@@ -74,10 +74,7 @@ function SeatsPage({
         <View style={styles.heading}>
           <Callout
             title={describeAllotment(held)}
-            detail={dotted(
-              held.admission === 'seats' && held.area,
-              held.gate && `Gate ${held.gate}`,
-            )}
+            detail={dotted(held.admission === 'seats' && held.area, formatGate(held.gate))}
             action={
               canEdit
                 ? {

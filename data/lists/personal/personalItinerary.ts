@@ -18,7 +18,7 @@ import type { Item } from '../../itinerary/records';
 import { ownItems } from '../../itinerary/schedule';
 import { describeMeeting, describeSpan, offWord } from '../../itinerary/words';
 import { passOf } from '../../passes/passes';
-import { areaName, describeSeat } from '../../passes/words';
+import { areaName, describeSeat, formatGate } from '../../passes/words';
 import { keysOf } from '../../people/access';
 import type { Member } from '../../people/records';
 import { roomsOf } from '../../rooms/beds';
@@ -77,10 +77,7 @@ export function personalItinerary(records: TripRecords, member: Member): Itinera
   function addSeat({ item, line }: { item: Item; line: ItineraryLine }): ItineraryLine {
     const pass = item.state === 'published' && passOf(records, item.id, member.id);
     if (!pass || isAwaitingApproval) return line;
-    const seat = dotted(
-      ...uniq([areaName(pass), describeSeat(pass)]),
-      pass.gate && `Gate ${pass.gate.replace(/^gate /i, '')}`,
-    );
+    const seat = dotted(...uniq([areaName(pass), describeSeat(pass)]), formatGate(pass.gate));
     return { ...line, details: [`Your pass: ${seat}`, ...line.details] };
   }
 
