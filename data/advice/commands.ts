@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { serverCommand } from '../frame/command';
 import type { Notice } from '../notices/records';
-import { isAdmin } from '../people/members';
+import { getAdminIds } from '../people/members';
 import { opening } from '../text/opening';
 import { isOver } from '../trips/status';
 import { tripOf } from '../trips/trip';
@@ -28,9 +28,7 @@ const store = serverCommand({
       countryCode: trip.countryCode,
       excerpt: opening(advice.summary),
     } as const;
-    const memberIds = Object.values(records.member)
-      .filter(({ role }) => isAdmin(role))
-      .map(({ id }) => id);
+    const memberIds = getAdminIds(records);
     const notices = memberIds.map((memberId): Notice => ({
       kind: 'notice',
       id: newId(),

@@ -6,6 +6,7 @@ import { typedLines } from '../frame/typedLines';
 import { authorName } from '../people/members';
 import { displayPhone } from '../people/phone';
 import { dotted } from '../text/join';
+import { formatYesNo } from '../text/yesNo';
 import { formatMoment } from '../time/words';
 import { tripOf } from '../trips/trip';
 import { formatMoney, moneyAsTyped } from './money';
@@ -22,8 +23,6 @@ export function whoSeesDetails({
     : `The group sees only your name. Your number, e-mail, room and diet go to the organisers${organisation && ' and your host'}.`;
 }
 
-const yesOrNo = (isSo: boolean): string => (isSo ? 'Yes' : 'No');
-
 export const describeBookingFields = (fields: Partial<BookingFields>): Description['typed'] =>
   typedLines<BookingFields>(fields, {
     clientType: ['Kind of trip', capitalize],
@@ -37,12 +36,12 @@ export const describeAffiliationFields = (
   fields: Partial<AffiliationFields>,
 ): Description['typed'] =>
   typedLines<AffiliationFields>(fields, {
-    isStaff: ['Staff', yesOrNo],
+    isStaff: ['Staff', formatYesNo],
     company: ['Company'],
     jobTitle: ['Job title'],
     costCentre: ['Cost centre'],
-    isVip: ['VIP', yesOrNo],
-    isOfficial: ['Public official', yesOrNo],
+    isVip: ['VIP', formatYesNo],
+    isOfficial: ['Public official', formatYesNo],
     ownValue: ['Value', moneyAsTyped],
   });
 

@@ -91,6 +91,10 @@ export function endOf(leg: Leg, side: Side): LegEnd {
   return { airport: destination, terminal: arrTerminal, scheduledAt: schedArr, at };
 }
 
+/** Returns the side of `leg` that is at the trip's destination. */
+export const getDestinationSide = (leg: Leg): Side =>
+  leg.direction === 'in' ? 'arrival' : 'departure';
+
 export const delayAt = ({ scheduledAt, at }: LegEnd): number =>
   scheduledAt && at ? Math.max(0, at - scheduledAt) : 0;
 

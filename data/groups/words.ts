@@ -2,6 +2,7 @@ import type { Description } from '../frame/command';
 import type { TripRecords } from '../frame/records';
 import { typedLines } from '../frame/typedLines';
 import { countOf, countOfPeople } from '../text/plural';
+import { formatYesNo } from '../text/yesNo';
 import type { GroupFields } from './records';
 
 export const groupName = (records: TripRecords, groupId: string): string =>
@@ -15,5 +16,5 @@ export const describeGroupFields = (fields: Partial<GroupFields>): Description['
   typedLines(fields, {
     name: ['Name'],
     capacity: ['Places'],
-    standsAlone: ['One of its kind each', (alone) => (alone ? 'No' : 'Yes')],
+    standsAlone: ['One of its kind each', (standsAlone) => formatYesNo(!standsAlone)],
   });

@@ -5,6 +5,7 @@ import { describeAudience } from '../people/audience';
 import { nameOf } from '../people/members';
 import { dotted, listed } from '../text/join';
 import { countOf } from '../text/plural';
+import { formatYesNo } from '../text/yesNo';
 import { daysBetween } from '../time/day';
 import { type Instant, MINUTE } from '../time/instant';
 import { formatDay, formatDuration, formatMoment } from '../time/words';
@@ -36,8 +37,6 @@ export function offWord({
   return isPostponed ? 'postponed' : 'cancelled';
 }
 
-const yesOrNo = (isSo: boolean): string => (isSo ? 'Yes' : 'No');
-
 /** Whichever of an item's fields are given, in words. */
 export function describeItemFields(
   fields: Partial<ItemFields>,
@@ -52,7 +51,7 @@ export function describeItemFields(
     title: ['Title'],
     type: ['Type', (type) => itemTypeNames[type]],
     state: ['Status', (state) => itemStateNames[state]],
-    isPostponed: ['Postponed', yesOrNo],
+    isPostponed: ['Postponed', formatYesNo],
     startAt: ['Starts', moment],
     endAt: ['Ends', moment],
     timing: ['Time', (timing) => (timing === 'confirmed' ? 'Confirmed' : 'To be confirmed')],
@@ -68,7 +67,7 @@ export function describeItemFields(
     lineUp: ['Teams or session'],
     gatesLead: ['Gates open', (minutes) => `${formatDuration(minutes * MINUTE)} before`],
     bagRule: ['Bags'],
-    needsId: ['Photo ID', yesOrNo],
+    needsId: ['Photo ID', formatYesNo],
     bring: ['What to bring'],
     afterPoint: ['Meet afterwards'],
     organiserIds: ['Organiser to call', (ids) => listed(ids.map((id) => nameOf(records, id)))],

@@ -7,7 +7,7 @@ import { linkTo } from '../desk/links';
 import { type Alert, type Decision, serverCommand } from '../frame/command';
 import type { TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
-import { checkRosterTakes, isAdmin, MAX_MEMBERS } from '../people/members';
+import { checkRosterTakes, getAdminIds, MAX_MEMBERS } from '../people/members';
 import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
 import { doorAfter } from './door';
@@ -28,9 +28,7 @@ export function asking(
     return refuse('Too many people are waiting to join. Tell your organiser');
 
   const alert: Alert = {
-    memberIds: Object.values(records.member)
-      .filter(({ role }) => isAdmin(role))
-      .map((admin) => admin.id),
+    memberIds: getAdminIds(records),
     title: tripOf(records).name,
     body: 'Someone has asked to join. Answer them in People.',
     urgent: false,

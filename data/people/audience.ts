@@ -12,6 +12,7 @@ import {
   memberKey,
   packageKey,
 } from '../frame/keys';
+import { memoizeByIdentity } from '../frame/memoizeByIdentity';
 import { type Refusal, refuse } from '../frame/refusal';
 import { packagesInOrder } from '../packages/packages';
 import { listed, listedBriefly } from '../text/join';
@@ -121,16 +122,10 @@ export const audienceAndAdmins = ({ audience }: { audience: Key[] }): Key[] =>
 type SplitAudience = { memberKeys: Set<Key>; otherKeys: Key[] };
 
 // One audience is redacted once for each of its members.
-const splitAudienceCache = new WeakMap<Key[], SplitAudience>();
-
-function splitAudience(audience: Key[]): SplitAudience {
-  const cached = splitAudienceCache.get(audience);
-  if (cached) return cached;
+const splitAudience = memoizeByIdentity((audience: Key[]): SplitAudience => {
   const [memberKeys, otherKeys] = partition(audience, isMemberKey);
-  const split = { memberKeys: new Set(memberKeys), otherKeys };
-  splitAudienceCache.set(audience, split);
-  return split;
-}
+  return { memberKeys: new Set(memberKeys), otherKeys };
+});
 
 /** Removes from `record.audience` the key of each member who is not in `visibleIds`. */
 export function redactAudience<R extends { audience: Key[] }>(record: R, visibleIds: string[]): R {

@@ -26,6 +26,11 @@ export const rsvpNames: Record<Rsvp, string> = {
 
 export const isAdmin = (role: Role): boolean => role !== 'traveller';
 
+export const getAdminIds = ({ member }: TripRecords): string[] =>
+  Object.values(member)
+    .filter(({ role }) => isAdmin(role))
+    .map(({ id }) => id);
+
 const getMembersByUid = byTables(
   ['member'],
   (tables) => new Map(Object.values(tables.member).map((member) => [member.uid, member])),

@@ -5,6 +5,7 @@ import { typedLines } from '../frame/typedLines';
 import { getMemberNames } from '../people/memberNames';
 import { dotted, listed, listedBriefly } from '../text/join';
 import { countOf } from '../text/plural';
+import { formatYesNo } from '../text/yesNo';
 import type { Day } from '../time/day';
 import { formatDay, formatDayRange } from '../time/words';
 import { roomMates, roomsOf } from './beds';
@@ -88,7 +89,7 @@ export const describeRoomNeeds = (
   typedLines(fields, {
     arrival: ['Arrives', formatDay],
     departure: ['Leaves', formatDay],
-    staysElsewhere: ['Needs a room', (elsewhere) => (elsewhere ? 'No' : 'Yes')],
+    staysElsewhere: ['Needs a room', (staysElsewhere) => formatYesNo(!staysElsewhere)],
     shareWith: ['Share with', (ids) => listed(getMemberNames(records, ids))],
     wishedType: ['Room type', roomTypeName],
   });

@@ -13,6 +13,7 @@ import { answerTotals, askingsOf, questionsInOrder } from '../../questions/quest
 import { describeRoom } from '../../rooms/words';
 import { dotted } from '../../text/join';
 import { countOfPeople } from '../../text/plural';
+import { formatYesNo } from '../../text/yesNo';
 import { dayAt } from '../../time/zoned';
 import { tripOf } from '../../trips/trip';
 import {
@@ -77,7 +78,7 @@ export function registerList(records: TripRecords): TripList {
       [`Value (${currency})`, ({ value }) => value / 100],
       ['Standing', (line) => dotted(registerStanding(line), line.owed)],
       ['Job title', ({ affiliation }) => affiliation.jobTitle],
-      ['Public official', ({ isOfficial }) => (isOfficial ? 'Yes' : 'No')],
+      ['Public official', ({ isOfficial }) => formatYesNo(isOfficial)],
       ['Host', ({ id }) => hostOf(records, id)?.name],
       ['Cost centre', ({ affiliation }) => affiliation.costCentre, 'plain'],
       ['Package', ({ id }) => packageOf(records, id)?.name, 'plain'],

@@ -4,7 +4,6 @@ import type { SignedInUser } from '@/data/account/signIn';
 import { adviceStaleAt } from '@/data/advice/cache';
 import type { Guidance } from '@/data/advice/records';
 import type { TripRecords } from '@/data/frame/records';
-import { accessByUser } from '@/data/people/access';
 import { HOUR } from '@/data/time/instant';
 import { tripOf } from '@/data/trips/trip';
 
@@ -13,6 +12,7 @@ import { refusal } from '../refusal';
 import { runnerFor } from '../runner/runnerFor';
 import type { Services } from '../services';
 import { forDueTrips } from '../trips/dueTrips';
+import { requireAccess } from '../trips/requireAccess';
 import { unlessBeaten } from '../unlessBeaten';
 import { fetchGuidance } from './fetchGuidance';
 
@@ -49,8 +49,7 @@ export async function refreshAdvice(
   { uid }: SignedInUser,
 ): Promise<null> {
   const records = await runnerFor(services).read(tripId);
-  if (!accessByUser(records).has(uid))
-    throw refusal('permission-denied', 'You are not on this trip');
+  requireAccess(records, uid);
   if (await refresh(services, tripId, records)) return null;
   throw refusal('unavailable', 'Its source is not answering just now.');
 }

@@ -13,12 +13,11 @@ import {
 } from '@/data/flights/watch';
 import { opens } from '@/data/frame/keys';
 import { readersOf } from '@/data/frame/kinds';
-import { accessByUser } from '@/data/people/access';
 
-import { refusal } from '../refusal';
 import { runnerFor } from '../runner/runnerFor';
 import type { Services } from '../services';
 import { forDueTrips } from '../trips/dueTrips';
+import { requireAccess } from '../trips/requireAccess';
 import { unlessBeaten } from '../unlessBeaten';
 import { askSource } from './askSource';
 import { claimChecks } from './claimChecks';
@@ -58,8 +57,7 @@ export async function refreshOnOpening(
   { uid }: SignedInUser,
 ): Promise<CheckTimes> {
   const records = await runnerFor(services).read(tripId);
-  const access = accessByUser(records).get(uid);
-  if (!access) throw refusal('permission-denied', 'You are not on this trip');
+  const access = requireAccess(records, uid);
   const opened = new Set(legIds);
   const legs = openWatches(records, services.now())
     .map(({ leg }) => leg)

@@ -8,7 +8,7 @@ import { GroupLabel } from '@/components/ui/GroupLabel';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { consequencesOf, missedWords } from '@/data/flights/consequences';
-import { endOf, hasLanded, isBroken, showsTyping } from '@/data/flights/facts';
+import { endOf, getDestinationSide, hasLanded, isBroken, showsTyping } from '@/data/flights/facts';
 import { isFlown, legsInOrder } from '@/data/flights/journeys';
 import type { Leg } from '@/data/flights/records';
 import { ridesOf, ridesWords } from '@/data/flights/transfers';
@@ -58,7 +58,7 @@ export function LegList({
   }
 
   function renderRow(leg: Leg, index: number): ReactElement {
-    const { terminal } = endOf(leg, leg.direction === 'in' ? 'arrival' : 'departure');
+    const { terminal } = endOf(leg, getDestinationSide(leg));
     const missed = isBroken(leg) || isPast(leg) ? [] : consequencesOf(leg, records, now);
     return (
       <View style={styles.row}>

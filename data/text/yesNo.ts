@@ -1,0 +1,1 @@
+export const formatYesNo = (value: boolean): string => (value ? 'Yes' : 'No');
