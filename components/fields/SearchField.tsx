@@ -6,6 +6,9 @@ import { TypingBox, type TypingBoxProps } from './TypingBox';
 
 type Props = Omit<TypingBoxProps, 'label' | 'icon' | 'trailing'> & { label?: string };
 
+/** A list with more rows than this shows a search field. */
+export const MAX_ROWS_WITHOUT_SEARCH = 8;
+
 export function SearchField({ label = 'Search', ...box }: Props): ReactElement {
   return (
     <TypingBox

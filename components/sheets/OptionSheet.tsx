@@ -1,11 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { dotted } from '@/data/text/join';
 
-import { Glyph } from '../ui/Glyph';
-import { ListRow } from '../ui/ListRow';
+import { MAX_ROWS_WITHOUT_SEARCH } from '../fields/SearchField';
+import { OptionRow } from '../ui/OptionRow';
 import { SearchableList } from './SearchableList';
 import { Sheet, type SheetBasics } from './Sheet';
 
@@ -17,8 +16,6 @@ type Props<T extends string> = SheetBasics & {
   onChoose: (value: T) => void;
 };
 
-const MOST_WITHOUT_SEARCH = 8;
-
 const textOf = ({ label, detail }: Option): string => dotted(label, detail);
 
 export function OptionSheet<T extends string>({
@@ -27,17 +24,14 @@ export function OptionSheet<T extends string>({
   onChoose,
   ...sheet
 }: Props<T>): ReactElement {
-  const isShort = options.length <= MOST_WITHOUT_SEARCH;
+  const isShort = options.length <= MAX_ROWS_WITHOUT_SEARCH;
 
   const renderRow = (option: Option<T>): ReactElement => (
-    <ListRow
+    <OptionRow
       key={option.value}
-      role="radio"
-      aria-checked={option.value === value}
+      selected={option.value === value}
       title={option.label}
       detail={option.detail}
-      mark={option.value === value && <Glyph icon={Check} size="medium" />}
-      chevron={false}
       hairline={option !== options.at(-1)}
       onPress={() => {
         onChoose(option.value);

@@ -1,6 +1,5 @@
 import { compact, uniq } from 'es-toolkit';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,8 +7,7 @@ import { SelectField } from '@/components/fields/SelectField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
-import { Glyph } from '@/components/ui/Glyph';
-import { ListRow } from '@/components/ui/ListRow';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { describeLapses } from '@/data/experiences/words';
 import { applyChanges } from '@/data/frame/records';
 import { isRefusal } from '@/data/frame/refusal';
@@ -98,13 +96,11 @@ export function GivePackageSheet({
     >
       <View role="radiogroup">
         {options.map(({ id, name, detail }) => (
-          <ListRow
+          <OptionRow
             key={id}
-            role="radio"
-            aria-checked={id === packageId}
+            selected={id === packageId}
             title={name}
             detail={detail}
-            mark={id === packageId && <Glyph icon={Check} size="medium" />}
             hairline={id !== null}
             onPress={() => setChosenId(id)}
           />

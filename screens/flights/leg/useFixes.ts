@@ -14,12 +14,14 @@ import { countOfPeople } from '@/data/text/plural';
 import { useQueue } from '@/hooks/useQueue';
 import { useToast } from '@/hooks/useToast';
 import { useTrip } from '@/hooks/useTrip';
+import { useUndoable } from '@/hooks/useUndoable';
 
 /** The ways to mend a consequence, the least drastic first. */
 export function useFixes(leg: Leg): (consequence: Consequence) => MenuAction[] {
   const { navigate } = useNavigation();
   const { tripId, trip, records } = useTrip();
   const [queue, toast] = [useQueue(), useToast()];
+  const queueUndoable = useUndoable();
 
   function otherTransfer(memberIds: string[], side: Side): MenuAction[] {
     const offer = offerTransfer(records, { memberIds, leg, formerLegs: [leg] }, side);
@@ -34,13 +36,13 @@ export function useFixes(leg: Leg): (consequence: Consequence) => MenuAction[] {
   }
 
   function itemFixes({ id: itemId, title, audience }: Item, memberIds: string[]): MenuAction[] {
-    async function excuse(): Promise<void> {
+    async function removeFromAudience(): Promise<void> {
       const [from, to] = [{ audience }, { audience: withoutPeople(audience, memberIds, records) }];
-      if (!(await queue({ name: 'item.edit', input: { itemId, from, to } }))) return;
-      toast({
-        message: `Took ${countOfPeople(memberIds.length)} off ${title}`,
-        onUndo: () => queue({ name: 'item.edit', input: { itemId, from: to, to: from } }),
-      });
+      await queueUndoable(
+        { name: 'item.edit', input: { itemId, from, to } },
+        `Took ${countOfPeople(memberIds.length)} off ${title}`,
+        { name: 'item.edit', input: { itemId, from: to, to: from } },
+      );
     }
     return [
       {
@@ -53,7 +55,7 @@ export function useFixes(leg: Leg): (consequence: Consequence) => MenuAction[] {
         icon: UserMinus,
         label: 'Take them off it',
         detail: 'It leaves their itinerary',
-        onPress: excuse,
+        onPress: removeFromAudience,
       },
     ];
   }

@@ -1,15 +1,12 @@
 import { sortBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
-import { SearchField } from '@/components/fields/SearchField';
+import { MAX_ROWS_WITHOUT_SEARCH, SearchField } from '@/components/fields/SearchField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { dotted } from '@/data/text/join';
 
 import type { RosterView } from './useRoster';
-
-/** A party this small is read at a glance. */
-const MOST_WITHOUT_SEARCH = 8;
 
 /** A filter that has a tally needs no chip until it is on. */
 type Props = { view: RosterView; tallied?: string[] };
@@ -28,7 +25,7 @@ export function RosterSearch({ view, tallied = [] }: Props): ReactElement {
 
   return (
     <>
-      {(total > MOST_WITHOUT_SEARCH || query !== '') && (
+      {(total > MAX_ROWS_WITHOUT_SEARCH || query !== '') && (
         <SearchField
           label="Search people"
           placeholder="Name, room, diet or phone"

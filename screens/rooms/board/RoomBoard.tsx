@@ -6,7 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { SearchField } from '@/components/fields/SearchField';
+import { MAX_ROWS_WITHOUT_SEARCH, SearchField } from '@/components/fields/SearchField';
 import { Callout } from '@/components/ui/Callout';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
@@ -28,9 +28,6 @@ import { PutInRoomSheet } from '../PutInRoomSheet';
 import { RoomRow, roomSearchText } from '../RoomRow';
 
 type Row = RoomList | Member;
-
-/** A hotel this small is read at a glance. */
-const MOST_WITHOUT_SEARCH = 8;
 
 export function RoomBoard({
   hotelId,
@@ -100,7 +97,7 @@ export function RoomBoard({
               />
             )}
             <SegmentBar segments={segments} value={shown} onChange={setShown} />
-            {(rows.length > MOST_WITHOUT_SEARCH || query !== '') && (
+            {(rows.length > MAX_ROWS_WITHOUT_SEARCH || query !== '') && (
               <SearchField
                 label="Search rooms"
                 placeholder="Name, number or type"

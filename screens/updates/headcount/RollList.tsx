@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SearchField } from '@/components/fields/SearchField';
+import { MAX_ROWS_WITHOUT_SEARCH, SearchField } from '@/components/fields/SearchField';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
@@ -23,8 +23,6 @@ import { TallyBoard } from './TallyBoard';
 import { useClues } from './useClues';
 import type { HeldRows, RollView } from './useHeldRows';
 import { useMarking } from './useMarking';
-
-const MOST_WITHOUT_SEARCH = 8;
 
 /** In a shorter window the tally scrolls away with the rows. */
 const HEIGHT_TO_PIN_TALLY = 700;
@@ -76,7 +74,7 @@ export function RollList({ headcount, held, tally }: Props): ReactElement {
         value={view}
         onChange={show}
       />
-      {(rows.length > MOST_WITHOUT_SEARCH || query !== '') && (
+      {(rows.length > MAX_ROWS_WITHOUT_SEARCH || query !== '') && (
         <View style={styles.tools}>
           <View style={styles.search}>
             <SearchField label="Find a name" value={query} onChange={setQuery} />
