@@ -1,20 +1,16 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { AppState } from 'react-native';
 
-import { isDiscreet } from '@/data/clients/booking';
-import { freshPings, type Ping } from '@/data/map/pings';
 import { SECOND } from '@/data/time/instant';
 import { currentFix, locationPermission } from '@/device/location';
 import { selectIsSharing, selectIsSharingUnsent, sendPing } from '@/store/sharing';
 
 import { useLasting } from './useLasting';
-import { type Live, useLive, type Watch } from './useLive';
-import { useNow } from './useNow';
 import { useAppDispatch, useAppState } from './useStore';
 import { useTrip } from './useTrip';
 
 /** False while an admin views the trip as someone else, whose location is not theirs to give. */
-function useIsSharing(): boolean {
+export function useIsSharing(): boolean {
   const { tripId, isViewingAs } = useTrip();
   return useAppState((state) => !isViewingAs && selectIsSharing(state, tripId));
 }
@@ -45,23 +41,4 @@ export function usePing(): () => Promise<boolean> {
       return false;
     }
   }, [dispatch, isSharing, tripId, me.id]);
-}
-
-export type LastPings = Omit<Live<unknown>, 'value'> & { pings: Partial<Record<string, Ping>> };
-
-/** Where people last were, by member id. Only someone who shares their own location gets any. */
-export function useLastPings(isWanted = true): LastPings {
-  const { tripId, records, me, amAdmin } = useTrip();
-  const onlyOf = isDiscreet(records) && !amAdmin ? me.id : undefined;
-  const now = useNow();
-  const watch = useCallback<Watch<Ping[]>>(
-    (backend, listener) => backend.watchPings(tripId, listener, onlyOf),
-    [tripId, onlyOf],
-  );
-  const { value, ...live } = useLive(useIsSharing() && isWanted ? watch : undefined);
-  const pings = useMemo(
-    () => freshPings(value ?? [], records.member, now),
-    [value, records.member, now],
-  );
-  return { ...live, pings };
 }

@@ -1,26 +1,17 @@
 import { compact, keyBy, minBy } from 'es-toolkit';
 
-import type { Profile } from '../account/profile';
 import { endOf, hasLanded, isBroken, isDisrupted } from '../flights/facts';
 import { journeysOf } from '../flights/journeys';
 import type { Leg } from '../flights/records';
 import { airportWords, legName, statusWords, terminalWords } from '../flights/words';
 import { byTablesRead } from '../frame/byTablesRead';
-import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
 import { dueAt, isOnNow, nextItem, ownItems } from '../itinerary/schedule';
-import { passOf } from '../passes/passes';
-import type { Pass } from '../passes/records';
-import { areaName, formatGate } from '../passes/words';
 import { keysOf } from '../people/access';
 import type { Member } from '../people/records';
-import { roomsOf } from '../rooms/beds';
-import { nightsOf } from '../rooms/nights';
-import type { Room } from '../rooms/records';
-import { fixtureAtHand } from '../sport/fixtures/matchDay';
 import { dotted } from '../text/join';
 import { countOf } from '../text/plural';
-import { type Day, daysBetween } from '../time/day';
+import { daysBetween } from '../time/day';
 import { DAY, type Instant, MINUTE } from '../time/instant';
 import { formatDay, formatDuration, formatMomentFrom } from '../time/words';
 import { clockAt, dayAt } from '../time/zoned';
@@ -102,37 +93,3 @@ export const leadFor = byTablesRead((records, me: Member, now: Instant): Lead | 
     last && { ...itemEngagement({ ...last, meetAt: null }, trip.timeZone, now), eyebrow: 'Now' }
   );
 });
-
-/** The first that has not yet brought them down. One that is cancelled stays until its day is out. */
-export const nextLegOf = (records: TripRecords, memberId: string, now: Instant): Leg | undefined =>
-  journeysOf(records, memberId)
-    .flat()
-    .find((leg) => {
-      const landsAt =
-        (!isBroken(leg) && endOf(leg, 'arrival').at) || Date.parse(leg.date) + 2 * DAY;
-      return !hasLanded(leg) && now < landsAt;
-    });
-
-/** Where they sleep next, or their last room on the morning that they leave. */
-export function roomTonight(records: TripRecords, memberId: string, today: Day): Room | undefined {
-  const rooms = roomsOf(records, memberId);
-  return (
-    rooms.find(({ hotelId }) => today < nightsOf(records, memberId, hotelId).to) ?? rooms.at(-1)
-  );
-}
-
-/** What the organisers still need from someone's profile. */
-export const detailsOwed = ({ phoneE164, emergencyPhoneE164 }: Profile): string[] =>
-  compact([!phoneE164 && 'your mobile number', !emergencyPhoneE164 && 'an emergency contact']);
-
-export const passAtHand = (
-  records: TripRecords,
-  memberId: string,
-  now: Instant,
-): Pass | undefined => passOf(records, fixtureAtHand(records, now)?.id ?? '', memberId);
-
-/** Returns the gate of `pass`, or its seat or area if it has no gate. */
-export function describeWayIn(pass: Pass): string {
-  if (pass.gate) return formatGate(pass.gate);
-  return pass.admission === 'seats' ? `Seat ${pass.number}` : areaName(pass);
-}

@@ -10,9 +10,10 @@ import { moveSince, planSeenSchema } from '../itinerary/planMoves';
 import { findNamed } from '../text/sameName';
 import { tripOf } from '../trips/trip';
 import { roomLists } from './beds';
-import { bedsOnNightsOf, checkNights, nightsBetween, withDaysMoved } from './nights';
+import { bedsOnNightsOf, checkNights, nightsBetween } from './nights';
 import type { Hotel } from './records';
 import { hotelFieldsSchema, MAX_HOTELS } from './schema';
+import { shiftDateFields } from './shiftDates';
 import { describeHotelFields, hotelName } from './words';
 
 export const hotelGone: Refusal = refuse('That hotel has been deleted');
@@ -31,7 +32,7 @@ const add = offlineCommand({
   input: hotelFieldsSchema.extend({ seen: planSeenSchema }),
   who: 'admin',
   decide(records, { seen, ...typed }, { newId }) {
-    const fields = withDaysMoved(typed, moveSince(tripOf(records), seen).days);
+    const fields = shiftDateFields(typed, moveSince(tripOf(records), seen).days);
     const hotel: Hotel = { ...fields, kind: 'hotel', id: newId(), edits: {} };
     return checkHotel(records, hotel) ?? { put: [hotel] };
   },
@@ -46,7 +47,7 @@ const edit = offlineCommand({
   who: 'admin',
   decide(records, { id, seen, ...typed }, context) {
     const { days } = moveSince(tripOf(records), seen);
-    const asked = mapValues(typed, (side) => withDaysMoved(side, days));
+    const asked = mapValues(typed, (side) => shiftDateFields(side, days));
     const hotel = records.hotel[id];
     if (!hotel) return hotelGone;
     const { edited, notices } = decideEdit(records, hotel, asked, context, ['checkIn', 'checkOut']);

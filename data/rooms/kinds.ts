@@ -7,12 +7,13 @@ import type { KindRules } from '../frame/kind';
 import { belongsTo, type Heirs, inList, type Mention } from '../frame/mentions';
 import { carerIdOf } from '../parties/parties';
 import { sleepersIn } from './beds';
-import { bedsOnNightsOf, withDaysMoved } from './nights';
+import { bedsOnNightsOf } from './nights';
 import type { Bed, Hotel, Room, RoomNeeds } from './records';
+import { shiftDateFields } from './shiftDates';
 
 const hotel: KindRules<Hotel> = {
   readers: () => [EVERYONE],
-  copy: (record, { move }) => ({ ...withDaysMoved(record, move.days), edits: {} }),
+  copy: (record, { move }) => ({ ...shiftDateFields(record, move.days), edits: {} }),
 };
 
 const room: KindRules<Room> = {

@@ -10,8 +10,9 @@ import { speaksFor } from '../parties/parties';
 import { isAdmin } from '../people/members';
 import { checkIsParticipant, filterParticipantIds } from '../people/participants';
 import { tripOf } from '../trips/trip';
-import { bedsOf, checkNights, needsOf, nightsBetween, withDaysMoved } from './nights';
+import { bedsOf, checkNights, needsOf, nightsBetween } from './nights';
 import { roomNeedsSchema } from './schema';
+import { shiftDateFields } from './shiftDates';
 import { describeRoom, describeRoomNeeds, needsName } from './words';
 
 /** A traveller says what they would like. Their nights change the booking, so admins set those. */
@@ -20,7 +21,7 @@ export const setRoomNeeds = offlineCommand({
   who: 'member',
   decide(records, { id, seen, ...typed }, context) {
     const { days } = moveSince(tripOf(records), seen);
-    const asked = mapValues(typed, (side) => withDaysMoved(side, days));
+    const asked = mapValues(typed, (side) => shiftDateFields(side, days));
     const { actor } = context;
     const isOwnWish =
       speaksFor(records, actor, id) && isEqual(omit(asked.to, ['shareWith', 'wishedType']), {});

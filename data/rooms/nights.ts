@@ -1,4 +1,4 @@
-import { groupBy, invariant, mapValues, sortBy } from 'es-toolkit';
+import { groupBy, invariant, sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
@@ -8,7 +8,7 @@ import { addDays, type Day, daysBetween } from '../time/day';
 import { formatDay } from '../time/words';
 import type { Trip } from '../trips/records';
 import { tripOf } from '../trips/trip';
-import type { Bed, Hotel, RoomNeeds, RoomNeedsFields } from './records';
+import type { Bed, RoomNeeds, RoomNeedsFields } from './records';
 
 /** The tables that say who sleeps where, and when. */
 export type Lodgings = Pick<TripRecords, (typeof lodgingTables)[number]>;
@@ -101,24 +101,6 @@ export function nightsOf(records: Lodgings, memberId: string, hotelId: string): 
     to: departure && (isLast || departure < booked.to) ? departure : booked.to,
   };
 }
-
-const DAY_FIELDS: unknown[] = ['checkIn', 'checkOut', 'arrival', 'departure'];
-
-export const withDaysMoved = <Fields extends object>(fields: Fields, days: number): Fields =>
-  mapValues(fields, (value, name) =>
-    value && DAY_FIELDS.includes(name) ? addDays(value as Day, days) : value,
-  ) as Fields;
-
-/** The dates of hotels and people, moved along with a trip that is postponed. */
-export const nightsMovedBy = (
-  { hotel, roomNeeds }: Lodgings,
-  days: number,
-): (Hotel | RoomNeeds)[] =>
-  days === 0
-    ? []
-    : [...Object.values(hotel), ...Object.values(roomNeeds)].map((record) =>
-        withDaysMoved(record, days),
-      );
 
 const MOST_EXTRA_NIGHTS = 30;
 

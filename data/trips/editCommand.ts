@@ -8,7 +8,7 @@ import { mergeChanges } from '../frame/records';
 import { refusalFor } from '../frame/refusal';
 import { itemFates } from '../itinerary/planMoves';
 import { blameFor, overruledNotices } from '../notices/overruled';
-import { nightsMovedBy } from '../rooms/nights';
+import { shiftLodgingDates } from '../rooms/shiftDates';
 import { announce } from '../updates/announcementCommands';
 import type { Trip, TripFields } from './records';
 import { isRescheduled, moveBetween, rescheduled, rescheduleMessage } from './rescheduling';
@@ -58,7 +58,7 @@ export const editTrip = offlineCommand({
 
     const changes = mergeChanges(
       { put: [saved, ...moved, ...news] },
-      { put: nightsMovedBy(records, days) },
+      { put: shiftLodgingDates(records, days) },
       overruledNotices(records, TRIP_REF, merged, context),
     );
     return { ...changes, alerts };

@@ -22,9 +22,9 @@ import { countOfPeople } from '@/data/text/plural';
 import { formatDay } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
 import { locationPermission } from '@/device/location';
+import { useLastPings } from '@/hooks/useLastPings';
 import { useNow } from '@/hooks/useNow';
 import { usePermission } from '@/hooks/usePermission';
-import { useLastPings } from '@/hooks/usePings';
 import { useTrip } from '@/hooks/useTrip';
 
 import { MapListRow } from './MapListRow';

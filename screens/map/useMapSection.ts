@@ -10,7 +10,7 @@ import type { Instant } from '@/data/time/instant';
 import { formatDayFrom } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
 import { describeDay, statusAt } from '@/data/trips/status';
-import type { LastPings } from '@/hooks/usePings';
+import type { LastPings } from '@/hooks/useLastPings';
 import { useTrip } from '@/hooks/useTrip';
 
 export type MapRow =

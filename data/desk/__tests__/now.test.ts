@@ -1,7 +1,8 @@
 import { flown, flyingTrip, when } from '@/test/support/flights';
 import { june } from '@/test/support/samples';
 
-import { leadFor, nextLegOf } from '../now';
+import { leadFor } from '../now';
+import { getNextLeg } from '../ownFacts';
 
 const trip = flyingTrip();
 const tom = trip.join('Tom');
@@ -36,6 +37,6 @@ test.each([
 });
 
 test('a flight is next until it has landed', () => {
-  const nextAt = (time) => nextLegOf(trip.records, tom.id, when(time))?.number;
+  const nextAt = (time) => getNextLeg(trip.records, tom.id, when(time))?.number;
   expect(['3 09:59', '3 10:00'].map(nextAt)).toEqual(['BA342', undefined]);
 });

@@ -3,7 +3,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 
 import { Callout } from '@/components/ui/Callout';
-import { detailsOwed } from '@/data/desk/now';
+import { listMissingDetails } from '@/data/desk/ownFacts';
 import { listed } from '@/data/text/join';
 import { statusAt } from '@/data/trips/status';
 import { useNow } from '@/hooks/useNow';
@@ -16,7 +16,7 @@ export function DetailsOwed(): ReactElement | null {
   const { trip, amAdmin, isViewingAs } = useTrip();
   const profile = useAppState(({ session }) => session.account?.profile);
   const isAsked = statusAt(trip, useNow()) === 'planning' && !amAdmin && !isViewingAs;
-  const owed = isAsked && profile ? detailsOwed(profile) : [];
+  const owed = isAsked && profile ? listMissingDetails(profile) : [];
   if (owed.length === 0) return null;
 
   return (

@@ -4,7 +4,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Ticket from 'lucide-react-native/icons/ticket';
 
 import type { Action } from '@/components/ui/ActionButton';
-import { describeWayIn, nextLegOf, passAtHand, roomTonight } from '@/data/desk/now';
+import { describeEntrance, getNextLeg, getNextPass, getNextRoom } from '@/data/desk/ownFacts';
 import { isDisrupted } from '@/data/flights/facts';
 import { directionNames, legName, statusWords } from '@/data/flights/words';
 import { roomTypeName } from '@/data/rooms/words';
@@ -24,10 +24,10 @@ export function useOwnFacts(): Partial<Record<'room' | 'pass' | 'flight', OwnFac
   const now = useNow();
   const room = isOver(trip, now)
     ? undefined
-    : roomTonight(records, me.id, dayAt(now, trip.timeZone));
-  const pass = passAtHand(records, me.id, now);
+    : getNextRoom(records, me.id, dayAt(now, trip.timeZone));
+  const pass = getNextPass(records, me.id, now);
   const fixture = pass && records.item[pass.itemId];
-  const leg = nextLegOf(records, me.id, now);
+  const leg = getNextLeg(records, me.id, now);
 
   return {
     room: room && {
@@ -42,7 +42,7 @@ export function useOwnFacts(): Partial<Record<'room' | 'pass' | 'flight', OwnFac
         icon: Ticket,
         label: 'Pass',
         spoken: `${fixtureWords(trip.sport, fixture).day} pass`,
-        value: describeWayIn(pass),
+        value: describeEntrance(pass),
         onPress: () => navigate('MatchDay', { tripId, fixtureId: pass.itemId }),
       },
     flight: leg && {

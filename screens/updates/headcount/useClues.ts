@@ -11,8 +11,8 @@ import { lastCountedAt } from '@/data/updates/lastCounted';
 import { hasTheApp } from '@/data/updates/recipients';
 import type { Headcount } from '@/data/updates/records';
 import { describeArrival } from '@/data/updates/whereabouts';
+import { useLastPings } from '@/hooks/useLastPings';
 import { useNow } from '@/hooks/useNow';
-import { useLastPings } from '@/hooks/usePings';
 import { useTrip } from '@/hooks/useTrip';
 
 /** `status` stands in for an answer. `more` does not depend on one, so a row keeps its height. */
