@@ -4,14 +4,13 @@ import type { Merged } from '../frame/edit';
 import type { Table, TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
 import { filterParticipantIds } from '../people/participants';
-import { countOf } from '../text/plural';
 import { type Day, daysBetween } from '../time/day';
 import type { Instant } from '../time/instant';
 import type { TripFields } from '../trips/records';
 import { factsOf, knownNames, noFacts } from './facts';
 import { flightNumberWords } from './number';
 import type { Leg, LegFields, Way } from './records';
-import { type Flight, MAX_LEGS, type NewLeg } from './schema';
+import { type Flight, MAX_LEGS, type NewLeg, TOO_MANY_LEGS } from './schema';
 
 export const legGone: Refusal = refuse('This flight is no longer on the trip');
 
@@ -53,7 +52,7 @@ export function legFor(legs: Table<Leg>, asked: NewLeg, addedAt: Instant): Leg |
     );
   }
   if (same) return same;
-  if (all.length >= MAX_LEGS) return refuse(`A trip holds at most ${countOf(MAX_LEGS, 'flight')}`);
+  if (all.length >= MAX_LEGS) return refuse(TOO_MANY_LEGS);
   return {
     kind: 'leg',
     id: unusedLegId(legs, asked),

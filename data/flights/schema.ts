@@ -4,6 +4,7 @@ import { recordIdSchema } from '../frame/ids';
 import { type Refusal, refuse } from '../frame/refusal';
 import { placeSchema } from '../map/place';
 import { MAX_MEMBERS } from '../people/members';
+import { countOf } from '../text/plural';
 import { optionalText } from '../text/schemas';
 import { daySchema } from '../time/day';
 import { HOUR, instantSchema } from '../time/instant';
@@ -20,6 +21,7 @@ const airportSchema = z.object({
   place: placeSchema,
 });
 
+export const TOO_MANY_LEGS = `A trip holds at most ${countOf(MAX_LEGS, 'flight')}`;
 export const MAX_TERMINAL_LENGTH = 20;
 
 const terminalSchema = optionalText(MAX_TERMINAL_LENGTH);

@@ -1,7 +1,7 @@
 import { partition, sortBy } from 'es-toolkit';
 
 import { keysGoingTo } from '../experiences/claims';
-import { endOf } from '../flights/facts';
+import { endOf, getDestinationSide } from '../flights/facts';
 import { legsInOrder } from '../flights/journeys';
 import type { Leg } from '../flights/records';
 import { legName } from '../flights/words';
@@ -41,7 +41,7 @@ const itemOccasion = (item: Item): Occasion => ({
 
 function legOccasion(leg: Leg): Occasion {
   const name = `Flight ${legName(leg)}, ${formatDay(leg.date, 'short')}`;
-  const { at } = endOf(leg, leg.direction === 'in' ? 'arrival' : 'departure');
+  const { at } = endOf(leg, getDestinationSide(leg));
   const audience = getLegAudience(leg);
   return { name, label: name, audience, occasionId: leg.id, at: at ?? Date.parse(leg.date) };
 }

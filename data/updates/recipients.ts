@@ -1,4 +1,6 @@
 import { type Key, opens } from '../frame/keys';
+import type { TripRecords } from '../frame/records';
+import { describeCompanion } from '../parties/parties';
 import { keysOf, type Roster } from '../people/access';
 import { peopleIn } from '../people/audience';
 import type { Member } from '../people/records';
@@ -21,3 +23,7 @@ export const isAsked = (count: Headcount, member: Member, roster: Roster): boole
   opens(keysOf(member, roster), count.audience);
 
 export const hasTheApp = ({ uid, rsvp }: Member): boolean => uid !== null && rsvp === 'joined';
+
+/** Returns a label for a `member` who has not joined with an account, or '' for one who has. */
+export const describeMissingAccount = (records: TripRecords, member: Member): string =>
+  hasTheApp(member) ? '' : describeCompanion(records, member.id) || 'Not on the app';

@@ -11,12 +11,12 @@ import { LongList } from '@/components/ui/LongList';
 import { Monogram } from '@/components/ui/Monogram';
 import { Panel } from '@/components/ui/Panel';
 import { Words } from '@/components/ui/Words';
-import { describeCompanion, whoToCall } from '@/data/parties/parties';
+import { whoToCall } from '@/data/parties/parties';
 import { displayPhone } from '@/data/people/phone';
 import type { Member } from '@/data/people/records';
 import { dotted } from '@/data/text/join';
 import { countOf } from '@/data/text/plural';
-import { hasTheApp } from '@/data/updates/recipients';
+import { describeMissingAccount } from '@/data/updates/recipients';
 import { composeText } from '@/device/texting';
 import { useTrip } from '@/hooks/useTrip';
 
@@ -38,10 +38,7 @@ export function TextSheet({ people, text, children, ...sheet }: Props): ReactEle
         leading={<Monogram name={member.name} />}
         title={member.name}
         alert={phone ? undefined : 'No phone number'}
-        detail={dotted(
-          phone && displayPhone(phone),
-          !hasTheApp(member) && (describeCompanion(records, member.id) || 'Not on the app'),
-        )}
+        detail={dotted(phone && displayPhone(phone), describeMissingAccount(records, member))}
         trailing={
           phone ? (
             <IconButton

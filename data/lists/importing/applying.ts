@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import { guestCommands } from '../../clients/guestCommands';
 import { affiliationOf } from '../../clients/hosts';
 import { withTravellers } from '../../flights/legs';
-import { MAX_LEGS } from '../../flights/schema';
+import { MAX_LEGS, TOO_MANY_LEGS } from '../../flights/schema';
 import { inSteps, leaveLeg } from '../../flights/seating';
 import { type Context, type Decision, mergeDecisions } from '../../frame/command';
 import { freeing } from '../../frame/handOver';
@@ -20,7 +20,6 @@ import { rosterCommands } from '../../people/rosterCommands';
 import { moveBeds, movesInto } from '../../rooms/moves';
 import { setRoomNeeds } from '../../rooms/needsCommand';
 import { needsOf } from '../../rooms/nights';
-import { countOf } from '../../text/plural';
 import { tripOf } from '../../trips/trip';
 import { inBunches } from './making';
 import {
@@ -160,9 +159,6 @@ export const applyFlights: Apply = (records, updates, { madeAt }) => {
           return isRefusal(leg) ? leg : { put: [withTravellers(leg, idsOf(seats), latest)] };
         }),
       ),
-    ({ leg }) =>
-      Object.keys(leg).length > MAX_LEGS
-        ? refuse(`A trip holds at most ${countOf(MAX_LEGS, 'flight')}`)
-        : {},
+    ({ leg }) => (Object.keys(leg).length > MAX_LEGS ? refuse(TOO_MANY_LEGS) : {}),
   ]);
 };

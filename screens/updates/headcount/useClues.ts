@@ -1,14 +1,13 @@
 import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 
-import { describeCompanion } from '@/data/parties/parties';
 import type { Member } from '@/data/people/records';
 import { describeRoomOn } from '@/data/rooms/words';
 import { dotted } from '@/data/text/join';
 import { formatAge, formatMomentFrom } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
 import { lastCountedAt } from '@/data/updates/lastCounted';
-import { hasTheApp } from '@/data/updates/recipients';
+import { describeMissingAccount } from '@/data/updates/recipients';
 import type { Headcount } from '@/data/updates/records';
 import { describeArrival } from '@/data/updates/whereabouts';
 import { useLastPings } from '@/hooks/useLastPings';
@@ -38,7 +37,7 @@ export function useClues({
     if (closedAt !== null) return { status: silence, more: '' };
     const [last, ping] = [countedAt.get(member.id), pings[member.id]];
     const [status = silence, ...more] = compact([
-      !hasTheApp(member) && (describeCompanion(records, member.id) || 'Not on the app'),
+      describeMissingAccount(records, member),
       last && `Last counted ${formatMomentFrom(now, last, trip.timeZone)}`,
     ]);
     return {
