@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 
 import type { Backend, Listener, Stop } from '@/api/backend';
 import type { Instant } from '@/data/time/instant';
+import { selectIsOnline } from '@/store/sync/connection';
 import { keepTrying, listenUntil } from '@/store/sync/keepTrying';
 
-import { useAppStore } from './useStore';
+import { useAppState, useAppStore } from './useStore';
 
 export type Live<T> = {
   value?: T;
@@ -16,36 +17,47 @@ export type Live<T> = {
 
 export type Watch<T> = (backend: Backend, listener: Listener<T>) => Stop;
 
-/** Listens to something beyond the trip's records, only for as long as a screen shows it. */
+type ListenerState<T> = {
+  watch?: Watch<T>;
+  value?: T;
+  staleSince?: Instant;
+  hasFailed?: boolean;
+};
+
+/** Subscribes to data outside the trip's records while the calling component is mounted. */
 export function useLive<T>(watch: Watch<T> | undefined): Live<T> {
   const store = useAppStore();
-  const [heard, setHeard] = useState<{ watch?: Watch<T>; value?: T; lostAt?: Instant }>({});
+  const isOnline = useAppState(selectIsOnline);
+  const [state, setState] = useState<ListenerState<T>>({});
 
   useEffect(() => {
     if (!watch) return undefined;
     const controller = new AbortController();
     const { signal } = controller;
     const { backend, now } = store.dispatch((_dispatch, _getState, tools) => tools);
-    function onOffline(): void {
-      const lost = { watch, lostAt: now() };
-      setHeard((last) => ({ ...lost, ...(last.watch === watch && last) }));
+    function markStale({ hasFailed }: { hasFailed: boolean }): void {
+      const staleSince = now();
+      setState((last) => ({ watch, staleSince, ...(last.watch === watch && last), hasFailed }));
     }
 
     void keepTrying(store, { signal }, (markWorking) =>
       listenUntil<T>(signal, (listener) => watch(backend, listener), {
-        onOffline,
+        onOffline: () => markStale({ hasFailed: false }),
         onValue(value) {
-          setHeard({ watch, value });
+          setState({ watch, value });
           markWorking();
         },
       }).catch((error: unknown) => {
-        onOffline();
+        markStale({ hasFailed: true });
         throw error;
       }),
     );
     return () => controller.abort();
   }, [store, watch]);
 
-  const { value, lostAt } = heard.watch === watch ? heard : ({} as typeof heard);
-  return { value, staleSince: lostAt, isUnavailable: value === undefined && lostAt !== undefined };
+  const { value, staleSince, hasFailed }: ListenerState<T> = state.watch === watch ? state : {};
+  // A new Firestore listener can emit a cached snapshot first, even when online.
+  const isLoading = value === undefined && isOnline && !hasFailed;
+  if (isLoading) return { isUnavailable: false };
+  return { value, staleSince, isUnavailable: value === undefined && staleSince !== undefined };
 }

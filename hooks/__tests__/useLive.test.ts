@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 
 import { MINUTE } from '@/data/time/instant';
 import { answerHeadcount } from '@/store/tripRequests';
@@ -48,4 +49,24 @@ test('a count opened offline is unavailable, and not empty', async () => {
   const { result } = renderOn(niamh, () => useLive(watch));
   await aMinuteWith({});
   expect(result.current).toMatchObject({ value: undefined, isUnavailable: true });
+});
+
+test('an initial cached snapshot while online is not reported as unavailable', async () => {
+  const emitCachedSnapshot = (_backend, listener) => {
+    listener.onOffline();
+    return noop;
+  };
+  const { result } = renderOn(niamh, () => useLive(emitCachedSnapshot));
+  await aMinuteWith({});
+  expect(result.current).toEqual({ isUnavailable: false });
+});
+
+test('a listener that fails before its first value is unavailable', async () => {
+  const emitError = (_backend, listener) => {
+    listener.onError(new Error('Permission denied'));
+    return noop;
+  };
+  const { result } = renderOn(niamh, () => useLive(emitError));
+  await aMinuteWith({});
+  expect(result.current.isUnavailable).toBe(true);
 });
