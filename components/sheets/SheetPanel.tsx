@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { brand, corner, size, space, Surface } from '@/theme';
+import { brand, corner, size, space, Surface, themedStyles } from '@/theme';
 
 import { EdgeSpace } from '../ui/EdgeSpace';
 import { Headline, type HeadlineWords } from '../ui/Headline';
@@ -29,6 +29,7 @@ function LivePanel({
   footer,
   children,
 }: SheetPanelProps): ReactElement {
+  const styles = useStyles();
   const { slide, dragHandlers } = useSheetMotion(onClose);
   return (
     <KeyboardClear style={styles.scrim}>
@@ -50,6 +51,7 @@ function LivePanel({
           </View>
           {scroll ? (
             <ScrollView
+              focusable
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.body}
@@ -59,7 +61,9 @@ function LivePanel({
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, !scroll && styles.listFooter]}>{footer}</View>
+          ) : null}
           <EdgeSpace edge="bottom" atLeast={space.sm} />
         </Surface>
       </Animated.View>
@@ -70,7 +74,7 @@ function LivePanel({
 /** Keeps its last words while it fades, since what it described has often gone by then. */
 export const SheetPanel = memo(LivePanel, (_shown, next) => !next.visible);
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   scrim: { alignItems: 'center', justifyContent: 'flex-end', backgroundColor: brand.scrim },
   column: { flexShrink: 1, width: '100%', maxWidth: size.column, marginTop: space.md },
   fill: { flex: 1 },
@@ -83,4 +87,5 @@ const styles = StyleSheet.create({
   head: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
   body: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-});
+  listFooter: { borderTopWidth: 1, borderTopColor: palette.hairline },
+}));

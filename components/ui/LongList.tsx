@@ -6,7 +6,7 @@ import { space } from '@/theme';
 
 type Props<Row> = Pick<
   FlashListProps<Row>,
-  'scrollEnabled' | 'onScroll' | 'onEndReached' | 'overrideProps'
+  'role' | 'scrollEnabled' | 'onScroll' | 'onEndReached' | 'overrideProps'
 > & {
   rows: readonly Row[];
   keyOf: (row: Row) => string;
@@ -43,6 +43,7 @@ export function LongList<Row>({
   return (
     <FlashList
       {...list}
+      focusable
       data={rows}
       drawDistance={DRAW_DISTANCE}
       keyExtractor={keyOf}

@@ -40,6 +40,8 @@ export function RevealingScroll({ children, bounces, onScrolled }: Props): React
   return (
     <ScrollView
       ref={scroll}
+      // Lets a hardware keyboard scroll a page that has no controls.
+      focusable
       bounces={bounces}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}

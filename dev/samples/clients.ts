@@ -165,6 +165,9 @@ export async function stageFamily(
       input: { leadId, memberId: null, name: `${name} Bello`, isChild: index > 0 },
     })),
   );
-  await run(...answersInTurn(shirt, [owner.memberId, leadId], ['S', 'M']));
+  await run(
+    ...answersInTurn(shirt, [owner.memberId, leadId], ['S', 'M']),
+    askUsual('Access', dueOn),
+  );
   return [leadId, ...companionIds];
 }

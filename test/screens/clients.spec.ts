@@ -75,6 +75,9 @@ test('family', async ({ openPhone }) => {
   await takePicture(page, 'family-home');
   await tap(page, /answers to give/);
   await takePicture(page, 'family-answers');
+  await tap(page, 'Kemi Bello, Write an answer');
+  await takePicture(page, 'family-written-answer');
+  await tap(page, 'Back');
   await tap(page, 'Back');
   await tap(page, /^Practice day/);
   await takePicture(page, 'family-passes');

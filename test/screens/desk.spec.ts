@@ -36,7 +36,7 @@ test('the organiser’s desk', async ({ openPhone }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await takePicture(page, 'desk-home-small');
   await openSection(page, 'People');
-  await takePicture(page, 'people-small');
+  await takePicture(page, 'desk-people-small');
 });
 
 test('now, and before the trip', async ({ openPhone }) => {

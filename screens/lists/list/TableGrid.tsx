@@ -47,10 +47,19 @@ export function TableGrid({ table: { columns, lines } }: { table: ListTable }): 
           ))}
         </View>
         <LongList
+          role="rowgroup"
           rows={[...lines.entries()]}
           keyOf={([index]) => String(index)}
           renderRow={([, { cells }]) => (
-            <View role="row" style={[styles.row, styles.line]}>
+            <View
+              // VoiceOver and TalkBack have no table roles, so the label pairs each cell with its heading.
+              accessible
+              role="row"
+              aria-label={columns
+                .map(({ heading }, index) => `${heading}: ${cells[index]}`)
+                .join(', ')}
+              style={[styles.row, styles.line]}
+            >
               {columns.map(({ heading }, index) => (
                 <Words
                   key={heading}

@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 
+export { checkAccessibility } from './accessibility';
 export { codeSentTo, mailTo, pushesTo, setAdvice } from './desk';
 export { test } from './fixtures';
 export type { Phone } from './phone';

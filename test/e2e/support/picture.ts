@@ -2,10 +2,13 @@ import { type Page, test } from '@playwright/test';
 
 import { fromRoot } from '@/dev/process/root';
 
-/** Saves what the page shows as out/screens/<name>-light.png, or -dark.png. */
+import { checkAccessibility } from './accessibility';
+
+/** Saves a screenshot of `page` as out/screens/<name>-<light|dark>.png, and checks it with axe. */
 export async function takePicture(page: Page, name: string) {
   const path = fromRoot('out/screens', `${name}-${test.info().project.name}.png`);
-  // Sheets slide and lists measure themselves in script, which Playwright cannot skip.
+  // Sheet animations and list measurement run in JavaScript, which `animations` does not disable.
   await page.waitForTimeout(500);
   await page.screenshot({ path, animations: 'disabled' });
+  await checkAccessibility(page, name);
 }
