@@ -1,5 +1,5 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
 
@@ -8,6 +8,7 @@ import { formatDay } from '@/data/time/words';
 import { PICKER_LOCALE, space } from '@/theme';
 
 import { Sheet } from '../sheets/Sheet';
+import { ColumnWidthContext } from '../ui/SideBySide';
 import { type PickerBasics, PickerField } from './PickerField';
 
 type Props = PickerBasics & {
@@ -30,6 +31,9 @@ export function DayField({
   ...field
 }: Props): ReactElement {
   const [open, setOpen] = useState(false);
+  // A narrow column fits the weekday or the year. With both bounds set, the year is implied.
+  const shortPattern = earliest && latest ? 'weekday' : 'withYear';
+  const pattern = useContext(ColumnWidthContext) === 'narrow' ? shortPattern : 'weekdayAndYear';
 
   function choose({ date }: { date: Date | undefined }): void {
     if (date) onChange(dayFromLocalDate(date));
@@ -41,7 +45,7 @@ export function DayField({
       icon={CalendarIcon}
       chevron={false}
       {...field}
-      value={value && formatDay(value, 'weekdayAndYear')}
+      value={value && formatDay(value, pattern)}
       onPress={() => setOpen(true)}
     >
       <Sheet visible={open} title={field.label} onClose={() => setOpen(false)}>

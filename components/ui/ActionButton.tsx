@@ -6,7 +6,7 @@ import { size, space } from '@/theme';
 
 import { ButtonFace, type ButtonLook } from './ButtonFace';
 import { Glyph } from './Glyph';
-import { NarrowColumnContext } from './SideBySide';
+import { ColumnWidthContext } from './SideBySide';
 import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
@@ -34,17 +34,30 @@ export function ActionButton({
   disabled,
   spokenLabel = label,
 }: Props): ReactElement {
-  const isNarrow = useContext(NarrowColumnContext);
+  const columnWidth = useContext(ColumnWidthContext);
+  const isNarrow = columnWidth === 'narrow';
+  const columnStyle = columnWidth !== null && styles.fillColumn;
+  const tone = disabled ? 'quiet' : 'text';
   return (
     <Tappable
       label={spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
+      style={columnStyle}
     >
-      <ButtonFace look={variant} dimmed={disabled} style={[styles.face, !compact && styles.full]}>
-        {busy ? <Spinner /> : icon && !isNarrow && <Glyph icon={icon} />}
-        <Words variant="strong" centred style={[styles.label, compact && styles.compactLabel]}>
+      <ButtonFace
+        look={variant}
+        disabled={disabled}
+        style={[styles.face, columnStyle, !compact && styles.full, isNarrow && styles.narrow]}
+      >
+        {busy ? <Spinner /> : icon && !isNarrow && <Glyph icon={icon} tone={tone} />}
+        <Words
+          variant="strong"
+          tone={tone}
+          centred
+          style={[styles.label, (compact || isNarrow) && styles.compactLabel]}
+        >
           {label}
         </Words>
       </ButtonFace>
@@ -53,8 +66,11 @@ export function ActionButton({
 }
 
 const styles = StyleSheet.create({
+  // Keeps adjacent buttons the same height when one label wraps.
+  fillColumn: { flexGrow: 1 },
   face: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
   full: { minHeight: size.control },
+  narrow: { paddingHorizontal: space.xs },
   label: { flexShrink: 1 },
   compactLabel: { fontSize: 14 },
 });

@@ -7,15 +7,20 @@ export type ButtonLook = 'lime' | 'outline' | 'danger' | 'quiet';
 
 const surfaces: Partial<Record<ButtonLook, SurfaceName>> = { lime: 'lime', danger: 'danger' };
 
-type Props = Pick<ViewProps, 'style' | 'children'> & { look: ButtonLook; dimmed?: boolean };
+type Props = Pick<ViewProps, 'style' | 'children'> & { look: ButtonLook; disabled?: boolean };
 
 /** The shape and colour that worded buttons and icon buttons share. */
-export function ButtonFace({ look, dimmed, style, children }: Props): ReactElement {
+export function ButtonFace({ look, disabled, style, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Surface
-      name={surfaces[look]}
-      style={[styles.face, look === 'outline' && styles.outline, dimmed && styles.dimmed, style]}
+      name={disabled ? undefined : surfaces[look]}
+      style={[
+        styles.face,
+        look === 'outline' && styles.outline,
+        disabled && styles.disabled,
+        style,
+      ]}
     >
       {children}
     </Surface>
@@ -31,5 +36,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.control,
   },
   outline: { borderWidth: 1, borderColor: palette.hairline },
-  dimmed: { opacity: 0.45 },
+  // Not an opacity: a disabled label can state the reason, so it must keep its contrast.
+  disabled: { borderColor: palette.deepWell, backgroundColor: palette.deepWell },
 }));

@@ -29,8 +29,8 @@ export function IconButton({
   const { look, glyph } = variants[variant];
   return (
     <Tappable label={label} disabled={disabled} onPress={() => onPress()}>
-      <ButtonFace look={look} dimmed={disabled}>
-        <Glyph icon={icon} size={glyph} />
+      <ButtonFace look={look} disabled={disabled}>
+        <Glyph icon={icon} size={glyph} tone={disabled ? 'quiet' : 'text'} />
       </ButtonFace>
     </Tappable>
   );

@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
 
+import { DayField } from '../../fields/DayField';
 import { ActionButton } from '../ActionButton';
 import { SideBySide } from '../SideBySide';
 
@@ -21,3 +22,21 @@ test.each([
     expectedCount,
   );
 });
+
+test.each([
+  { width: 390, bounds: {}, expected: 'Wed 20 Jan 2027' },
+  { width: 375, bounds: {}, expected: '20 Jan 2027' },
+  { width: 375, bounds: { earliest: '2027-01-19', latest: '2027-01-22' }, expected: 'Wed 20 Jan' },
+] as const)(
+  'a day field in a column of a $width-point window shows $expected',
+  ({ width, bounds, expected }) => {
+    Dimensions.set({ window: { width, height: 700, scale: 2, fontScale: 1 } });
+    render(
+      <SideBySide>
+        <DayField label="Start date" value="2027-01-20" onChange={jest.fn()} {...bounds} />
+        <DayField label="End date" value="" onChange={jest.fn()} />
+      </SideBySide>,
+    );
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
