@@ -41,5 +41,5 @@ export function DayStrip({ days, today, value, onChange }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm },
+  chips: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs },
 });

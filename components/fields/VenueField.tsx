@@ -50,6 +50,7 @@ export function VenueField({ countryCode, used, value, onChange, ...words }: Pro
   return (
     <View>
       <TextField
+        placeholder="Where is it?"
         {...words}
         hint={value.place ? 'Pinned on the map' : words.hint}
         autoCapitalize="words"

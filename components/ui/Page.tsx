@@ -74,7 +74,7 @@ const block = { gap: space.md, paddingHorizontal: space.gutter, paddingTop: spac
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
   statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
-  pinned: block,
+  pinned: { ...block, paddingBottom: space.xs },
   body: { ...block, flexGrow: 1, paddingBottom: space.lg },
   footer: {
     ...block,

@@ -11,6 +11,7 @@ export function EditProfileScreen(): ReactElement {
     <FormPage
       title="Your profile"
       detail="Changes reach all your trips. A field left blank erases nothing on them."
+      art="track"
       form={form}
       submitLabel="Save profile"
     >

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { HeaderBand } from '@/components/ui/HeaderBand';
 import { LoadFailed } from '@/components/ui/LoadFailed';
 import { LoadingRows } from '@/components/ui/LoadingRows';
 import { Page } from '@/components/ui/Page';
 import { TitleBar } from '@/components/ui/TitleBar';
-import { Words } from '@/components/ui/Words';
 import { useAppDispatch, useAppState } from '@/hooks/useStore';
 import { signOut } from '@/store/accountRequests';
 import { selectIsStuck, tryAgainNow } from '@/store/sync/connection';
@@ -40,13 +40,17 @@ export function ProfileSetupScreen(): ReactElement {
   return (
     <Page
       headerScrolls
-      header={<TitleBar eyebrow="Welcome" title="About you" trailing={wayOut} />}
+      statusBarSurface="band"
+      header={
+        <HeaderBand
+          eyebrow="Welcome"
+          title="About you"
+          detail="Only your name is needed. The people on your trips see it, with your number, e-mail and diet."
+          trailing={wayOut}
+        />
+      }
       footer={<FormFooter form={form} label="Save and continue" />}
     >
-      <Words tone="quiet">
-        Only your name is needed. The people on your trips see it, with your number, e-mail and
-        diet.
-      </Words>
       <ProfileFields form={form} />
     </Page>
   );

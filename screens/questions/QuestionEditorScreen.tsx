@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { AudienceField } from '@/components/fields/AudienceField';
 import { ChoiceChips } from '@/components/fields/ChoiceChips';
 import { DayField } from '@/components/fields/DayField';
+import { FieldFrame } from '@/components/fields/FieldFrame';
 import { TextField } from '@/components/fields/TextField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -68,19 +69,21 @@ export function QuestionEditorScreen({
       submitLabel={question ? 'Save question' : 'Ask'}
     >
       {!question && (
-        <ChipRow label="Usual questions">
-          {Object.entries(usualQuestions).map(([label, usual]) => (
-            <Chip
-              key={label}
-              label={label}
-              onPress={() =>
-                (['text', 'form', 'choices'] as const).forEach((name) =>
-                  form.field(name).onChange(usual[name]),
-                )
-              }
-            />
-          ))}
-        </ChipRow>
+        <FieldFrame label="Usual questions">
+          <ChipRow label="Usual questions">
+            {Object.entries(usualQuestions).map(([label, usual]) => (
+              <Chip
+                key={label}
+                label={label}
+                onPress={() =>
+                  (['text', 'form', 'choices'] as const).forEach((name) =>
+                    form.field(name).onChange(usual[name]),
+                  )
+                }
+              />
+            ))}
+          </ChipRow>
+        </FieldFrame>
       )}
       <TextField {...form.field('text')} label="Question" icon={ClipboardList} />
       <ChoiceChips {...form.field('form')} label="Answer with" options={forms} />

@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import type { ArtName } from '@/components/art/drawings';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import type { Action } from '@/components/ui/ActionButton';
 import type { HeadlineWords } from '@/components/ui/Headline';
@@ -10,6 +11,7 @@ import { FormFooter } from './FormFooter';
 import { PlainPage } from './PlainPage';
 
 type Props = HeadlineWords & {
+  art?: ArtName;
   form: FormStatus;
   submitLabel: string;
   secondAction?: Action;

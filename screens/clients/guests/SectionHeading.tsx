@@ -37,5 +37,6 @@ export function SectionHeading({
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingTop: space.md },
-  words: { flex: 1 },
+  // Offsets GroupLabel's top padding, so that the chevron is centred on the text.
+  words: { flex: 1, paddingBottom: space.xs },
 });

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { SelectField } from '@/components/fields/SelectField';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { NothingYet } from '@/components/ui/NothingYet';
+import { Panel } from '@/components/ui/Panel';
 import { currencies, currencyNames, moneyAsTyped } from '@/data/clients/money';
 import { registerTermsOf } from '@/data/clients/register';
 import { termsFormSchema } from '@/data/clients/schema';
@@ -69,28 +70,30 @@ export function RegisterTermsScreen({ navigation }: ScreenProps<'RegisterTerms'>
         placeholder="No limit"
         hint="Companions count towards it. Anyone over it needs approval."
       />
-      <GroupLabel label="Packages" note="Value of one place" />
-      {packages.map(({ id, name, people }) => (
-        <MoneyField
-          key={id}
-          {...form.field(id)}
-          label={name}
-          icon={Gem}
-          placeholder="No value"
-          hint={countOfPeople(people.length)}
-        />
-      ))}
-      {packages.length === 0 && (
-        <NothingYet
-          icon={Gem}
-          title="No packages yet"
-          detail="A guest’s value comes from their package."
-          action={{
-            label: 'Add packages',
-            onPress: () => navigation.replace('Packages', { tripId }),
-          }}
-        />
-      )}
+      <Panel>
+        <GroupLabel label="Packages" note="Value of one place" />
+        {packages.map(({ id, name, people }) => (
+          <MoneyField
+            key={id}
+            {...form.field(id)}
+            label={name}
+            icon={Gem}
+            placeholder="No value"
+            hint={countOfPeople(people.length)}
+          />
+        ))}
+        {packages.length === 0 && (
+          <NothingYet
+            icon={Gem}
+            title="No packages yet"
+            detail="A guest’s value comes from their package."
+            action={{
+              label: 'Add packages',
+              onPress: () => navigation.replace('Packages', { tripId }),
+            }}
+          />
+        )}
+      </Panel>
     </FormPage>
   );
 }

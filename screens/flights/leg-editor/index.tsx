@@ -1,9 +1,11 @@
+import Plane from 'lucide-react-native/icons/plane';
 import type { ReactElement } from 'react';
 
 import { ChoiceChips } from '@/components/fields/ChoiceChips';
 import { DayField } from '@/components/fields/DayField';
 import { MoreFields } from '@/components/fields/MoreFields';
 import { TextField } from '@/components/fields/TextField';
+import { Callout } from '@/components/ui/Callout';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { factNames } from '@/data/flights/facts';
 import { likelyDirection } from '@/data/flights/legs';
@@ -16,6 +18,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { FormPage } from '../../shared/FormPage';
 import { LegGone } from '../LegGone';
+import { LegCard } from '../parts/LegCard';
 import { TravellersField } from '../parts/TravellersField';
 import { StatusFields } from './StatusFields';
 import { RouteFields } from './RouteFields';
@@ -57,6 +60,7 @@ export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement 
   );
   const route = <RouteFields form={form} reported={reported} />;
   const status = <StatusFields form={form} reported={reported} />;
+  const hasFactError = factNames.some((name) => field(name).error);
 
   if (opened) {
     return (
@@ -67,10 +71,13 @@ export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement 
         form={form}
         submitLabel="Save flight"
       >
+        <LegCard leg={opened} detail={directionNames[opened.direction]} />
         {flight}
         {status}
-        {route}
-        {direction}
+        <MoreFields detail="Airports, scheduled times, terminals, journey" forceOpen={hasFactError}>
+          {route}
+          {direction}
+        </MoreFields>
       </FormPage>
     );
   }
@@ -82,10 +89,15 @@ export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement 
       {!rebooking && (
         <TravellersField {...field('memberIds')} label="Who is on it" records={records} />
       )}
+      <Callout
+        icon={Plane}
+        title="The number and day are enough"
+        detail="If the flight can be looked up, its airports and times are filled in and kept up to date."
+      />
       <MoreFields
         label="Airports, times and status"
         detail="For a flight that cannot be looked up"
-        forceOpen={factNames.some((name) => field(name).error)}
+        forceOpen={hasFactError}
       >
         {route}
         {status}

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { sportArt } from '@/components/art/sportArt';
 import { itemIcons } from '@/components/cards/itemIcons';
 import { ChoiceChips } from '@/components/fields/ChoiceChips';
 import { TextField } from '@/components/fields/TextField';
@@ -49,6 +50,7 @@ export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElemen
     <FormPage
       eyebrow={dotted(then && 'Step 1 of 2', `${trip.city} time`)}
       title={itemId ? 'Edit item' : `New ${then ? 'experience' : 'item'}`}
+      art={sportArt[trip.sport]}
       form={knockOn ? { ...form, submit: () => sheets.open('follow') } : form}
       warning={
         <>

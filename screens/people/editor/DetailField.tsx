@@ -11,10 +11,11 @@ import type { FieldProps } from '@/hooks/useFields';
 
 // Autofill is off throughout, since it would offer the admin's own details.
 const looks = {
-  name: { label: 'Name', icon: User, autoCapitalize: 'words' },
+  name: { label: 'Name', icon: User, placeholder: 'First and last name', autoCapitalize: 'words' },
   email: {
     label: 'E-mail',
     icon: Mail,
+    placeholder: 'name@company.com',
     inputMode: 'email',
     autoCapitalize: 'none',
     autoCorrect: false,
@@ -22,7 +23,12 @@ const looks = {
   },
   phoneE164: { label: 'Mobile number', icon: Phone, inputMode: 'tel' },
   dietary: { label: 'Dietary notes', icon: Salad, placeholder: 'Allergies, vegetarian, halal…' },
-  emergencyName: { label: 'Emergency contact', icon: ShieldPlus, autoCapitalize: 'words' },
+  emergencyName: {
+    label: 'Emergency contact',
+    icon: ShieldPlus,
+    placeholder: 'Who to call',
+    autoCapitalize: 'words',
+  },
   emergencyPhoneE164: { label: 'Emergency number', icon: Phone, inputMode: 'tel' },
   notes: { label: 'Notes', multiline: true, hint: 'Only organisers see these.' },
 } satisfies Record<keyof PersonDetails, Partial<TextFieldProps>>;

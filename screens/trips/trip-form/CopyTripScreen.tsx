@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
+import { sportArt } from '@/components/art/sportArt';
 import { ToggleRow } from '@/components/fields/ToggleRow';
 import { EVERYONE } from '@/data/frame/keys';
 import { copyTripSchema } from '@/data/sport/copying/copyCommand';
@@ -40,6 +41,7 @@ export function CopyTripScreen({ navigation }: ScreenProps<'CopyTrip'>): ReactEl
       eyebrow={trip.name}
       title="Copy to new dates"
       detail="The plan, groups, rooms, packages and experiences come along. Flights, seats and updates do not."
+      art={sportArt[form.values.sport]}
       form={form}
       submitLabel="Save copy"
     >

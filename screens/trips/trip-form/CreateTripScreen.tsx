@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { sportArt } from '@/components/art/sportArt';
 import { newTripSchema } from '@/data/sport/templates/newTrip';
 import { blankTripForm } from '@/data/trips/schema';
 import { useFields } from '@/hooks/useFields';
@@ -21,7 +22,13 @@ export function CreateTripScreen({ navigation }: ScreenProps<'CreateTrip'>): Rea
   });
 
   return (
-    <FormPage eyebrow="New trip" title="Where to?" form={form} submitLabel="Save trip">
+    <FormPage
+      eyebrow="New trip"
+      title="Where to?"
+      art={sportArt[form.values.sport]}
+      form={form}
+      submitLabel="Save trip"
+    >
       <EarlierTrips />
       <TripFields form={form} />
       <NewClientFields form={form} />

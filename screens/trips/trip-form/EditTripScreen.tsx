@@ -1,5 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 
+import { sportArt } from '@/components/art/sportArt';
 import { editBetween } from '@/data/frame/edit';
 import { EVERYONE } from '@/data/frame/keys';
 import type { ItemFate } from '@/data/itinerary/planMoves';
@@ -49,7 +50,9 @@ export function EditTripScreen(): ReactElement {
 
   return (
     <FormPage
+      eyebrow={trip.name}
       title="Edit trip"
+      art={sportArt[form.values.sport]}
       form={needsPreview ? { ...form, submit: () => sheets.open('reschedule') } : form}
       submitLabel={needsPreview ? 'See what changes' : 'Save trip'}
     >

@@ -68,6 +68,7 @@ export function TripFields({ form: { field, values }, days }: Props): ReactEleme
         {...field('city')}
         label="City"
         icon={MapPin}
+        placeholder="Where the group stays"
         onChange={typeCity}
         autoCapitalize="words"
       />
