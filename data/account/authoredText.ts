@@ -8,8 +8,6 @@ import {
   type TripRecord,
   type TripRecords,
 } from '../frame/records';
-import { isAdmin } from '../people/members';
-import type { Member } from '../people/records';
 import { fold } from '../text/search';
 import type { Posted } from '../updates/records';
 import type { Identity } from './commands';
@@ -56,15 +54,14 @@ function redactFields<R>(record: R, fields: string[], redact: (text: string) => 
 }
 
 /**
- * Redacts `identity` from the text that `deletedMember` could have written. `records` no longer
- * contain that member. A profile can hold anyone's name and number, so a traveller's redacts only
- * the records of `companionIds`.
+ * Redacts `identity` from the text that its user could have written. `records` no longer contain
+ * their member. A profile can hold anyone's name and number, so unless `wasAdmin` is true this
+ * redacts only the records of `companionIds`.
  */
 export function redactAuthoredText(
   records: TripRecords,
-  deletedMember: Member | undefined,
-  companionIds: string[],
   identity: Identity,
+  { wasAdmin, companionIds }: { wasAdmin: boolean; companionIds: string[] },
 ): Changes {
   // A one-word name is not searched for, since it could equally be a place or another person.
   const searchTerms = { ...identity, name: identity.name.includes(' ') ? identity.name : '' };
@@ -73,7 +70,6 @@ export function redactAuthoredText(
   const redactName = (name: string): string =>
     fold(name) === fold(identity.name) ? '' : redactText(name);
 
-  const wasAdmin = deletedMember !== undefined && isAdmin(deletedMember.role);
   const couldEdit = (id: string): boolean => wasAdmin || companionIds.includes(id);
   const listEditable = <R extends { id: string }>(table: Table<R>): R[] =>
     Object.values(table).filter(({ id }) => couldEdit(id));

@@ -33,11 +33,12 @@ function succession(records: TripRecords, now: Instant): Changes {
     : { put: [{ ...tripOf(records), status: 'archived', deletedAt: now }] };
 }
 
-const erase = serverCommand({
-  input: identitySchema,
+const eraseIdentity = serverCommand({
+  // `wasAdmin` covers a user who has since left the trip or lost the admin role.
+  input: identitySchema.extend({ wasAdmin: z.boolean().default(false) }),
   who: 'server',
   worksWhenArchived: true,
-  decide(records, identity, { actor, now }) {
+  decide(records, { wasAdmin, ...identity }, { actor, now }) {
     const { uid, email, name, phoneE164 } = identity;
     const atAddress = Object.values(records.contact).filter(
       (contact) => email !== '' && contact.email === email,
@@ -63,15 +64,17 @@ const erase = serverCommand({
     const afterRemoval = applyChanges(records, removal);
     const listCleanup = forgottenByLists(afterRemoval, { email, name });
     const afterListCleanup = applyChanges(afterRemoval, listCleanup);
+    const isCurrentAdmin = actor !== undefined && isAdmin(actor.role);
+    const author = { wasAdmin: wasAdmin || isCurrentAdmin, companionIds };
 
     return mergeChanges(
       removal,
       listCleanup,
       eraseNameHashes(records, afterRemoval, name),
-      redactAuthoredText(afterListCleanup, actor, companionIds, identity),
+      redactAuthoredText(afterListCleanup, identity, author),
       actor?.role === 'owner' ? succession(afterListCleanup, now) : {},
     );
   },
 });
 
-export const accountCommands = { 'account.erase': erase };
+export const accountCommands = { 'account.erase': eraseIdentity };

@@ -383,6 +383,15 @@ test('deletion redacts the user from the free text that they wrote as an admin',
   expect(await tracesLeft()).toEqual([]);
 });
 
+test('deletion redacts the item notes of an admin who has since left the trip', async () => {
+  const notes = `Call ${ZOFIA.displayName} on ${ZOFIA.phoneE164}`;
+  await done(trip, 'item.add', { ...RACE, notes }, { as: zofia });
+  await done(trip, 'member.leave', {}, { as: zofia });
+
+  await deleteAccount(services, zofia.uid);
+  expect(await tracesLeft()).toEqual([]);
+});
+
 describe.each([
   ['before it leaves a trip', () => jest.spyOn(services.db, 'collectionGroup')],
   ['after it has', () => jest.spyOn(services.auth, 'deleteUsers')],

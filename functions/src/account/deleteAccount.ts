@@ -1,5 +1,5 @@
 import { compact, uniq } from 'es-toolkit';
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import type { Identity } from '@/data/account/commands';
@@ -18,20 +18,27 @@ import { scrubDeliveries, scrubRefusals } from './scrub';
 /** Longer than any call runs, so whatever began before the mark has landed by then. */
 const SECOND_SWEEP_AFTER = 2 * MINUTE;
 
-/** Every trip that they have acted on, even one since left, and every one that holds their address. */
-async function tripsTiedTo(db: Firestore, { uid, email }: Identity): Promise<string[]> {
-  const found = await Promise.all(
-    compact([
-      db.collectionGroup('operations').where('uid', '==', uid),
-      email !== '' && db.collectionGroup('records').where('email', '==', email),
-    ]).map((query) => query.select().get()),
-  );
-  const { docs: joined } = await db.collection(paths.accessList(uid)).select().get();
-  const trips = [
-    ...joined,
-    ...found.flatMap(({ docs }) => docs.map(({ ref }) => ref.parent.parent)),
-  ];
-  return uniq(compact(trips).map(({ id }) => id));
+type RelatedTrip = { tripId: string; wasAdmin: boolean };
+
+const getParentTripIds = (documents: QueryDocumentSnapshot[]): string[] =>
+  compact(documents.map(({ ref }) => ref.parent.parent?.id));
+
+/** Lists the trips that `uid` is on or has ever sent an operation to, and those that store `email`. */
+async function listRelatedTrips(db: Firestore, { uid, email }: Identity): Promise<RelatedTrip[]> {
+  const [memberships, receipts, emailRecords] = await Promise.all([
+    db.collection(paths.accessList(uid)).select().get(),
+    db.collectionGroup('operations').where('uid', '==', uid).select('wasAdmin').get(),
+    email === ''
+      ? undefined
+      : db.collectionGroup('records').where('email', '==', email).select().get(),
+  ]);
+  const tripIds = uniq([
+    ...memberships.docs.map(({ id }) => id),
+    ...getParentTripIds(receipts.docs),
+    ...getParentTripIds(emailRecords?.docs ?? []),
+  ]);
+  const adminTripIds = getParentTripIds(receipts.docs.filter((receipt) => receipt.get('wasAdmin')));
+  return tripIds.map((tripId) => ({ tripId, wasAdmin: adminTripIds.includes(tripId) }));
 }
 
 /** Safe to run again from any point, since what says who they were goes last, in one batch. */
@@ -45,10 +52,10 @@ export async function eraseAccount(services: Services, uid: string): Promise<voi
   const identity = { uid, email: String(account?.get('email') ?? ''), name, phoneE164 };
   const deliveries = db.collection(DELIVERIES);
 
-  for (const tripId of await tripsTiedTo(db, identity)) {
+  for (const { tripId, wasAdmin } of await listRelatedTrips(db, identity)) {
     await runnerFor(services).issue(
       tripId,
-      { name: 'account.erase', input: identity },
+      { name: 'account.erase', input: { ...identity, wasAdmin } },
       { user: identity },
     );
     await scrubRefusals(db, tripId);

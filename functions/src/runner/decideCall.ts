@@ -8,7 +8,7 @@ import { opens } from '@/data/frame/keys';
 import type { Operation, Outcome, Verdict } from '@/data/frame/protocol';
 import { isRefusal, type Refusal, refuse } from '@/data/frame/refusal';
 import { keysOf } from '@/data/people/access';
-import { memberWithAccount } from '@/data/people/members';
+import { isAdmin, memberWithAccount } from '@/data/people/members';
 import type { Instant } from '@/data/time/instant';
 
 import { checkTripSize } from '../limits/tripSize';
@@ -75,6 +75,8 @@ export async function decideCall(operations: Operation[], setting: Setting): Pro
   }
 
   const member = uid === undefined ? undefined : memberWithAccount(draft.records, uid);
+  const storedMember = uid === undefined ? undefined : memberWithAccount(stored.records, uid);
+  const wasAdmin = storedMember !== undefined && isAdmin(storedMember.role);
   const seen =
     member &&
     change?.documents.find(({ readers }) => opens(keysOf(member, draft.records), readers));
@@ -98,7 +100,7 @@ export async function decideCall(operations: Operation[], setting: Setting): Pro
     outcomes.push(verdict);
     // An outsider who changes nothing leaves nothing behind, as the trip may have been erased.
     const isKept = member || (change && !refusal);
-    if (uid !== undefined && !first && isKept) receipts.set(id, { uid, verdict });
+    if (uid !== undefined && !first && isKept) receipts.set(id, { uid, wasAdmin, verdict });
   }
   return { outcomes, receipts, change };
 }

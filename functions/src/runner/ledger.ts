@@ -9,7 +9,12 @@ import type { InvitationChange } from '@/data/joining/invitations';
 import type { Instant } from '@/data/time/instant';
 
 /** Kept as long as the trip, since an outbox can wait that long before it sends again. */
-export type Receipt = { uid: string; verdict: Verdict };
+export type Receipt = {
+  uid: string;
+  /** The sender's role before the call. Account deletion reads it after the membership has gone. */
+  wasAdmin: boolean;
+  verdict: Verdict;
+};
 
 export type Change = {
   seq: number;
