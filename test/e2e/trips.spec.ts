@@ -1,5 +1,6 @@
 import {
   button,
+  checkAccessibility,
   dayFromNow,
   expect,
   fillTripForm,
@@ -28,10 +29,15 @@ test('an organiser creates a trip, invites, plans, tells and counts', async ({
     await someone(services, 'Tom Reyne'),
   ];
   const { page } = await openPhone({ timeZone: 'America/Los_Angeles' });
+  await expect(button(page, 'Send me a code')).toBeVisible();
+  await checkAccessibility(page, 'Sign-in');
   await signIn(page, amara.email);
+  await expect(shown(page, 'No trips yet')).toBeVisible();
+  await checkAccessibility(page, 'Trips');
   await tap(page, 'Create trip');
   await fillTripForm(page, { start: dayFromNow(5), end: dayFromNow(8) });
   await expect(page.getByRole('combobox', { name: 'Time zone' })).toHaveValue('Europe/Rome');
+  await checkAccessibility(page, 'Create trip');
   await tap(page, 'Save trip');
   await expect(shown(page, 'In 5 days')).toBeVisible();
 
@@ -40,17 +46,21 @@ test('an organiser creates a trip, invites, plans, tells and counts', async ({
   await signIn(guest, tom.email);
   await joinWith(guest, ` ${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase());
   await expect(shown(page, '2 people have joined')).toBeVisible();
+  await checkAccessibility(page, 'Invite');
   await tap(page, 'Back');
 
   await tap(page, 'Add');
   await textBox(page, 'Title').fill('Welcome dinner');
   await pickTime(page, 'Starts', '20:30');
+  await checkAccessibility(page, 'Item editor');
   await tap(page, 'Save item');
   await expect(button(guest, /^20:30 Welcome dinner/)).toBeVisible();
+  await checkAccessibility(page, 'Itinerary');
 
   await tap(page, 'Announce');
   await textBox(page, 'Announcement').fill('Dinner is on the roof');
   await page.getByRole('checkbox', { name: 'Urgent' }).click();
+  await checkAccessibility(page, 'Announce');
   await tap(page, 'Send to 1 person');
   await expect(shown(guest, 'Dinner is on the roof')).toBeVisible();
   await expect.poll(() => pushesTo(tom.email)).toMatchObject([{ body: 'Dinner is on the roof' }]);
@@ -59,6 +69,8 @@ test('an organiser creates a trip, invites, plans, tells and counts', async ({
   await tap(page, 'Ask 1 person');
   await tap(guest, "I'm here");
   await expect(tally(page, '1 Here')).toBeVisible();
+  await checkAccessibility(page, 'Headcount');
+  await checkAccessibility(guest, 'Itinerary, as a traveller');
   await tap(page, 'Close count');
   await finishSheet(page, 'Close count');
   await expect(button(guest, "I'm here")).toBeHidden();
