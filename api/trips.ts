@@ -16,11 +16,17 @@ import type { StoredInvitation } from '@/data/joining/invitations';
 import type { Access } from '@/data/people/access';
 import { TRIP_REF } from '@/data/trips/trip';
 
-import type { TripsBackend } from './backend';
+import type { Stop, TripsBackend } from './backend';
 import type { Firebase } from './firebase';
 import { listenToQuery } from './listen';
 import { reconnect, renewIfRefused } from './reconnect';
 import { callFunction } from './request';
+
+/**
+ * The SDK traverses a listener's whole result on every change, which is slow after a large
+ * import. Past this many documents, the listener restarts from the latest `seq`.
+ */
+export const MAX_LISTENER_RESULT_SIZE = 200;
 
 export function tripsBackend(firebase: Firebase): TripsBackend {
   const { db } = firebase;
@@ -45,16 +51,26 @@ export function tripsBackend(firebase: Firebase): TripsBackend {
     },
 
     watchRecords(tripId, keys, cursor, listener) {
-      // Counted here, since docChanges() would leave out what first came in a cached snapshot.
-      let heardUpTo = cursor;
-      const sinceCursor = query(readableWith(tripId, keys), where('seq', '>', cursor));
-      return listenToQuery(sinceCursor, listener, ({ docs }) => {
-        const news = docs
-          .filter((record) => record.get('seq') > heardUpTo)
-          .map((record) => record.data() as RecordDocument);
-        for (const { seq } of news) heardUpTo = Math.max(heardUpTo, seq);
-        return news;
-      });
+      // Tracked here, since docChanges() would omit documents that first came in a cached snapshot.
+      let lastSeq = cursor;
+      let unsubscribe = subscribe();
+
+      function subscribe(): Stop {
+        const changes = query(readableWith(tripId, keys), where('seq', '>', lastSeq));
+        return listenToQuery(changes, listener, ({ docs }) => {
+          const documents = docs
+            .filter((record) => record.get('seq') > lastSeq)
+            .map((record) => record.data() as RecordDocument);
+          for (const { seq } of documents) lastSeq = Math.max(lastSeq, seq);
+          if (docs.length > MAX_LISTENER_RESULT_SIZE) {
+            unsubscribe();
+            unsubscribe = subscribe();
+          }
+          return documents;
+        });
+      }
+
+      return () => unsubscribe();
     },
 
     runCommands: (commands) => callFunction(firebase, 'runCommands', commands),

@@ -1,7 +1,7 @@
-import { onSnapshot } from 'firebase/firestore';
+import { onSnapshot, where } from 'firebase/firestore';
 
 import { listenToQueryThrottled } from '../listen';
-import { tripsBackend } from '../trips';
+import { MAX_LISTENER_RESULT_SIZE, tripsBackend } from '../trips';
 
 jest.mock('firebase/firestore');
 jest.mock('firebase/functions');
@@ -30,6 +30,33 @@ test('each record is passed on once', () => {
   snapshot([4]);
   snapshot([4, 6]);
   expect(heard).toEqual([[4], [6]]);
+});
+
+describe('a records listener whose result exceeds MAX_LISTENER_RESULT_SIZE', () => {
+  const docs = Array(MAX_LISTENER_RESULT_SIZE + 1).fill({ get: () => 9, data: () => ({ seq: 9 }) });
+  let onValue, unsubscribeFirst, unsubscribeSecond, stopListening;
+
+  beforeEach(() => {
+    [onValue, unsubscribeFirst, unsubscribeSecond] = [jest.fn(), jest.fn(), jest.fn()];
+    onSnapshot.mockReturnValueOnce(unsubscribeFirst).mockReturnValueOnce(unsubscribeSecond);
+    stopListening = tripsBackend({}).watchRecords('trip', ['all'], 3, { onValue });
+    const [, , onNext] = onSnapshot.mock.lastCall;
+    onNext({ docs, metadata: { fromCache: false } });
+  });
+
+  test('delivers every document', () => {
+    expect(onValue.mock.lastCall[0]).toHaveLength(docs.length);
+  });
+
+  test('restarts from the latest seq', () => {
+    expect(unsubscribeFirst).toHaveBeenCalledTimes(1);
+    expect(where).toHaveBeenLastCalledWith('seq', '>', 9);
+  });
+
+  test('unsubscribes the new query when stopped', () => {
+    stopListening();
+    expect(unsubscribeSecond).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('a throttled listener, after a burst of three snapshots', () => {
