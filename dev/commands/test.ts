@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { SECOND } from '@/data/time/instant';
 
 import { requireChromium, requireJava } from '../process/prerequisites';
@@ -7,28 +9,48 @@ import { runCommand, throwIfQuitting } from '../process/shutdown';
 import { stackFor, withStack } from '../stack';
 import { type CheckName, CHECKS } from './checks';
 
-const failed: CheckName[] = [];
+const STANDALONE_CHECKS: CheckName[] = [
+  'types',
+  'lint',
+  'formatting',
+  'unused',
+  'unusedInRelease',
+  'unit',
+  'release',
+];
+const EMULATOR_CHECKS: CheckName[] = ['server', 'journeys'];
 
-/** A failure does not stop the run, so that one run shows all that is wrong. */
-async function check(...names: CheckName[]): Promise<void> {
-  for (const name of names) {
-    throwIfQuitting();
-    console.log(`\n▶ ${name}`);
-    const started = Date.now();
-    await run(CHECKS[name]).catch(() => failed.push(name));
-    const seconds = Math.round((Date.now() - started) / SECOND);
-    console.log(`${failed.includes(name) ? '✗' : '✓'} ${name} (${seconds} s)`);
-  }
+const stack = stackFor('test');
+const failedChecks: CheckName[] = [];
+
+/** Prints the output only when the check exits, so that concurrent checks do not interleave. */
+async function runCheck(name: CheckName): Promise<void> {
+  const logPath = stack.file('checks', `${name}.log`);
+  const startTime = Date.now();
+  console.log(`▶ ${name}, logging to ${logPath}`);
+  await run(CHECKS[name], { log: logPath }).catch(() => failedChecks.push(name));
+  throwIfQuitting();
+
+  const elapsedSeconds = Math.round((Date.now() - startTime) / SECOND);
+  const statusIcon = failedChecks.includes(name) ? '✗' : '✓';
+  console.log(`${readFileSync(logPath, 'utf8')}${statusIcon} ${name} (${elapsedSeconds} s)`);
+}
+
+/** Continues after a failed check, so that one run reports every failure. */
+async function runChecks(names: CheckName[]): Promise<void> {
+  for (const name of names) await runCheck(name);
 }
 
 runCommand(async () => {
   requireJava();
   requireChromium();
 
-  await check('lint', 'formatting', 'types', 'unused', 'unusedInRelease', 'unit');
-  await withStack(stackFor('test'), { web: true }, () => check('server', 'journeys'));
-  await check('release');
+  const standaloneRun = runChecks(STANDALONE_CHECKS);
+  // `withStack` stops every child process when it returns, so it must await both sequences.
+  await withStack(stack, { web: true }, () =>
+    Promise.all([standaloneRun, runChecks(EMULATOR_CHECKS)]),
+  );
 
-  if (failed.length > 0) throw new Problem(`\nFailed: ${failed.join(', ')}.`);
+  if (failedChecks.length > 0) throw new Problem(`\nFailed: ${failedChecks.join(', ')}.`);
   console.log('\nEvery check passed.');
 });
