@@ -27,6 +27,19 @@ export function checkHosting(records: TripRecords, { id, hostId }: Hosting): Ref
     : refuse(`${nameOf(records, hostId)} is a guest, and only staff can host`);
 }
 
+/** The hosting of `guestId` for `substituteId`, unless they have a host or cannot have one. */
+export function inheritHosting(
+  records: TripRecords,
+  guestId: string,
+  substituteId: string,
+): Hosting[] {
+  const hosting = records.hosting[guestId];
+  if (!hosting || records.hosting[substituteId]) return [];
+  const inherited = { ...hosting, id: substituteId };
+  const refusal = checkHosting(records, inherited);
+  return refusal ? [] : [inherited];
+}
+
 const editAffiliation = offlineCommand({
   input: editSchema(affiliationSchema),
   who: 'admin',

@@ -2,6 +2,7 @@ import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
 import { transferHospitalityValue } from '../clients/substitutes';
+import { inheritHosting } from '../clients/guestCommands';
 import { serverCommand } from '../frame/command';
 import { merging, removing, replacing } from '../frame/handOver';
 import { recordIdSchema } from '../frame/ids';
@@ -84,7 +85,10 @@ const replace = serverCommand({
       replacing(withHeir, memberId, heirId),
       transferHospitalityValue(withHeir, memberId, heirId),
       {
-        put: doorAfter(records, { barred, welcome }),
+        put: [
+          ...doorAfter(records, { barred, welcome }),
+          ...inheritHosting(withHeir, memberId, heirId),
+        ],
       },
     );
   },

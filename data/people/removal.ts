@@ -58,7 +58,7 @@ export function describeRemoval(records: TripRecords, members: Member[]): string
 
 export const describeReplacement = (records: TripRecords, leaver: Member): string =>
   compact([
-    'The substitute takes over the room, groups and itinerary items, and any package, passes and places.',
+    'The substitute takes over the room, groups and itinerary items, and any package, passes, places and host.',
     isCorporate(records) &&
       leaver.id in records.approval &&
       'They get no pass until they are approved.',
