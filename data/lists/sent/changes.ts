@@ -1,6 +1,7 @@
-import { pull, sortBy } from 'es-toolkit';
+import { compact, pull, sortBy } from 'es-toolkit';
 
 import type { TripRecords } from '../../frame/records';
+import { dotted } from '../../text/join';
 import { fromTo } from '../importing/difference';
 import { inBunches } from '../importing/making';
 import type { Imprint } from '../records';
@@ -58,6 +59,19 @@ export function changesBetween(
     };
   });
   return sortBy([...current, ...dropped], ['change']);
+}
+
+/** The text under a change's name. A name with several lines also gets the cell that identifies this one. */
+export function describeLineChange(
+  { columns, lines }: ListTable,
+  { cells, notes }: LineChange,
+): string {
+  const labelledCells = columns.flatMap(({ heading }, index) =>
+    index > 0 && cells[index] !== '' ? `${heading}: ${cells[index]}` : [],
+  );
+  if (notes.length === 0) return dotted(...labelledCells.slice(0, 2));
+  const hasSeveralLines = lines.filter((line) => line.cells[0] === cells[0]).length > 1;
+  return compact([hasSeveralLines && labelledCells[0], ...notes]).join('\n');
 }
 
 /** Just the changes, as a table to send. Its totals are those of the whole list as it now stands. */

@@ -7,22 +7,15 @@ import { Monogram } from '@/components/ui/Monogram';
 import { StateTag } from '@/components/ui/StateTag';
 import { TallyRow } from '@/components/ui/TallyRow';
 import { TallyTile } from '@/components/ui/TallyTile';
-import type { LineChange } from '@/data/lists/sent/changes';
-import type { ListCell, ListTable } from '@/data/lists/tables/table';
-import { dotted } from '@/data/text/join';
+import { describeLineChange, type LineChange } from '@/data/lists/sent/changes';
+import type { ListTable } from '@/data/lists/tables/table';
 
 type Props = { table: ListTable; changes: LineChange[] };
 
 const KINDS = ['Added', 'Changed', 'Dropped'] as const;
 
-export function ChangeList({ table: { columns }, changes }: Props): ReactElement {
+export function ChangeList({ table, changes }: Props): ReactElement {
   const counts = countBy(changes, ({ change }) => change);
-  const gistOf = (cells: ListCell[]): string[] =>
-    columns
-      .flatMap(({ heading }, index) =>
-        index > 0 && cells[index] !== '' ? `${heading}: ${cells[index]}` : [],
-      )
-      .slice(0, 2);
 
   return (
     <LongList
@@ -35,12 +28,12 @@ export function ChangeList({ table: { columns }, changes }: Props): ReactElement
           ))}
         </TallyRow>
       }
-      renderRow={([, { change, cells, notes }]) => (
+      renderRow={([, line]) => (
         <ListRow
-          leading={<Monogram name={String(cells[0])} />}
-          title={String(cells[0])}
-          detail={notes.join('\n') || dotted(...gistOf(cells))}
-          status={<StateTag label={change} />}
+          leading={<Monogram name={String(line.cells[0])} />}
+          title={String(line.cells[0])}
+          detail={describeLineChange(table, line)}
+          status={<StateTag label={line.change} />}
         />
       )}
     />
