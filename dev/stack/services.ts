@@ -21,7 +21,8 @@ import {
 
 /** The server's services, for code that runs beside a stack: samples, tests and the bench. */
 export function stackServices(stack: Stack = stackFor('test')): Services {
-  Object.assign(process.env, emulatorVariables(stack));
+  // `tick` runs in this process and can send mail, whose links start with `APP_URL`.
+  Object.assign(process.env, emulatorVariables(stack), { APP_URL: stack.url('app') });
   const name = stack.url('app');
   const app =
     getApps().find((each) => each.name === name) ?? initializeApp({ projectId: PROJECT_ID }, name);
