@@ -24,7 +24,7 @@ export function QuotaRow({ taken, total, ...row }: Props): ReactElement {
         hairline={false}
       />
       {total !== null && (
-        <ProgressLine label={`Places taken in ${row.title}`} value={taken} total={total} />
+        <ProgressLine label={`${row.title}: ${taken} of ${total}`} value={taken} total={total} />
       )}
     </View>
   );

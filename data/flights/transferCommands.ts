@@ -118,7 +118,7 @@ const rebook = offlineCommand({
     const words = {
       title: `You are now on ${legName(to)}`,
       detail: [
-        `It replaces ${legName(from)}: ${flight}.`,
+        `${flight}. It replaces ${legName(from)}.`,
         ...offers.map((offer) => transferNews(offer, records)),
       ].join(' '),
     };

@@ -52,6 +52,8 @@ export function GuestsScreen({
   const rows = useGuestRows(view, params.people);
   if (!isCorporate(records)) return <NotCorporate />;
 
+  const guestCount = getParticipants(records).length - staffComing(records).length;
+  const hostCount = Object.keys(guestsByHost(records)).length;
   const owed = approvalsOwed(records).length;
   const show = (section: GuestView): void => navigation.setParams({ section, people: undefined });
   const editTerms = (): void => navigation.navigate('RegisterTerms', { tripId });
@@ -64,11 +66,8 @@ export function GuestsScreen({
   const header = (
     <>
       <TallyRow>
-        <TallyTile
-          value={getParticipants(records).length - staffComing(records).length}
-          label="Guests"
-        />
-        <TallyTile value={Object.keys(guestsByHost(records)).length} label="Hosts" />
+        <TallyTile value={guestCount} label={guestCount === 1 ? 'Guest' : 'Guests'} />
+        <TallyTile value={hostCount} label={hostCount === 1 ? 'Host' : 'Hosts'} />
         <TallyTile
           value={owed}
           label="To approve"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact, upperFirst } from 'es-toolkit';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -8,6 +9,7 @@ import type { ReactElement } from 'react';
 import type { Action } from '@/components/ui/ActionButton';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { isCorporate } from '@/data/clients/booking';
 import type { Item } from '@/data/itinerary/records';
 import { offWord } from '@/data/itinerary/words';
 import { describeAudience } from '@/data/people/audience';
@@ -17,6 +19,7 @@ import { dotted } from '@/data/text/join';
 import { formatDay } from '@/data/time/words';
 import { dayAt } from '@/data/time/zoned';
 import { fixtureWords } from '@/data/trips/sports';
+import { isOver } from '@/data/trips/status';
 import { countKindName } from '@/data/updates/counts';
 import type { Headcount } from '@/data/updates/records';
 import { isOpenCount } from '@/data/updates/timeline';
@@ -64,9 +67,16 @@ export function AdminShortcuts(): ReactElement | null {
     ];
   }
 
+  const reportShortcut: Action = {
+    icon: ChartColumn,
+    label: 'Trip report',
+    onPress: () => navigate('TripReport', { tripId }),
+  };
+
   const shortcuts = compact([
     ...openCounts.map(buildCountShortcut),
     ...(fixture ? buildFixtureShortcuts(fixture) : []),
+    isCorporate(records) && isOver(trip, now) && reportShortcut,
     ...personalLinks,
     room && { ...room, label: /\d/.test(room.value) ? `Room ${room.value}` : room.value },
     flight && { ...flight, label: dotted(flight.value, flight.alert) },

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { RowWordsProps } from '@/components/ui/RowWords';
+import { hostOf } from '@/data/clients/hosts';
 import {
   type RosterFilter,
   getRosterFilters,
@@ -40,7 +41,11 @@ export function useRoster(start: { filter?: string; query?: string } = {}): Rost
     wordsOf: ({ member: { id, name }, detail }) => ({
       title: name,
       alert: amAdmin && withoutRoom(records).has(id) ? 'No room' : undefined,
-      detail: dotted(id === me.id && 'You', detail),
+      detail: dotted(
+        id === me.id && 'You',
+        id === hostOf(records, me.id)?.id && 'Your host',
+        detail,
+      ),
     }),
   };
 }

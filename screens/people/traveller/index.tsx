@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { isDiscreet } from '@/data/clients/booking';
+import { hostOf } from '@/data/clients/hosts';
 import { describeCompanion, isChild, wardsOf } from '@/data/parties/parties';
 import { likelyDuplicates } from '@/data/people/duplicates';
 import { roleNames, rsvpNames } from '@/data/people/members';
@@ -36,6 +37,7 @@ export function TravellerScreen({ route, navigation }: ScreenProps<'Traveller'>)
   if (!member) return <PersonGone />;
 
   const isMe = member.id === me.id;
+  const isMyHost = member.id === hostOf(records, me.id)?.id;
   const hasJoined = member.rsvp === 'joined';
   const details = detailsOf(records, member);
   const fillsIn = wardsOf(records, me.id).includes(member) && !isViewingAs;
@@ -46,7 +48,12 @@ export function TravellerScreen({ route, navigation }: ScreenProps<'Traveller'>)
     <PlainPage
       eyebrow={
         describeCompanion(records, memberId) ||
-        dotted(roleNames[member.role], rsvpNames[member.rsvp], isMe && 'You')
+        dotted(
+          roleNames[member.role],
+          rsvpNames[member.rsvp],
+          isMe && 'You',
+          isMyHost && 'Your host',
+        )
       }
       title={member.name}
       footer={
