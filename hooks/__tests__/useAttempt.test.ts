@@ -1,8 +1,9 @@
 import { act } from '@testing-library/react-native';
 
 import { fieldsOf } from '@/data/itinerary/fields';
+import { answerHeadcount } from '@/store/headcountRequests';
 import { queueCommand } from '@/store/outbox/queueCommand';
-import { answerHeadcount, askServer } from '@/store/tripRequests';
+import { askServer } from '@/store/tripRequests';
 import { renderOn } from '@/test/support/renderOn';
 import { newId, RACE } from '@/test/support/samples';
 import { setUpWorld } from '@/test/support/world';

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { MINUTE } from '@/data/time/instant';
-import { answerHeadcount } from '@/store/tripRequests';
+import { answerHeadcount } from '@/store/headcountRequests';
 import { renderOn } from '@/test/support/renderOn';
 import { setUpWorld } from '@/test/support/world';
 

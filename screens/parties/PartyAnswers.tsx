@@ -17,7 +17,7 @@ import { useAnswersOf } from '@/hooks/useAnswersOf';
 import { useAttempt } from '@/hooks/useAttempt';
 import { usePing } from '@/hooks/usePings';
 import { useTrip } from '@/hooks/useTrip';
-import { answerHeadcountFor } from '@/store/tripRequests';
+import { answerHeadcountFor } from '@/store/headcountRequests';
 import { space } from '@/theme';
 
 import { AnswerTrouble } from '../updates/AnswerTrouble';

@@ -10,7 +10,7 @@ import { replyNames } from '@/data/updates/roll';
 import { useAttempt } from '@/hooks/useAttempt';
 import { usePing } from '@/hooks/usePings';
 import { useTrip } from '@/hooks/useTrip';
-import { answerHeadcount } from '@/store/tripRequests';
+import { answerHeadcount } from '@/store/headcountRequests';
 
 import { useOwnAnswer } from './useOwnAnswer';
 import { AnswerTrouble } from './AnswerTrouble';

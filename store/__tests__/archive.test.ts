@@ -2,7 +2,8 @@ import { inviteOf, tripOf } from '@/data/trips/trip';
 import { newId, profileNamed, userNamed } from '@/test/support/samples';
 import { setUpWorld } from '@/test/support/world';
 
-import { answerHeadcount, joinTrip } from '../tripRequests';
+import { answerHeadcount } from '../headcountRequests';
+import { joinTrip } from '../tripRequests';
 
 const world = setUpWorld();
 
