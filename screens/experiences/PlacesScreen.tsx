@@ -5,6 +5,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
 import { Monogram } from '@/components/ui/Monogram';
@@ -32,7 +33,6 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ListHeading } from '../groups/ListHeading';
 import { DeadEnd } from '../shared/DeadEnd';
 import { menuButton } from '../shared/menuButton';
 import { PlainPage } from '../shared/PlainPage';

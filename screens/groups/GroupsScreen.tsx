@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { SideBySide } from '@/components/ui/SideBySide';
@@ -20,7 +21,6 @@ import { useTrip } from '@/hooks/useTrip';
 
 import { PlainPage } from '../shared/PlainPage';
 import { GroupRow } from './GroupRow';
-import { ListHeading } from './ListHeading';
 import { PutInGroupSheet } from './PutInGroupSheet';
 
 type Row = GroupList | Pick<Series, 'word' | 'unplaced'>;

@@ -6,6 +6,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ToggleRow } from '@/components/fields/ToggleRow';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { TallyRow } from '@/components/ui/TallyRow';
@@ -25,7 +26,6 @@ import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { ApprovalsWanted } from '../clients/ApprovalsWanted';
-import { ListHeading } from '../groups/ListHeading';
 import { PlainPage } from '../shared/PlainPage';
 import { useGoBack } from '../shared/useGoBack';
 import { Seatless } from './Seatless';

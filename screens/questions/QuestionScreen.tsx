@@ -5,6 +5,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { QuotaRow } from '@/components/cards/QuotaRow';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { TallyRow } from '@/components/ui/TallyRow';
@@ -29,7 +30,6 @@ import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ListHeading } from '../groups/ListHeading';
 import { Deleted } from '../shared/Deleted';
 import { EditOrDelete } from '../shared/EditOrDelete';
 import { menuButton } from '../shared/menuButton';

@@ -5,6 +5,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ToggleRow } from '@/components/fields/ToggleRow';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CheckRow } from '@/components/ui/CheckRow';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
 import { Monogram } from '@/components/ui/Monogram';
@@ -19,7 +20,6 @@ import { countOfPeople } from '@/data/text/plural';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ListHeading } from '../groups/ListHeading';
 import { PlainPage } from '../shared/PlainPage';
 import { useGoBack } from '../shared/useGoBack';
 import { RoomTile } from './RoomTile';

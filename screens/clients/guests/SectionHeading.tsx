@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
 import { GroupLabel } from '@/components/ui/GroupLabel';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { Tappable } from '@/components/ui/Tappable';
 import type { GuestSection } from '@/data/clients/guestLists';
 import { useTrip } from '@/hooks/useTrip';
 import { space } from '@/theme';
-
-import { ListHeading } from '../../groups/ListHeading';
 
 /** A host's heading opens what that host sees. */
 export function SectionHeading({

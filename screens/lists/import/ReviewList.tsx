@@ -4,6 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CheckRow } from '@/components/ui/CheckRow';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
 import { Monogram } from '@/components/ui/Monogram';
@@ -16,7 +17,6 @@ import type { ImportReview } from '@/data/lists/importing/review';
 import { dotted, listedBriefly } from '@/data/text/join';
 import { opening } from '@/data/text/opening';
 
-import { ListHeading } from '../../groups/ListHeading';
 import { Consents } from './Consents';
 import type { DraftProps } from './draft';
 import { NotInFile } from './NotInFile';

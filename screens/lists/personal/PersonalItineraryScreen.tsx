@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
@@ -18,7 +19,6 @@ import { useToast } from '@/hooks/useToast';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ListHeading } from '../../groups/ListHeading';
 import { PersonGone } from '../../people/PersonGone';
 import { PlainPage } from '../../shared/PlainPage';
 import { ConfirmMail } from './ConfirmMail';

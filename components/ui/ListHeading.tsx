@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GroupLabel } from '@/components/ui/GroupLabel';
 import { space } from '@/theme';
+
+import { GroupLabel } from './GroupLabel';
 
 type Props = ComponentProps<typeof GroupLabel> & { children?: ReactNode };
 
