@@ -8,6 +8,7 @@ export const houseStyle = html`<style>
   }
   body {
     margin: 0;
+    background: #fff;
     color: #1f3d63;
     font:
       500 10pt/1.4 Manrope,
