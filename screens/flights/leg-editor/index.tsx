@@ -7,7 +7,7 @@ import { MoreFields } from '@/components/fields/MoreFields';
 import { TextField } from '@/components/fields/TextField';
 import { Callout } from '@/components/ui/Callout';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { factNames } from '@/data/flights/facts';
+import { factNames, factsOf } from '@/data/flights/facts';
 import { likelyDirection } from '@/data/flights/legs';
 import { directions } from '@/data/flights/records';
 import { directionNames, legName } from '@/data/flights/words';
@@ -74,7 +74,10 @@ export function LegEditorScreen(screen: ScreenProps<'LegEditor'>): ReactElement 
         <LegCard leg={opened} detail={directionNames[opened.direction]} />
         {flight}
         {status}
-        <MoreFields detail="Airports, scheduled times, terminals, journey" forceOpen={hasFactError}>
+        <MoreFields
+          detail="Airports, scheduled times, terminals, journey"
+          forceOpen={hasFactError || !factsOf(opened).origin}
+        >
           {route}
           {direction}
         </MoreFields>
