@@ -35,78 +35,95 @@ export function useMenuActions({ open }: TripSheets): MenuAction[] {
   const ownPackage = amAdmin ? undefined : packageOf(records, me.id);
   const isArchived = trip.status === 'archived';
 
-  return compact([
-    canEdit && {
-      icon: Pencil,
-      label: 'Edit trip',
-      onPress: () => navigation.navigate('EditTrip', { tripId }),
-    },
-    canEdit && {
-      icon: UserPlus,
-      label: 'Invite people',
-      onPress: () => navigation.navigate('Invite', { tripId }),
-    },
-    amAdmin && history,
-    amAdmin &&
-      members.some(({ role }) => role === 'traveller') && {
-        icon: Eye,
-        label: 'View as',
-        detail: 'See what one traveller sees',
-        onPress: () => open('viewAs'),
+  const actionsBySection: Record<string, (MenuAction | false | undefined)[]> = {
+    'This trip': [
+      canEdit && {
+        icon: Pencil,
+        label: 'Edit trip',
+        onPress: () => navigation.navigate('EditTrip', { tripId }),
       },
-    amAdmin && {
-      icon: Gem,
-      label: 'Packages',
-      onPress: () => navigation.navigate('Packages', { tripId }),
-    },
-    ownPackage && {
-      icon: Gem,
-      label: 'Your package',
-      detail: ownPackage.name,
-      onPress: () => navigation.navigate('Package', { tripId, packageId: ownPackage.id }),
-    },
-    ...clientActions,
-    canEdit && {
-      icon: FileUp,
-      label: 'Import a guest list',
-      onPress: () => navigation.navigate('ImportList', { tripId }),
-    },
-    amAdmin && {
-      icon: FileSpreadsheet,
-      label: 'Lists',
-      detail: 'For the hotel, coaches and caterer',
-      onPress: () => navigation.navigate('Lists', { tripId }),
-    },
-    {
-      icon: ShieldAlert,
-      label: 'Travel advice',
-      detail: countryName(trip.countryCode),
-      onPress: () => navigation.navigate('TravelAdvice', { tripId }),
-    },
-    { icon: CalendarPlus, label: 'Add to calendar', onPress: shareCalendar },
-    amAdmin && {
-      icon: Copy,
-      label: 'Copy to new dates',
-      onPress: () => navigation.navigate('CopyTrip', { tripId }),
-    },
-    amOwner &&
-      members.length > 1 && {
-        icon: Crown,
-        label: 'Transfer ownership',
-        detail: 'Do this first if you want to leave',
-        onPress: () => open('chooseHeir'),
+      canEdit && {
+        icon: UserPlus,
+        label: 'Invite people',
+        onPress: () => navigation.navigate('Invite', { tripId }),
       },
-    amOwner &&
-      !isArchived && { icon: Archive, label: 'Archive trip', onPress: () => open('archive') },
-    amOwner &&
-      isArchived && { icon: ArchiveRestore, label: 'Restore trip', onPress: () => open('restore') },
-    amOwner && { icon: Trash, label: 'Delete trip', danger: true, onPress: () => open('delete') },
-    !amOwner &&
-      !isViewingAs && {
-        icon: DoorOpen,
-        label: 'Leave trip',
-        danger: true,
-        onPress: () => open('leave'),
+      amAdmin && history,
+      amAdmin &&
+        members.some(({ role }) => role === 'traveller') && {
+          icon: Eye,
+          label: 'View as',
+          detail: 'See what one traveller sees',
+          onPress: () => open('viewAs'),
+        },
+    ],
+    'Booking and guests': [
+      amAdmin && {
+        icon: Gem,
+        label: 'Packages',
+        onPress: () => navigation.navigate('Packages', { tripId }),
       },
-  ]);
+      ownPackage && {
+        icon: Gem,
+        label: 'Your package',
+        detail: ownPackage.name,
+        onPress: () => navigation.navigate('Package', { tripId, packageId: ownPackage.id }),
+      },
+      ...clientActions,
+    ],
+    'Lists and travel': [
+      canEdit && {
+        icon: FileUp,
+        label: 'Import a guest list',
+        onPress: () => navigation.navigate('ImportList', { tripId }),
+      },
+      amAdmin && {
+        icon: FileSpreadsheet,
+        label: 'Lists',
+        detail: 'For the hotel, coaches and caterer',
+        onPress: () => navigation.navigate('Lists', { tripId }),
+      },
+      {
+        icon: ShieldAlert,
+        label: 'Travel advice',
+        detail: countryName(trip.countryCode),
+        onPress: () => navigation.navigate('TravelAdvice', { tripId }),
+      },
+      { icon: CalendarPlus, label: 'Add to calendar', onPress: shareCalendar },
+    ],
+    Manage: [
+      amAdmin && {
+        icon: Copy,
+        label: 'Copy to new dates',
+        onPress: () => navigation.navigate('CopyTrip', { tripId }),
+      },
+      amOwner &&
+        members.length > 1 && {
+          icon: Crown,
+          label: 'Transfer ownership',
+          detail: 'Do this first if you want to leave',
+          onPress: () => open('chooseHeir'),
+        },
+      amOwner &&
+        !isArchived && { icon: Archive, label: 'Archive trip', onPress: () => open('archive') },
+      amOwner &&
+        isArchived && {
+          icon: ArchiveRestore,
+          label: 'Restore trip',
+          onPress: () => open('restore'),
+        },
+      amOwner && { icon: Trash, label: 'Delete trip', danger: true, onPress: () => open('delete') },
+      !amOwner &&
+        !isViewingAs && {
+          icon: DoorOpen,
+          label: 'Leave trip',
+          danger: true,
+          onPress: () => open('leave'),
+        },
+    ],
+  };
+
+  // A traveller's menu is short enough to need no section headings.
+  return Object.entries(actionsBySection).flatMap(([section, actions]) =>
+    compact(actions).map((action) => (amAdmin ? { ...action, section } : action)),
+  );
 }
