@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { Modal, Platform } from 'react-native';
 
+import { ColumnWidthContext } from '../ui/SideBySide';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 type Props = SheetPanelProps & {
@@ -33,7 +34,10 @@ export function Sheet({ onGone, ...panel }: Props): ReactElement {
       onRequestClose={() => onClose()}
       onDismiss={onGone}
     >
-      <SheetPanel {...panel} />
+      {/* A sheet is full width, even if the control that renders it is in a column. */}
+      <ColumnWidthContext value={null}>
+        <SheetPanel {...panel} />
+      </ColumnWidthContext>
     </Modal>
   );
 }

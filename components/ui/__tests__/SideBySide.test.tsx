@@ -2,8 +2,11 @@ import { render, screen } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
 
 import { DayField } from '../../fields/DayField';
+import { Sheet } from '../../sheets/Sheet';
 import { ActionButton } from '../ActionButton';
 import { SideBySide } from '../SideBySide';
+
+jest.useFakeTimers();
 
 const Icon = () => <View testID="icon" />;
 
@@ -40,3 +43,15 @@ test.each([
     expect(screen.getByText(expected)).toBeOnTheScreen();
   },
 );
+
+test('a button in a sheet does not inherit the layout of the column that renders the sheet', () => {
+  Dimensions.set({ window: { width: 390, height: 700, scale: 2, fontScale: 1 } });
+  render(
+    <SideBySide>
+      <Sheet visible title="Chase the missing" onClose={jest.fn()}>
+        <ActionButton label="Try again" onPress={jest.fn()} />
+      </Sheet>
+    </SideBySide>,
+  );
+  expect(screen.getByRole('button', { name: 'Try again' })).not.toHaveStyle({ flexGrow: 1 });
+});
