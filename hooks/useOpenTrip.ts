@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { isAdmin } from '@/data/people/members';
-import { recordsSeenBy } from '@/data/people/viewAs';
+import { getVisibleRecords } from '@/data/people/viewAs';
 import { findTrip } from '@/data/trips/trip';
 import { selectRecords } from '@/store/tripView';
 
@@ -26,7 +26,7 @@ export function useOpenTrip(tripId: string): OpenTrip | undefined {
     return {
       tripId,
       trip,
-      records: viewed ? recordsSeenBy(viewed, records) : records,
+      records: viewed ? getVisibleRecords(viewed, records) : records,
       me: viewed ?? self,
       amAdmin,
       canEdit: amAdmin && trip.status !== 'archived',

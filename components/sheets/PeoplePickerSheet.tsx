@@ -7,7 +7,7 @@ import { keysOf, type Roster } from '@/data/people/access';
 import {
   currentAudience,
   namedSets,
-  peopleIn,
+  listAudienceMembers,
   withoutPeople,
   withPeople,
 } from '@/data/people/audience';
@@ -74,7 +74,7 @@ export function PeoplePickerSheet({
       .filter(({ size }) => size >= minSize && size <= (most ?? Infinity));
   }, [offered, people, roster, most]);
   const audience = draft ?? value;
-  const ticked = new Set(peopleIn(audience, roster).map(idOf));
+  const ticked = new Set(listAudienceMembers(audience, roster).map(idOf));
   const chosenIds = offered.map(idOf).filter((id) => ticked.has(id));
 
   const excess = chosenIds.length - (most ?? Infinity);

@@ -8,7 +8,7 @@ import {
   type TripRecord,
   type TripRecords,
 } from '../frame/records';
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 import type { Posted } from '../updates/records';
 import type { Identity } from './commands';
 import { REMOVED, withoutMentions } from './mentions';
@@ -68,7 +68,7 @@ export function redactAuthoredText(
   const redactText = (text: string): string => withoutMentions(text, searchTerms);
   const redactPhone = (phone: string): string => (phone === identity.phoneE164 ? '' : phone);
   const redactName = (name: string): string =>
-    fold(name) === fold(identity.name) ? '' : redactText(name);
+    normalizeText(name) === normalizeText(identity.name) ? '' : redactText(name);
 
   const couldEdit = (id: string): boolean => wasAdmin || companionIds.includes(id);
   const listEditable = <R extends { id: string }>(table: Table<R>): R[] =>

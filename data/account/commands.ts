@@ -9,7 +9,7 @@ import { eraseNameHashes } from '../lists/importing/removedNames';
 import { forgottenByLists } from '../lists/sent/leavers';
 import { companionsOf } from '../parties/parties';
 import { isAdmin } from '../people/members';
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
 import { redactAuthoredText } from './authoredText';
@@ -49,7 +49,7 @@ const eraseIdentity = serverCommand({
       ({ id }) =>
         id === actor?.id ||
         atAddress.length === 1 ||
-        (!actor && fold(records.member[id]?.name ?? '') === fold(name)),
+        (!actor && normalizeText(records.member[id]?.name ?? '') === normalizeText(name)),
     );
     const leaverIds = compact([actor, ...theirs]).map(({ id }) => id);
     const companionIds = leaverIds.flatMap((id) => companionsOf(records, id)).map(({ id }) => id);

@@ -2,9 +2,9 @@ import { compact, union } from 'es-toolkit';
 
 import { removing } from '../frame/handOver';
 import { getDocumentName } from '../frame/paths';
-import { allRecords, type TripRecord, type TripRecords } from '../frame/records';
+import { listRecords, type TripRecord, type TripRecords } from '../frame/records';
 import type { Member } from '../people/records';
-import { recordsSeenBy } from '../people/viewAs';
+import { getVisibleRecords } from '../people/viewAs';
 
 const idsIn = (record: TripRecord): unknown[] =>
   Object.entries(record).flatMap(([field, value]) => (/Ids?$/.test(field) ? value : []));
@@ -16,7 +16,7 @@ const idsIn = (record: TripRecord): unknown[] =>
 export function recordsAbout(member: Member, records: TripRecords): TripRecord[] {
   const { put, remove } = removing(records, [member.id]);
   const naming = new Set([...put, ...remove].map(getDocumentName));
-  const readable = allRecords(recordsSeenBy(member, records));
+  const readable = listRecords(getVisibleRecords(member, records));
   const theirs = readable.filter(
     (record) =>
       naming.has(getDocumentName(record)) ||

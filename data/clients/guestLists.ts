@@ -6,7 +6,7 @@ import { byName, membersAmong } from '../people/members';
 import { getParticipants } from '../people/participants';
 import type { Member } from '../people/records';
 import { countOf, countOfPeople } from '../text/plural';
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 import { affiliationOf, hostOf } from './hosts';
 import { registerLines, registerTermsOf, registrantId } from './register';
 import { describeLimit } from './words';
@@ -37,7 +37,7 @@ export function gatherBy<T>(
   blank: string,
 ): { name: string; entries: T[] }[] {
   const [named, unnamed] = partition(all, (each) => nameFor(each) !== '');
-  const sets = Object.entries(groupBy(named, (each) => ` ${fold(nameFor(each))}`)).flatMap(
+  const sets = Object.entries(groupBy(named, (each) => ` ${normalizeText(nameFor(each))}`)).flatMap(
     ([id, entries]) => entries.slice(0, 1).map((first) => ({ id, name: nameFor(first), entries })),
   );
   return [...byName(sets), { name: blank, entries: unnamed }].filter(
@@ -45,7 +45,7 @@ export function gatherBy<T>(
   );
 }
 
-export const staffComing = (records: TripRecords): Member[] =>
+export const listAttendingStaff = (records: TripRecords): Member[] =>
   getParticipants(records).filter(({ id }) => affiliationOf(records, id).isStaff);
 
 export const adultGuests = (records: TripRecords): Member[] =>
@@ -72,7 +72,7 @@ function byHost(records: TripRecords): GuestSection[] {
 }
 
 function byCompany(records: TripRecords): GuestSection[] {
-  const staff = staffComing(records);
+  const staff = listAttendingStaff(records);
   const companies = gatherBy(
     difference(getParticipants(records), staff),
     ({ id }) => companyOf(records, id),

@@ -16,7 +16,7 @@ import { guestsHostedBy, hostOf } from './hosts';
 export const getHostReaders = (records: TripRecords, hostId: string): Key[] =>
   carerIdOf(records, hostId) ? [] : [memberKey(hostId)];
 
-export const hostKeys = (records: TripRecords, guestId: string): Key[] =>
+export const getHostKeys = (records: TripRecords, guestId: string): Key[] =>
   compact([hostOf(records, guestId)]).flatMap(({ id }) => getHostReaders(records, id));
 
 /** Whether this person's details are kept from the group, even once they have joined. */
@@ -31,7 +31,7 @@ export const groupOrSelf = ({ id }: { id: string }, records: TripRecords): Key[]
   isKnownToAll(records, id) ? [EVERYONE] : [ADMINS, memberKey(id)];
 
 export const groupOrSelfAndHost = ({ id }: { id: string }, records: TripRecords): Key[] =>
-  isKnownToAll(records, id) ? [EVERYONE] : [ADMINS, memberKey(id), ...hostKeys(records, id)];
+  isKnownToAll(records, id) ? [EVERYONE] : [ADMINS, memberKey(id), ...getHostKeys(records, id)];
 
 /** Anyone can reach the organisers, and a guest their host. */
 export function contactReaders({ id }: Contact, records: TripRecords): Key[] {

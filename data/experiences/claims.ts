@@ -6,7 +6,7 @@ import type { Changes, TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
 import type { Item, SharedFields } from '../itinerary/records';
 import { keysOf } from '../people/access';
-import { peopleIn } from '../people/audience';
+import { listAudienceMembers } from '../people/audience';
 import { checkIsParticipant } from '../people/participants';
 import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
@@ -41,7 +41,7 @@ export const keysGoingTo = ({ id = '', audience }: Planned, records: TripRecords
     : audience;
 
 export const attendeesOf = (item: Planned, records: TripRecords): Member[] =>
-  peopleIn(keysGoingTo(item, records), records);
+  listAudienceMembers(keysGoingTo(item, records), records);
 
 export function checkIsFor(
   records: TripRecords,

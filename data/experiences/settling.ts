@@ -4,7 +4,7 @@ import { type Decision, mergeDecisions } from '../frame/command';
 import type { FollowUp } from '../frame/followUps';
 import { recordAt, type TripRecord, type TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
-import { peopleIn } from '../people/audience';
+import { listAudienceMembers } from '../people/audience';
 import { filterParticipantIds } from '../people/participants';
 import type { Instant } from '../time/instant';
 import { claimsOn, hasPlace, isSurprise, lapsedClaims } from './claims';
@@ -60,7 +60,8 @@ function settle(
 
   const allBut = (ids: string[]): string[] => difference(ids, memberIdsOf(placed));
   const knew = memberIdsOf(claimsOn(before, item.id).filter(({ isTold }) => isTold));
-  const surprised = wasSurprise && experience.isClaimable ? peopleIn(item.audience, records) : [];
+  const surprised =
+    wasSurprise && experience.isClaimable ? listAudienceMembers(item.audience, records) : [];
   return mergeDecisions(
     changes,
     tellAboutPlace(memberIdsOf(placed.filter(({ isTold }) => !isTold)), item, 'placed', context),

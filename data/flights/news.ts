@@ -4,7 +4,7 @@ import { legLink } from '../desk/links';
 import { type Context, type Decision, mergeDecisions } from '../frame/command';
 import { ADMINS } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
-import { peopleIn } from '../people/audience';
+import { listAudienceMembers } from '../people/audience';
 import type { Member } from '../people/records';
 import { dotted } from '../text/join';
 import { MINUTE } from '../time/instant';
@@ -69,7 +69,7 @@ export function saveAndAlert(leg: Leg, records: TripRecords, context: AnyContext
   const outlook = outlookOf(leg);
   if (hasLanded(leg) || !isNews(leg.told, outlook)) return { put: [leg] };
 
-  const adminIds = peopleIn([ADMINS], records).map(({ id }) => id);
+  const adminIds = listAudienceMembers([ADMINS], records).map(({ id }) => id);
   const route = routeWords(leg);
   const words = {
     legId: leg.id,

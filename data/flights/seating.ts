@@ -12,7 +12,7 @@ import { checkRoomFor, newItem, saveByTime } from '../itinerary/saving';
 import { isScheduled } from '../itinerary/schedule';
 import { checkTimes } from '../itinerary/times';
 import type { Roster } from '../people/access';
-import { peopleIn, withoutPeople, withPeople } from '../people/audience';
+import { listAudienceMembers, withoutPeople, withPeople } from '../people/audience';
 import { listed } from '../text/join';
 import type { Instant } from '../time/instant';
 import { tripOf } from '../trips/trip';
@@ -152,7 +152,7 @@ export function takeOffer(
 
   if (item && isScheduled(item)) {
     const audience = withPeople(item.audience, memberIds, records);
-    const { length: aboard } = peopleIn(audience, records);
+    const { length: aboard } = listAudienceMembers(audience, records);
     const shift = startAt - item.startAt;
     if (how === 'join' ? shift === 0 && aboard <= rules.seats : aboard === memberIds.length) {
       const times = {

@@ -6,7 +6,7 @@ import type { TripRecords } from '../frame/records';
 import { isScheduled } from '../itinerary/schedule';
 import { checkDay } from '../itinerary/times';
 import type { Roster } from '../people/access';
-import { peopleIn } from '../people/audience';
+import { listAudienceMembers } from '../people/audience';
 import { MAX_MEMBERS } from '../people/members';
 import { dotted } from '../text/join';
 import { countOf } from '../text/plural';
@@ -61,7 +61,10 @@ type Party = {
 /** Nothing says how big a vehicle booked by hand is, so it counts as full. */
 const withKnownSeats = (ride: Ride, roster: Roster): Ride =>
   ride.isByHand
-    ? { ...ride, rules: { ...ride.rules, seats: peopleIn(ride.item.audience, roster).length } }
+    ? {
+        ...ride,
+        rules: { ...ride.rules, seats: listAudienceMembers(ride.item.audience, roster).length },
+      }
     : ride;
 
 /** The transfer that suits these people on this leg, and changes the least. */
@@ -82,7 +85,7 @@ export function offerTransfer(
       .map((ride) => withKnownSeats(ride, records));
   const party = new Set(memberIds);
   const othersOn = ({ item }: Ride): number =>
-    peopleIn(item.audience, records).filter(({ id }) => !party.has(id)).length;
+    listAudienceMembers(item.audience, records).filter(({ id }) => !party.has(id)).length;
   const waitOn = ({ item, rules }: Ride): number =>
     waitFor(item.startAt, idealStart(end, side, rules) ?? at, side);
 

@@ -1,4 +1,4 @@
-import { isAdmin, memberWithAccount } from '../people/members';
+import { isAdmin, findMemberByUid } from '../people/members';
 import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
 import { findTrip } from '../trips/trip';
@@ -41,7 +41,7 @@ export function admit(
   if (!isCommandName(name)) return refuse('Update the app to do that');
   const command: ServerCommand = commands[name];
 
-  const actor = sender.uid === undefined ? undefined : memberWithAccount(records, sender.uid);
+  const actor = sender.uid === undefined ? undefined : findMemberByUid(records, sender.uid);
   const forbidden = checkRole(command.who, sender, actor);
   if (forbidden) return forbidden;
 

@@ -3,7 +3,7 @@ import { isEqual, omitBy } from 'es-toolkit';
 import { rulesFor } from './kinds';
 import type { Heirs, Tie } from './mentions';
 import {
-  allRecords,
+  listRecords,
   applyChanges,
   type Changes,
   mergeChanges,
@@ -23,7 +23,7 @@ const fillBlanks = (heirs: object, leavers: object): TripRecord =>
 
 function passMentions(records: TripRecords, estate: Estate): Required<Changes> {
   const changes: Required<Changes> = { put: [], remove: [] };
-  for (const record of allRecords(records)) {
+  for (const record of listRecords(records)) {
     let left: TripRecord | null = record;
     for (const mention of rulesFor(record).mentions ?? []) {
       left &&= mention.pass(left, estate[mention.tie], records);
@@ -36,7 +36,7 @@ function passMentions(records: TripRecords, estate: Estate): Required<Changes> {
 
 function passOwnRecords(records: TripRecords, estate: Estate): Required<Changes> {
   const changes: Required<Changes> = { put: [], remove: [] };
-  for (const record of allRecords(records)) {
+  for (const record of listRecords(records)) {
     const { own } = rulesFor(record);
     const heir = own && estate[own.tie].get(record.id);
     if (!own || heir === undefined) continue;

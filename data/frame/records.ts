@@ -75,7 +75,7 @@ export const noRecords: TripRecords = {
   ...noUpdatesRecords,
 };
 
-export const allRecords = (records: Partial<TripRecords>): Table[string][] =>
+export const listRecords = (records: Partial<TripRecords>): Table[string][] =>
   Object.values(records).flatMap((table: Table) => Object.values(table));
 
 /** Also answers for a kind that only a newer server knows. */

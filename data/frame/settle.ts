@@ -6,7 +6,7 @@ import { getChangedKinds } from './changedKinds';
 import type { Drop, RecordDocument } from './copy';
 import { type Key, memberKey } from './keys';
 import { rulesFor } from './kinds';
-import { allRecords, recordAt, type RecordRef, type Table, type TripRecords } from './records';
+import { listRecords, recordAt, type RecordRef, type Table, type TripRecords } from './records';
 import { type Distribution, getDistribution, redactRecord } from './redaction';
 
 export type AccessChange = { uid: string; access: Access | undefined };
@@ -91,12 +91,12 @@ export function diffRecords(
   }
 
   const changedKinds = getChangedKinds(stored, decided);
-  for (const record of allRecords(pick(decided, changedKinds))) {
+  for (const record of listRecords(pick(decided, changedKinds))) {
     const storedRecord = recordAt(stored, record);
     const previous = storedRecord && getStoredVersion(storedRecord, stored);
     writeChanges(previous, { record, ...getDistribution(record, decided) });
   }
-  for (const record of allRecords(pick(stored, changedKinds))) {
+  for (const record of listRecords(pick(stored, changedKinds))) {
     if (recordAt(decided, record)) continue;
     const { readers, copies } = getStoredVersion(record, stored);
     deleted.push(record);

@@ -2,17 +2,17 @@ import { without } from 'es-toolkit';
 
 import type { Key } from '../frame/keys';
 import { rulesFor } from '../frame/kinds';
-import { allRecords, type TripRecord, type TripRecords } from '../frame/records';
-import { peopleIn, withPeople } from '../people/audience';
+import { listRecords, type TripRecord, type TripRecords } from '../frame/records';
+import { listAudienceMembers, withPeople } from '../people/audience';
 import { countOf } from '../text/plural';
 
 /** Whatever is for a named set such as a group, of any kind, with its people named in its place. */
 export function keptForItsPeople(records: TripRecords, key: Key): TripRecord[] {
-  const memberIds = peopleIn([key], records).map(({ id }) => id);
+  const memberIds = listAudienceMembers([key], records).map(({ id }) => id);
   const rename = (audience: Key[]): Key[] =>
     audience.includes(key) ? withPeople(without(audience, key), memberIds, records) : audience;
 
-  return allRecords(records).flatMap((record) => {
+  return listRecords(records).flatMap((record) => {
     const kept = (rulesFor(record).mentions ?? []).reduce<TripRecord>(
       (soFar, mention) => mention.withAudience?.(soFar, rename) ?? soFar,
       record,

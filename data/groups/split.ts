@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { TripRecords } from '../frame/records';
 import { partyOf } from '../parties/parties';
 import type { Roster } from '../people/access';
-import { audienceSchema, peopleIn } from '../people/audience';
+import { audienceSchema, listAudienceMembers } from '../people/audience';
 import { byName } from '../people/members';
 import { roomMates } from '../rooms/beds';
 import { bedsOf } from '../rooms/nights';
@@ -46,7 +46,7 @@ export function proposeSplit(
   records: TripRecords,
   { word, places, audience, dealsAfresh }: Split,
 ): NewGroup[] {
-  const chosen = new Set(byName(peopleIn(audience, records)).map(({ id }) => id));
+  const chosen = new Set(byName(listAudienceMembers(audience, records)).map(({ id }) => id));
   const standing = groupsInSeries(records, word).map(({ group: { name, capacity }, people }) => ({
     name,
     capacity,

@@ -3,11 +3,11 @@ import { intersection, sortBy, takeWhile, uniq } from 'es-toolkit';
 import { attendeesOf } from '../experiences/claims';
 import { EVERYONE } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
-import { peopleIn } from '../people/audience';
+import { listAudienceMembers } from '../people/audience';
 import type { Member } from '../people/records';
 import { listedBriefly } from '../text/join';
 import { countOf } from '../text/plural';
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 import { type Instant, MINUTE } from '../time/instant';
 import { formatMoment } from '../time/words';
 import type { Item, SharedFields } from './records';
@@ -24,12 +24,12 @@ const overAt = ({ startAt, endAt }: SharedFields): Instant => endAt ?? startAt +
 /** A transfer leaves its venue, so sharing one with it is no help. */
 const isOnePlace = (one: SharedFields, other: SharedFields): boolean =>
   one.venueName !== '' &&
-  fold(one.venueName) === fold(other.venueName) &&
+  normalizeText(one.venueName) === normalizeText(other.venueName) &&
   ![one.type, other.type].includes('transfer');
 
 function countSharedMembers(first: Member[], second: Member[], records: TripRecords): number {
   // Most items are for everyone, which needs no intersection.
-  const memberCount = peopleIn([EVERYONE], records).length;
+  const memberCount = listAudienceMembers([EVERYONE], records).length;
   if (first.length === memberCount) return second.length;
   if (second.length === memberCount) return first.length;
   return intersection(first, second).length;

@@ -2,7 +2,7 @@ import { orderBy, uniqBy } from 'es-toolkit';
 
 import type { Table } from '../frame/records';
 import type { Venue } from '../map/place';
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 import type { Item } from './records';
 
 /** Each venue once, with its pin if any item gives it one, and the latest used first. */
@@ -17,7 +17,7 @@ export function venuesUsed(items: Table<Item>): Venue[] {
   );
   const distinct = uniqBy(
     bestFirst,
-    ({ venueName, place }) => fold(venueName) || JSON.stringify(place),
+    ({ venueName, place }) => normalizeText(venueName) || JSON.stringify(place),
   );
   return orderBy(distinct, ['updatedAt'], ['desc']).map(({ venueName: name, place }) => ({
     name,

@@ -1,6 +1,6 @@
 import { clamp, round, uniqBy } from 'es-toolkit';
 
-import { fold, searchBy } from '../text/search';
+import { normalizeText, searchBy } from '../text/search';
 import { lngNear } from './globe';
 import type { Place, Venue } from './place';
 
@@ -9,7 +9,7 @@ export type PinnedVenue = Venue & { place: Place };
 /** Five decimals of a degree are about a metre. */
 const DECIMALS = 5;
 
-const plainName = ({ name }: Venue): string => fold(name.trim());
+const plainName = ({ name }: Venue): string => normalizeText(name.trim());
 
 export const venueKey = (venue: Venue): string =>
   [venue.place?.lat, venue.place?.lng, plainName(venue)].join();

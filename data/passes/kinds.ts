@@ -1,4 +1,4 @@
-import { hostKeys } from '../clients/privacy';
+import { getHostKeys } from '../clients/privacy';
 import { checkIsCleared } from '../clients/register';
 import { ADMINS, type Key, memberKey } from '../frame/keys';
 import type { KindRules } from '../frame/kind';
@@ -39,7 +39,7 @@ const pass: KindRules<Pass> = {
     // Their seat is kept while an approval is owed, but the pass comes off their phone.
     if (checkIsCleared(records, held.memberId)) return [ADMINS];
     const readers = holderAndAdmins(held, records);
-    return readers.length > 1 ? [...readers, ...hostKeys(records, held.memberId)] : readers;
+    return readers.length > 1 ? [...readers, ...getHostKeys(records, held.memberId)] : readers;
   },
   mentions: [paperTicket, onePassEach, belongsTo('memberId', 'place')],
 };

@@ -3,7 +3,7 @@ import { groupBy, pick, range, sortBy } from 'es-toolkit';
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
-import { peopleIn } from '../people/audience';
+import { listAudienceMembers } from '../people/audience';
 import { byName } from '../people/members';
 import type { Member } from '../people/records';
 import { dotted } from '../text/join';
@@ -75,4 +75,8 @@ export const freeSeatsIn = ({ pass }: TripRecords, allotment: Allotment): SeatRe
 export const withoutPass = (records: TripRecords, item: Item): Member[] =>
   allotmentsOf(records, item.id).length === 0
     ? []
-    : byName(peopleIn(item.audience, records).filter(({ id }) => !passOf(records, item.id, id)));
+    : byName(
+        listAudienceMembers(item.audience, records).filter(
+          ({ id }) => !passOf(records, item.id, id),
+        ),
+      );

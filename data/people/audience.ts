@@ -38,7 +38,7 @@ const getAudienceIndex = byTables(rosterTables, (roster) => {
 });
 
 /** Returns the members of `audience` in roster order. The array may be shared, so do not mutate it. */
-export function peopleIn(audience: readonly Key[], roster: Roster): Member[] {
+export function listAudienceMembers(audience: readonly Key[], roster: Roster): Member[] {
   const { members, indexesByKey } = getAudienceIndex(roster);
   if (audience.includes(EVERYONE)) return members;
   return uniq(audience.flatMap((key) => indexesByKey[key] ?? []))
@@ -57,11 +57,11 @@ export const namedSets = byTables(rosterTables, (roster): NamedSet[] => [
 /** The names of an audience's sets, and the people who are in none of them. */
 function partsOf(audience: Key[], roster: Roster): [setNames: string[], others: Member[]] {
   const sets = namedSets(roster).filter(({ key }) => audience.includes(key));
-  const inSets = peopleIn(
+  const inSets = listAudienceMembers(
     sets.map(({ key }) => key),
     roster,
   );
-  return [sets.map(({ name }) => name), difference(peopleIn(audience, roster), inSets)];
+  return [sets.map(({ name }) => name), difference(listAudienceMembers(audience, roster), inSets)];
 }
 
 /** "Everyone", "12 people" or "Coach A and 2 others". */
@@ -81,7 +81,7 @@ const keysInUse = byTables(
   rosterTables,
   (roster) =>
     new Set([
-      ...peopleIn([EVERYONE], roster).flatMap((member) => keysOf(member, roster)),
+      ...listAudienceMembers([EVERYONE], roster).flatMap((member) => keysOf(member, roster)),
       ...namedSets(roster).map(({ key }) => key),
     ]),
 );
@@ -95,13 +95,13 @@ export const currentAudience = (audience: Key[], roster: Roster): Key[] =>
   isForEveryone(audience) ? [EVERYONE] : uniq(audience).filter((key) => keysInUse(roster).has(key));
 
 export function withPeople(audience: Key[], memberIds: string[], roster: Roster): Key[] {
-  const already = peopleIn(audience, roster).map(({ id }) => id);
+  const already = listAudienceMembers(audience, roster).map(({ id }) => id);
   return [...audience, ...difference(memberIds, already).map(memberKey)];
 }
 
 /** A set that holds any of them gives way to the rest of its people. */
 export function withoutPeople(audience: Key[], memberIds: string[], roster: Roster): Key[] {
-  const [going, staying] = partition(peopleIn(audience, roster), ({ id }) =>
+  const [going, staying] = partition(listAudienceMembers(audience, roster), ({ id }) =>
     memberIds.includes(id),
   );
   const kept = difference(

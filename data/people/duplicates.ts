@@ -2,7 +2,7 @@ import { compact, groupBy, partition, sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 import type { Member, Rsvp } from './records';
 
 /** A row that still waits, and someone with another address who may be the same person. */
@@ -11,7 +11,7 @@ export type Duplicate = { waiting: Member; joined: Member; shared: 'name' | 'num
 /** The same for "Holt, Mira" and "mira holt". */
 export const nameKey = (name: string): string =>
   compact(
-    fold(name)
+    normalizeText(name)
       .replace(/['’.]/g, '')
       .split(/[\s,-]+/),
   )

@@ -7,7 +7,7 @@ import { memoizeByIdentity } from '../frame/memoizeByIdentity';
 import type { Table, TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
 import { countOfPeople } from '../text/plural';
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 import type { Member, Role, Rsvp } from './records';
 
 export const MAX_MEMBERS = 500;
@@ -36,7 +36,7 @@ const getMembersByUid = byTables(
   (tables) => new Map(Object.values(tables.member).map((member) => [member.uid, member])),
 );
 
-export const memberWithAccount = (records: TripRecords, uid: string): Member | undefined =>
+export const findMemberByUid = (records: TripRecords, uid: string): Member | undefined =>
   getMembersByUid(records).get(uid);
 
 /** Organisers come and go, but what they wrote stays. */
@@ -46,7 +46,7 @@ export const authorName = (members: Table<Member>, memberId: string): string =>
 // Cached per record, because a collator on every comparison is slow on phones.
 const getSortKey = memoizeByIdentity(
   ({ id, name }: { id: string; name: string }) =>
-    `${fold(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'))}\t${id}`,
+    `${normalizeText(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'))}\t${id}`,
 );
 
 /** Puts Table 2 before Table 10. */

@@ -1,16 +1,16 @@
 import { memberKey, opens } from '../frame/keys';
 import { readersOf } from '../frame/kinds';
-import { allRecords, applyChanges, noRecords, type TripRecords } from '../frame/records';
+import { listRecords, applyChanges, noRecords, type TripRecords } from '../frame/records';
 import { getDistribution, getVisibleIds, redactRecord } from '../frame/redaction';
 import { keysOf } from './access';
 import type { Member } from './records';
 
 /** The part of an admin's records that reaches one member, by the very rules that the server uses. */
-export function recordsSeenBy(member: Member, records: TripRecords): TripRecords {
+export function getVisibleRecords(member: Member, records: TripRecords): TripRecords {
   const keys = keysOf(member, records);
   const visibleIds = getVisibleIds(member, records);
   return applyChanges(noRecords, {
-    put: allRecords(records)
+    put: listRecords(records)
       .filter((record) => opens(keys, readersOf(record, records)))
       .map((record) =>
         opens(keys, getDistribution(record, records).readers)

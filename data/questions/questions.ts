@@ -6,7 +6,7 @@ import { opens } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
 import { selfAndWards } from '../parties/parties';
 import { keysOf } from '../people/access';
-import { peopleIn } from '../people/audience';
+import { listAudienceMembers } from '../people/audience';
 import { getParticipants } from '../people/participants';
 import type { Member } from '../people/records';
 import type { Instant } from '../time/instant';
@@ -48,8 +48,8 @@ function askingOf(records: TripRecords, question: Question, member: Member): Ask
 
 /** Everyone whom a question asks, by name. */
 export const askingsOf = (records: TripRecords, question: Question): Asking[] =>
-  intersection(getParticipants(records), peopleIn(question.audience, records)).map((member) =>
-    askingOf(records, question, member),
+  intersection(getParticipants(records), listAudienceMembers(question.audience, records)).map(
+    (member) => askingOf(records, question, member),
   );
 
 /** All that is asked of one person and of those in their care, the soonest due first. */

@@ -5,7 +5,7 @@ import { isRefusal, type Refusal, refuse } from '../frame/refusal';
 import { opening } from '../text/opening';
 import { nameKey } from '../text/sameName';
 import { optionalText } from '../text/schemas';
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 import { type RoomFields, roomTypes } from './records';
 import { MAX_ROOMS_AT_ONCE, roomFieldsSchema, TOO_MANY_AT_ONCE, usualCapacity } from './schema';
 
@@ -36,7 +36,8 @@ function roomsIn(part: string, usual: RoomShape): RoomFields[] | Refusal {
   const bare = part.replace(/^rooms? /i, '');
   const [, word, plural] = TYPE_WORD.exec(bare) ?? [];
   const type =
-    roomTypes.find((each) => word && each.startsWith(fold(word).slice(0, 4))) ?? usual.type;
+    roomTypes.find((each) => word && each.startsWith(normalizeText(word).slice(0, 4))) ??
+    usual.type;
   const shape = type === usual.type ? usual : { type, capacity: usualCapacity[type] };
   const rest = bare.replace(TYPE_WORD, '').replace(':', '').trim();
 

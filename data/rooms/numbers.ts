@@ -2,7 +2,7 @@ import { groupBy, omit, sortBy } from 'es-toolkit';
 
 import type { Edit } from '../frame/edit';
 import { nameKey } from '../text/sameName';
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 import type { RoomList } from './beds';
 import type { Room, RoomFields } from './records';
 
@@ -45,5 +45,5 @@ export const deskOrder = (lists: RoomList[]): RoomList[] =>
   sortBy(lists, [
     ({ room }) => Number(room.number !== ''),
     ({ people }) => Number(people.length === 0),
-    ({ people }) => fold(people[0]?.name ?? ''),
+    ({ people }) => normalizeText(people[0]?.name ?? ''),
   ]);

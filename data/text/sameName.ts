@@ -1,8 +1,8 @@
-import { fold } from './search';
+import { normalizeText } from './search';
 import { withoutSpaces } from './spaces';
 
 /** The same for two spellings of one name, whatever their case, accents and spacing. */
-export const nameKey = (name: string): string => withoutSpaces(fold(name));
+export const nameKey = (name: string): string => withoutSpaces(normalizeText(name));
 
 export const findNamed = <Named extends { name: string }>(
   all: Named[],

@@ -1,7 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import { once, sortBy, uniqBy } from 'es-toolkit';
 
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 
 export type Country = { code: string; name: string };
 
@@ -12,7 +12,7 @@ export const allCountries = once((): Country[] => {
   }));
   return sortBy(
     uniqBy(countries, ({ code }) => code),
-    [({ name }) => fold(name)],
+    [({ name }) => normalizeText(name)],
   );
 });
 

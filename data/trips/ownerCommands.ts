@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { serverCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
-import { allRecords } from '../frame/records';
+import { listRecords } from '../frame/records';
 import { refuse } from '../frame/refusal';
 import { postedBy } from '../updates/posted';
 import { statusByClock } from './status';
@@ -60,7 +60,7 @@ const remove = serverCommand({
   worksWhenArchived: true,
   decide: (records, _input, { now }) => ({
     put: [{ ...tripOf(records), status: 'archived', deletedAt: now }],
-    remove: allRecords(records).filter(({ kind }) => kind !== 'trip'),
+    remove: listRecords(records).filter(({ kind }) => kind !== 'trip'),
   }),
 });
 

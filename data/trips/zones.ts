@@ -1,6 +1,6 @@
 import { type RawTimeZone, rawTimeZones } from '@vvo/tzdb';
 
-import { fold } from '../text/search';
+import { normalizeText } from '../text/search';
 
 export type ZoneChoice = { value: string; label: string };
 
@@ -42,7 +42,9 @@ export const zoneChoices = (countryCode: string): ZoneChoice[] =>
 export function suggestZone(countryCode: string, city: string): string | undefined {
   const zones = zonesOf(countryCode);
   const hasCity = ({ name, mainCities }: RawTimeZone): boolean =>
-    [...mainCities, ...(hostCities[name] ?? [])].some((each) => fold(each) === fold(city.trim()));
+    [...mainCities, ...(hostCities[name] ?? [])].some(
+      (each) => normalizeText(each) === normalizeText(city.trim()),
+    );
   return (
     zones.find(hasCity) ??
     zones.find(({ name }) => zones.length === 1 || mainlandZones.includes(name))

@@ -5,7 +5,7 @@ import { recordIdSchema } from '../frame/ids';
 import type { TripRecords } from '../frame/records';
 import { refuse } from '../frame/refusal';
 import { dueAt } from '../itinerary/schedule';
-import { peopleIn } from '../people/audience';
+import { listAudienceMembers } from '../people/audience';
 import { HOUR, MINUTE } from '../time/instant';
 import type { Headcount } from './records';
 
@@ -50,7 +50,7 @@ export function twinOf(
 ): Headcount | undefined {
   const finished = afterIds.map((id) => findCount(records, id));
   const gapTo = (other: Headcount): number => Math.abs(other.startedAt - count.startedAt);
-  const people = peopleIn(count.audience, records);
+  const people = listAudienceMembers(count.audience, records);
   const twins = Object.values(records.headcount).filter(
     (other) =>
       (gapTo(other) <= SAME_COUNT_WITHIN || areAtOneItem([count, other], records)) &&
@@ -58,7 +58,7 @@ export function twinOf(
       !finished.includes(other) &&
       (other.label === count.label ||
         (count.occasionId !== null && other.occasionId === count.occasionId)) &&
-      xor(peopleIn(other.audience, records), people).length === 0,
+      xor(listAudienceMembers(other.audience, records), people).length === 0,
   );
   return minBy(twins, gapTo);
 }

@@ -2,7 +2,7 @@ import { type Key, opens } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
 import { describeCompanion } from '../parties/parties';
 import { keysOf, type Roster } from '../people/access';
-import { peopleIn } from '../people/audience';
+import { listAudienceMembers } from '../people/audience';
 import type { Member } from '../people/records';
 import type { Headcount } from './records';
 
@@ -10,10 +10,10 @@ import type { Headcount } from './records';
 export const recipientsOf = (
   { audience, createdBy }: { audience: Key[]; createdBy: string },
   roster: Roster,
-): Member[] => peopleIn(audience, roster).filter(({ id }) => id !== createdBy);
+): Member[] => listAudienceMembers(audience, roster).filter(({ id }) => id !== createdBy);
 
 export const peopleCounted = ({ audience, counterIds }: Headcount, roster: Roster): Member[] =>
-  peopleIn(audience, roster).filter(({ id }) => !counterIds.includes(id));
+  listAudienceMembers(audience, roster).filter(({ id }) => !counterIds.includes(id));
 
 /** The rules let a member answer on the same terms. */
 export const isAsked = (count: Headcount, member: Member, roster: Roster): boolean =>

@@ -1,4 +1,4 @@
-import { fold } from '@/data/text/search';
+import { normalizeText } from '@/data/text/search';
 
 import type { Newcomer } from './stage';
 
@@ -6,7 +6,7 @@ import type { Newcomer } from './stage';
 const londonNumber = (index: number): string => `+442079460${String(index).padStart(3, '0')}`;
 
 const addressOf = (name: string, domain: string): string =>
-  `${fold(name)
+  `${normalizeText(name)
     .replaceAll(' ', '.')
     .replace(/[^a-z.]/g, '')}@${domain}.example`;
 

@@ -5,7 +5,7 @@ import { catchUp, type Copy, emptyCopy } from '@/data/frame/copy';
 import { groupKey } from '@/data/frame/keys';
 import { paths } from '@/data/frame/paths';
 import { groupsOf } from '@/data/groups/groups';
-import { peopleIn } from '@/data/people/audience';
+import { listAudienceMembers } from '@/data/people/audience';
 import { DAY, HOUR, MINUTE } from '@/data/time/instant';
 import { seenIn } from '@/data/updates/seen';
 import { timelineOf } from '@/data/updates/timeline';
@@ -73,7 +73,7 @@ export async function stageMatchMorning(
   const audience = groupsOf(records, guest.memberId)
     .slice(0, 1)
     .map(({ id }) => groupKey(id));
-  const aboard = new Set(peopleIn(audience, records).map(({ id }) => id));
+  const aboard = new Set(listAudienceMembers(audience, records).map(({ id }) => id));
   const [away, ticked, ...others] = group
     .filter((member) => aboard.has(member.memberId) && member !== guest)
     .reverse();

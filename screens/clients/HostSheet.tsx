@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { type Option, OptionSheet } from '@/components/sheets/OptionSheet';
-import { NO_HOST, staffComing } from '@/data/clients/guestLists';
+import { NO_HOST, listAttendingStaff } from '@/data/clients/guestLists';
 import { guestsHostedBy, hostOf } from '@/data/clients/hosts';
 import type { TripRecords } from '@/data/frame/records';
 import { nameOf } from '@/data/people/members';
@@ -13,7 +13,7 @@ import { useTrip } from '@/hooks/useTrip';
 import { useHostMoves } from './useHostMoves';
 
 export const hostOptions = (records: TripRecords): Option[] =>
-  staffComing(records).map(({ id, name }) => ({
+  listAttendingStaff(records).map(({ id, name }) => ({
     value: id,
     label: name,
     detail: countOf(guestsHostedBy(records, id).length, 'guest'),

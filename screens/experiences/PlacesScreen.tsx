@@ -23,7 +23,7 @@ import {
 } from '@/data/experiences/words';
 import type { Item } from '@/data/itinerary/records';
 import { describePackage } from '@/data/packages/words';
-import { peopleIn } from '@/data/people/audience';
+import { listAudienceMembers } from '@/data/people/audience';
 import { byName, membersAmong, nameOf } from '@/data/people/members';
 import { dotted } from '@/data/text/join';
 import { formatMoment } from '@/data/time/words';
@@ -65,7 +65,7 @@ function PlacesPage({ item, experience }: Props): ReactElement {
     () =>
       byName(
         difference(
-          peopleIn(item.audience, records),
+          listAudienceMembers(item.audience, records),
           membersAmong(
             records,
             claims.map(({ memberId }) => memberId),

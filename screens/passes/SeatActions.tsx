@@ -11,7 +11,7 @@ import { swappingSeats } from '@/data/passes/assigning';
 import { passOf, seatId } from '@/data/passes/passes';
 import type { SeatRef } from '@/data/passes/records';
 import { describeSeat } from '@/data/passes/words';
-import { peopleIn } from '@/data/people/audience';
+import { listAudienceMembers } from '@/data/people/audience';
 import { byName, nameOf } from '@/data/people/members';
 import { dotted } from '@/data/text/join';
 import { useSheets } from '@/hooks/useSheets';
@@ -30,7 +30,7 @@ export function SeatActions({ fixture, seat, onMoved }: Props): ReactElement {
   const holder = nameOf(records, pass?.memberId ?? '');
 
   const people = useMemo(() => {
-    const options = byName(peopleIn(fixture.audience, records)).map(({ id, name }) => {
+    const options = byName(listAudienceMembers(fixture.audience, records)).map(({ id, name }) => {
       const theirs = passOf(records, fixture.id, id);
       return {
         value: id,

@@ -17,7 +17,7 @@ import { packageOf } from '@/data/packages/packages';
 import { passesTo } from '@/data/passes/passes';
 import { planSeating } from '@/data/passes/seatingPlan';
 import { allotmentName, countOfPasses } from '@/data/passes/words';
-import { peopleIn } from '@/data/people/audience';
+import { listAudienceMembers } from '@/data/people/audience';
 import { getMemberNames } from '@/data/people/memberNames';
 import { byName, nameOf } from '@/data/people/members';
 import { describeRoom } from '@/data/rooms/words';
@@ -44,7 +44,7 @@ function Proposal({ fixture, people }: { fixture: Item; people?: string }): Reac
   const [startsAgain, setStartsAgain] = useState(false);
 
   const { moves, passes, leftOutIds, apartIds } = useMemo(() => {
-    const going = byName(peopleIn(fixture.audience, records)).map(({ id }) => id);
+    const going = byName(listAudienceMembers(fixture.audience, records)).map(({ id }) => id);
     return planSeating(
       records,
       fixture,

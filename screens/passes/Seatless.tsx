@@ -27,7 +27,7 @@ export function Seatless({
     memberIds,
     (id) => hasPackageLeft && !packageOf(records, id),
   );
-  const titleFor = (ids: string[]): string =>
+  const formatTitle = (ids: string[]): string =>
     `No seat for ${listedBriefly(getMemberNames(records, ids))}`;
 
   return (
@@ -35,7 +35,7 @@ export function Seatless({
       {wantPackage.length > 0 && (
         <Callout
           tone="alarm"
-          title={titleFor(wantPackage)}
+          title={formatTitle(wantPackage)}
           detail="They have no package yet. Give them one."
           onPress={() => sheets.open('package')}
         />
@@ -43,7 +43,7 @@ export function Seatless({
       {wantSeats.length > 0 && (
         <Callout
           tone="alarm"
-          title={titleFor(wantSeats)}
+          title={formatTitle(wantSeats)}
           detail="Add seats for their package or for anyone, or give them one by hand."
           onPress={() => navigate('SeatsEditor', { tripId, fixtureId })}
         />

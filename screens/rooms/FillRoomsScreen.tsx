@@ -45,7 +45,7 @@ export function FillRoomsScreen({ route }: ScreenProps<'FillRooms'>): ReactEleme
   );
   const moves = movesFor(agreed);
   const unplaced = leftOut.flat().length + movesFor(skipped).length;
-  const named = (ids: string[]): string => listed(getMemberNames(records, ids));
+  const formatNames = (ids: string[]): string => listed(getMemberNames(records, ids));
   const section = (heading: string, rows: Row[], note?: string): Row[] =>
     rows.length > 0 ? [{ heading, note }, ...rows] : [];
 
@@ -59,8 +59,8 @@ export function FillRoomsScreen({ route }: ScreenProps<'FillRooms'>): ReactEleme
     if (Array.isArray(row)) {
       return (
         <ListRow
-          leading={<Monogram name={named(row.slice(0, 1))} />}
-          title={named(row)}
+          leading={<Monogram name={formatNames(row.slice(0, 1))} />}
+          title={formatNames(row)}
           alert={row.length > 1 ? `No empty room suits all ${row.length}` : 'No empty room left'}
         />
       );
@@ -70,11 +70,11 @@ export function FillRoomsScreen({ route }: ScreenProps<'FillRooms'>): ReactEleme
     return (
       <CheckRow
         leading={<RoomTile room={room} />}
-        title={named(newcomers)}
+        title={formatNames(newcomers)}
         alert={dotted(...doubtsAbout(records, row))}
         detail={
           dotted(
-            sleepers.length > 0 && `Joins ${named(sleepers)}`,
+            sleepers.length > 0 && `Joins ${formatNames(sleepers)}`,
             isAlone && 'On their own',
             hasStrangers && 'Did not ask to share',
           ) || describeAskers(records, newcomers)

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 
 import { commands } from '@/data/frame/commands';
 import { getDocumentName } from '@/data/frame/paths';
-import { allRecords } from '@/data/frame/records';
+import { listRecords } from '@/data/frame/records';
 import { MINUTE, SECOND } from '@/data/time/instant';
 import { isOver } from '@/data/trips/status';
 import { tripOf } from '@/data/trips/trip';
@@ -53,7 +53,7 @@ function expectShowsWhatItMayRead(phone, tripId) {
       ({ kind, readers }) => kind !== 'drop' && readers.some((key) => access.keys.includes(key)),
     )
     .map((document) => omit(document, ['operationId', 'recipientId']));
-  expect(keyBy(allRecords(phone.shown(tripId)), getDocumentName)).toEqual(
+  expect(keyBy(listRecords(phone.shown(tripId)), getDocumentName)).toEqual(
     keyBy(readable, getDocumentName),
   );
 }

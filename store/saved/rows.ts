@@ -18,7 +18,7 @@ export const rowNames = {
   account: (uid: string): string => `${ROOT}/users/${uid}/account`,
   outbox: (uid: string): string => `${ROOT}/users/${uid}/outbox/`,
   trips: (uid: string): string => `${ROOT}/users/${uid}/trips/`,
-  allRecords: (uid: string): string => `${ROOT}/users/${uid}/records/`,
+  listRecords: (uid: string): string => `${ROOT}/users/${uid}/records/`,
   records: (uid: string, tripId: string): string => `${ROOT}/users/${uid}/records/${tripId}/`,
 };
 

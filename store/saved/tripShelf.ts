@@ -34,7 +34,7 @@ export function openTripShelf(
   // Left by a save that was cut off or an index that was damaged, perhaps of a trip since lost.
   const strays = difference(
     [...rows.keys()].filter((name) =>
-      [indexPrefix, rowNames.allRecords(uid)].some((prefix) => name.startsWith(prefix)),
+      [indexPrefix, rowNames.listRecords(uid)].some((prefix) => name.startsWith(prefix)),
     ),
     Object.entries(saved).flatMap(([tripId, { index }]) => [
       indexPrefix + tripId,

@@ -10,7 +10,7 @@ import {
 } from 'firebase/firestore';
 
 import { clientsTrip } from '../support/clientsTrip';
-import { allowedAmong, pathOf, storeTrip } from './support/realTrip';
+import { allowedAmong, getRecordPath, storeTrip } from './support/realTrip';
 import { dbOf, docAs, setUpRules } from './support/rules';
 import { answer, TRIP } from './support/world';
 
@@ -61,7 +61,7 @@ test.each([
 ])('a stored %s is read by %j, and written by no phone', async (kind, readers) => {
   const [stored] = Object.values(trip.records[kind]);
   const own = { ...stored, id: tom.id, readers: [tom.key] };
-  const at = (person, each = stored) => docAs(person, pathOf(each));
+  const at = (person, each = stored) => docAs(person, getRecordPath(each));
 
   expect(await thoseAllowed((person) => getDoc(at(person)))).toEqual(readers);
   expect(await thoseAllowed((person) => setDoc(at(person, own), own))).toEqual([]);
@@ -80,7 +80,7 @@ test.each([{ guestIds: [tom.id] }, { wards: { [tom.id]: ['all'] } }, { seesPings
 
 const getHeadcountReaders = (recipientId) =>
   thoseAllowed((person) =>
-    getDoc(docAs(person, pathOf({ kind: 'headcount', id: count.id, recipientId }))),
+    getDoc(docAs(person, getRecordPath({ kind: 'headcount', id: count.id, recipientId }))),
   );
 
 test('only admins read a headcount whose audience lists members', async () => {

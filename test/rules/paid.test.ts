@@ -4,7 +4,7 @@ import { packageKey } from '@/data/frame/keys';
 import { HOUR } from '@/data/time/instant';
 
 import { hospitalityTrip } from '../support/hospitalityTrip';
-import { allowedAmong, pathOf, storeTrip } from './support/realTrip';
+import { allowedAmong, getRecordPath, storeTrip } from './support/realTrip';
 import { docAs, setUpRules } from './support/rules';
 import { TRIP } from './support/world';
 
@@ -35,18 +35,24 @@ describe.each([
   const stored = first(kind);
 
   test(`is read by ${readers}`, async () => {
-    expect(await thoseAllowed((person) => getDoc(docAs(person, pathOf(stored))))).toEqual(readers);
+    expect(await thoseAllowed((person) => getDoc(docAs(person, getRecordPath(stored))))).toEqual(
+      readers,
+    );
   });
 
   test('cannot be made, changed or deleted from a phone, even the owner’s', async () => {
     const own = { ...stored, id: tom.id, memberId: tom.id, readers: [tom.key] };
-    expect(await thoseAllowed((person) => setDoc(docAs(person, pathOf(own)), own))).toEqual([]);
+    expect(await thoseAllowed((person) => setDoc(docAs(person, getRecordPath(own)), own))).toEqual(
+      [],
+    );
     expect(
       await thoseAllowed((person) =>
-        updateDoc(docAs(person, pathOf(stored)), { memberId: tom.id }),
+        updateDoc(docAs(person, getRecordPath(stored)), { memberId: tom.id }),
       ),
     ).toEqual([]);
-    expect(await thoseAllowed((person) => deleteDoc(docAs(person, pathOf(stored))))).toEqual([]);
+    expect(await thoseAllowed((person) => deleteDoc(docAs(person, getRecordPath(stored))))).toEqual(
+      [],
+    );
   });
 });
 
@@ -61,7 +67,9 @@ test.each(['item', 'experience'])(
   'a surprise’s %s is closed to travellers who know its id',
   async (kind) => {
     expect(
-      await thoseAllowed((person) => getDoc(docAs(person, pathOf({ kind, id: surpriseId })))),
+      await thoseAllowed((person) =>
+        getDoc(docAs(person, getRecordPath({ kind, id: surpriseId }))),
+      ),
     ).toEqual(['niamh']);
   },
 );

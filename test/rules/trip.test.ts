@@ -10,7 +10,7 @@ import {
 } from 'firebase/firestore';
 
 import { paths } from '@/data/frame/paths';
-import { allRecords } from '@/data/frame/records';
+import { listRecords } from '@/data/frame/records';
 import { accessByUser } from '@/data/people/access';
 import { pureTrip } from '@/test/support/pureTrip';
 import { newId, SUPPLIER } from '@/test/support/samples';
@@ -32,7 +32,7 @@ const pathOf = (kind, id) => paths.record('monaco', { kind, id });
 beforeEach(() =>
   store(
     Object.fromEntries([
-      ...allRecords(trip.records).map((record) => [paths.record('monaco', record), record]),
+      ...listRecords(trip.records).map((record) => [paths.record('monaco', record), record]),
       ...[...accessByUser(trip.records)].map(([uid, access]) => [
         paths.access(uid, 'monaco'),
         access,

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { registerLineOf } from '@/data/clients/register';
-import { allRecords } from '@/data/frame/records';
+import { listRecords } from '@/data/frame/records';
 
 import { hospitalityTrip } from './hospitalityTrip';
 
@@ -57,7 +57,7 @@ export function clientsTrip() {
     /** The kinds of record about one person that reach another's phone. */
     heldOf: ({ id }, reader) =>
       uniq(
-        allRecords(trip.getSyncedRecords(reader))
+        listRecords(trip.getSyncedRecords(reader))
           .filter((record) => record.id === id || record.memberId === id)
           .map(({ kind }) => kind),
       ).sort(),

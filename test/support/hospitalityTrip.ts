@@ -3,7 +3,7 @@ import { without } from 'es-toolkit';
 import { claimsOn } from '@/data/experiences/claims';
 import { wholeExperience } from '@/data/experiences/schema';
 import { editBetween } from '@/data/frame/edit';
-import { allRecords } from '@/data/frame/records';
+import { listRecords } from '@/data/frame/records';
 import { toPackage } from '@/data/packages/giving';
 import { allotmentFormOf, allotmentFormSchema } from '@/data/passes/form';
 import { passesTo, passOf } from '@/data/passes/passes';
@@ -76,6 +76,6 @@ export function hospitalityTrip() {
     queueFor: (itemId) =>
       claimsOn(trip.records, itemId).map((claim) => `${nameOn(claim)}${claim.position || ''}`),
     /** All that the rules would let reach someone's phone, as text. */
-    reaching: (person) => JSON.stringify(allRecords(trip.getSyncedRecords(person))),
+    reaching: (person) => JSON.stringify(listRecords(trip.getSyncedRecords(person))),
   });
 }

@@ -6,7 +6,7 @@ import { pureTrip } from '@/test/support/pureTrip';
 import { newId } from '@/test/support/samples';
 
 import { catchUp, emptyCopy } from '../../frame/copy';
-import { allRecords } from '../../frame/records';
+import { listRecords } from '../../frame/records';
 import { invitationsByAddress } from '../../joining/invitations';
 import { getRosterFilters } from '../../people/roster';
 import { bookingOf } from '../booking';
@@ -61,7 +61,7 @@ test('a discreet trip gives a traveller no roster filter by diet, group or packa
 });
 
 test('the switch takes details off a phone that holds them', () => {
-  const before = catchUp(emptyCopy, trip.readableBy(ola, allRecords(trip.records)));
+  const before = catchUp(emptyCopy, trip.readableBy(ola, listRecords(trip.records)));
   const { records } = catchUp(before, trip.readableBy(ola, trip.setPrivacy('discreet').documents));
   expect(Object.keys(before.records.contact)).toHaveLength(6);
   expect(Object.keys(records.contact).sort()).toEqual([trip.owner.id, ola.id].sort());
@@ -89,7 +89,7 @@ test('a host holds their guest’s details and nobody else’s, and no value or 
 /** The kinds of record synced to `reader` that contain `member.id` in any field, `readers` included. */
 const getKindsContaining = (member, reader) =>
   uniq(
-    allRecords(trip.getSyncedRecords(reader))
+    listRecords(trip.getSyncedRecords(reader))
       .filter((record) => JSON.stringify(record).includes(member.id))
       .map(({ kind }) => kind),
   ).sort();

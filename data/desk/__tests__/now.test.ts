@@ -37,6 +37,6 @@ test.each([
 });
 
 test('a flight is next until it has landed', () => {
-  const nextAt = (time) => getNextLeg(trip.records, tom.id, when(time))?.number;
-  expect(['3 09:59', '3 10:00'].map(nextAt)).toEqual(['BA342', undefined]);
+  const getNextFlightNumber = (time) => getNextLeg(trip.records, tom.id, when(time))?.number;
+  expect(['3 09:59', '3 10:00'].map(getNextFlightNumber)).toEqual(['BA342', undefined]);
 });

@@ -5,7 +5,7 @@ import type { TripRecords } from '../../frame/records';
 import { describeAllotment } from '../../passes/words';
 import { roomName } from '../../rooms/words';
 import { opening } from '../../text/opening';
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 import type { ThingKind } from './log';
 
 type LabelRule = [
@@ -88,8 +88,8 @@ export function getDeletedLabels(before: TripRecords, after: TripRecords): Label
   });
   if (entries.length === 0) return {};
 
-  const memberNames = Object.values(before.member).map(({ name }) => fold(name));
+  const memberNames = Object.values(before.member).map(({ name }) => normalizeText(name));
   const hasPersonalData = (text: string): boolean =>
     EMAIL_OR_PHONE_NUMBER.test(text) || memberNames.some((name) => text.includes(name));
-  return Object.fromEntries(entries.filter(([, label]) => !hasPersonalData(fold(label))));
+  return Object.fromEntries(entries.filter(([, label]) => !hasPersonalData(normalizeText(label))));
 }

@@ -12,7 +12,7 @@ import { remindersFor } from '../../itinerary/reminders';
 import { ownItems } from '../../itinerary/schedule';
 import { describeNotice } from '../../notices/describe';
 import { keysOf } from '../../people/access';
-import { recordsSeenBy } from '../../people/viewAs';
+import { getVisibleRecords } from '../../people/viewAs';
 import { DAY } from '../../time/instant';
 import { countChoices } from '../../updates/countChoices';
 import { claimOf } from '../claims';
@@ -158,7 +158,7 @@ test('nobody is let in to what is cancelled, until it is back on', () => {
 });
 
 test('a traveller gets the places left and their own position, and nobody’s id', () => {
-  const seen = recordsSeenBy(trip.records.member[tom.id], trip.records);
+  const seen = getVisibleRecords(trip.records.member[tom.id], trip.records);
   const about = JSON.stringify(pick(seen, ['item', 'experience', 'claim', 'notice']));
 
   expect([...guests, mira].filter(({ id }) => about.includes(id))).toEqual([]);
@@ -172,7 +172,7 @@ test('a traveller gets the places left and their own position, and nobody’s id
 });
 
 test('a traveller’s own offline edit does not renumber the one claim that their phone holds', () => {
-  const seen = recordsSeenBy(trip.records.member[tom.id], trip.records);
+  const seen = getVisibleRecords(trip.records.member[tom.id], trip.records);
   const input = { id: tom.id, from: {}, to: { wishedType: 'single' } };
   const shown = decideOnPhone(
     seen,

@@ -2,13 +2,13 @@ import { pureTrip } from '@/test/support/pureTrip';
 import { RACE } from '@/test/support/samples';
 
 import { catchUp, emptyCopy } from '../copy';
-import { allRecords } from '../records';
+import { listRecords } from '../records';
 
 let trip, mira, tom, itemId, atFirst;
 beforeEach(() => {
   trip = pureTrip();
   [mira, tom, itemId] = [trip.join('Mira'), trip.join('Tom'), trip.addItem()];
-  atFirst = allRecords(trip.records);
+  atFirst = listRecords(trip.records);
 });
 
 const commit = (name, input) => trip.run(trip.owner, name, { itemId, ...input }).documents;

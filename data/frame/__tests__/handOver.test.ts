@@ -4,7 +4,7 @@ import { pureTrip } from '@/test/support/pureTrip';
 import { newId } from '@/test/support/samples';
 
 import { freeing, merging, removing, replacing } from '../handOver';
-import { allRecords, applyChanges } from '../records';
+import { listRecords, applyChanges } from '../records';
 
 const [COACH, TABLE] = [newId(), newId()];
 
@@ -30,7 +30,7 @@ test('nothing names someone who is removed', () => {
   const { mira, tom, itemId, after } = scene();
   const left = after(removing, [mira.id, tom.id]);
   expect(left.item[itemId].audience).toEqual([]);
-  const stored = JSON.stringify(allRecords(left).map((record) => omit(record, ['readers'])));
+  const stored = JSON.stringify(listRecords(left).map((record) => omit(record, ['readers'])));
   expect(stored).not.toMatch(new RegExp(`${mira.id}|${tom.id}`));
 });
 

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import { pureTrip } from '@/test/support/pureTrip';
 import { newId } from '@/test/support/samples';
 
-import { allRecords } from '../records';
+import { listRecords } from '../records';
 
 let trip, mira, tom;
 beforeEach(() => {
@@ -12,7 +12,7 @@ beforeEach(() => {
 });
 
 const kindsReadBy = (member) =>
-  uniq(trip.readableBy(member, allRecords(trip.records)).map(({ kind }) => kind));
+  uniq(trip.readableBy(member, listRecords(trip.records)).map(({ kind }) => kind));
 
 test('the invite code and emergency contacts reach admins only', () => {
   expect(kindsReadBy(tom)).toEqual(['trip', 'member', 'contact', 'stay']);

@@ -2,7 +2,7 @@ import { clientsTrip } from '@/test/support/clientsTrip';
 import { personNamed } from '@/test/support/pureTrip';
 import { june } from '@/test/support/samples';
 
-import { recordsSeenBy } from '../../people/viewAs';
+import { getVisibleRecords } from '../../people/viewAs';
 import { countChoices } from '../../updates/countChoices';
 import { catchUp, emptyCopy } from '../copy';
 
@@ -63,7 +63,7 @@ test('a lead’s copy keeps the keys of their party', () => {
 
 test('View as shows the copy that the member syncs', () => {
   postAnnouncement(mira.key, tom.key);
-  const { announcement } = recordsSeenBy(trip.records.member[mira.id], trip.records);
+  const { announcement } = getVisibleRecords(trip.records.member[mira.id], trip.records);
   expect(Object.values(announcement)).toEqual(getSynced(mira, 'announcement'));
 });
 

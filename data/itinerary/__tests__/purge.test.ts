@@ -1,6 +1,6 @@
 import { hospitalityTrip } from '@/test/support/hospitalityTrip';
 
-import { allRecords } from '../../frame/records';
+import { listRecords } from '../../frame/records';
 import { timedWork } from '../../frame/timedWork';
 import { fieldsOf } from '../fields';
 import { PURGE_DELAY } from '../purge';
@@ -17,7 +17,7 @@ const getScheduledPurges = () =>
   timedWork(trip.records).filter(({ name }) => name === 'item.purge');
 
 const getStoredKinds = (itemId) =>
-  allRecords(trip.records)
+  listRecords(trip.records)
     .filter((record) => record.kind !== 'notice' && [record.id, record.itemId].includes(itemId))
     .map(({ kind }) => kind)
     .sort();

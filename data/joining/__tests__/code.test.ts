@@ -4,7 +4,7 @@ import { fillUp } from '@/test/support/bookings';
 import { personNamed, pureTrip } from '@/test/support/pureTrip';
 
 import { accessByUser } from '../../people/access';
-import { memberWithAccount } from '../../people/members';
+import { findMemberByUid } from '../../people/members';
 
 test('a newcomer joins as a traveller, with their profile split by who may read it', () => {
   const trip = pureTrip();
@@ -75,7 +75,7 @@ describe('who the code admits', () => {
     ]);
 
     expect(approve(tom).deliveries).toMatchObject([{ recipients: [tom.email] }]);
-    expect(memberWithAccount(trip.records, tom.uid)).toMatchObject({
+    expect(findMemberByUid(trip.records, tom.uid)).toMatchObject({
       role: 'traveller',
       rsvp: 'joined',
     });

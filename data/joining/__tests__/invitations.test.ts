@@ -3,7 +3,7 @@ import { personNamed, pureTrip } from '@/test/support/pureTrip';
 import { june, MONACO, newId } from '@/test/support/samples';
 
 import { EVERYONE } from '../../frame/keys';
-import { peopleIn } from '../../people/audience';
+import { listAudienceMembers } from '../../people/audience';
 import { invitationsByAddress, openInvitations } from '../invitations';
 
 const mira = { ...personNamed('Mira'), email: 'mira.holt@example.com', phoneE164: '' };
@@ -73,7 +73,7 @@ test('a matching name and number claim nothing', () => {
 test('declining frees everything and leaves Trips, and the code still brings her back', () => {
   answer(mira, row, 'declined');
   expect(holdings(row)).toBe('');
-  expect(peopleIn([EVERYONE], trip.records)).toHaveLength(1);
+  expect(listAudienceMembers([EVERYONE], trip.records)).toHaveLength(1);
   expect(openInvitations([invitation()], trip.now)).toEqual([]);
   trip.tryCode(mira);
   expect(trip.records.member[row.id].rsvp).toBe('joined');

@@ -7,7 +7,7 @@ import { nameKey } from '../../people/duplicates';
 import { detailsOf, ownFields } from '../../people/person';
 import { displayPhone } from '../../people/phone';
 import { roomsOf } from '../../rooms/beds';
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 import { withoutSpaces } from '../../text/spaces';
 import {
   compareFlights,
@@ -34,7 +34,7 @@ type Field = keyof typeof labels;
 
 /** A spreadsheet changes case, spacing and line breaks by itself. */
 const gist = (field: Field, text: string): string =>
-  field === 'name' ? nameKey(text) : withoutSpaces(fold(text)).replaceAll(';', '');
+  field === 'name' ? nameKey(text) : withoutSpaces(normalizeText(text)).replaceAll(';', '');
 
 const inWords = (field: Field, text: string): string =>
   field.endsWith('E164') ? displayPhone(text) : text;

@@ -6,7 +6,7 @@ import { nameKey } from '../../people/duplicates';
 import { byName, isAdmin } from '../../people/members';
 import { detailsOf } from '../../people/person';
 import type { Member } from '../../people/records';
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 import type { ListReading } from '../reading/people';
 
 export type GuestRow = ListReading['people'][number];
@@ -23,7 +23,7 @@ export const listedNamesOf = ({ listedNames }: TripRecords): Record<string, stri
   listedNames.listedNames?.names ?? {};
 
 const clash = (one: string, other: string): boolean =>
-  one !== '' && other !== '' && fold(one) !== fold(other);
+  one !== '' && other !== '' && normalizeText(one) !== normalizeText(other);
 
 /** Families share e-mails and phones, and strangers share names, so no one of these settles it alone. */
 export function matchRows(

@@ -17,13 +17,13 @@ import type { GuestUpdate } from './schema';
 const byKey = <R>(table: Table<R>, keyOf: (record: R) => string): Map<string, R> =>
   new Map(Object.values(table).map((record) => [keyOf(record), record]));
 
-const doorKey = (hotelId: string, number: string): string => `${hotelId} ${nameKey(number)}`;
+const getRoomKey = (hotelId: string, number: string): string => `${hotelId} ${nameKey(number)}`;
 
 const namedPlaces = byTables(['group', 'package', 'hotel', 'room'], (records) => ({
   group: byKey(records.group, ({ name }) => nameKey(name)),
   package: byKey(records.package, ({ name }) => nameKey(name)),
   hotel: byKey(records.hotel, ({ name }) => nameKey(name)),
-  room: byKey(records.room, ({ hotelId, number }) => doorKey(hotelId, number)),
+  room: byKey(records.room, ({ hotelId, number }) => getRoomKey(hotelId, number)),
 }));
 
 export const groupCalled = (records: TripRecords, name: string): Group | undefined =>
@@ -40,7 +40,7 @@ export const roomCalled = (
   { hotel, room }: Pick<GuestUpdate, 'hotel' | 'room'>,
 ): Room | undefined =>
   room
-    ? namedPlaces(records).room.get(doorKey(hotelCalled(records, hotel)?.id ?? '', room))
+    ? namedPlaces(records).room.get(getRoomKey(hotelCalled(records, hotel)?.id ?? '', room))
     : undefined;
 
 export type ListedFlight = ListedGuest['flights'][number];

@@ -1,7 +1,7 @@
 import { memoize, once, range, uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 import { addDays, type Day, daySchema } from '../../time/day';
 import { formatDay } from '../../time/words';
 
@@ -20,7 +20,9 @@ const monthNames = once(() => {
   const formats = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pt'].map(
     (language) => new Intl.DateTimeFormat(language, { month: 'long' }),
   );
-  return range(12).map((month) => formats.map((it) => fold(it.format(new Date(2000, month, 15)))));
+  return range(12).map((month) =>
+    formats.map((it) => normalizeText(it.format(new Date(2000, month, 15)))),
+  );
 });
 
 /** From 1, or 0 for any other word. The German and Dutch for March are shortened oddly. */
@@ -35,7 +37,7 @@ type Reading = { day: Day; order: string };
 const anyDay = daySchema('');
 
 function parseDateCandidates(written: string, years: string[]): Reading[] {
-  const text = fold(written).replace(TIME, ' ').replace(TRAILING_TIME, '$1').trim();
+  const text = normalizeText(written).replace(TIME, ' ').replace(TRAILING_TIME, '$1').trim();
   if (/^\d{5}([.,]\d+)?$/.test(text)) {
     return [{ day: addDays(EXCEL_DAY_ZERO, parseInt(text, 10)), order: '' }];
   }

@@ -10,7 +10,7 @@ import { detailsSchema, type PersonDetails } from '../../people/details';
 import type { RoomType } from '../../rooms/records';
 import { hotelFieldsSchema, roomFieldsSchema } from '../../rooms/schema';
 import { optionalText } from '../../text/schemas';
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 import type { Day } from '../../time/day';
 import type { Written } from './written';
 
@@ -71,8 +71,11 @@ const cellSchema = z
   )
   .refine((text) => !DITTO.test(text), 'It points to another row. Write it out.');
 
-/** A form's own rule, with a reason that suits a cell. */
-const because = (rule: z.ZodType<string, string>, reason: string): z.ZodType<string, string> =>
+/** Validates with `rule`, and reports any failure as `reason`. */
+const overrideErrorMessage = (
+  rule: z.ZodType<string, string>,
+  reason: string,
+): z.ZodType<string, string> =>
   cellSchema.transform((text) => rule.safeParse(text).data).pipe(z.string(reason));
 
 const flightNumbersSchema = cellSchema
@@ -97,7 +100,7 @@ export function guestSchema(
       'A spreadsheet has rounded it, and its last digits are lost.',
     )
     .pipe(
-      because(
+      overrideErrorMessage(
         details.phoneE164,
         'It is not a valid number. One from abroad needs + and its country code.',
       ),
@@ -109,17 +112,22 @@ export function guestSchema(
         .min(1, 'This row has no name.')
         .refine((text) => !/^\S+@\S+\.\w+$|^[\d +]+$/.test(text), 'It is not a name.')
         .pipe(details.name),
-      email: because(details.email, 'It is not one address, such as mira@example.com.'),
+      email: overrideErrorMessage(
+        details.email,
+        'It is not one address, such as mira@example.com.',
+      ),
       phone,
       company: cellSchema.pipe(affiliationSchema.shape.company),
       jobTitle: cellSchema.pipe(affiliationSchema.shape.jobTitle),
       dietary: cellSchema.pipe(details.dietary),
       emergencyName: cellSchema.pipe(details.emergencyName),
       emergencyPhone: phone,
-      rsvp: cellSchema.transform((text) => (DECLINED.test(fold(text)) ? 'declined' : 'invited')),
+      rsvp: cellSchema.transform((text) =>
+        DECLINED.test(normalizeText(text)) ? 'declined' : 'invited',
+      ),
       groups: cellSchema
         .pipe(optionalText(500))
-        .transform((text) => uniqBy(compact(text.split(/\s*[;,]\s*/)), fold))
+        .transform((text) => uniqBy(compact(text.split(/\s*[;,]\s*/)), normalizeText))
         .pipe(z.array(groupFieldsSchema.shape.name)),
       package: cellSchema.pipe(optionalText(packageFieldsSchema.shape.name.maxLength ?? 0)),
       host: cellSchema.pipe(optionalText(100)),
@@ -127,7 +135,8 @@ export function guestSchema(
       roomType: z
         .string()
         .transform(
-          (text): RoomType | '' => findKey(ROOM_TYPES, (words) => words.test(fold(text))) ?? '',
+          (text): RoomType | '' =>
+            findKey(ROOM_TYPES, (words) => words.test(normalizeText(text))) ?? '',
         ),
       room: cellSchema
         .pipe(roomFieldsSchema.shape.number)

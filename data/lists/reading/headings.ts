@@ -1,11 +1,11 @@
 import { capitalize } from 'es-toolkit';
 
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 import type { ListField } from './fields';
 
 /** "E-Mail Address:" gives "emailaddress", and "Room #" gives "roomno". */
 export const normaliseHeading = (text: string): string =>
-  fold(text)
+  normalizeText(text)
     .replace(/#|nº/g, 'no')
     .replace(/[^\p{L}\d]/gu, '');
 
@@ -87,7 +87,7 @@ export const sureField = matcher(SURE);
 export const likelyField = matcher(LIKELY);
 
 const mobileWords = new RegExp(MOBILE);
-export const saysMobile = (heading: string): boolean => mobileWords.test(fold(heading));
+export const saysMobile = (heading: string): boolean => mobileWords.test(normalizeText(heading));
 
 const DIET_HEADING = new RegExp(`^(${DIETS})$`);
 

@@ -1,6 +1,6 @@
 import { capitalize, compact, isSubset, partition, words } from 'es-toolkit';
 
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 
 const HONORIFIC = '(mrs?|ms|miss|mx|mstr|dr|prof|sir|dame|rev|herr|frau|mme|mlle|sig|sra)\\.?';
 const ONLY_HONORIFIC = new RegExp(`^${HONORIFIC}$`, 'i');
@@ -57,9 +57,10 @@ function joinNameParts({ whole, first, middle, last }: NameParts): string {
   // Beside "Surname" a column headed "Name" holds first names, and beside "Vorname" last ones.
   const isWhole =
     Boolean(first) === Boolean(last) ||
-    (/[ ,/]/.test(whole) && isSubset(words(fold(whole)), words(fold(first || last))));
+    (/[ ,/]/.test(whole) &&
+      isSubset(words(normalizeText(whole)), words(normalizeText(first || last))));
   if (whole && isWhole) return reorderName(normaliseDisplayName(whole, [first, middle, last]));
   return compact([first || whole, middle, last || whole]).join(' ');
 }
 
-export const nameFrom = (parts: NameParts): string => normaliseCase(joinNameParts(parts));
+export const buildFullName = (parts: NameParts): string => normaliseCase(joinNameParts(parts));

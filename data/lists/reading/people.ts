@@ -1,6 +1,6 @@
 import { mapValues, uniqBy } from 'es-toolkit';
 
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 import { createDateCellSchema, type TripDates } from './dates';
 import { listFieldLabels } from './fields';
 import { guestSchema, type ListedGuest } from './guest';
@@ -58,7 +58,9 @@ const likenessesOf = ({ name, ...guest }: ListedGuest): { key: string; shared: s
     'phone number': guest.phoneE164,
     'e-mail address': guest.email,
     details: JSON.stringify(guest),
-  }).flatMap(([shared, value]) => (value ? { key: `${fold(name)}\n${value}`, shared } : []));
+  }).flatMap(([shared, value]) =>
+    value ? { key: `${normalizeText(name)}\n${value}`, shared } : [],
+  );
 
 /** The third step. A row gives a person, or a problem for each field at fault. */
 export function readPeople(

@@ -1,6 +1,6 @@
 import { compact, deburr, findKey, range, words } from 'es-toolkit';
 
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 import type { Columns, ListField } from './fields';
 import { mostly, type Row, sampleOf } from './rows';
 
@@ -26,7 +26,7 @@ type Travel = { holds?: 'flight' | 'date'; way?: Way };
 /** What a heading such as "Return flight no." says. "Arrival airport" gives nothing. */
 export function travelHeading(heading: string): Travel | undefined {
   const parts = words(deburr(heading).replace(ASIDE, ''))
-    .flatMap((word) => fold(word).split(/(flight|flugnummer|flug|date|datum)/))
+    .flatMap((word) => normalizeText(word).split(/(flight|flugnummer|flug|date|datum)/))
     .filter((part) => part && part !== 's');
   if (!parts.every((part) => KNOWN.some((pattern) => pattern.test(part)))) return undefined;
   const text = parts.join(' ');

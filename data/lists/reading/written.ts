@@ -3,7 +3,7 @@ import { compact, partition, trim, uniq } from 'es-toolkit';
 import type { ListField } from './fields';
 import { groupKindOf, isDietFlagHeading, isFollowUpHeading, saysMobile } from './headings';
 import type { Layout } from './layout';
-import { nameFrom, stripListMarker } from './names';
+import { buildFullName, stripListMarker } from './names';
 import { isPlaceholder, type Row, tidy } from './rows';
 
 export type GuestField = Exclude<
@@ -122,7 +122,7 @@ export function extractFields({ cells }: Row, { header, columns }: Layout): Writ
   const [flightOut, dateOut] = splitFlightAndDate(getValue('flightOut'), getValue('dateOut'));
 
   return {
-    name: nameFrom({
+    name: buildFullName({
       whole: getNamePart('name'),
       first: getNamePart('firstName'),
       middle: getValue('middleName'),
@@ -137,7 +137,7 @@ export function extractFields({ cells }: Row, { header, columns }: Layout): Writ
     rsvp: firstOf(getCells('rsvp')),
     groups: getNonBlankCells('groups').flatMap(parseGroups).join('; '),
     package: getValue('package'),
-    host: nameFrom({ whole: getValue('host'), first: '', middle: '', last: '' }),
+    host: buildFullName({ whole: getValue('host'), first: '', middle: '', last: '' }),
     hotel: getValue('hotel'),
     room: getValue('room')
       .replace(NOT_YET_NUMBERED, '')

@@ -1,6 +1,6 @@
 import type { FollowUp } from '../../frame/followUps';
 import { applyChanges, type Changes, type TripRecords } from '../../frame/records';
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 import type { Leaver, SentList } from '../records';
 import { ownerMark, ownerOf } from './imprint';
 
@@ -51,7 +51,9 @@ export function forgottenByLists(
   { email, name }: Pick<Leaver, 'email' | 'name'>,
 ): Changes {
   const remove = Object.values(records.leaver).filter(
-    (leaver) => (email !== '' && leaver.email === email) || fold(leaver.name) === fold(name),
+    (leaver) =>
+      (email !== '' && leaver.email === email) ||
+      normalizeText(leaver.name) === normalizeText(name),
   );
   const after = applyChanges(records, { remove });
   return {

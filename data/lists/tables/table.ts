@@ -2,7 +2,7 @@ import { compact, memoize, once } from 'es-toolkit';
 
 import { memoizeByIdentity } from '../../frame/memoizeByIdentity';
 import { displayPhone } from '../../people/phone';
-import { fold } from '../../text/search';
+import { normalizeText } from '../../text/search';
 import type { Day } from '../../time/day';
 import { formatDay } from '../../time/words';
 import type { Tally } from '../../documents/page';
@@ -82,7 +82,7 @@ export function defineList<Entry extends { id: string; name: string }>({
 
 /** How often each label comes up, however it is spelt. */
 export const tallied = (labels: string[]): Tally[] =>
-  inBunches(labels, fold).map((same) => ({ label: same[0], value: same.length }));
+  inBunches(labels, normalizeText).map((same) => ({ label: same[0], value: same.length }));
 
 // One number appears in several lists, and parsing it costs more than any other cell.
 const formatRecordPhone = memoizeByIdentity(({ phoneE164 }: { phoneE164: string }) =>

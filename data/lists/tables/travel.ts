@@ -13,7 +13,7 @@ import { groupLists } from '../../groups/groups';
 import type { Item } from '../../itinerary/records';
 import { describeSpan } from '../../itinerary/words';
 import { whoToCall } from '../../parties/parties';
-import { describeAudience, peopleIn } from '../../people/audience';
+import { describeAudience, listAudienceMembers } from '../../people/audience';
 import { byName, membersAmong, nameOf } from '../../people/members';
 import { getParticipants } from '../../people/participants';
 import { dotted, listed } from '../../text/join';
@@ -90,7 +90,7 @@ export function transferList(records: TripRecords): TripList {
           {
             id: item.id,
             name: describeAudience(item.audience, records),
-            seats: peopleIn(item.audience, records).length,
+            seats: listAudienceMembers(item.audience, records).length,
           },
         ];
     const [day, time] = [

@@ -5,7 +5,7 @@ import { packageKey } from '../../frame/keys';
 import { describeAudience, knowsAllIn } from '../../people/audience';
 import { describePlaces } from '../../people/removal';
 import { getRosterFilters } from '../../people/roster';
-import { recordsSeenBy } from '../../people/viewAs';
+import { getVisibleRecords } from '../../people/viewAs';
 import { packageMovesBack, toPackage } from '../giving';
 import { packageLists, packageOf } from '../packages';
 
@@ -106,7 +106,7 @@ test('a traveller’s phone can count their own package, and knows that it canno
   const both = [trip.addPackage('Gold', 1, [mira]), trip.addPackage('Platinum', 1, [tom])].map(
     packageKey,
   );
-  const hers = recordsSeenBy(trip.records.member[mira.id], trip.records);
+  const hers = getVisibleRecords(trip.records.member[mira.id], trip.records);
 
   expect([
     knowsAllIn(both.slice(0, 1), hers),

@@ -8,7 +8,7 @@ import { ownItems } from '../../itinerary/schedule';
 import { invitationsByAddress } from '../../joining/invitations';
 import { accessByUser, keysOf } from '../../people/access';
 import { describeRemoval } from '../../people/removal';
-import { recordsSeenBy } from '../../people/viewAs';
+import { getVisibleRecords } from '../../people/viewAs';
 import { proposeFill } from '../../rooms/fill';
 import { timelineOf } from '../../updates/timeline';
 import { partedIn } from '../checks';
@@ -76,7 +76,7 @@ test('a lead has the party’s items and flights, and hears its news once', () =
   const [legId] = Object.keys(trip.records.leg);
   const { alerts } = trip.send('leg.edit', { legId, from: {}, to: { status: 'cancelled' } });
 
-  const held = recordsSeenBy(memberOf(mira), trip.records);
+  const held = getVisibleRecords(memberOf(mira), trip.records);
   expect(ownItems(held, keysOf(memberOf(mira), held)).map(({ id }) => id)).toContain(itemId);
   expect(travellingAlike(held, memberOf(mira))).toEqual([[memberOf(ava), memberOf(leo)]]);
   expect(timelineOf(held)).toMatchObject([{ topic: 'flight' }]);

@@ -6,7 +6,7 @@ import { applyChanges } from '../../frame/records';
 import {
   currentAudience,
   describeAudience,
-  peopleIn,
+  listAudienceMembers,
   withoutPeople,
   withPeople,
 } from '../audience';
@@ -39,9 +39,9 @@ test('an empty group stays in an audience, and a deleted one does not', () => {
   expect(currentAudience([emptyTable, groupKey(newId())], roster)).toEqual([emptyTable]);
 });
 
-describe('peopleIn', () => {
+describe('listAudienceMembers', () => {
   const getMemberIds = (audience, records = roster) =>
-    peopleIn(audience, records).map(({ id }) => id);
+    listAudienceMembers(audience, records).map(({ id }) => id);
 
   test('returns members in roster order, whatever the order of the keys', () => {
     expect(getMemberIds([ola.key, coach])).toEqual([mira.id, tom.id, ola.id]);

@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import { crowd } from '@/test/support/bookings';
 import { personNamed, pureTrip } from '@/test/support/pureTrip';
 
-import { allRecords } from '../../frame/records';
+import { listRecords } from '../../frame/records';
 import { refusalFor } from '../../frame/refusal';
 import { describeNotice } from '../../notices/describe';
 import { noDetails, personFormSchema } from '../details';
@@ -34,12 +34,12 @@ const edit = (person, to, { by = trip.owner, from = held(person), madeAt = trip.
   );
 const carry = (changes) =>
   trip.issue(tom, 'member.carryProfile', {}, { facts: { ...tom, ...changes } });
-const seenBy = (person) => JSON.stringify(trip.readableBy(person, allRecords(trip.records)));
+const seenBy = (person) => JSON.stringify(trip.readableBy(person, listRecords(trip.records)));
 
 test('of someone who has not joined, a traveller gets only the name and RSVP', () => {
   expect(held(ola)).toEqual({ name: 'Ola', ...SECRETS });
   expect(
-    trip.readableBy(tom, allRecords(trip.records)).filter(({ id }) => id === ola.id),
+    trip.readableBy(tom, listRecords(trip.records)).filter(({ id }) => id === ola.id),
   ).toMatchObject([{ kind: 'member', name: 'Ola', rsvp: 'invited' }]);
 });
 

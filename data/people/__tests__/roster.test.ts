@@ -1,4 +1,4 @@
-import { allRecords } from '@/data/frame/records';
+import { listRecords } from '@/data/frame/records';
 import { pureTrip } from '@/test/support/pureTrip';
 
 import { describeNotice } from '../../notices/describe';
@@ -38,7 +38,7 @@ test('a removal takes away access, and takes the member out of every record, as 
 
   expect(remove(tom).access).toEqual([{ uid: 'tom', access: undefined }]);
   expect(trip.records.item[itemId].audience).toEqual([mira.key]);
-  expect(JSON.stringify(allRecords(trip.records))).not.toContain(tom.id);
+  expect(JSON.stringify(listRecords(trip.records))).not.toContain(tom.id);
 });
 
 test('someone who has gone can be removed again, but not promoted', () => {

@@ -16,7 +16,7 @@ beforeEach(() => {
 
 const wish = (person, others, wishedType = null) =>
   trip.setNeeds(person, { shareWith: others.map(({ id }) => id), wishedType });
-const named = (ids) => getMemberNames(trip.records, ids).sort().join(' ');
+const formatNames = (ids) => getMemberNames(trip.records, ids).sort().join(' ');
 
 /** Saves the proposal, and gives who is then in each room that it used. */
 function fill(options) {
@@ -31,7 +31,7 @@ function fill(options) {
     ...Object.fromEntries(
       fillings.map(({ room }) => [room.number, trip.sleepersIn(room.number).join(' ')]),
     ),
-    ...pickBy({ leftOut: leftOut.map(named), doubts }, (list) => list.length > 0),
+    ...pickBy({ leftOut: leftOut.map(formatNames), doubts }, (list) => list.length > 0),
   };
 }
 

@@ -1,7 +1,7 @@
 import { lodgedTrip } from '@/test/support/lodgedTrip';
 import { newId } from '@/test/support/samples';
 
-import { allRecords } from '../../frame/records';
+import { listRecords } from '../../frame/records';
 import { bedsOf } from '../nights';
 
 let trip, mira, tom, ola;
@@ -29,7 +29,7 @@ test('a room-mate learns of that one bed, and of nothing else that is theirs', (
 
   const aboutOla = (reader) =>
     trip
-      .readableBy(reader, allRecords(trip.records))
+      .readableBy(reader, listRecords(trip.records))
       .filter((record) => JSON.stringify(record).includes(ola.id));
   expect(aboutOla(trip.owner)).toHaveLength(9);
   expect(aboutOla(mira)).toMatchObject([

@@ -4,9 +4,9 @@ import { serverCommand } from '../../frame/command';
 import { removing } from '../../frame/handOver';
 import { operationIdSchema } from '../../frame/ids';
 import { rulesFor } from '../../frame/kinds';
-import { allRecords, applyChanges, mergeChanges } from '../../frame/records';
+import { listRecords, applyChanges, mergeChanges } from '../../frame/records';
 import { isRefusal, refuse } from '../../frame/refusal';
-import { isAdmin, memberWithAccount } from '../../people/members';
+import { isAdmin, findMemberByUid } from '../../people/members';
 import { countOf } from '../../text/plural';
 import { tripCommands } from '../../trips/commands';
 import { moveBetween } from '../../trips/rescheduling';
@@ -30,7 +30,7 @@ export const copyTrip = serverCommand({
       outside.unusedInviteCode(),
     ]),
   decide(records, input, { facts: [source, person, code], ...context }) {
-    const me = source && person && memberWithAccount(source, person.uid);
+    const me = source && person && findMemberByUid(source, person.uid);
     if (!source || !me || !isAdmin(me.role)) return refuse('Only its organisers can copy a trip');
     const [fields, days] = [tripFieldsOf(input), lengthInDays(tripOf(source))];
     if (lengthInDays(fields) < days) {
@@ -44,7 +44,7 @@ export const copyTrip = serverCommand({
       .filter(({ rsvp }) => !input.withPeople || rsvp === 'declined')
       .map(({ id }) => id);
     const copying = { source, move: moveBetween(tripOf(source), fields, 'move'), now: context.now };
-    const copies = allRecords(applyChanges(source, removing(source, stayingBehind))).flatMap(
+    const copies = listRecords(applyChanges(source, removing(source, stayingBehind))).flatMap(
       ({ seq: _seq, readers: _readers, ...record }) =>
         rulesFor(record).copy?.(record, copying) ?? [],
     );

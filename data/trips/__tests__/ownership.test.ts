@@ -1,4 +1,4 @@
-import { allRecords } from '@/data/frame/records';
+import { listRecords } from '@/data/frame/records';
 import { pureTrip } from '@/test/support/pureTrip';
 
 import { describeNotice } from '../../notices/describe';
@@ -41,7 +41,7 @@ test('the owner can leave only after a transfer', () => {
 test('someone who leaves is named nowhere, their items open to nobody, and they may come back', () => {
   const lap = trip.addItem({ audience: [tom.key] });
   leave(tom);
-  expect(JSON.stringify(allRecords(trip.records))).not.toContain(tom.id);
+  expect(JSON.stringify(listRecords(trip.records))).not.toContain(tom.id);
   expect(trip.records.item[lap].readers).toEqual(['admins']);
   trip.tryCode(tom);
   expect(roles()).toEqual(['Niamh owner', 'Tom traveller']);

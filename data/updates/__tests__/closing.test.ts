@@ -4,8 +4,8 @@ import { pureTrip } from '@/test/support/pureTrip';
 import { newId } from '@/test/support/samples';
 
 import { admit } from '../../frame/admit';
-import { allRecords, applyChanges } from '../../frame/records';
-import { recordsSeenBy } from '../../people/viewAs';
+import { listRecords, applyChanges } from '../../frame/records';
+import { getVisibleRecords } from '../../people/viewAs';
 import { HOUR, MINUTE } from '../../time/instant';
 import { lastCountedAt } from '../lastCounted';
 import { resultsToStore } from '../resultCommand';
@@ -64,7 +64,7 @@ test('40 closed roll calls of 500 add under 100 KB to an admin’s copy', () => 
   }));
   let records = applyChanges(trip.records, { put: people });
   const sizeOfCopy = () =>
-    JSON.stringify(allRecords(recordsSeenBy(records.member[trip.owner.id], records))).length;
+    JSON.stringify(listRecords(getVisibleRecords(records.member[trip.owner.id], records))).length;
   const before = sizeOfCopy();
   function run(name, input) {
     const admitted = admit(

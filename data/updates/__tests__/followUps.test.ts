@@ -3,7 +3,7 @@ import { pureTrip } from '@/test/support/pureTrip';
 import { deliveriesFor } from '../../frame/delivery';
 import { groupKey } from '../../frame/keys';
 import { nextDueAt } from '../../frame/timedWork';
-import { recordsSeenBy } from '../../people/viewAs';
+import { getVisibleRecords } from '../../people/viewAs';
 import { HOUR } from '../../time/instant';
 import { announcementsToRelease } from '../announcementCommands';
 import { announcementFormSchema } from '../announcementForm';
@@ -24,7 +24,8 @@ const post = (fields) =>
   trip.run(trip.owner, 'announcement.post', { body: 'Coach at 9', urgent: false, ...fields });
 const run = (name, announcementId, input, facts) =>
   trip.run(trip.owner, `announcement.${name}`, { announcementId, ...input }, { facts });
-const timelineFor = ({ id }) => timelineOf(recordsSeenBy(trip.records.member[id], trip.records));
+const timelineFor = ({ id }) =>
+  timelineOf(getVisibleRecords(trip.records.member[id], trip.records));
 
 test('an announcement to some people reaches and alerts only them', () => {
   const { alerts } = post({ audience: [tom.key], urgent: true });

@@ -3,7 +3,7 @@ import { newId } from '@/test/support/samples';
 
 import { deliveriesFor } from '../../frame/delivery';
 import { getDocumentName } from '../../frame/paths';
-import { allRecords } from '../../frame/records';
+import { listRecords } from '../../frame/records';
 import { MINUTE } from '../../time/instant';
 import { describeChase } from '../chasing';
 import { isAsked, peopleCounted } from '../recipients';
@@ -108,14 +108,16 @@ test('a roll call reaches no traveller until they are asked, and then spares tho
 
 test('a traveller gets nothing of a count but its card', () => {
   const { trip, guests, run, mark, result } = counting(2);
-  const before = trip.readableBy(guests[0], allRecords(trip.records)).map(getDocumentName);
+  const before = trip.readableBy(guests[0], listRecords(trip.records)).map(getDocumentName);
   mark(guests[0]);
   const { documents } = mark(guests[1], 'away');
   run('headcount.chase', {}, { facts: [[], []] });
   run('headcount.close');
   result();
   expect(trip.readableBy(guests[0], documents)).toEqual([]);
-  expect(trip.readableBy(guests[0], allRecords(trip.records)).map(getDocumentName)).toEqual(before);
+  expect(trip.readableBy(guests[0], listRecords(trip.records)).map(getDocumentName)).toEqual(
+    before,
+  );
 });
 
 test.each([

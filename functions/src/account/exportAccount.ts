@@ -10,7 +10,7 @@ import type { TripRecords } from '@/data/frame/records';
 import { ownerMark, ownerOf } from '@/data/lists/sent/imprint';
 import { tripLists } from '@/data/lists/tables/lists';
 import { partyOf } from '@/data/parties/parties';
-import { memberWithAccount } from '@/data/people/members';
+import { findMemberByUid } from '@/data/people/members';
 import { tripOf } from '@/data/trips/trip';
 
 import { DELIVERIES, type StoredDelivery } from '../deliveries/storedDelivery';
@@ -54,7 +54,7 @@ function listSentLists(records: TripRecords, memberId: string): object[] {
 
 async function exportTrip(services: Services, tripId: string, uid: string): Promise<object[]> {
   const records = await runnerFor(services).read(tripId);
-  const member = memberWithAccount(records, uid);
+  const member = findMemberByUid(records, uid);
   if (!member) return [];
 
   const answers = await Promise.all(

@@ -8,7 +8,7 @@ import { opens } from '@/data/frame/keys';
 import type { Operation, Outcome, Verdict } from '@/data/frame/protocol';
 import { isRefusal, type Refusal, refuse } from '@/data/frame/refusal';
 import { keysOf } from '@/data/people/access';
-import { isAdmin, memberWithAccount } from '@/data/people/members';
+import { isAdmin, findMemberByUid } from '@/data/people/members';
 import type { Instant } from '@/data/time/instant';
 
 import { checkTripSize } from '../limits/tripSize';
@@ -74,8 +74,8 @@ export async function decideCall(operations: Operation[], setting: Setting): Pro
     return { outcomes: [{ status: 'crashed' }], receipts: new Map() };
   }
 
-  const member = uid === undefined ? undefined : memberWithAccount(draft.records, uid);
-  const storedMember = uid === undefined ? undefined : memberWithAccount(stored.records, uid);
+  const member = uid === undefined ? undefined : findMemberByUid(draft.records, uid);
+  const storedMember = uid === undefined ? undefined : findMemberByUid(stored.records, uid);
   const wasAdmin = storedMember !== undefined && isAdmin(storedMember.role);
   const seen =
     member &&

@@ -14,7 +14,7 @@ import { Panel } from '@/components/ui/Panel';
 import { bookingOf, organisationOf } from '@/data/clients/booking';
 import { hostOf } from '@/data/clients/hosts';
 import { ADMINS } from '@/data/frame/keys';
-import { peopleIn } from '@/data/people/audience';
+import { listAudienceMembers } from '@/data/people/audience';
 import { byName } from '@/data/people/members';
 import { displayPhone } from '@/data/people/phone';
 import { useReach } from '@/hooks/useReach';
@@ -32,7 +32,7 @@ export function BookingScreen({ navigation }: ScreenProps<'Booking'>): ReactElem
   const { travelCompany, reference, helpline } = bookingOf(records);
   const reach = useReach();
   const host = hostOf(records, me.id);
-  const helpers = uniq(compact([host, ...byName(peopleIn([ADMINS], records))])).filter(
+  const helpers = uniq(compact([host, ...byName(listAudienceMembers([ADMINS], records))])).filter(
     ({ id }) => id !== me.id,
   );
   const edit = (): void => navigation.navigate('BookingEditor', { tripId });

@@ -17,7 +17,7 @@ import { SideBySide } from '@/components/ui/SideBySide';
 import { TallyRow } from '@/components/ui/TallyRow';
 import { TallyTile } from '@/components/ui/TallyTile';
 import { isCorporate, organisationOf } from '@/data/clients/booking';
-import { type GuestView, staffComing } from '@/data/clients/guestLists';
+import { type GuestView, listAttendingStaff } from '@/data/clients/guestLists';
 import { guestsByHost } from '@/data/clients/hosts';
 import { approvalsOwed, registerTermsOf } from '@/data/clients/register';
 import { describeLimit } from '@/data/clients/words';
@@ -52,7 +52,7 @@ export function GuestsScreen({
   const rows = useGuestRows(view, params.people);
   if (!isCorporate(records)) return <NotCorporate />;
 
-  const guestCount = getParticipants(records).length - staffComing(records).length;
+  const guestCount = getParticipants(records).length - listAttendingStaff(records).length;
   const hostCount = Object.keys(guestsByHost(records)).length;
   const owed = approvalsOwed(records).length;
   const show = (section: GuestView): void => navigation.setParams({ section, people: undefined });

@@ -6,7 +6,7 @@ import type { MenuAction } from '@/components/sheets/MenuSheet';
 import type { Concern } from '@/data/desk/concern';
 import { type ConcernRef, refTo, snoozeChoices, takerOf } from '@/data/desk/stances';
 import { ADMINS } from '@/data/frame/keys';
-import { peopleIn } from '@/data/people/audience';
+import { listAudienceMembers } from '@/data/people/audience';
 import { useNow } from '@/hooks/useNow';
 import { useQueue } from '@/hooks/useQueue';
 import { useTrip } from '@/hooks/useTrip';
@@ -46,6 +46,8 @@ export function useStances(): (concern: Concern) => MenuAction[] {
           { name: 'concern.wake', input },
         ),
     }));
-    return peopleIn([ADMINS], records).length > 1 ? [taking(input), ...snoozes] : snoozes;
+    return listAudienceMembers([ADMINS], records).length > 1
+      ? [taking(input), ...snoozes]
+      : snoozes;
   };
 }

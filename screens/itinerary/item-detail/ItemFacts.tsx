@@ -15,7 +15,12 @@ import type { TripRecords } from '@/data/frame/records';
 import { canListAttendees } from '@/data/itinerary/attendees';
 import type { Item } from '@/data/itinerary/records';
 import { describeLength, describeMeeting, describeSpan } from '@/data/itinerary/words';
-import { describeAudience, isForEveryone, namesIn, peopleIn } from '@/data/people/audience';
+import {
+  describeAudience,
+  isForEveryone,
+  namesIn,
+  listAudienceMembers,
+} from '@/data/people/audience';
 import { byName } from '@/data/people/members';
 import type { Member } from '@/data/people/records';
 import { dotted, listedBriefly } from '@/data/text/join';
@@ -27,7 +32,10 @@ type Props = { item: Item; trip: Trip; roster: TripRecords; viewer: Member; chil
 
 export function ItemFacts({ item, trip, roster, viewer, children }: Props): ReactElement {
   const [isListing, setListing] = useState(false);
-  const people = useMemo(() => byName(peopleIn(item.audience, roster)), [item.audience, roster]);
+  const people = useMemo(
+    () => byName(listAudienceMembers(item.audience, roster)),
+    [item.audience, roster],
+  );
   const isLimited = item.id in roster.experience;
   const isAudienceComplete = canListAttendees(item, roster, viewer);
   const audienceTitle = item.isAudienceRedacted

@@ -47,8 +47,8 @@ export function MatchStep({ draft, onChange, onBack, onNext }: Props): ReactElem
   const [chosen, setChosen] = useState<FilledColumn>();
   const picker = useSheets<'field'>();
   const [used, unused] = partition(columns, ({ field }) => field !== null);
-  const has = (target: ListField): boolean => used.some(({ field }) => field === target);
-  const needsHotel = has('room') && !has('hotel');
+  const hasColumn = (target: ListField): boolean => used.some(({ field }) => field === target);
+  const needsHotel = hasColumn('room') && !hasColumn('hotel');
   const hotelField = {
     label: 'Hotel for these rooms',
     value: draft.hotel,
@@ -113,7 +113,7 @@ export function MatchStep({ draft, onChange, onBack, onNext }: Props): ReactElem
       )}
       {block('Matched', used)}
       {block('Not used', unused)}
-      {(has('phone') || has('emergencyPhone') || has('emergencyName')) && (
+      {(hasColumn('phone') || hasColumn('emergencyPhone') || hasColumn('emergencyName')) && (
         <NumberCountryField value={draft.country} onChange={(country) => onChange({ country })} />
       )}
       <OptionSheet

@@ -11,7 +11,7 @@ import { TimeField } from '@/components/fields/TimeField';
 import { ToggleRow } from '@/components/fields/ToggleRow';
 import { ADMINS } from '@/data/frame/keys';
 import type { ItemForm } from '@/data/itinerary/form';
-import { peopleIn } from '@/data/people/audience';
+import { listAudienceMembers } from '@/data/people/audience';
 import { byName } from '@/data/people/members';
 import { fixtureDetailsSchema } from '@/data/sport/fixtures/details';
 import { gatesLeadOf, gatesTime } from '@/data/sport/fixtures/gates';
@@ -70,7 +70,7 @@ export function FixtureFields({
         label="Organiser to call"
         icon={Phone}
         placeholder="The trip’s owner"
-        options={byName(peopleIn([ADMINS], records)).map(({ id, name }) => ({
+        options={byName(listAudienceMembers([ADMINS], records)).map(({ id, name }) => ({
           value: id,
           label: name,
         }))}

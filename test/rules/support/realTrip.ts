@@ -6,12 +6,12 @@ import { accessByUser } from '@/data/people/access';
 import { store, verdict } from './rules';
 import { TRIP } from './world';
 
-export const pathOf = (stored) => `${TRIP}/records/${getDocumentName(stored)}`;
+export const getRecordPath = (stored) => `${TRIP}/records/${getDocumentName(stored)}`;
 
 /** Stores the records and keys that real commands have made. */
 export const storeTrip = ({ records, documents }, moreAccess) =>
   store({
-    ...keyBy(documents, pathOf),
+    ...keyBy(documents, getRecordPath),
     ...Object.fromEntries(
       [...accessByUser(records)].map(([uid, held]) => [
         `users/${uid}/${TRIP}`,

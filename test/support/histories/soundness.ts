@@ -1,6 +1,6 @@
 import { memoize, pick, pickBy, uniqBy } from 'es-toolkit';
 
-import { allRecords, noRecords } from '@/data/frame/records';
+import { listRecords, noRecords } from '@/data/frame/records';
 
 /** Who did something, and what they saw or typed then, is history. It stays when people go. */
 const HISTORY = /^(by|createdBy|recordedBy|toMemberId|lost|subject|causeIds)$/;
@@ -23,7 +23,7 @@ export const livingIds = (records) => NEVER_DANGLING.flatMap((kind) => Object.ke
 const NAMED_AFTER_A_SUBJECT = ['notice.id', 'taking.id'];
 
 export const referencesTo = (ids, records) =>
-  allRecords(records)
+  listRecords(records)
     .filter(({ kind }) => kind !== 'leaver')
     .flatMap((record) => idsInRecord(record))
     .filter(({ id, path }) => ids.includes(id) && !NAMED_AFTER_A_SUBJECT.includes(path))

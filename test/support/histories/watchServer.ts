@@ -3,7 +3,7 @@ import { countBy, difference } from 'es-toolkit';
 import { commands } from '@/data/frame/commands';
 import { catchUp, emptyCopy } from '@/data/frame/copy';
 import { getDocumentName } from '@/data/frame/paths';
-import { allRecords, applyChanges } from '@/data/frame/records';
+import { listRecords, applyChanges } from '@/data/frame/records';
 
 import { findLeakedPaths } from './leaks';
 import { faultsIn, livingIds, placesLeftIn } from './soundness';
@@ -30,7 +30,7 @@ export function watchServer(ledger, note) {
     const fullBefore = countFull(copy.records);
     const caughtUp = catchUp(copy, documents);
     // What no key opens has no drop.
-    const remove = allRecords(caughtUp.records).filter((record) =>
+    const remove = listRecords(caughtUp.records).filter((record) =>
       deleted.includes(getDocumentName(record)),
     );
     const records = applyChanges(caughtUp.records, { remove });
