@@ -34,7 +34,10 @@ export type TripSummary = {
 
 type Holding = { tripId: string; records: TripRecords; access: Access; seen: Seen };
 
-export function summarise({ tripId, records, access, seen }: Holding, now: Instant): TripSummary {
+export function summarizeTrip(
+  { tripId, records, access, seen }: Holding,
+  now: Instant,
+): TripSummary {
   const trip = tripOf(records);
   return {
     tripId,
@@ -47,7 +50,7 @@ export function summarise({ tripId, records, access, seen }: Holding, now: Insta
     unread: timelineOf(records).filter((update) => isUnread(update, access.memberId, seen)).length,
     concerns: isAdmin(access.role) ? needsYou(records, access.memberId, now).awake.length : 0,
     next: nextItem(
-      isAdmin(access.role) ? records.item : keyBy(ownItems(records, access.keys), ({ id }) => id),
+      keyBy(ownItems(records, access.keys), ({ id }) => id),
       now,
     ),
   };

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Instant } from '@/data/time/instant';
-import { byPeriod, summarise, type TripsByPeriod } from '@/data/trips/summary';
+import { byPeriod, summarizeTrip, type TripsByPeriod } from '@/data/trips/summary';
 import { findTrip } from '@/data/trips/trip';
 import { useAppState } from '@/hooks/useStore';
 import type { AppState } from '@/store/store';
@@ -23,7 +23,7 @@ const selectPeriods = createSelector(
       Object.entries(trips)
         .filter(([, { copy }]) => findTrip(copy.records))
         .map(([tripId, held]) =>
-          summarise({ ...held, tripId, records: applyOutbox(tripId, held, outbox, uid) }, now),
+          summarizeTrip({ ...held, tripId, records: applyOutbox(tripId, held, outbox, uid) }, now),
         ),
     ),
 );
