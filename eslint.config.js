@@ -71,17 +71,23 @@ const banImports = (files, patterns) => ({
 module.exports = defineConfig([
   globalIgnores(['out', 'dist', '.expo', 'ios', 'android', 'functions/lib']),
   expo,
+  {
+    // These rules parse every imported module a second time, to check what TypeScript checks.
+    rules: {
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     plugins: { 'react-native': reactNative },
-    // TypeScript checks what packages export, and parsing them again here is slow.
-    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       'react-native/no-inline-styles': 'error',
     },

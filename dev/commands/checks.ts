@@ -16,6 +16,7 @@ export const CHECKS = {
   unused: ['knip'],
   // Reports shipped code that only tests or dev tools import.
   unusedInRelease: ['knip', '--production'],
+  importCycles: ['knip', '--cycles'],
   unit: jest('unit', 'components', 'android'),
   server: [...jest('rules', 'functions'), '--runInBand'],
   journeys: ['playwright', 'test', '--project=e2e', '--retries=0'],

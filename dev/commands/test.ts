@@ -15,6 +15,7 @@ const STANDALONE_CHECKS: CheckName[] = [
   'formatting',
   'unused',
   'unusedInRelease',
+  'importCycles',
   'unit',
   'release',
 ];
