@@ -4,8 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { SideBySide } from '@/components/ui/SideBySide';
+import type { Instant } from '@/data/time/instant';
 import { clockAt } from '@/data/time/zoned';
-import type { Reply } from '@/data/updates/records';
+import type { Answer, Reply } from '@/data/updates/records';
 import { replyNames } from '@/data/updates/roll';
 import { useAttempt } from '@/hooks/useAttempt';
 import { usePing } from '@/hooks/usePings';
@@ -17,15 +18,24 @@ import { AnswerTrouble } from './AnswerTrouble';
 
 const replies: Reply[] = ['here', 'away'];
 
+/** An answer that the server has acknowledged. It is shown until the listener emits a newer one. */
+type SavedAnswer = Pick<Answer, 'answer' | 'at'> & { previousAnswerAt: Instant | undefined };
+
 /** Shows an answer as given only once the server has it, and then offers just the other one. */
 export function AnswerButtons({ headcountId }: { headcountId: string }): ReactElement {
   const { tripId, trip, isViewingAs } = useTrip();
-  const { value: given, isUnavailable } = useOwnAnswer(headcountId);
+  const { value: syncedAnswer, isUnavailable } = useOwnAnswer(headcountId);
   const ping = usePing();
   const [tapped, setTapped] = useState<Reply>();
-  const answering = useAttempt((reply: Reply) => answerHeadcount({ tripId, headcountId }, reply));
+  const [savedAnswer, setSavedAnswer] = useState<SavedAnswer>();
+  const answering = useAttempt((reply: Reply) => answerHeadcount({ tripId, headcountId }, reply), {
+    onDone: (_result, answer) =>
+      setSavedAnswer({ answer, at: Date.now(), previousAnswerAt: syncedAnswer?.at }),
+  });
+  const isListenerBehind = savedAnswer && savedAnswer.previousAnswerAt === syncedAnswer?.at;
+  const currentAnswer = isListenerBehind ? savedAnswer : syncedAnswer;
 
-  function answer(reply: Reply): void {
+  function sendAnswer(reply: Reply): void {
     setTapped(reply);
     void answering.run(reply);
     if (reply === 'here') void ping();
@@ -33,16 +43,16 @@ export function AnswerButtons({ headcountId }: { headcountId: string }): ReactEl
 
   return (
     <>
-      {given && (
+      {currentAnswer && (
         <Callout
           icon={CircleCheck}
-          title={`You said “${replyNames[given.answer]}”`}
-          detail={`Sent at ${clockAt(given.at, trip.timeZone)}. If that changes, say so below.`}
+          title={`You said “${replyNames[currentAnswer.answer]}”`}
+          detail={`Sent at ${clockAt(currentAnswer.at, trip.timeZone)}. If that changes, say so below.`}
         />
       )}
       <SideBySide>
         {replies
-          .filter((reply) => reply !== given?.answer)
+          .filter((reply) => reply !== currentAnswer?.answer)
           .map((reply) => (
             <ActionButton
               key={reply}
@@ -51,7 +61,7 @@ export function AnswerButtons({ headcountId }: { headcountId: string }): ReactEl
               label={replyNames[reply]}
               busy={answering.busy && reply === tapped}
               disabled={isViewingAs || (answering.busy && reply !== tapped)}
-              onPress={() => answer(reply)}
+              onPress={() => sendAnswer(reply)}
             />
           ))}
       </SideBySide>
