@@ -11,6 +11,8 @@ const ES_MODULES = [
   'supercluster',
 ];
 
+const SWC_WITH_JSX = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
+
 const project = (displayName, folders, testMatch) => ({
   displayName,
   testMatch: folders.map((folder) => `<rootDir>/${folder}/${testMatch}`),
@@ -25,11 +27,15 @@ const nodeProject = (displayName, folders) => ({
 });
 
 function createNativeProject(displayName, directories, preset) {
-  const { transformIgnorePatterns, transform } = require(`${preset}/jest-preset`);
+  const { transformIgnorePatterns } = require(`${preset}/jest-preset`);
   return {
     ...project(displayName, directories, '**/*.test.{ts,tsx}'),
     preset,
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    // The preset's Babel is several times slower, so it gets only the packages that need it.
+    transform: {
+      '^(?!.*/node_modules/).*\\.tsx?$': SWC_WITH_JSX,
+      [`/node_modules/(${ES_MODULES.join('|')})[^/]*/.*\\.[cm]?js$`]: SWC_WITH_JSX,
+    },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
     ),
