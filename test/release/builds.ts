@@ -1,4 +1,4 @@
-import { build } from 'esbuild';
+import { build, transformSync } from 'esbuild';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -28,11 +28,28 @@ export function readBundle(folder: string) {
   };
 }
 
-/** Gives a reader of each platform's bundle. They stay JavaScript, so that they can be searched. */
-export async function buildApp(name: string, settings: Record<string, string>, platform = 'all') {
-  const folder = stack.file('release', name);
-  await exportApp(folder, settings, ['--platform', platform, '--no-bytecode', '--source-maps']);
-  return (each: string) => readBundle(path.join(folder, '_expo/static/js', each));
+const readPlatformBundle = (outputDirectory: string, platform: string) =>
+  readBundle(path.join(outputDirectory, '_expo/static/js', platform));
+
+export async function buildWebBundle(name: string, settings: Record<string, string>) {
+  const outputDirectory = stack.file('release', name);
+  await exportApp(outputDirectory, settings, ['--platform', 'web', '--source-maps']);
+  return readPlatformBundle(outputDirectory, 'web');
+}
+
+/** Builds the JavaScript that Hermes compiles, which Expo does not minify. */
+export async function buildNativeBundles(settings: Record<string, string>) {
+  const outputDirectory = stack.file('release', 'native');
+  const platformFlags = ['--platform', 'ios', '--platform', 'android'];
+  const outputFlags = ['--no-bytecode', '--no-minify', '--source-maps'];
+  await exportApp(outputDirectory, settings, [...platformFlags, ...outputFlags]);
+
+  // Libraries' comments contain example emulator addresses, and Hermes discards comments.
+  function readWithoutComments(platform: string) {
+    const { code, sources } = readPlatformBundle(outputDirectory, platform);
+    return { code: transformSync(code, { minifyWhitespace: true }).code, sources };
+  }
+  return { ios: readWithoutComments('ios'), android: readWithoutComments('android') };
 }
 
 export async function buildServer(name: string, entries: Record<string, string>) {
