@@ -3,6 +3,9 @@ import { firstInstantAt, isTimeZone, wallTimeAt } from '../zoned';
 const CASES = [
   { zone: 'Asia/Kolkata', time: '17:30' },
   { zone: 'Europe/Kyiv', time: '15:00' },
+  { zone: 'America/Ciudad_Juarez', time: '06:00' },
+  { zone: 'America/Coyhaique', time: '09:00' },
+  { zone: 'America/Punta_Arenas', time: '09:00' },
 ];
 const INSTANT = Date.parse('2027-06-03T12:00Z');
 const DAY = '2027-06-03';
@@ -17,7 +20,7 @@ beforeAll(() => {
   });
 });
 
-describe.each(CASES)('when Intl supports only the former name of $zone', ({ zone, time }) => {
+describe.each(CASES)('when Intl does not support $zone', ({ zone, time }) => {
   test('isTimeZone accepts it', () => {
     expect(isTimeZone(zone)).toBe(true);
   });
