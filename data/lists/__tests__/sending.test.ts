@@ -179,7 +179,10 @@ test('travel lists name each flier and rider, and give a whole group one line', 
   expect(cellsOf(trip, 'arrivals')).toEqual([
     ['Mira Holt', 'BA 283', '3 Jun 2027', '', '', '', '+44 7400 123001'],
   ]);
-  expect(cellsOf(trip, 'coaches')).toEqual([['Mira Holt', 'Coach A']]);
+  expect(cellsOf(trip, 'coaches')).toEqual([
+    ['To the race', 'Coach A', '09:00', '6 Jun 2027', ''],
+    ['Mira Holt', 'Coach A', '', '', ''],
+  ]);
   expect(cellsOf(trip, 'transfers').map((cells) => cells.slice(0, 5))).toEqual([
     ['Mira Holt', 'Pick-up', '3 Jun 2027', '11:00', 1],
     ['Everyone', 'To the race', '6 Jun 2027', '09:00', 4],

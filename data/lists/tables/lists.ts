@@ -8,7 +8,7 @@ import { answersList, emergencySheet, registerList } from './office';
 import { wholeRoster } from './roster';
 import { dietaryList, passLists, roomingLists } from './stay';
 import type { TripList } from './table';
-import { coachList, flightList, transferList } from './travel';
+import { buildCoachList, flightList, transferList } from './travel';
 
 // Nothing in Updates is on a list, and it is what changes most.
 const listedKinds = difference(Object.keys(noRecords), Object.keys(noUpdatesRecords)) as Kind[];
@@ -21,7 +21,7 @@ export const tripLists = byTables(['member', ...listedKinds], (tables): TripList
     flightList(records, 'arrival'),
     flightList(records, 'departure'),
     transferList(records),
-    coachList(records),
+    buildCoachList(records),
     dietaryList(records),
     ...passLists(records),
     answersList(records),

@@ -6,14 +6,14 @@ import { withNoFlight } from '../../flights/journeys';
 import type { Leg, Side } from '../../flights/records';
 import { ridesOf } from '../../flights/transfers';
 import { clockAtAirport, legName, statusWords, terminalWords } from '../../flights/words';
-import { memberKey } from '../../frame/keys';
+import { groupKey, memberKey } from '../../frame/keys';
 import { memoizeByIdentity } from '../../frame/memoizeByIdentity';
 import type { TripRecords } from '../../frame/records';
 import { groupLists } from '../../groups/groups';
 import type { Item } from '../../itinerary/records';
 import { describeSpan } from '../../itinerary/words';
 import { whoToCall } from '../../parties/parties';
-import { describeAudience, listAudienceMembers } from '../../people/audience';
+import { describeAudience, isForEveryone, listAudienceMembers } from '../../people/audience';
 import { byName, membersAmong, nameOf } from '../../people/members';
 import { getParticipants } from '../../people/participants';
 import { dotted, listed } from '../../text/join';
@@ -73,15 +73,23 @@ export function flightList(records: TripRecords, side: Side): TripList {
   });
 }
 
-/** A transfer for whole groups is one line, since the coach list has their names. */
-export function transferList(records: TripRecords): TripList {
-  const { timeZone } = tripOf(records);
-  const transfers = sortBy<Item>(
+const listPublishedTransfers = (records: TripRecords): Item[] =>
+  sortBy<Item>(
     Object.values(records.item).filter(
       ({ type, state }) => type === 'transfer' && state === 'published',
     ),
     ['startAt', 'id'],
   );
+
+const formatDeparture = (item: Item, timeZone: string): { date: string; time: string } => ({
+  date: dayCell(dayAt(item.startAt, timeZone)),
+  time: describeSpan({ ...item, endAt: null }, timeZone),
+});
+
+/** A transfer for whole groups is one line, since the coach list has their names. */
+export function transferList(records: TripRecords): TripList {
+  const { timeZone } = tripOf(records);
+  const transfers = listPublishedTransfers(records);
   const entries = transfers.flatMap((item) => {
     const ids = item.audience.map((key) => key.replace(memberKey(''), ''));
     const riders = ids.every((id) => records.member[id])
@@ -93,11 +101,8 @@ export function transferList(records: TripRecords): TripList {
             seats: listAudienceMembers(item.audience, records).length,
           },
         ];
-    const [day, time] = [
-      dayAt(item.startAt, timeZone),
-      describeSpan({ ...item, endAt: null }, timeZone),
-    ];
-    return riders.map((rider) => ({ ...rider, item, day, time }));
+    const departure = formatDeparture(item, timeZone);
+    return riders.map((rider) => ({ ...rider, ...departure, item }));
   });
 
   return defineList({
@@ -107,7 +112,7 @@ export function transferList(records: TripRecords): TripList {
     entries,
     columns: [
       ['Transfer', ({ item }) => item.title, 'plain'],
-      ['Date', ({ day }) => dayCell(day), 'plain'],
+      ['Date', ({ date }) => date, 'plain'],
       ['Time', ({ time }) => time, 'plain'],
       ['Seats', ({ seats }) => seats, 'plain'],
       ['Meeting point', ({ item }) => item.meetPoint, 'plain'],
@@ -119,21 +124,49 @@ export function transferList(records: TripRecords): TripList {
 
 const VEHICLE = /\b(coach|(mini)?bus|shuttle|van|car)\b/i;
 
-export function coachList(records: TripRecords): TripList {
-  const entries = groupLists(records)
-    .filter(({ group }) => VEHICLE.test(group.name))
-    .flatMap(({ group, people }) =>
-      people.map(({ id, name }) => ({ id, name, coach: group.name })),
-    );
-  const { length: waiting } = differenceBy(getParticipants(records), entries, ({ id }) => id);
+type CoachEntry = {
+  id: string;
+  name: string;
+  coach: string;
+  date?: string;
+  time?: string;
+  meetPoint?: string;
+};
+
+/** Lists each coach's transfers and then its passengers, so a new time changes one line per coach. */
+export function buildCoachList(records: TripRecords): TripList {
+  const { timeZone } = tripOf(records);
+  const transfers = listPublishedTransfers(records);
+  const coaches = groupLists(records).filter(
+    ({ group, people }) => VEHICLE.test(group.name) && people.length > 0,
+  );
+  const entries = coaches.flatMap(({ group, people }): CoachEntry[] => [
+    ...transfers
+      .filter(({ audience }) => isForEveryone(audience) || audience.includes(groupKey(group.id)))
+      .map((item) => ({
+        id: item.id,
+        name: item.title,
+        coach: group.name,
+        meetPoint: item.meetPoint,
+        ...formatDeparture(item, timeZone),
+      })),
+    ...people.map(({ id, name }) => ({ id, name, coach: group.name })),
+  ]);
+  const unassignedCount = differenceBy(getParticipants(records), entries, ({ id }) => id).length;
+  const hasTransfers = entries.some(({ time }) => time);
 
   return defineList({
     type: 'coaches',
     title: 'Coach list',
     reader: 'the drivers',
-    gap: waiting > 0 && `${countOfPeople(waiting)} with no coach yet`,
+    gap: unassignedCount > 0 && `${countOfPeople(unassignedCount)} with no coach yet`,
     entries,
-    columns: [['Coach', ({ coach }) => coach, 'plain']],
-    totals: () => tallied(entries.map(({ coach }) => coach)),
+    columns: [
+      ['Coach', ({ coach }) => coach, 'plain'],
+      hasTransfers && ['Time', ({ time }) => time, 'plain'],
+      hasTransfers && ['Date', ({ date }) => date, 'plain'],
+      hasTransfers && ['Meeting point', ({ meetPoint }) => meetPoint, 'plain'],
+    ],
+    totals: () => coaches.map(({ group, people }) => ({ label: group.name, value: people.length })),
   });
 }
