@@ -5,7 +5,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import type { Venue } from '@/data/map/place';
+import type { Destination, Venue } from '@/data/map/place';
 import { venueKey, venuesToOffer } from '@/data/map/venues';
 import { space } from '@/theme';
 
@@ -18,14 +18,14 @@ import type { FieldWords } from './FieldFrame';
 import { TextField } from './TextField';
 
 type Props = FieldWords & {
-  countryCode: string;
+  destination: Destination;
   /** The trip's other venues. Repeats are offered once. */
   used: Venue[];
   value: Venue;
   onChange: (venue: Venue) => void;
 };
 
-export function VenueField({ countryCode, used, value, onChange, ...words }: Props): ReactElement {
+export function VenueField({ destination, used, value, onChange, ...words }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const canDrawMap = useCanDrawMap();
   const offers = venuesToOffer(used, value);
@@ -76,7 +76,7 @@ export function VenueField({ countryCode, used, value, onChange, ...words }: Pro
       <PinSheet
         visible={open}
         title={`Pin the ${words.label.toLowerCase()}`}
-        countryCode={countryCode}
+        destination={destination}
         venues={used}
         value={value}
         onChange={onChange}

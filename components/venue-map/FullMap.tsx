@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { openingFrame } from '@/data/map/framing';
+import { getCountryFrame, getOpeningFrame } from '@/data/map/framing';
 import type { Venue } from '@/data/map/place';
 import {
   distinctVenues,
@@ -21,7 +21,7 @@ import { CentrePicker } from './CentrePicker';
 import type { VenueMapProps } from './types';
 import { ZoomButtons } from './ZoomButtons';
 
-export function FullMap({ countryCode, venues, chosen, onPick }: VenueMapProps): ReactElement {
+export function FullMap({ destination, venues, chosen, onPick }: VenueMapProps): ReactElement {
   const styles = useStyles();
   const camera = useRef<Camera>(null);
   // With nothing to pick, a tap still brings a venue and its label to the front.
@@ -32,12 +32,20 @@ export function FullMap({ countryCode, venues, chosen, onPick }: VenueMapProps):
   // A spot that is being picked gets no chip, so that the map keeps its height under the finger.
   const listed = onPick ? distinctVenues(venues).filter(isPinned) : pins;
 
+  function showOverview(): void {
+    const frame =
+      pins.length > 0
+        ? getOpeningFrame(destination, pins)
+        : getCountryFrame(destination.countryCode);
+    camera.current?.show(frame);
+  }
+
   return (
     <View style={styles.fill}>
       <View style={styles.map}>
         <MapCanvas
           ref={camera}
-          frame={openingFrame(countryCode, venues, chosen)}
+          frame={getOpeningFrame(destination, venues, chosen)}
           pins={pins}
           chosen={marked}
           onPressPin={mark}
@@ -46,7 +54,7 @@ export function FullMap({ countryCode, venues, chosen, onPick }: VenueMapProps):
           <ZoomButtons
             fitLabel={pins.length > 0 ? 'Show all venues' : 'Show the country'}
             onZoom={(steps) => camera.current?.zoomBy(steps)}
-            onFit={() => camera.current?.show(openingFrame(countryCode, pins))}
+            onFit={showOverview}
           />
           {onPick && (
             <CentrePicker

@@ -9,14 +9,14 @@ import { VenueMap } from '.';
 import type { VenueMapProps } from './types';
 
 type Props = SheetBasics &
-  Pick<VenueMapProps, 'countryCode' | 'venues'> & {
+  Pick<VenueMapProps, 'destination' | 'venues'> & {
     value: Venue;
     onChange: (venue: Venue) => void;
   };
 
 /** Sets, moves or removes a venue's pin. A stray tap changes nothing until it is confirmed. */
 export function PinSheet({
-  countryCode,
+  destination,
   venues,
   value,
   onChange,
@@ -57,7 +57,7 @@ export function PinSheet({
       footer={buttons}
       onClose={close}
     >
-      <VenueMap countryCode={countryCode} venues={venues} chosen={draft} onPick={setPicked} />
+      <VenueMap destination={destination} venues={venues} chosen={draft} onPick={setPicked} />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openingFrame } from '@/data/map/framing';
+import { getOpeningFrame } from '@/data/map/framing';
 import { distinctVenues, isPinned } from '@/data/map/venues';
 import { corner, space, themedStyles } from '@/theme';
 
@@ -15,10 +15,10 @@ import { Plate } from './Plate';
 import type { VenueMapProps } from './types';
 
 export function SmallMap(props: VenueMapProps): ReactElement {
-  const { countryCode, venues, chosen } = props;
+  const { destination, venues, chosen } = props;
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const frame = openingFrame(countryCode, venues, chosen);
+  const frame = getOpeningFrame(destination, venues, chosen);
   return (
     <View style={styles.card}>
       <MapCanvas

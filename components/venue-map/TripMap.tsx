@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { frameAround, openingFrame } from '@/data/map/framing';
+import { frameAround, getOpeningFrame } from '@/data/map/framing';
 import { metresBetween } from '@/data/map/globe';
 import type { SharedLocation } from '@/data/map/pings';
 import type { Place, Venue } from '@/data/map/place';
@@ -17,7 +17,7 @@ import { clustering } from './clusters';
 import type { VenueMapProps } from './types';
 import { ZoomButtons } from './ZoomButtons';
 
-type Props = Pick<VenueMapProps, 'countryCode' | 'venues'> & {
+type Props = Pick<VenueMapProps, 'destination' | 'venues'> & {
   next?: Venue;
   locations: SharedLocation[];
   /** Each gets one, or several that zooming in would not part. */
@@ -47,7 +47,7 @@ function wordsFor(people: SharedLocation[]): Pick<Badge, 'kind' | 'text' | 'labe
 
 /** Venues and people, clustered where they crowd. The next venue always stands alone. */
 export function TripMap({
-  countryCode,
+  destination,
   venues,
   next,
   locations,
@@ -106,14 +106,14 @@ export function TripMap({
 
   const showAll = (): void =>
     camera.current?.show(
-      openingFrame(countryCode, [...venues, ...locations.map(({ ping }) => spotAt(ping))]),
+      getOpeningFrame(destination, [...venues, ...locations.map(({ ping }) => spotAt(ping))]),
     );
 
   return (
     <View style={styles.card}>
       <MapCanvas
         ref={camera}
-        frame={openingFrame(countryCode, venues)}
+        frame={getOpeningFrame(destination, venues)}
         pins={[...marked, ...alone.flatMap(({ things }) => things)]}
         chosen={marked[0]}
         badges={badges}

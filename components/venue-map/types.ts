@@ -1,8 +1,8 @@
-import type { Venue } from '@/data/map/place';
+import type { Destination, Venue } from '@/data/map/place';
 
 export type VenueMapProps = {
   /** Where the map opens while nothing has a pin. */
-  countryCode: string;
+  destination: Destination;
   venues: Venue[];
   /** The venue that stands out, and that the map opens on. */
   chosen?: Venue;

@@ -1,16 +1,22 @@
 import { clamp } from 'es-toolkit';
 
+import { normalizeText } from '../text/search';
+import cityCentres from './cityCentres.json';
 import countryFrames from './countryFrames.json';
 import { centreOf, type Frame, narrowingAt, shortestBoxOf } from './globe';
-import type { Place, Venue } from './place';
+import type { Destination, Place, Venue } from './place';
 
 const COUNTRIES: Partial<Record<string, Frame>> = countryFrames;
+/** `[lat, lng]` by country code, then by normalized city name. */
+const CITIES: Partial<Record<string, Record<string, number[]>>> = cityCentres;
 const WORLD: Frame = { west: -120, south: -50, east: 150, north: 65 };
 
 /** Room for the pins at the edge and their labels, as a multiple of what the pins span. */
 const ROOM = 1.4;
 /** About 3 km, in degrees of latitude, so that a lone pin has its neighbourhood around it. */
 const SMALLEST_SPAN = 0.027;
+/** About 17 km, in degrees of latitude. */
+const CITY_SPAN = 0.15;
 /** Flat maps end here. */
 const LAST_LATITUDE = 85;
 
@@ -28,8 +34,20 @@ export function frameAround(places: Place[], smallestSpan = SMALLEST_SPAN): Fram
   };
 }
 
-/** What a map opens on: the chosen venue, or else all that have a pin, or else the country. */
-export function openingFrame(countryCode: string, venues: Venue[], chosen?: Venue): Frame {
+export const getCountryFrame = (countryCode: string): Frame => COUNTRIES[countryCode] ?? WORLD;
+
+function findCityCentre({ countryCode, city }: Destination): Place | undefined {
+  const centresByName = new Map(Object.entries(CITIES[countryCode] ?? {}));
+  const [lat, lng] = centresByName.get(normalizeText(city)) ?? [];
+  return lat === undefined || lng === undefined ? undefined : { lat, lng };
+}
+
+/** Frames the first that has coordinates of: `chosen`, `venues`, the city and the country. */
+export function getOpeningFrame(destination: Destination, venues: Venue[], chosen?: Venue): Frame {
   const places = chosen?.place ? [chosen.place] : venues.flatMap(({ place }) => place ?? []);
-  return places.length > 0 ? frameAround(places) : (COUNTRIES[countryCode] ?? WORLD);
+  if (places.length > 0) return frameAround(places);
+  const cityCentre = findCityCentre(destination);
+  return cityCentre
+    ? frameAround([cityCentre], CITY_SPAN)
+    : getCountryFrame(destination.countryCode);
 }

@@ -9,3 +9,5 @@ export type Place = z.infer<typeof placeSchema>;
 
 /** Somewhere that an item happens. It may have a name, a pin, or both. */
 export type Venue = { name: string; place: Place | null };
+
+export type Destination = { city: string; countryCode: string };

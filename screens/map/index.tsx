@@ -89,7 +89,7 @@ export function MapSection(): ReactElement {
         <TripMap
           // A map reads its frame once, and each day opens on its own venues.
           key={day}
-          countryCode={trip.countryCode}
+          destination={trip}
           venues={venues}
           next={next?.venue}
           locations={locations}

@@ -9,6 +9,7 @@ import { MapSettingsContext } from '../settings';
 
 jest.useFakeTimers();
 
+const rome = { city: 'Rome', countryCode: 'IT' };
 const stadium = { name: 'Stadio Olimpico', place: { lat: 41.9341, lng: 12.4547 } };
 const hotel = { name: 'Hotel de Russie', place: { lat: 41.9102, lng: 12.4777 } };
 const venues = [stadium, hotel, { name: 'Lobby', place: null }, stadium];
@@ -16,9 +17,9 @@ const coordinate = { latitude: 41.9, longitude: 12.5 };
 const spot = { name: '', place: { lat: 41.9, lng: 12.5 } };
 
 const picked = jest.fn();
-const picker = <VenueMap countryCode="IT" venues={venues} onPick={picked} />;
+const picker = <VenueMap destination={rome} venues={venues} onPick={picked} />;
 const field = (value) => (
-  <VenueField label="Venue" countryCode="IT" used={venues} value={value} onChange={picked} />
+  <VenueField label="Venue" destination={rome} used={venues} value={value} onChange={picked} />
 );
 
 const map = () => screen.getByLabelText('Map');
@@ -41,7 +42,7 @@ describe.each([
   const show = (element: ReactElement) => showOn(os, hasKey, element);
 
   it('opens on the chosen venue, with one pin for each that has a place', () => {
-    show(<VenueMap countryCode="IT" venues={venues} chosen={hotel} />);
+    show(<VenueMap destination={rome} venues={venues} chosen={hotel} />);
 
     expect(map().props.initialRegion.latitude).toBeCloseTo(hotel.place.lat, 4);
     expect(map().props.children[0].map(({ props }) => props.title)).toEqual([
@@ -80,7 +81,7 @@ describe.each([
   });
 
   it('takes no gestures when small, and opens the full map', () => {
-    show(<VenueMap form="small" countryCode="IT" venues={venues} chosen={hotel} />);
+    show(<VenueMap form="small" destination={rome} venues={venues} chosen={hotel} />);
     expect(screen.queryByLabelText('Map')).toBeNull();
 
     tapOn('Open the map');
@@ -113,7 +114,7 @@ describe('Android with no map key', () => {
   const show = (element: ReactElement) => showOn('android', false, element);
 
   it.each(['small', 'full'] as const)('lists the venues in place of a %s map', (form) => {
-    show(<VenueMap form={form} countryCode="IT" venues={venues} />);
+    show(<VenueMap form={form} destination={rome} venues={venues} />);
 
     expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
     venues.forEach(({ name }) => expect(screen.getByText(name)).toBeOnTheScreen());

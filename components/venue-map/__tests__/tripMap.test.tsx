@@ -32,7 +32,7 @@ beforeEach(() => {
   opened.mockClear();
   render(
     <TripMap
-      countryCode="IT"
+      destination={{ city: 'Rome', countryCode: 'IT' }}
       venues={[stadium, hotel, bar, cafe]}
       next={hotel}
       locations={[me, mira, ...crowd]}

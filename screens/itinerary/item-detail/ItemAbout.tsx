@@ -21,9 +21,7 @@ export function ItemAbout({ item, children }: { item: Item; children: ReactNode 
       <ItemFacts item={item} trip={trip} roster={records} viewer={me}>
         {children}
       </ItemFacts>
-      {item.place && (
-        <VenueMap form="small" countryCode={trip.countryCode} venues={[venue]} chosen={venue} />
-      )}
+      {item.place && <VenueMap form="small" destination={trip} venues={[venue]} chosen={venue} />}
       <ItemNotes item={item} />
       {supplier && <SupplierPanel supplier={supplier} onCall={reach.call} />}
     </>

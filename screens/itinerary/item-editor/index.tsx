@@ -69,7 +69,7 @@ export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElemen
       {canFollow(values) && <TieFields form={form} itemId={itemId} foreseen={foreseen} />}
       <VenueField
         label="Venue"
-        countryCode={trip.countryCode}
+        destination={trip}
         used={used}
         value={{ name: values.venueName, place: values.place }}
         error={field('venueName').error}
