@@ -160,7 +160,8 @@ export function guestSchema(
         const direction = field === there ? 'in' : 'home';
         if (date) return numbers.map((number) => ({ number, date, direction }));
         if (numbers.length > 0) {
-          context.addIssue({ code: 'custom', path: [field], message: 'The flight has no date.' });
+          const message = `${numbers.join(' / ')} has no date.`;
+          context.addIssue({ code: 'custom', path: [field], message });
         }
         return [];
       };

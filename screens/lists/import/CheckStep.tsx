@@ -71,7 +71,7 @@ export function CheckStep({ draft, onChange, onBack }: Props): ReactElement {
       }
     >
       <ReviewList review={review} draft={draft} onChange={onChange} onFix={setFixing} />
-      {problem && <FixSheet key={problem.row} {...sheet} problem={problem} />}
+      {problem && <FixSheet key={problem.row} {...sheet} problem={problem} problems={problems} />}
       {lookalike && <WhoIsItSheet {...sheet} lookalike={lookalike} />}
     </PlainPage>
   );
