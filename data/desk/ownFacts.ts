@@ -8,6 +8,7 @@ import type { TripRecords } from '../frame/records';
 import { passOf } from '../passes/passes';
 import type { Pass } from '../passes/records';
 import { areaName, formatGate } from '../passes/words';
+import type { Contact } from '../people/records';
 import { roomsOf } from '../rooms/beds';
 import { nightsOf } from '../rooms/nights';
 import type { Room } from '../rooms/records';
@@ -33,9 +34,12 @@ export function getNextRoom(records: TripRecords, memberId: string, today: Day):
   );
 }
 
-/** Returns a label for each empty profile field that the organisers need. */
-export const listMissingDetails = ({ phoneE164, emergencyPhoneE164 }: Profile): string[] =>
-  compact([!phoneE164 && 'your mobile number', !emergencyPhoneE164 && 'an emergency contact']);
+/** Returns a label for each detail that the organisers lack. `contact` may hold a number that they entered. */
+export const listMissingDetails = (profile: Profile, contact: Contact | undefined): string[] =>
+  compact([
+    !profile.phoneE164 && !contact?.phoneE164 && 'your mobile number',
+    !profile.emergencyPhoneE164 && 'an emergency contact',
+  ]);
 
 export const getNextPass = (
   records: TripRecords,

@@ -13,10 +13,10 @@ import { useTrip } from '@/hooks/useTrip';
 /** Before the trip, asks for what the organisers need from the user's profile. */
 export function DetailsOwed(): ReactElement | null {
   const { navigate } = useNavigation();
-  const { trip, amAdmin, isViewingAs } = useTrip();
+  const { trip, records, me, amAdmin, isViewingAs } = useTrip();
   const profile = useAppState(({ session }) => session.account?.profile);
   const isAsked = statusAt(trip, useNow()) === 'planning' && !amAdmin && !isViewingAs;
-  const owed = isAsked && profile ? listMissingDetails(profile) : [];
+  const owed = isAsked && profile ? listMissingDetails(profile, records.contact[me.id]) : [];
   if (owed.length === 0) return null;
 
   return (
