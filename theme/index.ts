@@ -7,3 +7,4 @@ export { typeface, typeScale, type TypeVariant } from './type';
 export { useBrandFonts } from './useBrandFonts';
 export { useLargeText } from './useLargeText';
 export { usePalette } from './usePalette';
+export { useShortWindow } from './useShortWindow';

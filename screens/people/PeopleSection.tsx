@@ -10,6 +10,7 @@ import { StateTag } from '@/components/ui/StateTag';
 import { isDiscreet } from '@/data/clients/booking';
 import { carerIdOf } from '@/data/parties/parties';
 import { useTrip } from '@/hooks/useTrip';
+import { useShortWindow } from '@/theme';
 
 import { WaitingMark } from '../desk/WaitingMark';
 import { YourParty } from '../parties/YourParty';
@@ -24,7 +25,12 @@ export function PeopleSection(): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, records, amAdmin, canEdit } = useTrip();
   const hasHotel = Object.keys(records.hotel).length > 0;
-  const tallied = ['joined', 'invited', amAdmin && hasHotel ? 'noRoom' : 'diet'];
+  const canSeeDetails = amAdmin || !isDiscreet(records);
+  // In a short window the filter chips show these counts, which leaves room for rows.
+  const showsTallies = !useShortWindow();
+  const tallied = showsTallies
+    ? ['joined', 'invited', amAdmin && hasHotel ? 'noRoom' : 'diet']
+    : [];
   const view = useRoster();
   const select = (memberId?: string): void =>
     navigate('SelectPeople', { tripId, filter: view.filterId, query: view.query, memberId });
@@ -34,9 +40,8 @@ export function PeopleSection(): ReactElement {
       view={view}
       header={
         <>
-          {amAdmin || !isDiscreet(records) ? (
-            <RosterTallies view={view} tallied={tallied} />
-          ) : (
+          {canSeeDetails && showsTallies && <RosterTallies view={view} tallied={tallied} />}
+          {!canSeeDetails && (
             <Callout
               icon={EyeOff}
               title="This trip is discreet"
@@ -47,7 +52,7 @@ export function PeopleSection(): ReactElement {
           {amAdmin && <RosterTools onSelect={select} />}
           {canEdit && <RosterNotices />}
           {!amAdmin && <YourParty />}
-          <RosterSearch view={view} tallied={tallied} />
+          <RosterSearch view={view} tallied={tallied} namesOnly={!canSeeDetails} />
         </>
       }
       renderRow={(row) => (

@@ -9,9 +9,9 @@ import { dotted } from '@/data/text/join';
 import type { RosterView } from './useRoster';
 
 /** A filter that has a tally needs no chip until it is on. */
-type Props = { view: RosterView; tallied?: string[] };
+type Props = { view: RosterView; tallied?: string[]; namesOnly?: boolean };
 
-export function RosterSearch({ view, tallied = [] }: Props): ReactElement {
+export function RosterSearch({ view, tallied = [], namesOnly }: Props): ReactElement {
   const { filters, filterId, query } = view;
   const total = filters[0]?.rows.length ?? 0;
   // A screen that opens on a filter must show it, and the row starts unscrolled.
@@ -28,7 +28,7 @@ export function RosterSearch({ view, tallied = [] }: Props): ReactElement {
       {(total > MAX_ROWS_WITHOUT_SEARCH || query !== '') && (
         <SearchField
           label="Search people"
-          placeholder="Name, room, diet or phone"
+          placeholder={namesOnly ? 'Find a name' : 'Name, room, diet or phone'}
           value={query}
           onChange={view.setQuery}
         />

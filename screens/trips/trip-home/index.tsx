@@ -1,6 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { sportArt } from '@/components/art/sportArt';
 import { HeaderBand } from '@/components/ui/HeaderBand';
@@ -19,6 +18,7 @@ import { useUpdates } from '@/hooks/useUpdates';
 import type { ScreenProps } from '@/navigation/routes';
 import { registerForPushes } from '@/store/accountRequests';
 import { viewedAs } from '@/store/viewAsSlice';
+import { useShortWindow } from '@/theme';
 
 import { SyncLine } from '../../desk/SyncLine';
 import { FlightsSection } from '../../flights/section';
@@ -40,8 +40,6 @@ const sections = [
   { value: 'map', label: 'Map', band: 'compact', Body: MapSection },
 ] as const;
 
-const HEIGHT_FOR_TALL_BAND = 640;
-
 export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): ReactElement {
   const dispatch = useAppDispatch();
   const now = useNow();
@@ -49,8 +47,7 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
   const { unread } = useUpdates();
   const section = sections.find(({ value }) => value === route.params.section) ?? sections[0];
 
-  const { height, fontScale } = useWindowDimensions();
-  const hasRoom = height / fontScale >= HEIGHT_FOR_TALL_BAND;
+  const isShortWindow = useShortWindow();
   const sheets = useSheets<TripSheet>();
   const [dayInView, setDayInView] = useState<Day>();
   const isReadOnly = isViewingAs || trip.status === 'archived';
@@ -64,7 +61,7 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>): 
       scroll={false}
       header={
         <HeaderBand
-          form={hasRoom ? section.band : 'compact'}
+          form={isShortWindow ? 'compact' : section.band}
           art={sportArt[trip.sport]}
           eyebrow={dotted(organisationOf(records), trip.eventName)}
           title={trip.name}
