@@ -6,7 +6,7 @@ import type { Tone } from '@/theme';
 import { Words } from './Words';
 
 export type RowWordsProps = {
-  title: string;
+  title: string | ReactElement;
   /** What needs a person, in red before the detail: "No room". */
   alert?: string;
   detail?: string;

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EmailText } from '@/components/ui/EmailText';
 import { FactRow } from '@/components/ui/FactRow';
 import { Monogram } from '@/components/ui/Monogram';
 import { Panel } from '@/components/ui/Panel';
@@ -20,7 +21,9 @@ export function ProfileCard({ onPress }: { onPress: () => void }): ReactElement 
         <Monogram name={displayName} size="large" />
         <View style={styles.words}>
           <Words variant="heading">{displayName}</Words>
-          <Words variant="quiet">{account?.email}</Words>
+          <Words variant="quiet">
+            {account?.email ? <EmailText address={account.email} /> : null}
+          </Words>
           {phoneE164 ? <Words variant="quiet">{displayPhone(phoneE164)}</Words> : null}
         </View>
       </View>

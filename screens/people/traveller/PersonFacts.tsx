@@ -7,6 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
+import { EmailText } from '@/components/ui/EmailText';
 import { FactRow } from '@/components/ui/FactRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
@@ -73,7 +74,7 @@ export function PersonFacts({ member, reach }: Props): ReactElement {
       />
       <FactRow
         icon={Mail}
-        title={email || NOT_GIVEN}
+        title={email ? <EmailText address={email} /> : NOT_GIVEN}
         detail="E-mail"
         hairline={diet !== false}
         trailing={
