@@ -46,7 +46,8 @@ function describePart({ item, day, part, night, nights }: Entry): string {
 
 export function describeEntry(entry: Entry, zone: string, roster: Roster): string {
   const { item, part } = entry;
-  const where = part === 'start' && (describeMeeting(item, zone) || item.venueName);
+  const distinctVenueName = item.venueName !== item.title && item.venueName;
+  const where = part === 'start' && (describeMeeting(item, zone) || distinctVenueName);
   if (item.state === 'draft') return dotted(describePart(entry), 'Only organisers see this yet');
   return dotted(
     dotted(describePart(entry), where) || itemTypeNames[item.type],

@@ -116,3 +116,9 @@ test.each([
   const id = trip.addItem({ endAt: june(6, '17:00'), ...fields });
   expect(standingOf(trip.records.item[id], MONACO.timeZone, june(6, time))).toBe(standing);
 });
+
+test('a row omits a venue name that repeats its title', () => {
+  const stay = { type: 'hotel', startAt: june(3, '15:00'), endAt: june(5, '10:00') };
+  trip.addItem({ ...stay, title: 'Biltmore', venueName: 'Biltmore' });
+  expect(rows()['2027-06-03']).toEqual(['15:00 Biltmore: Check-in · 2 nights']);
+});

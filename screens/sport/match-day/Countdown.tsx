@@ -7,7 +7,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import { Panel } from '@/components/ui/Panel';
 import type { Item } from '@/data/itinerary/records';
 import { describeMeeting, offWord } from '@/data/itinerary/words';
-import { describeCountdown } from '@/data/sport/fixtures/matchDay';
+import { describeCountdown, isFixtureFinished } from '@/data/sport/fixtures/matchDay';
 import { describeMove } from '@/data/sport/fixtures/words';
 import { dotted } from '@/data/text/join';
 import { useNow } from '@/hooks/useNow';
@@ -30,7 +30,7 @@ export function Countdown({ fixture }: { fixture: Item }): ReactElement {
   const was = fixture.change?.was ?? fixture;
   const hasMoved = was.startAt !== fixture.startAt && was.timing !== 'unknown';
   return (
-    <Panel variant="lime" rows>
+    <Panel variant={isFixtureFinished(fixture, now) ? 'hairline' : 'lime'} rows>
       <FactRow
         icon={Timer}
         title={describeCountdown(fixture, trip, now)}
