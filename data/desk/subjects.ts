@@ -1,6 +1,13 @@
-import { compact, xor } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
-import { type Kind, noRecords, type TripRecord, type TripRecords } from '../frame/records';
+import {
+  type Kind,
+  listTable,
+  recordKinds,
+  type Table,
+  type TripRecord,
+  type TripRecords,
+} from '../frame/records';
 
 /** These only tell someone of a change, and are no change to them. */
 const HEARSAY: Kind[] = ['notice', 'briefing', 'snooze', 'taking'];
@@ -13,10 +20,21 @@ function subjectIdsOf(record: TripRecord): string[] {
   return HEARSAY.includes(record.kind) ? [] : compact([id, memberId, itemId, roomId]);
 }
 
-/** Whatever is added, changed or gone from one version of a trip to the next. */
-export function subjectsChanged(before: TripRecords, after: TripRecords): ReadonlySet<string> {
-  const changed = (Object.keys(noRecords) as Kind[])
+/** Returns the records of `table` that `otherTable` lacks, or holds in another version. */
+const listDifferingRecords = (table: Table, otherTable: Table): TripRecord[] =>
+  listTable(table).filter((record) => record !== otherTable[record.id]);
+
+/** Returns the subject ids of each record that is added, changed or removed in `after`. */
+export function getChangedSubjectIds(before: TripRecords, after: TripRecords): ReadonlySet<string> {
+  const changed = recordKinds
     .filter((kind) => before[kind] !== after[kind])
-    .flatMap((kind) => xor<TripRecord>(Object.values(before[kind]), Object.values(after[kind])));
-  return new Set(changed.flatMap(subjectIdsOf));
+    .flatMap((kind) => [
+      ...listDifferingRecords(before[kind], after[kind]),
+      ...listDifferingRecords(after[kind], before[kind]),
+    ]);
+  const subjectIds = new Set<string>();
+  for (const record of changed) {
+    for (const id of subjectIdsOf(record)) subjectIds.add(id);
+  }
+  return subjectIds;
 }

@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit';
 
+import { memoizeByIdentity } from './memoizeByIdentity';
 import type { Kind, TripRecords } from './records';
 
 /** A view that is worked out again only when one of the tables that it reads has changed. */
@@ -8,7 +9,8 @@ export function byTables<K extends Kind, View>(
   work: (tables: Pick<TripRecords, NoInfer<K>>) => View,
 ): (records: Pick<TripRecords, K>) => View {
   const known = new WeakMap<object, { tables: Pick<TripRecords, K>; view: View }[]>();
-  return (records) => {
+  // Loops call a view once for each record, so a repeated `records` skips comparing the tables.
+  return memoizeByIdentity((records) => {
     const recent = known.get(records[kinds[0]]) ?? [];
     const same = recent.find(({ tables }) => kinds.every((kind) => tables[kind] === records[kind]));
     if (same) return same.view;
@@ -17,5 +19,5 @@ export function byTables<K extends Kind, View>(
     // Two, since a bulk change looks at the trip before and after it for each row.
     known.set(records[kinds[0]], [{ tables, view }, ...recent.slice(0, 1)]);
     return view;
-  };
+  });
 }

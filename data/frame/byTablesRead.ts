@@ -16,7 +16,11 @@ export function byTablesRead<Rest extends unknown[], View>(
       last &&
       isEqual(last.rest, rest) &&
       [...last.read].every(([kind, table]) => records[kind] === table);
-    if (isCurrent) return last.view;
+    if (isCurrent) {
+      // The next `isEqual` then succeeds by identity, with no deep comparison.
+      last.rest = rest;
+      return last.view;
+    }
 
     const read = new Map<Kind, Table>();
     const watched = new Proxy(records, {

@@ -1,9 +1,10 @@
 import { isEqual, omitBy } from 'es-toolkit';
 
-import { rulesFor } from './kinds';
+import { getKindRules } from './kinds';
 import type { Heirs, Tie } from './mentions';
 import {
-  listRecords,
+  recordKinds,
+  listTable,
   applyChanges,
   type Changes,
   mergeChanges,
@@ -23,28 +24,36 @@ const fillBlanks = (heirs: object, leavers: object): TripRecord =>
 
 function passMentions(records: TripRecords, estate: Estate): Required<Changes> {
   const changes: Required<Changes> = { put: [], remove: [] };
-  for (const record of listRecords(records)) {
-    let left: TripRecord | null = record;
-    for (const mention of rulesFor(record).mentions ?? []) {
-      left &&= mention.pass(left, estate[mention.tie], records);
+  for (const kind of recordKinds) {
+    const mentions = getKindRules(kind).mentions?.filter(({ tie }) => estate[tie].size > 0) ?? [];
+    if (mentions.length === 0) continue;
+    for (const record of listTable(records[kind])) {
+      let updated: TripRecord | null = record;
+      for (const mention of mentions) {
+        updated &&= mention.pass(updated, estate[mention.tie], records);
+      }
+      if (updated === null) changes.remove.push({ kind, id: record.id });
+      else if (updated !== record) changes.put.push(updated);
     }
-    if (left === null) changes.remove.push({ kind: record.kind, id: record.id });
-    else if (left !== record) changes.put.push(left);
   }
   return changes;
 }
 
 function passOwnRecords(records: TripRecords, estate: Estate): Required<Changes> {
   const changes: Required<Changes> = { put: [], remove: [] };
-  for (const record of listRecords(records)) {
-    const { own } = rulesFor(record);
-    const heir = own && estate[own.tie].get(record.id);
-    if (!own || heir === undefined) continue;
-    changes.remove.push({ kind: record.kind, id: record.id });
-    if (heir === null) continue;
-    const passed = { ...record, id: heir } as TripRecord;
-    const held = recordAt(records, passed);
-    changes.put.push(held ? (own.join ?? fillBlanks)(held, passed, records) : passed);
+  for (const kind of recordKinds) {
+    const { own } = getKindRules(kind);
+    if (!own) continue;
+    for (const [id, heirId] of estate[own.tie]) {
+      const record = recordAt(records, { kind, id });
+      if (!record) continue;
+      changes.remove.push({ kind, id });
+      if (heirId === null) continue;
+      const inherited = { ...record, id: heirId } as TripRecord;
+      const existing = recordAt(records, inherited);
+      const join = own.join ?? fillBlanks;
+      changes.put.push(existing ? join(existing, inherited, records) : inherited);
+    }
   }
   return changes;
 }

@@ -19,5 +19,9 @@ export const keySchema = z.custom<Key>(
     /^(all|admins|(member|group|package):[0-9a-f-]{1,64})$/.test(value),
 );
 
+/** Compares in order. It runs for every record, where `isEqual` is several times slower. */
+export const hasSameKeys = (a: readonly Key[], b: readonly Key[]): boolean =>
+  a.length === b.length && a.every((key, index) => key === b[index]);
+
 export const opens = (keys: readonly Key[], readers: readonly Key[]): boolean =>
   keys.some((key) => readers.includes(key));

@@ -9,7 +9,7 @@ import { joiningKinds } from '../joining/kinds';
 import { listKinds } from '../lists/kinds';
 import { noticeKinds } from '../notices/kinds';
 import { packageKinds } from '../packages/kinds';
-import { withCarers } from '../parties/care';
+import { getCarersByKey, withCarers } from '../parties/care';
 import { partyKinds } from '../parties/kinds';
 import { passKinds } from '../passes/kinds';
 import { peopleKinds } from '../people/kinds';
@@ -42,9 +42,14 @@ const kinds: { [K in Kind]: KindRules<RecordOf<K>> } = {
   ...deskKinds,
 };
 
-export const rulesFor = (record: TripRecord): KindRules<TripRecord> => kinds[record.kind];
+export const getKindRules = (kind: Kind): KindRules<TripRecord> => kinds[kind];
+
+export const rulesFor = (record: TripRecord): KindRules<TripRecord> => getKindRules(record.kind);
 
 export const hasRedaction = (kind: Kind): boolean => kinds[kind].redaction !== undefined;
 
-export const readersOf = (record: TripRecord, records: TripRecords): Key[] =>
-  withCarers(rulesFor(record).readers(record, records), records);
+export const readersOf = (
+  record: TripRecord,
+  records: TripRecords,
+  carersByKey = getCarersByKey(records),
+): Key[] => withCarers(rulesFor(record).readers(record, records), carersByKey);

@@ -23,13 +23,17 @@ export type Mention<R> = {
 
 type FieldHolding<R, Value> = { [Name in keyof R]: R[Name] extends Value ? Name : never }[keyof R];
 
+const findHeir = (entry: string, prefix: string, heirs: Heirs): string | null | undefined =>
+  entry.startsWith(prefix) ? heirs.get(entry.slice(prefix.length)) : undefined;
+
 /** A set of member ids, each written after `prefix`. */
 export const inList = <R>(field: FieldHolding<R, string[]>, tie: Tie, prefix = ''): Mention<R> => ({
   tie,
   pass(record, heirs) {
     const before = record[field] as string[];
+    if (before.every((entry) => findHeir(entry, prefix, heirs) === undefined)) return record;
     const after = before.flatMap((entry) => {
-      const heir = entry.startsWith(prefix) ? heirs.get(entry.slice(prefix.length)) : undefined;
+      const heir = findHeir(entry, prefix, heirs);
       if (heir === undefined) return entry;
       return heir === null ? [] : prefix + heir;
     });

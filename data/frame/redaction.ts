@@ -1,5 +1,6 @@
 import { isEqual, partition } from 'es-toolkit';
 
+import { getCarersByKey } from '../parties/care';
 import { type Parties, selfAndWards } from '../parties/parties';
 import { keysOf, rosterTables } from '../people/access';
 import type { Member } from '../people/records';
@@ -37,8 +38,12 @@ const getRecipientsByKey = byTables([...rosterTables, 'companion'], (records) =>
 export const redactRecord = (record: TripRecord, visibleIds: string[]): TripRecord =>
   rulesFor(record).redaction?.redactFields?.(record, visibleIds) ?? record;
 
-export function getDistribution(record: TripRecord, records: TripRecords): Distribution {
-  const allReaders = readersOf(record, records);
+export function getDistribution(
+  record: TripRecord,
+  records: TripRecords,
+  carersByKey = getCarersByKey(records),
+): Distribution {
+  const allReaders = readersOf(record, records, carersByKey);
   const copies: Distribution['copies'] = new Map();
   const isShared = allReaders.filter((key) => key !== ADMINS).length > 1;
   if (!isShared || !rulesFor(record).redaction?.isRequired(record, records))
@@ -50,10 +55,10 @@ export function getDistribution(record: TripRecord, records: TripRecords): Distr
     hasMemberIds ? key === ADMINS : !isMemberKey(key),
   );
   const recipientsByKey = getRecipientsByKey(records);
-  for (const { id, keys, visibleIds } of redactedKeys.flatMap(
-    (key) => recipientsByKey[key] ?? [],
-  )) {
-    if (!opens(keys, readers)) copies.set(id, visibleIds);
+  for (const key of redactedKeys) {
+    for (const { id, keys, visibleIds } of recipientsByKey[key] ?? []) {
+      if (!opens(keys, readers)) copies.set(id, visibleIds);
+    }
   }
   return { readers, copies };
 }

@@ -1,12 +1,12 @@
-import { difference, isEqual, omit, pick } from 'es-toolkit';
+import { difference, isEqual, omit } from 'es-toolkit';
 
 import { type Access, accessByUser } from '../people/access';
 import { byTablesRead } from './byTablesRead';
-import { getChangedKinds } from './changedKinds';
+import { listChangedRecords, listDeletedRecords } from './changedRecords';
 import type { Drop, RecordDocument } from './copy';
 import { type Key, memberKey } from './keys';
 import { rulesFor } from './kinds';
-import { listRecords, recordAt, type RecordRef, type Table, type TripRecords } from './records';
+import { recordAt, type RecordRef, type Table, type TripRecords } from './records';
 import { type Distribution, getDistribution, redactRecord } from './redaction';
 
 export type AccessChange = { uid: string; access: Access | undefined };
@@ -90,14 +90,12 @@ export function diffRecords(
     addDrop(record, difference(previous?.readers ?? [], currentKeys));
   }
 
-  const changedKinds = getChangedKinds(stored, decided);
-  for (const record of listRecords(pick(decided, changedKinds))) {
+  for (const record of listChangedRecords(stored, decided)) {
     const storedRecord = recordAt(stored, record);
     const previous = storedRecord && getStoredVersion(storedRecord, stored);
     writeChanges(previous, { record, ...getDistribution(record, decided) });
   }
-  for (const record of listRecords(pick(stored, changedKinds))) {
-    if (recordAt(decided, record)) continue;
+  for (const record of listDeletedRecords(stored, decided)) {
     const { readers, copies } = getStoredVersion(record, stored);
     deleted.push(record);
     addDrop(record, readers);

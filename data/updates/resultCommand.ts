@@ -1,4 +1,5 @@
 import { serverCommand } from '../frame/command';
+import { memoizeByIdentity } from '../frame/memoizeByIdentity';
 import type { TripRecords } from '../frame/records';
 import type { TimedOrder } from '../frame/timedWork';
 import { whichCount } from './counts';
@@ -35,12 +36,18 @@ export const storeResult = serverCommand({
   },
 });
 
+// Cached, because every commit checks every closed roll, and each has a line for each member.
+const includesCounter = memoizeByIdentity(({ lines }: ClosedRoll, counterIds: string[]) =>
+  lines.some(({ memberId }) => counterIds.includes(memberId)),
+);
+
 /** A second counter whose start arrives after the close must come off the roll, as their marks go on. */
 export function resultsToStore(records: TripRecords): TimedOrder[] {
   const marked = new Set(Object.values(records.marks).map(({ headcountId }) => headcountId));
-  const isFiled = ({ id, counterIds }: Headcount): boolean | undefined =>
-    !marked.has(id) &&
-    records.closedRoll[id]?.lines.every(({ memberId }) => !counterIds.includes(memberId));
+  function isFiled({ id, counterIds }: Headcount): boolean {
+    const roll = records.closedRoll[id];
+    return roll !== undefined && !marked.has(id) && !includesCounter(roll, counterIds);
+  }
   return Object.values(records.headcount).flatMap((count) =>
     count.closedAt === null || isFiled(count)
       ? []

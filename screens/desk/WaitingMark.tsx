@@ -3,7 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 
 import { QuietLine } from '@/components/ui/QuietLine';
-import { subjectsChanged } from '@/data/desk/subjects';
+import { getChangedSubjectIds } from '@/data/desk/subjects';
 import { useLasting } from '@/hooks/useLasting';
 import { useAppState } from '@/hooks/useStore';
 import { useTrip } from '@/hooks/useTrip';
@@ -11,7 +11,7 @@ import { selectRecords } from '@/store/tripView';
 
 import { SLOW_TO_SEND } from './SyncLine';
 
-const waitingSubjects = weakMapMemoize(subjectsChanged);
+const waitingSubjects = weakMapMemoize(getChangedSubjectIds);
 
 /** Marks a person, item, room or flight that shows a change which the server does not have yet. */
 export function WaitingMark({ id }: { id: string }): ReactElement | null {

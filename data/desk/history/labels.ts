@@ -6,6 +6,7 @@ import { describeAllotment } from '../../passes/words';
 import { roomName } from '../../rooms/words';
 import { opening } from '../../text/opening';
 import { normalizeText } from '../../text/search';
+import { createSubstringMatcher } from '../../text/substringMatcher';
 import type { ThingKind } from './log';
 
 type LabelRule = [
@@ -89,7 +90,8 @@ export function getDeletedLabels(before: TripRecords, after: TripRecords): Label
   if (entries.length === 0) return {};
 
   const memberNames = Object.values(before.member).map(({ name }) => normalizeText(name));
+  const includesMemberName = createSubstringMatcher(memberNames);
   const hasPersonalData = (text: string): boolean =>
-    EMAIL_OR_PHONE_NUMBER.test(text) || memberNames.some((name) => text.includes(name));
+    EMAIL_OR_PHONE_NUMBER.test(text) || includesMemberName(text);
   return Object.fromEntries(entries.filter(([, label]) => !hasPersonalData(normalizeText(label))));
 }

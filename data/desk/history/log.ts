@@ -4,7 +4,7 @@ import { commands, isCommandName } from '../../frame/commands';
 import type { Operation } from '../../frame/protocol';
 import type { Kind, TripRecords } from '../../frame/records';
 import type { Instant } from '../../time/instant';
-import { subjectsChanged } from '../subjects';
+import { getChangedSubjectIds } from '../subjects';
 import { getDeletedLabels, type LabelsById } from './labels';
 
 const thingKinds = [
@@ -108,20 +108,20 @@ export function appendLogLine(log: Log, { before, after, operation, by }: Step):
     unknown
   >;
   const edit = isPlainObject(input.to) ? input.to : {};
-  const changedIds = [...subjectsChanged(before, after)];
+  const changedIds = [...getChangedSubjectIds(before, after)];
   const inputIds = uniq(textsIn(input));
   const filterByKind = (kind: Kind, ids: string[]): string[] =>
     ids.filter((id) => Object.hasOwn(before[kind], id) || Object.hasOwn(after[kind], id));
 
   function getNamedIds(kind: ThingKind | 'member'): string[] {
-    const changedOfKind = filterByKind(kind, changedIds);
-    const ids = union(
-      filterByKind(kind, inputIds),
-      changedOfKind.filter((id) => !before[kind][id]),
-    );
+    const addedIds =
+      before[kind] === after[kind]
+        ? []
+        : changedIds.filter((id) => Object.hasOwn(after[kind], id) && !before[kind][id]);
+    const ids = union(filterByKind(kind, inputIds), addedIds);
     // `member.join`, and a repeated `leg.add` or `headcount.open`, change a record that `input` omits.
     return ids.length === 0 && (kind === 'member' || kind === 'leg' || kind === 'headcount')
-      ? changedOfKind
+      ? filterByKind(kind, changedIds)
       : ids;
   }
 

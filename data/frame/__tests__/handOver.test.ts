@@ -64,3 +64,10 @@ test('a substitute gets the places and none of the details', () => {
   expect(left.placing[tom.id].groupIds).toEqual([TABLE, COACH]);
   expect(left.item[itemId].audience).toEqual([tom.key]);
 });
+
+test('a kind of record that only a newer server knows is skipped', () => {
+  const trip = pureTrip();
+  const { id } = trip.add('Kit');
+  const records = applyChanges(trip.records, { put: [{ kind: 'voucher', id }] });
+  expect(freeing(records, [id])).toEqual(freeing(trip.records, [id]));
+});

@@ -1,18 +1,18 @@
 import { sumBy } from 'es-toolkit';
 
-import type { TripRecords } from '@/data/frame/records';
+import { listTable, type TripRecords } from '@/data/frame/records';
 import { type Refusal, refuse } from '@/data/frame/refusal';
 
 /** A full trip has about 5,000, and 20,000 if everyone answers every question allowed. */
 export const MAX_RECORDS = 100_000;
 
-const sizeOf = (records: TripRecords): number =>
-  sumBy(Object.values(records), (table) => Object.keys(table).length);
+const countRecords = (records: TripRecords): number =>
+  sumBy(Object.values(records), (table) => listTable(table).length);
 
 /** A full trip still takes whatever does not make it larger. */
 export function checkTripSize(before: TripRecords, after: TripRecords): Refusal | undefined {
-  const size = sizeOf(after);
-  return size > MAX_RECORDS && size > sizeOf(before)
+  const size = countRecords(after);
+  return size > MAX_RECORDS && size > countRecords(before)
     ? refuse('This trip cannot hold any more. Delete something that it no longer needs.')
     : undefined;
 }

@@ -1,6 +1,6 @@
 import { clientsTrip } from '@/test/support/clientsTrip';
 
-import { getChangedKinds } from '../changedKinds';
+import { listChangedRecords, listDeletedRecords } from '../changedRecords';
 import { applyChanges } from '../records';
 
 let trip, mira;
@@ -11,7 +11,10 @@ beforeEach(() => {
 
 const putRecord = (record) => applyChanges(trip.records, { put: [record] });
 
-test('an edited item changes only its own kind', () => {
+const getChangedKinds = (stored, decided) =>
+  listChangedRecords(stored, decided).map(({ kind }) => kind);
+
+test('an edited item is the only changed record', () => {
   const decided = putRecord({ ...trip.records.item[trip.raceId], notes: 'Gate 4' });
   expect(getChangedKinds(trip.records, decided)).toEqual(['item']);
 });
@@ -22,12 +25,33 @@ test('a cached kind is checked again when a table that its readers depend on cha
   expect(getChangedKinds(trip.records, decided)).toContain('contact');
 });
 
-test('a kind that is stored with outdated readers is changed', () => {
+test('a record that is stored with outdated readers is changed', () => {
   const stored = putRecord({ ...trip.records.invite.invite, readers: ['all'] });
   expect(getChangedKinds(stored, stored)).toEqual(['invite']);
 });
 
-describe('a kind with redacted copies', () => {
+test('a record whose readers stay the same is skipped when another of its kind changes', () => {
+  trip.join('Tom');
+  const decided = putRecord({ ...trip.records.member[mira.id], rsvp: 'declined' });
+  const changed = listChangedRecords(trip.records, decided);
+  expect(changed.filter(({ kind }) => kind === 'contact')).toEqual([decided.contact[mira.id]]);
+});
+
+test('a cached kind is checked again when a lead gains a ward', () => {
+  const wardId = trip.add('Kit').id;
+  trip.send('ownWay.set', { memberIds: [wardId], way: 'home', isOwnWay: true });
+  getChangedKinds(trip.records, trip.records);
+  const decided = putRecord({ kind: 'companion', id: wardId, leadId: mira.id, isChild: false });
+  expect(getChangedKinds(trip.records, decided)).toContain('ownWay');
+});
+
+test('a removed record is the only deleted record', () => {
+  const contact = trip.records.contact[mira.id];
+  const decided = applyChanges(trip.records, { remove: [contact] });
+  expect(listDeletedRecords(trip.records, decided)).toEqual([contact]);
+});
+
+describe('a record with redacted copies', () => {
   beforeEach(() => {
     const audience = [mira.key, trip.join('Tom').key];
     trip.send('announcement.post', { body: 'Lobby at six', urgent: false, audience });
