@@ -40,8 +40,8 @@ export type FoundKind = 'People' | 'Rooms' | 'Flights' | 'Seats' | 'Itinerary';
 export type FoundGroup = { kind: FoundKind; found: Found[] };
 
 const entry = (shown: Omit<Found, 'searchText'>, ...unseen: (string | undefined)[]): Found => ({
-  ...shown,
   searchText: dotted(shown.title, ...unseen),
+  ...shown,
 });
 
 /** As it is printed, and as it is typed. */

@@ -1,4 +1,4 @@
-import { mapValues, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
@@ -58,12 +58,14 @@ function journeysAmong(timetabled: Leg[]): Journey[] {
   return journeys;
 }
 
-const journeysByMember = byTables(['leg'], (legs) => {
-  const byMember: Record<string, Leg[]> = {};
-  for (const leg of legsInOrder(legs)) {
-    for (const memberId of leg.travellerIds) (byMember[memberId] ??= []).push(leg);
+const getJourneysByMember = byTables(['leg'], (tables) => {
+  const legsByMember = new Map<string, Leg[]>();
+  for (const leg of legsInOrder(tables)) {
+    for (const memberId of leg.travellerIds) {
+      legsByMember.set(memberId, [...(legsByMember.get(memberId) ?? []), leg]);
+    }
   }
-  return mapValues(byMember, journeysAmong);
+  return new Map([...legsByMember].map(([memberId, legs]) => [memberId, journeysAmong(legs)]));
 });
 
 /** It left before today, and is due to have landed. */
@@ -71,7 +73,7 @@ export const isFlown = (leg: Leg, today: Day, now: Instant): boolean =>
   leg.date < today && (endOf(leg, 'arrival').at ?? 0) < now;
 
 export const journeysOf = (legs: LegTable, memberId: string): Journey[] =>
-  journeysByMember(legs)[memberId] ?? [];
+  getJourneysByMember(legs).get(memberId) ?? [];
 
 /** The legs that one person flies before and after this one, on the same journey. */
 export function connectionsOf(

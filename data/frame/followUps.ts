@@ -37,8 +37,12 @@ export function addFollowUps(
   for (const decideFollowUp of followUps) {
     const followUp = decideFollowUp(records, before, context);
     merged = { ...merged, ...mergeDecisions(merged, followUp) };
-    // `applyChanges` copies each changed table, and most follow-ups change nothing.
-    if (followUp.put?.length || followUp.remove?.length) records = applyChanges(before, merged);
+    // `applyChanges` copies each table that it changes, so it gets only the kinds of `followUp`.
+    // An earlier removal overrides a later put, as it does when `merged` is applied.
+    const { put = [], remove = [] } = followUp;
+    const changedKinds = new Set([...put, ...remove].map(({ kind }) => kind));
+    const removals = merged.remove?.filter(({ kind }) => changedKinds.has(kind));
+    records = applyChanges(records, { put, remove: removals });
   }
   return merged;
 }

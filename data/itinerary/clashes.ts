@@ -44,8 +44,8 @@ export function clashesOf(
 ): Clash[] {
   if (!takesUpTime(item)) return [];
   const clashes = among
-    .filter((other) => other.id !== item.id && takesUpTime(other) && !isOnePlace(item, other))
     .filter((other) => dueAt(other) < overAt(item) && dueAt(item) < overAt(other))
+    .filter((other) => other.id !== item.id && takesUpTime(other) && !isOnePlace(item, other))
     .map((other) => ({
       other,
       people: countSharedMembers(going, attendeesOf(other, records), records),

@@ -38,7 +38,7 @@ export const describeSeat = (
   seat: Pick<Pass, 'admission' | 'area' | 'block' | 'row' | 'number'>,
 ): string =>
   seat.admission === 'seats'
-    ? describeRange({ ...seat, first: seat.number, last: seat.number })
+    ? describeRange({ block: seat.block, row: seat.row, first: seat.number, last: seat.number })
     : areaName(seat);
 
 /** Prefixes `gate` with "Gate", unless it is empty or already contains that word. */

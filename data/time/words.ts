@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { memoize } from 'es-toolkit';
 
 import { countOf } from '../text/plural';
 import { type Day, dayToLocalDate, daysBetween } from './day';
@@ -15,9 +16,14 @@ const dayPatterns = {
   month: 'MMM',
 } as const;
 
+// Cached, because a long list repeats a few days.
+const getDayFormatter = memoize((pattern: string) =>
+  memoize((day: Day) => format(dayToLocalDate(day), pattern)),
+);
+
 /** "Sat 6 Mar" by default. */
 export const formatDay = (day: Day, pattern: keyof typeof dayPatterns = 'weekday'): string =>
-  format(dayToLocalDate(day), dayPatterns[pattern]);
+  getDayFormatter(dayPatterns[pattern])(day);
 
 /** "Sat 6 Mar 15:10", as clocks in the zone show it. */
 export function formatMoment(instant: Instant, zone: string): string {

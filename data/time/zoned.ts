@@ -25,8 +25,7 @@ const formatterFor = memoize(
 /** Engines list different names for a zone, so the only sound check is to use it. */
 export const isTimeZone = (zone: string): boolean => attempt(() => formatterFor(zone))[0] === null;
 
-/** What calendars and clocks in a zone show at an instant. */
-export function wallTimeAt(instant: Instant, zone: string): WallTime {
+function formatWallTime(instant: Instant, zone: string): WallTime {
   const parts = formatterFor(zone).formatToParts(instant);
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
@@ -34,14 +33,40 @@ export function wallTimeAt(instant: Instant, zone: string): WallTime {
   return { day: `${year}-${month}-${day}` as Day, time: clockTime(Number(hour), Number(minute)) };
 }
 
+const parseAsUtc = ({ day, time }: WallTime): Instant => Date.parse(`${day}T${time}:00Z`);
+
+// Cached for each zone and UTC midnight, because an `Intl` call for each item is slow on phones.
+const getOffsetReader = memoize((zone: string) =>
+  memoize((midnight: Instant) => parseAsUtc(formatWallTime(midnight, zone)) - midnight),
+);
+
+/** Returns the UTC offset of `zone` in milliseconds, unless it changes on the UTC day of `instant`. */
+function findConstantOffset(instant: Instant, zone: string): number | undefined {
+  const readOffset = getOffsetReader(zone);
+  const midnight = Math.floor(instant / DAY) * DAY;
+  const offset = readOffset(midnight);
+  return offset === readOffset(midnight + DAY) ? offset : undefined;
+}
+
+/** Returns the date and time in `zone` at `instant`. */
+export function wallTimeAt(instant: Instant, zone: string): WallTime {
+  const offset = findConstantOffset(instant, zone);
+  if (offset === undefined) return formatWallTime(instant, zone);
+  const isoText = new Date(instant + offset).toISOString();
+  return { day: isoText.slice(0, 10) as Day, time: isoText.slice(11, 16) as ClockTime };
+}
+
 export const dayAt = (instant: Instant, zone: string): Day => wallTimeAt(instant, zone).day;
 
 export const clockAt = (instant: Instant, zone: string): ClockTime =>
   wallTimeAt(instant, zone).time;
 
-function readWithOffsetOf({ day, time }: WallTime, zone: string, daysAway: number): Instant {
-  const asUtc = Date.parse(`${day}T${time}:00Z`);
-  return asUtc - getTimezoneOffset(resolveTimeZone(zone), asUtc + daysAway * DAY);
+function readWithOffsetOf(wall: WallTime, zone: string, daysAway: number): Instant {
+  const asUtc = parseAsUtc(wall);
+  const sampledAt = asUtc + daysAway * DAY;
+  const offset =
+    findConstantOffset(sampledAt, zone) ?? getTimezoneOffset(resolveTimeZone(zone), sampledAt);
+  return asUtc - offset;
 }
 
 /** Each instant that shows this wall time: none if the clocks skip it, two if they repeat it. */

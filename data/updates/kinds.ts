@@ -21,8 +21,8 @@ const adminsOnly = (): Key[] => [ADMINS];
 const inLines = <R extends { lines: { memberId: string }[] }>(): Mention<R> => ({
   tie: 'detail',
   pass(record, heirs) {
+    if (!record.lines.some(({ memberId }) => heirs.has(memberId))) return record;
     const [going, staying] = partition(record.lines, ({ memberId }) => heirs.has(memberId));
-    if (going.length === 0) return record;
     const passed = going.flatMap((line) => {
       const memberId = heirs.get(line.memberId);
       return memberId ? { ...line, memberId } : [];

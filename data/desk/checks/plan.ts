@@ -7,7 +7,7 @@ import { clashingPairs } from '../../itinerary/clashes';
 import type { Item } from '../../itinerary/records';
 import { dueAt } from '../../itinerary/schedule';
 import { fixturesOf, isFixture } from '../../sport/fixtures/fixtures';
-import { flightClashesOf } from '../../sport/fixtures/flightClashes';
+import { listFlightClashes } from '../../sport/fixtures/flightClashes';
 import { dotted, listedBriefly } from '../../text/join';
 import { countOf, countOfPeople } from '../../text/plural';
 import type { Instant } from '../../time/instant';
@@ -76,7 +76,7 @@ export const unconfirmedTimes: Check = (records, now) => {
 
 const flightsAgainstFixtures = byTablesRead((records) =>
   fixturesOf(records).flatMap((fixture) =>
-    flightClashesOf(fixture, records).map((clash) => ({ ...clash, fixture })),
+    listFlightClashes(fixture, records).map((clash) => ({ ...clash, fixture })),
   ),
 );
 

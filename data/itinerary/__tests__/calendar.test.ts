@@ -37,7 +37,7 @@ inEachPhoneZone(() => {
     trip.addItem({ endAt: june(6, '17:00') });
     expect(lines('DTSTART')).toEqual(['DTSTART;VALUE=DATE:20270603', 'DTSTART:20270606T130000Z']);
     expect(lines('DTEND')).toEqual(['DTEND;VALUE=DATE:20270608', 'DTEND:20270606T150000Z']);
-    expect(clockAt(events()[1].startDate.toJSDate(), 'America/New_York')).toBe('09:00');
+    expect(clockAt(events()[1].startDate.toJSDate().getTime(), 'America/New_York')).toBe('09:00');
   });
 
   test('an item with no time yet takes its whole day, tentatively', () => {

@@ -1,4 +1,4 @@
-import { compact, memoize, once } from 'es-toolkit';
+import { compact, once } from 'es-toolkit';
 
 import { memoizeByIdentity } from '../../frame/memoizeByIdentity';
 import { displayPhone } from '../../people/phone';
@@ -93,4 +93,4 @@ export const formatPhoneCell = (record: { phoneE164: string } | undefined): stri
   record ? formatRecordPhone(record) : '';
 
 /** With the month as a word, which no reader can take for the day. */
-export const dayCell: (day: Day) => string = memoize((day: Day) => formatDay(day, 'withYear'));
+export const dayCell = (day: Day): string => formatDay(day, 'withYear');

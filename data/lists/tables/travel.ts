@@ -1,4 +1,4 @@
-import { differenceBy, sortBy } from 'es-toolkit';
+import { differenceBy, memoize, sortBy } from 'es-toolkit';
 
 import { boardOf } from '../../flights/boards';
 import { isBroken, type LegEnd } from '../../flights/facts';
@@ -49,10 +49,11 @@ export function flightList(records: TripRecords, side: Side): TripList {
       passengers.map(({ memberId: id, leg }) => ({ id, name: nameOf(records, id), leg, end, day })),
     ),
   );
-  const pickUp = (leg: Leg, id: string): string =>
+  const getRides = memoize((leg: Leg) => ridesOf(leg, records));
+  const formatTransferTimes = (leg: Leg, memberId: string): string =>
     listed(
-      ridesOf(leg, records, [id])
-        .filter((ride) => ride.side === side)
+      getRides(leg)
+        .filter((ride) => ride.side === side && ride.memberIds.includes(memberId))
         .map(({ item }) => clockAt(item.startAt, timeZone)),
     );
 
@@ -66,7 +67,7 @@ export function flightList(records: TripRecords, side: Side): TripList {
       ['Date', ({ day }) => dayCell(day), 'plain'],
       [time, ({ end, day }) => formatFlightTime(end, day), 'plain'],
       ['Airport', ({ end }) => dotted(end.airport?.code, terminalWords(end.terminal)), 'plain'],
-      ['Transfer', ({ leg, id }) => pickUp(leg, id), 'plain'],
+      ['Transfer', ({ leg, id }) => formatTransferTimes(leg, id), 'plain'],
       ['Mobile', ({ id }) => numberToCall(records, id)],
     ],
     totals: () => tallied(entries.map(({ day }) => formatDay(day))),

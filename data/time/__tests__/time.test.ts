@@ -1,11 +1,14 @@
 /** @jest-environment ./test/support/zoneEnvironment.js */
+import { range } from 'es-toolkit';
+
 import { at } from '@/test/support/samples';
 import { inEachPhoneZone } from '@/test/support/zones';
 
 import { addDays, dayFromLocalDate, daysBetween, eachDay } from '../day';
+import { DAY, MINUTE } from '../instant';
 import { clockChangeAt, momentChoiceAt, readMoment } from '../momentChoice';
 import { formatDay, formatDayRange, formatMoment, formatMomentFrom } from '../words';
-import { isTimeZone, startOfDay } from '../zoned';
+import { instantsAt, isTimeZone, startOfDay, wallTimeAt } from '../zoned';
 
 const typed = (day, time, pass = null) => ({ day, time, pass });
 
@@ -62,5 +65,30 @@ inEachPhoneZone(() => {
     const from = (now) => formatMomentFrom(at(now), at('2027-02-14T04:30Z'), 'America/Los_Angeles');
     expect(from('2027-02-13T07:59Z')).toBe('Tomorrow 20:30');
     expect(from('2027-02-13T08:00Z')).toBe('20:30');
+  });
+});
+
+describe.each([
+  ['Europe/Paris', '2027-10-31T01:00Z'],
+  ['Australia/Lord_Howe', '2027-10-02T15:30Z'],
+  // This offset changes exactly at a UTC midnight, where the cached offsets are sampled.
+  ['Asia/Jerusalem', '2027-03-26T00:00Z'],
+])('in %s, within 3 days of the offset change at %s', (timeZone, changeTime) => {
+  const instants = range(at(changeTime) - 3 * DAY, at(changeTime) + 3 * DAY, 30 * MINUTE);
+
+  test('`wallTimeAt` agrees with `Intl`', () => {
+    const { format } = new Intl.DateTimeFormat('sv-SE', {
+      timeZone,
+      dateStyle: 'short',
+      timeStyle: 'short',
+    });
+    const wallTimes = instants.map((instant) => wallTimeAt(instant, timeZone));
+    expect(wallTimes.map(({ day, time }) => `${day} ${time}`)).toEqual(instants.map(format));
+  });
+
+  test('`instantsAt` inverts `wallTimeAt`', () => {
+    for (const instant of instants) {
+      expect(instantsAt(wallTimeAt(instant, timeZone), timeZone)).toContain(instant);
+    }
   });
 });
