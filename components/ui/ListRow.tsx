@@ -54,16 +54,17 @@ export function ListRow({
       {mark ?? (chevron && <Glyph icon={ChevronRight} tone="quiet" />)}
     </>
   );
+  const mainStyle = [styles.main, largeText && styles.mainWithLargeText];
   return (
-    <View style={[styles.row, hairline && styles.hairline]}>
+    <View style={[styles.row, largeText && styles.wrappingRow, hairline && styles.hairline]}>
       {onPress ? (
-        <Tappable onPress={() => onPress()} style={styles.main} {...control}>
+        <Tappable onPress={() => onPress()} style={mainStyle} {...control}>
           {content}
         </Tappable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
-      {trailing}
+      {largeText && trailing ? <View style={styles.trailingGroup}>{trailing}</View> : trailing}
     </View>
   );
 }
@@ -78,6 +79,15 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     gap: space.md,
     paddingVertical: 10,
+  },
+  // With large text, buttons that would squeeze the words wrap onto a line of their own.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  mainWithLargeText: { minWidth: '66%' },
+  trailingGroup: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
   },
   statusBelow: { alignItems: 'flex-start' },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { corner, space, themedStyles, useLargeText } from '@/theme';
 
@@ -25,7 +25,7 @@ const RIM = 3;
 /** With less of the window than this for each segment, a count moves up into the corner. */
 const ROOM_FOR_COUNT = 74;
 
-/** Five segments fit the narrowest phone. The bar scrolls only when large text needs it to. */
+/** Five segments fit the narrowest phone. With large text they wrap, so that none is hidden. */
 export function SegmentBar<T extends string>({
   segments,
   value,
@@ -35,15 +35,7 @@ export function SegmentBar<T extends string>({
   const largeText = useLargeText();
   const isCrowded = useWindowDimensions().width / segments.length < ROOM_FOR_COUNT;
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.track}
-      contentContainerStyle={styles.segments}
-    >
+    <View role="tablist" style={styles.track}>
       {segments.map(({ value: own, label, count }) => (
         <Tappable
           key={own}
@@ -65,18 +57,18 @@ export function SegmentBar<T extends string>({
           </View>
         </Tappable>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   track: {
-    flexGrow: 0,
-    flexShrink: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: RIM,
     borderRadius: corner.control,
     backgroundColor: palette.deepWell,
   },
-  segments: { flexGrow: 1, paddingHorizontal: RIM },
   segment: { flexGrow: 1, paddingVertical: RIM },
   face: {
     flexGrow: 1,
@@ -88,6 +80,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.control - RIM,
   },
   corner: { position: 'absolute', top: -RIM, right: -RIM },
-  roomy: { paddingHorizontal: space.md },
+  roomy: { paddingHorizontal: space.sm },
   chosen: { backgroundColor: palette.ground },
 }));
