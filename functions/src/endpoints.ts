@@ -34,7 +34,12 @@ type Endpoints = TripEndpoints & {
 
 export function createEndpoints(now: Clock): Endpoints {
   // An endpoint reads these as it is defined, so they come first.
-  setGlobalOptions({ region: functionsLocation, secrets: [smtpUrl, signInSecret] });
+  setGlobalOptions({
+    region: functionsLocation,
+    secrets: [smtpUrl, signInSecret],
+    // An idle instance uses about half of the default 256 MiB, before the runner caches any trip.
+    memory: '1GiB',
+  });
   const services = createServices(now);
 
   return {

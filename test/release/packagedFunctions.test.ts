@@ -45,6 +45,14 @@ describe('the functions package, installed outside the checkout', () => {
     expect(Object.keys(manifest.endpoints).sort()).toEqual(Object.keys(sourceExports).sort());
   });
 
+  it('allocates 1 GiB to every function', () => {
+    const memorySizes = Object.values(manifest.endpoints).map(
+      (endpoint) => endpoint.availableMemoryMb,
+    );
+
+    expect(new Set(memorySizes)).toEqual(new Set([1024]));
+  });
+
   it('declares only settings that functions/.env.example documents', () => {
     const envExample = readFileSync(fromRoot('functions/.env.example'), 'utf8');
     const documentedNames = envExample.match(/^[A-Z_]+(?==)|(?<=secrets:set )[A-Z_]+/gm);
