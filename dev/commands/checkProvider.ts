@@ -13,6 +13,8 @@ import { contractChecks } from '../providers/contracts';
 
 const CHECK_TIMEOUT = MINUTE;
 
+const SCRIPT_PATH = /\/.*\.[cm]?js$/;
+
 const USAGE = `Usage, where MODULE is a file path or a package name:
   npm run check-provider -- push MODULE
   npm run check-provider -- flights MODULE FLIGHT_NUMBER DATE
@@ -22,7 +24,9 @@ const USAGE = `Usage, where MODULE is a file path or a package name:
 function resolveModuleSpecifier(moduleArg: string): string {
   // npm runs scripts in the project root, and sets INIT_CWD to the caller's working directory.
   const filePath = path.resolve(process.env.INIT_CWD ?? '', moduleArg);
-  return existsSync(filePath) ? pathToFileURL(filePath).href : moduleArg;
+  if (existsSync(filePath)) return pathToFileURL(filePath).href;
+  if (SCRIPT_PATH.test(moduleArg)) throw new Error(`No such file: ${filePath}`);
+  return moduleArg;
 }
 
 const formatError = (error: unknown): string =>

@@ -11,6 +11,10 @@ afterAll(() => rmSync(tempDirectory, { recursive: true }));
 function runCheck(providerType, moduleSource, ...args) {
   const modulePath = path.join(tempDirectory, 'provider.mjs');
   writeFileSync(modulePath, moduleSource);
+  return runCheckOnPath(providerType, modulePath, ...args);
+}
+
+function runCheckOnPath(providerType, modulePath, ...args) {
   return spawnSync(
     'npm',
     ['run', '-s', 'check-provider', '--', providerType, modulePath, ...args],
@@ -60,6 +64,10 @@ test.each([
 function expectFailure(result, expectedMessage) {
   expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining(expectedMessage) });
 }
+
+test('reports a mistyped path', () => {
+  expectFailure(runCheckOnPath('advice', 'functions/providers/typo.mjs', 'IT'), 'No such file');
+});
 
 test('reports a missing export', () => {
   expectFailure(runCheck('advice', createPushModule(), 'IT'), 'has no export named "source"');
