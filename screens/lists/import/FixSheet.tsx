@@ -85,7 +85,7 @@ export function FixSheet({ problem, problems, draft, onChange, onClose }: Props)
       {DATE_FIELDS.includes(field) && (
         <DayField
           label={label}
-          error={dotted(written && `“${opening(written, 40)}”`, reason)}
+          error={days[field] ? undefined : dotted(written && `“${opening(written, 40)}”`, reason)}
           {...bookableDays(trip)}
           opensOn={trip.startDate}
           value={days[field] ?? ''}

@@ -164,7 +164,7 @@ export function ReviewList({ review, draft, onChange, onFix }: Props): ReactElem
             <TallyTile value={changed.length} label="Changed" />
             <TallyTile value={toFix} label="To fix" alarm={toFix > 0} />
           </TallyRow>
-          {added.length + changed.length === 0 && (
+          {added.length + changed.length + toFix === 0 && (
             <NothingYet
               icon={CircleCheck}
               title="Nothing to change"
