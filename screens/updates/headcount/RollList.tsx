@@ -15,7 +15,7 @@ import type { Headcount, Tally } from '@/data/updates/records';
 import { missingIn } from '@/data/updates/roll';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
-import { space } from '@/theme';
+import { space, useShortWindow } from '@/theme';
 
 import { type PersonSheet, PersonSheets } from './PersonSheets';
 import { RollRow } from './RollRow';
@@ -47,6 +47,7 @@ export function RollList({ headcount, held, tally }: Props): ReactElement {
   const { navigate } = useNavigation();
   const { tripId } = useTrip();
   const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = useShortWindow();
   const { view, rows, leftOver, show } = held;
   const [query, setQuery] = useState('');
   const [chosenId, choose] = useState<string>();
@@ -54,6 +55,8 @@ export function RollList({ headcount, held, tally }: Props): ReactElement {
   const [cluesTo, marking] = [useClues(headcount), useMarking(headcount.id)];
   const isOpen = headcount.closedAt === null;
   const isPinned = height / fontScale >= HEIGHT_TO_PIN_TALLY;
+  // A roll call has no answers to tally, so in a short window the segments' counts are enough.
+  const showsTally = !(headcount.isRollCall && isShortWindow);
   const chosen = rows.find(({ member }) => member.id === chosenId);
 
   function openPerson(memberId: string): void {
@@ -64,7 +67,7 @@ export function RollList({ headcount, held, tally }: Props): ReactElement {
 
   const controls = (
     <>
-      <TallyBoard tally={tally} />
+      {showsTally && <TallyBoard tally={tally} />}
       <SegmentBar
         segments={[
           { value: 'missing', label: `Missing ${missingIn(tally)}` },
