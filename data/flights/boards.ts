@@ -54,13 +54,13 @@ function movementsAt(table: LegTable, side: Side): Movement[] {
   ]);
 }
 
-const boards = byTables(['leg'], (table) => ({
-  arrival: movementsAt(table, 'arrival'),
-  departure: movementsAt(table, 'departure'),
-}));
+const boardViews = {
+  arrival: byTables(['leg'], (table) => movementsAt(table, 'arrival')),
+  departure: byTables(['leg'], (table) => movementsAt(table, 'departure')),
+};
 
 /** By day and airport, then in time order. */
-export const boardOf = (table: LegTable, side: Side): Movement[] => boards(table)[side];
+export const boardOf = (table: LegTable, side: Side): Movement[] => boardViews[side](table);
 
 export const isMet = ({ met }: TripRecords, { leg, memberId }: Passenger, side: Side): boolean =>
   met[leg.id]?.[side].includes(memberId) ?? false;

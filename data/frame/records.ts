@@ -1,3 +1,5 @@
+import { keyBy } from 'es-toolkit';
+
 import { type Advice, noAdviceRecords } from '../advice/records';
 import { type ClientsRecord, noClientsRecords } from '../clients/records';
 import { type DeskRecord, noDeskRecords } from '../desk/records';
@@ -78,7 +80,7 @@ export const noRecords: TripRecords = {
 
 export const recordKinds = Object.keys(noRecords) as Kind[];
 
-/** Cached, because `Object.values` costs some 30 times more per entry on a table of over 1,000. */
+/** Cached, because `Object.values` sorts the keys of a large object on every call. */
 export const listTable = memoizeByIdentity((table: Table): readonly Table[string][] =>
   Object.values(table),
 );
@@ -92,6 +94,10 @@ export const recordAt = (
   { kind, id }: RecordRef,
 ): Table[string] | undefined => records[kind]?.[id];
 
+// Not a spread, for which V8 can build a hidden class for each key, in quadratic time.
+const copyTable = (table: Table = {}): Record<string, TripRecord> =>
+  keyBy(listTable(table), ({ id }) => id);
+
 export function applyChanges(
   records: TripRecords,
   { put = [], remove = [] }: Changes,
@@ -99,7 +105,7 @@ export function applyChanges(
   if (put.length + remove.length === 0) return records;
   const touched: Partial<Record<Kind, Record<string, TripRecord>>> = {};
   const tableOf = (kind: Kind): Record<string, TripRecord> =>
-    (touched[kind] ??= { ...records[kind] });
+    (touched[kind] ??= copyTable(records[kind]));
 
   for (const record of put) tableOf(record.kind)[record.id] = record;
   for (const { kind, id } of remove) delete tableOf(kind)[id];
