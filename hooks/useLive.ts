@@ -1,13 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import type { Backend, Listener, Stop } from '@/api/backend';
-import { type Instant, SECOND } from '@/data/time/instant';
+import type { Instant } from '@/data/time/instant';
 import { selectIsOnline } from '@/store/sync/connection';
 import { keepTrying, listenUntil } from '@/store/sync/keepTrying';
 
 import { useAppState, useAppStore } from './useStore';
-
-const FIRST_SNAPSHOT_TIMEOUT_MS = 5 * SECOND;
 
 export type Live<T> = {
   value?: T;
@@ -31,7 +29,6 @@ export function useLive<T>(watch: Watch<T> | undefined): Live<T> {
   const store = useAppStore();
   const isOnline = useAppState(selectIsOnline);
   const [state, setState] = useState<ListenerState<T>>({});
-  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     if (!watch) return undefined;
@@ -56,20 +53,11 @@ export function useLive<T>(watch: Watch<T> | undefined): Live<T> {
       }),
     );
     return () => controller.abort();
-  }, [store, watch, retryCount]);
+  }, [store, watch]);
 
   const { value, staleSince, hasFailed }: ListenerState<T> = state.watch === watch ? state : {};
   // A new Firestore listener can emit a cached snapshot first, even when online.
   const isLoading = value === undefined && isOnline && !hasFailed;
-
-  // A new listener can stall with no snapshot and no error. The timeout doubles for slow connections.
-  useEffect(() => {
-    if (!watch || !isLoading) return undefined;
-    const timeoutMs = FIRST_SNAPSHOT_TIMEOUT_MS * 2 ** retryCount;
-    const timer = setTimeout(() => setRetryCount(retryCount + 1), timeoutMs);
-    return () => clearTimeout(timer);
-  }, [watch, isLoading, retryCount]);
-
   if (isLoading) return { isUnavailable: false };
   return { value, staleSince, isUnavailable: value === undefined && staleSince !== undefined };
 }

@@ -1,8 +1,10 @@
+import { once } from 'node:events';
 import { mkdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import which from 'which';
 
+import { createFirestoreProxy } from '../firestore-proxy';
 import { requireJava } from '../process/prerequisites';
 import { keepRunning, problemInLog, waitForLog } from '../process/programs';
 import { fromRoot } from '../process/root';
@@ -11,21 +13,25 @@ import { bundleFunctions, packageFunctions } from './functions';
 import { LOOPBACK, type Stack } from './layout';
 import { PROJECT_ID } from './settings';
 
-type EmulatorOptions = {
+export type EmulatorOptions = {
   functionsEntry: string;
   host?: string;
   /** A folder to load the data from, and to save it to on stopping. */
   savedIn?: string;
+  /** `false` connects clients directly to the Firestore emulator, for timing. */
+  hasFirestoreProxy?: boolean;
+  /** Flags for the Firestore emulator's JVM. */
+  javaOptions?: string;
 };
 
 const logOf = (stack: Stack): string => stack.file('emulators.log');
 
-const firebaseConfig = ({ ports }: Stack, host: string): object => ({
+const createFirebaseConfig = ({ ports }: Stack, host: string, firestorePort: number): object => ({
   firestore: { rules: fromRoot('firestore.rules') },
   functions: { source: 'functions' },
   emulators: {
     auth: { host, port: ports.auth },
-    firestore: { host, port: ports.firestore, websocketPort: ports.firestoreSocket },
+    firestore: { host, port: firestorePort, websocketPort: ports.firestoreSocket },
     functions: { host, port: ports.functions },
     hub: { host: LOOPBACK, port: ports.hub },
     logging: { host: LOOPBACK, port: ports.logging },
@@ -55,14 +61,30 @@ async function waitUntilLoaded(stack: Stack, success: string, skip = 0): Promise
   if (written.includes(failure)) throw problemInLog('The functions did not load.', logOf(stack));
 }
 
+async function startFirestoreProxy(stack: Stack, host: string): Promise<void> {
+  const proxy = createFirestoreProxy(stack.url('firestoreUpstream'));
+  await once(proxy.listen(stack.ports.firestore, host), 'listening');
+  onShutdown(() => proxy.close());
+}
+
 export async function startEmulators(
   stack: Stack,
-  { functionsEntry, host = LOOPBACK, savedIn }: EmulatorOptions,
+  {
+    functionsEntry,
+    host = LOOPBACK,
+    savedIn,
+    hasFirestoreProxy = true,
+    javaOptions,
+  }: EmulatorOptions,
 ): Promise<void> {
   requireJava();
   console.error('Starting the emulators…');
   await packageFunctions(stack, functionsEntry);
-  await writeFile(stack.file('firebase.json'), JSON.stringify(firebaseConfig(stack, host)));
+
+  if (hasFirestoreProxy) await startFirestoreProxy(stack, host);
+  const firestorePort = hasFirestoreProxy ? stack.ports.firestoreUpstream : stack.ports.firestore;
+  const config = createFirebaseConfig(stack, host, firestorePort);
+  await writeFile(stack.file('firebase.json'), JSON.stringify(config));
 
   const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
   if (savedIn) args.push('--import', savedIn, '--export-on-exit');
@@ -76,6 +98,7 @@ export async function startEmulators(
       // Lists the functions through a file, not on a random port, and allows for a busy machine.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      ...(javaOptions && { JAVA_TOOL_OPTIONS: javaOptions }),
     },
   });
   await waitUntilLoaded(stack, 'All emulators ready');

@@ -5,7 +5,7 @@ import { serverBundle } from '@/functions/build';
 
 import { fromRoot } from '../process/root';
 import { onShutdown } from '../process/shutdown';
-import type { Stack } from './layout';
+import { LOOPBACK, type Stack } from './layout';
 import { clockFile, MAIL_FROM, REGION, SIGN_IN_SECRET, smtpUrl } from './settings';
 
 const dotenv = (settings: Record<string, string>): string =>
@@ -13,8 +13,8 @@ const dotenv = (settings: Record<string, string>): string =>
     .map(([name, value]) => `${name}=${JSON.stringify(value)}\n`)
     .join('');
 
-const withStandIns = (stack: Stack, entry: string): BuildOptions =>
-  serverBundle(
+const getBuildOptions = (stack: Stack, entry: string): BuildOptions => ({
+  ...serverBundle(
     {
       index: entry,
       push: fromRoot('dev/stand-ins/push.ts'),
@@ -22,11 +22,16 @@ const withStandIns = (stack: Stack, entry: string): BuildOptions =>
       flights: fromRoot('dev/stand-ins/flights.ts'),
     },
     stack.file('functions/lib'),
-  );
+  ),
+  // The Firebase CLI overrides this variable in .env.local, which would bypass dev/firestore-proxy.
+  banner: {
+    js: `'use strict'; process.env.FIRESTORE_EMULATOR_HOST = '${LOOPBACK}:${stack.ports.firestore}';`,
+  },
+});
 
 /** Bundles again on each edit. The emulator notices, and loads the new code. */
 export async function watchFunctions(stack: Stack, entry: string): Promise<void> {
-  const bundler = await context(withStandIns(stack, entry));
+  const bundler = await context(getBuildOptions(stack, entry));
   onShutdown(() => void bundler.dispose());
   await bundler.watch();
 }
@@ -37,7 +42,7 @@ export async function bundleFunctions(stack: Stack, entry: string): Promise<bool
     readFile(stack.file('functions/lib/index.js'), 'utf8').catch(() => '');
 
   const before = await readBundle();
-  await build(withStandIns(stack, entry));
+  await build(getBuildOptions(stack, entry));
   return before !== (await readBundle());
 }
 

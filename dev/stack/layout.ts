@@ -21,6 +21,8 @@ const PORT_OFFSETS = {
   eventarc: 9,
   tasks: 10,
   firestoreSocket: 11,
+  /** The emulator itself, when dev/firestore-proxy is listening on the `firestore` port. */
+  firestoreUpstream: 12,
 };
 
 export type Purpose = keyof typeof DEFAULT_BASES;

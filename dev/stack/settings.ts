@@ -23,9 +23,12 @@ export const appSettings = (stack: Stack, host = LOOPBACK): Record<string, strin
 });
 
 /** The variables by which Firebase's Admin SDK and its rules tester find the emulators. */
-export const emulatorVariables = ({ ports }: Stack): Record<string, string> => ({
+export const emulatorVariables = (
+  { ports }: Stack,
+  firestorePort = ports.firestore,
+): Record<string, string> => ({
   ...STAY_LOCAL,
   GCLOUD_PROJECT: PROJECT_ID,
   FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
-  FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${firestorePort}`,
 });

@@ -4,7 +4,7 @@ import { deskClient } from '../desk/client';
 import { startDesk } from '../desk/server';
 import { requireChromium } from '../process/prerequisites';
 import { shutDown } from '../process/shutdown';
-import { reloadFunctions, startEmulators } from './emulators';
+import { type EmulatorOptions, reloadFunctions, startEmulators } from './emulators';
 import type { Stack } from './layout';
 import { requireFreePorts } from './listen';
 import { buildWebApp, serveWebApp } from './releaseApp';
@@ -21,7 +21,7 @@ async function together(...steps: unknown[]): Promise<void> {
 /** Runs `work` against the shipped functions and a release web build, with no data at first. */
 export async function withStack<Result>(
   stack: Stack,
-  { web, functionsEntry = SHIPPED_ENTRY }: Needs & { functionsEntry?: string },
+  { web, ...emulatorOptions }: Needs & Partial<EmulatorOptions>,
   work: () => Promise<Result>,
 ): Promise<Result> {
   if (web) requireChromium();
@@ -29,7 +29,7 @@ export async function withStack<Result>(
   try {
     await together(
       startDesk(stack),
-      startEmulators(stack, { functionsEntry }),
+      startEmulators(stack, { functionsEntry: SHIPPED_ENTRY, ...emulatorOptions }),
       serveWebApp(stack),
       web && buildWebApp(stack),
     );

@@ -1,7 +1,10 @@
+import { STAY_LOCAL } from '@/dev/process/programs';
 import { stackFor } from '@/dev/stack/layout';
 import { emulatorVariables } from '@/dev/stack/settings';
 
-// Under `firebase emulators:exec`, the emulators that it names are the ones to use.
-for (const [name, value] of Object.entries(emulatorVariables(stackFor('test')))) {
-  if (!(name in process.env)) Object.assign(process.env, { [name]: value });
-}
+const stack = stackFor('test');
+// Bypasses dev/firestore-proxy, so that concurrent commits reach the emulator concurrently.
+const variables = emulatorVariables(stack, stack.ports.firestoreUpstream);
+
+// `firebase emulators:exec` sets FIREBASE_EMULATOR_HUB, and the addresses of its own emulators.
+Object.assign(process.env, process.env.FIREBASE_EMULATOR_HUB ? STAY_LOCAL : variables);

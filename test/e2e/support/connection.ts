@@ -3,12 +3,11 @@ import {
   type ClientRequest,
   createServer,
   type IncomingMessage,
-  request as forward,
   type ServerResponse,
 } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { pipeline } from 'node:stream';
 
+import { forwardRequest } from '@/dev/stack/forwardRequest';
 import { LOOPBACK, type Stack } from '@/dev/stack/layout';
 
 export const isFirebase = (stack: Stack, url: string) =>
@@ -28,21 +27,14 @@ export async function openConnection(stack: Stack, observe?: Observer) {
   let connected = true;
 
   const proxy = createServer((request, response) => {
-    const { url = '', method, headers } = request;
+    const { url = '' } = request;
     if (connected && isFirebase(stack, url)) firebaseReplies.add(response);
     else if (!url.startsWith(`${stack.url('app')}/`)) return void response.destroy();
 
-    const onward = forward(url, { method, headers, agent: false }, (reply) => {
-      response.writeHead(reply.statusCode!, reply.headers).flushHeaders();
-      pipeline(reply, response, () => {});
-    });
-    onward.on('error', () => response.destroy());
-    response.on('close', () => {
-      firebaseReplies.delete(response);
-      onward.destroy();
-    });
-    observe?.(request, onward);
-    request.pipe(onward);
+    response.on('close', () => firebaseReplies.delete(response));
+    const upstreamRequest = forwardRequest(url, request, response);
+    observe?.(request, upstreamRequest);
+    request.pipe(upstreamRequest);
   }).listen(0, LOOPBACK);
   await once(proxy, 'listening');
 
