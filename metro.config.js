@@ -31,4 +31,8 @@ config.resolver.blockList.push(
   new RegExp(`^${escapeRegExp(path.join(__dirname, 'out'))}($|[\\\\/])`),
 );
 
+// Terser and Metro's own renaming pass, which esbuild makes redundant, took half of a web build.
+config.transformer.minifierPath = require.resolve('./metro.minifier');
+config.transformer.optimizationSizeLimit = 0;
+
 module.exports = config;
