@@ -11,6 +11,12 @@ const ES_MODULES = [
   'supercluster',
 ];
 
+/** Library code that contains no Flow types, so it does not need the preset's Babel. */
+const PRECOMPILED_PATHS = [
+  '@react-navigation',
+  'react-native-(gesture-handler|paper|paper-dates|reanimated|screens|svg|worklets)/lib',
+];
+
 const SWC_WITH_JSX = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
 
 const project = (displayName, folders, testMatch) => ({
@@ -18,12 +24,15 @@ const project = (displayName, folders, testMatch) => ({
   testMatch: folders.map((folder) => `<rootDir>/${folder}/${testMatch}`),
   modulePathIgnorePatterns: ['<rootDir>/out/', '<rootDir>/dist/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // A global variable lookup is slow in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object', 'Reflect'],
 });
 
 const nodeProject = (displayName, folders) => ({
   ...project(displayName, folders, '**/*.test.ts'),
   testEnvironment: 'node',
   transform: { '\\.ts$': '@swc/jest' },
+  setupFilesAfterEnv: ['<rootDir>/test/setup/stackTraces.ts'],
 });
 
 function createNativeProject(displayName, directories, preset) {
@@ -34,19 +43,25 @@ function createNativeProject(displayName, directories, preset) {
     // The preset's Babel is several times slower, so it gets only the packages that need it.
     transform: {
       '^(?!.*/node_modules/).*\\.tsx?$': SWC_WITH_JSX,
-      [`/node_modules/(${ES_MODULES.join('|')})[^/]*/.*\\.[cm]?js$`]: SWC_WITH_JSX,
+      [`/node_modules/(${[...ES_MODULES, ...PRECOMPILED_PATHS].join('|')})[^/]*/.*\\.[cm]?js$`]:
+        SWC_WITH_JSX,
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
     ),
     setupFiles: ['<rootDir>/test/setup/storage.ts', '<rootDir>/test/setup/nativeModules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/hermesGlobals.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/stackTraces.ts',
+      '<rootDir>/test/setup/hermesGlobals.ts',
+    ],
   };
 }
 
 module.exports = {
   // A cold transform or a function's first call can take many seconds on a busy machine.
   testTimeout: 60_000,
+  // Jest retains each test file's modules, and garbage collection slows as the heap grows.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       ...nodeProject('unit', ['data', 'store', 'api', 'functions/src', 'dev']),

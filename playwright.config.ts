@@ -9,6 +9,8 @@ const stack = stackFor('test');
 export default defineConfig({
   outputDir: stack.file('journeys'),
   reporter: 'list',
+  // The default on two cores is one worker, which leaves them idle while a step waits.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 3 * MINUTE,
   // A function's first call starts a worker, which takes seconds on a busy machine.

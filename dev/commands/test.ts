@@ -7,19 +7,20 @@ import { Problem } from '../process/problem';
 import { run } from '../process/programs';
 import { runCommand, throwIfQuitting } from '../process/shutdown';
 import { stackFor, withStack } from '../stack';
+import { buildWebApp } from '../stack/releaseApp';
 import { type CheckName, CHECKS } from './checks';
 
-const STANDALONE_CHECKS: CheckName[] = [
+const STATIC_CHECKS: CheckName[] = [
   'types',
   'lint',
   'formatting',
   'unused',
   'unusedInRelease',
   'importCycles',
-  'unit',
-  'release',
 ];
-const EMULATOR_CHECKS: CheckName[] = ['server', 'journeys'];
+
+/** The JVM's optimizing compiler would use half of the Firestore emulator's CPU time. */
+const JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 const stack = stackFor('test');
 const failedChecks: CheckName[] = [];
@@ -46,11 +47,16 @@ runCommand(async () => {
   requireJava();
   requireChromium();
 
-  const standaloneRun = runChecks(STANDALONE_CHECKS);
-  // `withStack` stops every child process when it returns, so it must await both sequences.
-  await withStack(stack, { web: true }, () =>
-    Promise.all([standaloneRun, runChecks(EMULATOR_CHECKS)]),
-  );
+  await withStack(stack, { web: false, javaOptions: JAVA_OPTIONS }, async () => {
+    await Promise.all([
+      // `release` reuses the modules that this build leaves in Metro's cache.
+      buildWebApp(stack).then(() => runCheck('release')),
+      runCheck('unit'),
+      runChecks([...STATIC_CHECKS, 'server']),
+    ]);
+    // The journeys run alone, so that no other check can make a step time out.
+    await runCheck('journeys');
+  });
 
   if (failedChecks.length > 0) throw new Problem(`\nFailed: ${failedChecks.join(', ')}.`);
   console.log('\nEvery check passed.');

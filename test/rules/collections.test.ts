@@ -1,6 +1,6 @@
 import { collectionGroup, deleteDoc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 
-import { dbOf, docAs, setUpRules, store, verdict } from './support/rules';
+import { dbOf, docAs, setUpRules, writeDocuments, verdict } from './support/rules';
 import {
   access,
   ADMINS,
@@ -87,7 +87,7 @@ describe.each(DOCUMENTS)('%s', (pattern, dataOf, permitted) => {
 
   test.each(cases)('%s is open to %j', async (action, expected) => {
     const before = (person) => [pathOf(person), action === 'create' ? null : dataOf(person)];
-    await store(Object.fromEntries(EVERYONE.map(before)));
+    await writeDocuments(Object.fromEntries(EVERYONE.map(before)));
 
     const request = (person) => REQUESTS[action](docAs(person, pathOf(person)), dataOf(person));
     expect(await whoMay(request)).toEqual(expected);

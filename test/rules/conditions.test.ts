@@ -1,6 +1,6 @@
 import { deleteDoc, getDoc, getDocs, setDoc } from 'firebase/firestore';
 
-import { docAs, setUpRules, store, verdict } from './support/rules';
+import { docAs, setUpRules, writeDocuments, verdict } from './support/rules';
 import { access, answer, headcount, keyOf, marker, memberIdOf, ping, TRIP } from './support/world';
 
 setUpRules();
@@ -22,7 +22,7 @@ test.each([
   [{ ids: ['a1', 'b2'] }, 'allowed'],
   [{ ids: ['b2'] }, 'refused'],
 ])('moving a read marker from 5 and a1 to %j is %s', async (change, expected) => {
-  await store({ [MARKER]: marker('traveller') });
+  await writeDocuments({ [MARKER]: marker('traveller') });
   expect(await verdict(setDoc(mine(MARKER), { ...marker('traveller'), ...change }))).toBe(expected);
 });
 
@@ -43,14 +43,14 @@ describe.each([
     ['that is a roll call', 'refused', headcount({ isRollCall: true })],
     ['that does not exist', 'refused', null],
   ])('%s is %s', async (_, expected, asked) => {
-    await store({ [`${TRIP}/records/headcount.coach`]: asked, [ANSWER]: earlier });
+    await writeDocuments({ [`${TRIP}/records/headcount.coach`]: asked, [ANSWER]: earlier });
     expect(await verdict(setDoc(mine(ANSWER), answer('traveller')))).toBe(expected);
   });
 });
 
 describe.each(['traveller', 'coadmin'])('a %s who has stopped sharing their location', (role) => {
   beforeEach(() =>
-    store({
+    writeDocuments({
       'users/traveller/trips/dublin': { ...access('traveller', role), sharesLocation: false },
       [PING]: ping('traveller'),
       [`${TRIP}/pings/owner`]: ping('owner'),

@@ -3,7 +3,7 @@ import { setDoc, Timestamp } from 'firebase/firestore';
 
 import { ALERT_TOPICS } from '@/data/account/topics';
 
-import { docAs, setUpRules, store, verdict } from './support/rules';
+import { docAs, setUpRules, writeDocuments, verdict } from './support/rules';
 import { answer, marker, memberIdOf, ping, profile, TRIP } from './support/world';
 
 setUpRules();
@@ -92,7 +92,7 @@ describe.each(DOCUMENTS)('%s', (path, valid, limits) => {
     ['update', valid],
   ])('%s', (_, before) => {
     async function write(data) {
-      await store({ [path]: before });
+      await writeDocuments({ [path]: before });
       return verdict(setDoc(docAs('traveller', path), data));
     }
 

@@ -2,7 +2,7 @@ import { getDoc, updateDoc } from 'firebase/firestore';
 
 import { flightKinds } from '@/data/flights/kinds';
 
-import { docAs, setUpRules, store, verdict } from './support/rules';
+import { docAs, setUpRules, writeDocuments, verdict } from './support/rules';
 import { access, record, TRIP } from './support/world';
 
 setUpRules();
@@ -11,7 +11,7 @@ const LEG = `${TRIP}/records/leg.one`;
 
 beforeEach(() => {
   const travellerIds = [access('traveller', 'traveller').memberId];
-  return store({ [LEG]: record('leg', 'one', flightKinds.leg.readers({ travellerIds })) });
+  return writeDocuments({ [LEG]: record('leg', 'one', flightKinds.leg.readers({ travellerIds })) });
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { getDoc, getDocs, setDoc } from 'firebase/firestore';
 
-import { docAs, setUpRules, store, verdict } from './support/rules';
+import { docAs, setUpRules, writeDocuments, verdict } from './support/rules';
 import { ADMINS, answer, EVERYONE, MEMBERS, record, TRIP } from './support/world';
 
 setUpRules();
@@ -8,7 +8,7 @@ setUpRules();
 const ROLL = `${TRIP}/records/closedRoll.coach`;
 
 beforeEach(() =>
-  store({
+  writeDocuments({
     [ROLL]: record('closedRoll', 'coach', [], { lines: [] }),
     [`${TRIP}/records/notice.private`]: record('notice', 'private', ['member:m-other']),
   }),

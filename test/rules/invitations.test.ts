@@ -1,11 +1,11 @@
 import { collection, getDocs, query, setDoc, where } from 'firebase/firestore';
 
-import { dbOf, docAs, setUpRules, store, verdict } from './support/rules';
+import { dbOf, docAs, setUpRules, writeDocuments, verdict } from './support/rules';
 import { EVERYONE, LIVE_ACCOUNTS } from './support/world';
 
 setUpRules();
 
-beforeEach(() => store({ 'invitations/dublin.one': { email: 'stranger@example.com' } }));
+beforeEach(() => writeDocuments({ 'invitations/dublin.one': { email: 'stranger@example.com' } }));
 
 const list = (person, ...filters) =>
   getDocs(query(collection(dbOf(person), 'invitations'), ...filters));

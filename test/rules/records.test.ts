@@ -9,7 +9,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { dbOf, docAs, setUpRules, store, verdict } from './support/rules';
+import { dbOf, docAs, setUpRules, writeDocuments, verdict } from './support/rules';
 import { access, keyOf, record, TRIP } from './support/world';
 
 setUpRules();
@@ -23,7 +23,7 @@ const ask = (person, ...filters) => getDocs(query(collection(dbOf(person), RECOR
 const idsOf = ({ docs }) => docs.map(({ id }) => id).sort();
 
 beforeEach(() =>
-  store({
+  writeDocuments({
     [`${RECORDS}/trip.trip`]: record('trip', 'trip', ['all'], { seq: 1 }),
     [`${RECORDS}/invite.code`]: record('invite', 'code', ['admins']),
     [`${RECORDS}/diet.mine`]: record('diet', 'mine', ['admins', keyOf('traveller')]),
@@ -69,7 +69,7 @@ describe.each([
 
   test('can name 30 keys', async () => {
     const keys = [...TRAVELLER_KEYS, ...range(28).map((number) => `group:${number}`)];
-    await store({ [TRAVELLER_ACCESS]: { ...access('traveller', 'traveller'), keys } });
+    await writeDocuments({ [TRAVELLER_ACCESS]: { ...access('traveller', 'traveller'), keys } });
     expect(await verdict(ask('traveller', readableWith(keys), ...cursor))).toBe('allowed');
   });
 });
@@ -83,10 +83,10 @@ test('promotion and removal take effect on the next read', async () => {
   const read = (id) => verdict(getDoc(docAs('traveller', `${RECORDS}/${id}`)));
   expect(await read('invite.code')).toBe('refused');
 
-  await store({ [TRAVELLER_ACCESS]: access('traveller', 'coadmin') });
+  await writeDocuments({ [TRAVELLER_ACCESS]: access('traveller', 'coadmin') });
   expect(await read('invite.code')).toBe('allowed');
 
-  await store({ [TRAVELLER_ACCESS]: null });
+  await writeDocuments({ [TRAVELLER_ACCESS]: null });
   expect(await read('trip.trip')).toBe('refused');
 });
 

@@ -15,7 +15,7 @@ import { accessByUser } from '@/data/people/access';
 import { pureTrip } from '@/test/support/pureTrip';
 import { newId, SUPPLIER } from '@/test/support/samples';
 
-import { dbOf, docAs, setUpRules, store, verdict } from './support/rules';
+import { dbOf, docAs, setUpRules, writeDocuments, verdict } from './support/rules';
 
 // The rules, on the very documents that the commands write.
 setUpRules();
@@ -30,7 +30,7 @@ const draft = trip.addItem({ title: 'Surprise', state: 'draft', audience: [tom.k
 const pathOf = (kind, id) => paths.record('monaco', { kind, id });
 
 beforeEach(() =>
-  store(
+  writeDocuments(
     Object.fromEntries([
       ...listRecords(trip.records).map((record) => [paths.record('monaco', record), record]),
       ...[...accessByUser(trip.records)].map(([uid, access]) => [

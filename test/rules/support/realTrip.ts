@@ -3,14 +3,14 @@ import { keyBy } from 'es-toolkit';
 import { getDocumentName } from '@/data/frame/paths';
 import { accessByUser } from '@/data/people/access';
 
-import { store, verdict } from './rules';
+import { writeDocuments, verdict } from './rules';
 import { TRIP } from './world';
 
 export const getRecordPath = (stored) => `${TRIP}/records/${getDocumentName(stored)}`;
 
 /** Stores the records and keys that real commands have made. */
 export const storeTrip = ({ records, documents }, moreAccess) =>
-  store({
+  writeDocuments({
     ...keyBy(documents, getRecordPath),
     ...Object.fromEntries(
       [...accessByUser(records)].map(([uid, held]) => [

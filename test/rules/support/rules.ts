@@ -3,15 +3,30 @@ import { join } from 'node:path';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { memoize } from 'es-toolkit';
-import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  setLogLevel,
+  writeBatch,
+} from 'firebase/firestore';
 
 import { VERIFIED_EMAIL_CLAIM } from '@/data/account/signIn';
 
 import { WORLD } from './world';
 
 let environment;
+let serverDb;
 
-/** Gives a test file the rules, and puts the people of `WORLD` back before each test. */
+/** `withSecurityRulesDisabled` creates such a client on every call, which takes over 100 ms. */
+function createRulesBypassingClient({ projectId, emulators: { firestore } }) {
+  const db = getFirestore(initializeApp({ projectId }, 'server'));
+  connectFirestoreEmulator(db, firestore.host, firestore.port, { mockUserToken: 'owner' });
+  return db;
+}
+
+/** Loads the rules for a test file, and resets the database to `WORLD` before each test. */
 export function setUpRules() {
   beforeAll(async () => {
     setLogLevel('silent');
@@ -19,25 +34,24 @@ export function setUpRules() {
       projectId: `demo-awayside-rules-${process.env.JEST_WORKER_ID}`,
       firestore: { rules: readFileSync(join(__dirname, '../../../firestore.rules'), 'utf8') },
     });
+    serverDb = createRulesBypassingClient(environment);
   });
   beforeEach(async () => {
     await environment.clearFirestore();
-    await store(WORLD);
+    await writeDocuments(WORLD);
   });
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([environment.cleanup(), deleteApp(serverDb.app)]));
 }
 
-/** Writes documents by path, as the server. `null` deletes one. */
-export const store = (documents) =>
-  environment.withSecurityRulesDisabled(async (context) => {
-    const db = context.firestore();
-    const batch = writeBatch(db);
-    for (const [path, data] of Object.entries(documents)) {
-      if (data) batch.set(doc(db, path), data);
-      else batch.delete(doc(db, path));
-    }
-    await batch.commit();
-  });
+/** Writes `documents` by path, bypassing the rules. A `null` value deletes the document. */
+export async function writeDocuments(documents) {
+  const batch = writeBatch(serverDb);
+  for (const [path, data] of Object.entries(documents)) {
+    if (data) batch.set(doc(serverDb, path), data);
+    else batch.delete(doc(serverDb, path));
+  }
+  await batch.commit();
+}
 
 export const dbOf = memoize((person) => {
   if (person === 'signed-out') return environment.unauthenticatedContext().firestore();
