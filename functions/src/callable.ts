@@ -4,7 +4,7 @@ import type { ZodType } from 'zod';
 import { type SignedInUser, VERIFIED_EMAIL_CLAIM } from '@/data/account/signIn';
 import { lengthOf, MAX_CALL_LENGTH, TOO_LARGE, TOO_MANY_CALLS } from '@/data/frame/protocol';
 
-import { isDeleted } from './account/deletionMark';
+import { createDeletedAccountError, isDeleted } from './account/deletionMark';
 import { callCounter } from './limits/callsPerMinute';
 import { refusal } from './refusal';
 import type { Services } from './services';
@@ -30,17 +30,10 @@ function validInput<Input>(schema: ZodType<Input>, data: unknown): Input {
   throw refusal('invalid-argument', result.error.issues[0]?.message ?? 'Check what you entered');
 }
 
-export function tokenHolder({ auth }: CallableRequest): SignedInUser {
+function getTokenUser({ auth }: CallableRequest): SignedInUser {
   const email: unknown = auth?.token[VERIFIED_EMAIL_CLAIM];
   if (!auth || typeof email !== 'string') throw refusal('unauthenticated', 'Sign in to carry on.');
   return { uid: auth.uid, email };
-}
-
-async function signedInUser({ db }: Services, request: CallableRequest): Promise<SignedInUser> {
-  const user = tokenHolder(request);
-  if (await isDeleted(db, user.uid))
-    throw refusal('unauthenticated', 'This account has been deleted.');
-  return user;
 }
 
 export function publicCallable<Input, Output>(
@@ -50,13 +43,24 @@ export function publicCallable<Input, Output>(
   return withinLimits((request) => handler(validInput(schema, request.data), request));
 }
 
-export function signedInCallable<Input, Output>(
-  services: Services,
+/** Requires only a sign-in token, which stays valid for up to an hour after its account is deleted. */
+export function createTokenCallable<Input, Output>(
   schema: ZodType<Input>,
   handler: (input: Input, user: SignedInUser) => Promise<Output>,
 ): Callable<Output> {
-  return withinLimits(async (request) => {
-    const user = await signedInUser(services, request);
+  return withinLimits((request) => {
+    const user = getTokenUser(request);
     return handler(validInput(schema, request.data), user);
+  });
+}
+
+export function createSignedInCallable<Input, Output>(
+  { db }: Services,
+  schema: ZodType<Input>,
+  handler: (input: Input, user: SignedInUser) => Promise<Output>,
+): Callable<Output> {
+  return createTokenCallable(schema, async (input, user) => {
+    if (await isDeleted(db, user.uid)) throw createDeletedAccountError();
+    return handler(input, user);
   });
 }

@@ -10,7 +10,12 @@ import type { Clock } from '@/data/time/instant';
 import { deleteAccount } from './account/deleteAccount';
 import { exportAccount } from './account/exportAccount';
 import { refreshAdvice } from './advice/refresh';
-import { type Callable, publicCallable, signedInCallable, tokenHolder } from './callable';
+import {
+  type Callable,
+  createSignedInCallable,
+  createTokenCallable,
+  publicCallable,
+} from './callable';
 import { createServices } from './createServices';
 import { deliveryTrigger, type DeliveryTrigger } from './deliveries/trigger';
 import { registerDevice, unregisterDevice } from './devices/registration';
@@ -45,23 +50,23 @@ export function createEndpoints(now: Clock): Endpoints {
   return {
     requestSignInCode: publicCallable(codeRequestSchema, (input) => requestCode(services, input)),
     verifySignInCode: publicCallable(codeAttemptSchema, (input) => verifyCode(services, input)),
-    registerDevice: signedInCallable(services, deviceSchema, (device, { uid }) =>
+    registerDevice: createSignedInCallable(services, deviceSchema, (device, { uid }) =>
       registerDevice(services, device, uid),
     ),
-    unregisterDevice: signedInCallable(services, deviceSchema, (device, { uid }) =>
+    unregisterDevice: createSignedInCallable(services, deviceSchema, (device, { uid }) =>
       unregisterDevice(services, device, uid),
     ),
-    refreshFlights: signedInCallable(services, refreshCallSchema, (call, user) =>
+    refreshFlights: createSignedInCallable(services, refreshCallSchema, (call, user) =>
       refreshOnOpening(services, call, user),
     ),
-    refreshAdvice: signedInCallable(services, adviceCallSchema, ({ tripId }, user) =>
+    refreshAdvice: createSignedInCallable(services, adviceCallSchema, ({ tripId }, user) =>
       refreshAdvice(services, tripId, user),
     ),
-    exportAccount: signedInCallable(services, z.null(), (_, user) => exportAccount(services, user)),
-    // Open to an account that is marked as deleted, so that a deletion can be run again.
-    deleteAccount: publicCallable(z.null(), (_, request) =>
-      deleteAccount(services, tokenHolder(request).uid),
+    exportAccount: createSignedInCallable(services, z.null(), (_, user) =>
+      exportAccount(services, user),
     ),
+    // Open to an account that is marked as deleted, so that a deletion can be run again.
+    deleteAccount: createTokenCallable(z.null(), (_, { uid }) => deleteAccount(services, uid)),
     sendDelivery: deliveryTrigger(services),
     ...tripEndpoints(services),
   };

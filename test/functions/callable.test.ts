@@ -1,5 +1,5 @@
 import { codeRequestSchema } from '@/data/account/signIn';
-import { publicCallable, signedInCallable } from '@/functions/src/callable';
+import { createSignedInCallable, publicCallable } from '@/functions/src/callable';
 
 import { callAs, refused } from './support/call';
 import { setUpServer } from './support/server';
@@ -12,7 +12,10 @@ const PARSED = { email: 'tom@example.com' };
 
 const open = () => publicCallable(codeRequestSchema, async (input) => input);
 const guarded = () =>
-  signedInCallable(server.services, codeRequestSchema, async (input, user) => ({ input, user }));
+  createSignedInCallable(server.services, codeRequestSchema, async (input, user) => ({
+    input,
+    user,
+  }));
 
 test('a handler gets parsed input, and the user where one is needed', async () => {
   expect(await callAs(undefined, open(), INPUT)).toEqual(PARSED);

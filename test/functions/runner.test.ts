@@ -25,6 +25,15 @@ test('two instances that share a trip see each other’s changes, drops included
   expect(stored.filter(({ seq }) => seq > 1)).toMatchObject([{ kind: 'drop', readers: ['all'] }]);
 });
 
+test('a call from a deleted account is refused before its membership is erased', async () => {
+  await server.services.db.doc(`deletedAccounts/${trip.owner.uid}`).set({});
+
+  await expect(trip.send('item.add', RACE)).rejects.toMatchObject(
+    refused('unauthenticated', 'deleted'),
+  );
+  expect(await trip.all('item')).toEqual([]);
+});
+
 test('an instance obeys at once a removal that another made', async () => {
   const [mira] = await trip.bringIn('Mira');
   const { memberId, uid } = mira;

@@ -29,7 +29,7 @@ export function memoryLedger() {
     readMarkers: (tripId) => [...ledger.trip(tripId).seen.values()],
     announceChange: () => watchers.forEach((onChange) => onChange()),
 
-    async lookUp(tripId, operationIds) {
+    async readCallState(tripId, operationIds) {
       const { commits, receipts } = ledger.trip(tripId);
       const found = [...receipts].filter(([id]) => operationIds.includes(id));
       return { seq: commits.length, createdAt: commits[0]?.at, receipts: new Map(found) };

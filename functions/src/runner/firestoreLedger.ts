@@ -7,6 +7,7 @@ import { getDocumentName, paths } from '@/data/frame/paths';
 import type { StoredInvitation } from '@/data/joining/invitations';
 import type { Instant } from '@/data/time/instant';
 
+import { deletionMark } from '../account/deletionMark';
 import { queueDeliveries } from '../deliveries/queueDeliveries';
 import type { Services } from '../services';
 import { invitationRef } from '../trips/invitationRef';
@@ -59,17 +60,19 @@ export function firestoreLedger(services: Pick<Services, 'db' | 'now' | 'push'>)
   const receiptPath = (tripId: string, id: string): string => `${TRIPS}/${tripId}/operations/${id}`;
 
   return {
-    async lookUp(tripId, operationIds) {
-      const [head, ...receipts] = await db.getAll(
-        db.collection(TRIPS).doc(tripId),
-        ...operationIds.map((id) => db.doc(receiptPath(tripId, id))),
-      );
-      const found = receipts.filter(({ exists }) => exists);
+    async readCallState(tripId, operationIds, senderUid) {
+      const receiptRefs = operationIds.map((id) => db.doc(receiptPath(tripId, id)));
+      const markRefs = senderUid === undefined ? [] : [deletionMark(db, senderUid)];
+      const headRef = db.collection(TRIPS).doc(tripId);
+      const [head, ...snapshots] = await db.getAll(headRef, ...receiptRefs, ...markRefs);
+
+      const receipts = snapshots.slice(0, receiptRefs.length).filter(({ exists }) => exists);
       const { seq = 0, createdAt }: Partial<Head> = head?.data() ?? {};
       return {
         seq,
         createdAt,
-        receipts: new Map(found.map((receipt) => [receipt.id, receipt.data() as Receipt])),
+        receipts: new Map(receipts.map((receipt) => [receipt.id, receipt.data() as Receipt])),
+        isSenderDeleted: snapshots[receiptRefs.length]?.exists ?? false,
       };
     },
 

@@ -31,13 +31,19 @@ export type Change = {
   adviceDueAt: Instant | null;
 };
 
+export type CallState = {
+  /** The trip's latest commit, or 0 if the trip does not exist. */
+  seq: number;
+  createdAt?: Instant;
+  /** By operation id, for the operations that have already run. */
+  receipts: Map<string, Receipt>;
+  isSenderDeleted: boolean;
+};
+
 /** Where the runner keeps trips. */
 export interface Ledger {
-  /** The trip's latest commit, 0 if there is no such trip, and which operations it has seen. */
-  lookUp(
-    tripId: string,
-    operationIds: string[],
-  ): Promise<{ seq: number; createdAt?: Instant; receipts: Map<string, Receipt> }>;
+  /** Reads everything that a call depends on, apart from the records, in one round trip. */
+  readCallState(tripId: string, operationIds: string[], senderUid?: string): Promise<CallState>;
 
   documentsAfter(tripId: string, cursor: number): Promise<RecordDocument[]>;
 

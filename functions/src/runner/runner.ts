@@ -20,8 +20,9 @@ import { timedWork } from '@/data/frame/timedWork';
 import type { Clock } from '@/data/time/instant';
 import { findTrip } from '@/data/trips/trip';
 
+import { createDeletedAccountError } from '../account/deletionMark';
 import { decideCall } from './decideCall';
-import type { Ledger, Receipt } from './ledger';
+import type { CallState, Ledger } from './ledger';
 
 const TRIPS_KEPT_WARM = 20;
 const MAX_ATTEMPTS = 100;
@@ -52,12 +53,11 @@ export function createRunner(ledger: Ledger, now: Clock): Runner {
     return trip.queue(() => work(trip));
   }
 
-  async function refresh(
+  async function syncCopy(
     tripId: string,
     trip: WarmTrip,
-    operationIds: string[],
-  ): Promise<Map<string, Receipt>> {
-    const { seq, createdAt, receipts } = await ledger.lookUp(tripId, operationIds);
+    { seq, createdAt }: CallState,
+  ): Promise<void> {
     // An erased trip's id can come back, when its creation is sent once more.
     const isSameTrip = createdAt === findTrip(trip.copy.records)?.createdAt;
     if (!isSameTrip || seq < trip.copy.cursor) trip.copy = emptyCopy;
@@ -68,20 +68,23 @@ export function createRunner(ledger: Ledger, now: Clock): Runner {
     if (findTrip(trip.copy.records)?.deletedAt) {
       trip.copy = { ...trip.copy, records: { ...noRecords, trip: trip.copy.records.trip } };
     }
-    return receipts;
   }
 
   const run = (tripId: string, operations: Operation[], source: Source): Promise<Outcome[]> =>
     inTurn(tripId, async (trip) => {
       const ids = operations.map(({ id }) => id);
+      // The server itself acts for a deleted account while it erases that account.
+      const senderUid = source.isServer ? undefined : source.user?.uid;
       for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt++) {
-        const earlier = await refresh(tripId, trip, ids);
+        const callState = await ledger.readCallState(tripId, ids, senderUid);
+        if (callState.isSenderDeleted) throw createDeletedAccountError();
+        await syncCopy(tripId, trip, callState);
         const { outcomes, receipts, change } = await decideCall(operations, {
           stored: trip.copy,
           sender: { uid: source.user?.uid, isServer: source.isServer },
           outside: ledger.outside(tripId, source.user),
           now: now(),
-          earlier,
+          earlier: callState.receipts,
         });
         if (!change && receipts.size === 0) return outcomes;
         const result = await ledger.commit(tripId, receipts, change);
@@ -103,7 +106,10 @@ export function createRunner(ledger: Ledger, now: Clock): Runner {
   };
 
   const read: Runner['read'] = (tripId) =>
-    inTurn(tripId, (trip) => refresh(tripId, trip, []).then(() => trip.copy.records));
+    inTurn(tripId, async (trip) => {
+      await syncCopy(tripId, trip, await ledger.readCallState(tripId, []));
+      return trip.copy.records;
+    });
 
   async function runDue(tripId: string, records: TripRecords): Promise<void> {
     for (const order of timedWork(records)) {

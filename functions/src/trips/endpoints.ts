@@ -5,7 +5,7 @@ import { commandCallSchema, type Outcome } from '@/data/frame/protocol';
 import { inviteCallSchema } from '@/data/joining/mails';
 import { joinCallSchema, type Joined } from '@/data/trips/invite';
 
-import { type Callable, signedInCallable } from '../callable';
+import { type Callable, createSignedInCallable, createTokenCallable } from '../callable';
 import { runnerFor } from '../runner/runnerFor';
 import type { Services } from '../services';
 import { tick } from '../tick';
@@ -26,16 +26,17 @@ export type TripEndpoints = {
 };
 
 export const tripEndpoints = (services: Services): TripEndpoints => ({
-  runCommands: signedInCallable(services, commandCallSchema, (call, user) =>
+  // The runner reads the deletion mark with the trip, which saves a round trip on every edit.
+  runCommands: createTokenCallable(commandCallSchema, (call, user) =>
     runnerFor(services).runCall(call, user),
   ),
-  joinTrip: signedInCallable(services, joinCallSchema, (call, user) =>
+  joinTrip: createSignedInCallable(services, joinCallSchema, (call, user) =>
     joinTrip(services, call, user),
   ),
-  sendInvitations: signedInCallable(services, inviteCallSchema, (call, user) =>
+  sendInvitations: createSignedInCallable(services, inviteCallSchema, (call, user) =>
     sendInvitations(services, call, user),
   ),
-  sendItineraries: signedInCallable(services, inviteCallSchema, (call, user) =>
+  sendItineraries: createSignedInCallable(services, inviteCallSchema, (call, user) =>
     sendItineraries(services, call, user),
   ),
   carryProfile: onDocumentUpdated<typeof PROFILE>(
