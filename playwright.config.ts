@@ -18,7 +18,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     baseURL: stack.url('app'),
-    launchOptions: launchOptions(),
+    // A page is too short-lived for V8's optimizing compilers to repay their CPU time.
+    launchOptions: launchOptions(['--js-flags=--no-maglev --no-turbofan']),
     actionTimeout: 20 * SECOND,
     screenshot: 'only-on-failure',
   },

@@ -47,15 +47,13 @@ runCommand(async () => {
   requireJava();
   requireChromium();
 
+  const unitRun = runCheck('unit');
   await withStack(stack, { web: false, javaOptions: JAVA_OPTIONS }, async () => {
-    await Promise.all([
-      // `release` reuses the modules that this build leaves in Metro's cache.
-      buildWebApp(stack).then(() => runCheck('release')),
-      runCheck('unit'),
-      runChecks([...STATIC_CHECKS, 'server']),
-    ]);
-    // The journeys run alone, so that no other check can make a step time out.
-    await runCheck('journeys');
+    // `release` reuses the modules that the web build leaves in Metro's cache.
+    const releaseRun = buildWebApp(stack).then(() => runCheck('release'));
+    await Promise.all([unitRun, releaseRun, runCheck('server')]);
+    // Only short checks share the CPU with the journeys, whose steps have timeouts.
+    await Promise.all([runCheck('journeys'), runChecks(STATIC_CHECKS)]);
   });
 
   if (failedChecks.length > 0) throw new Problem(`\nFailed: ${failedChecks.join(', ')}.`);

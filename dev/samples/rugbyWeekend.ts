@@ -60,7 +60,7 @@ export async function stageRugbyWeekend(
   services: Services,
   desk: DeskClient,
   { owner, coadmin, guest }: Record<'owner' | 'coadmin' | 'guest', Person>,
-): Promise<void> {
+): Promise<string> {
   const startDate = addDays(dayAt(services.now(), 'Europe/Rome'), -1);
   const trip: TripFields = {
     name: 'Rome Rugby Weekend',
@@ -103,4 +103,5 @@ export async function stageRugbyWeekend(
   await stageSentLists(earlier(services, 2 * DAY), staged, memberIds.slice(7, 9));
   await stageInvitees(earlier(services, 20 * MINUTE), staged);
   await stageCorporate(earlier(services, 3 * DAY), staged, memberIds);
+  return staged.tripId;
 }

@@ -27,6 +27,7 @@ import {
   tap,
   textBox,
 } from './support/gestures';
+import { scheduleTripDeletion } from './support/tripCleanup';
 import { choose, row } from './support/itinerary';
 import { dayFromNow, setScene, someone } from './support/scene';
 
@@ -51,10 +52,12 @@ test('each job takes no more taps than it should, on the large sample', async ({
   openTrip,
   services,
 }) => {
+  test.slow();
   const [owner, coadmin, guest] = await Promise.all(
     ['Amara Bello', 'Callum Reid', 'Chiara Russo'].map((name) => someone(services, name)),
   );
-  await stageRugbyWeekend(services, desk, { owner: owner!, coadmin: coadmin!, guest: guest! });
+  const users = { owner: owner!, coadmin: coadmin!, guest: guest! };
+  scheduleTripDeletion(await stageRugbyWeekend(services, desk, users));
 
   const { page: chiara } = await openTrip(guest!);
   await expect(button(chiara, /^(Next · in|Now) /)).toBeInViewport({ ratio: 1 });

@@ -11,7 +11,7 @@ export const PHONE = {
   permissions: ['clipboard-read', 'clipboard-write'],
 } satisfies BrowserContextOptions;
 
-export const launchOptions = (): LaunchOptions => ({
+export const launchOptions = (extraArgs: string[] = []): LaunchOptions => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: ['--disable-gpu', '--disable-quic', ...extraArgs],
 });

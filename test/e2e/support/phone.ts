@@ -1,4 +1,4 @@
-import type { Browser, BrowserContextOptions } from '@playwright/test';
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
 import type { Stack } from '@/dev/stack/layout';
 
@@ -13,6 +13,24 @@ export type PhoneOptions = BrowserContextOptions & {
 };
 
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
+
+/** A static file on the app's origin, where a page can reach the app's storage without running it. */
+export const BLANK_PATH = '/metadata.json';
+
+/** Unloads the app and erases its data. Staying on its origin keeps the renderer process alive. */
+async function resetPage(page: Page, stack: Stack) {
+  await page.context().setOffline(false);
+  await page.goto(BLANK_PATH);
+  await page.setViewportSize(PHONE.viewport);
+
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', {
+    origin: stack.url('app'),
+    storageTypes: 'all',
+  });
+  await session.send('Page.resetNavigationHistory');
+  await session.detach();
+}
 
 /** One person's phone: a browser context with its own storage and its own connection. */
 export async function createPhone(
@@ -46,5 +64,12 @@ export async function createPhone(
       connection.cutOff();
     },
     reconnect: connection.reconnect,
+    /** Prepares the phone for another test, as if the app had never been opened on it. */
+    async resetState() {
+      connection.reconnect();
+      await resetPage(page, stack);
+      wasCutOff = false;
+      errors.length = 0;
+    },
   };
 }

@@ -7,6 +7,8 @@ import { ordersFor, type Planned } from '@/dev/samples/plan';
 import { bringIn, runAs, signUp, stageTrip } from '@/dev/samples/stage';
 import type { Services } from '@/functions/src/services';
 
+import { scheduleTripDeletion } from './tripCleanup';
+
 /** Data stays from test to test, so nobody's address is used twice. */
 export const newAddress = (name: string) =>
   `${name.split(' ')[0]!.toLowerCase()}.${randomUUID().slice(0, 8)}@example.com`;
@@ -41,6 +43,7 @@ export async function setScene(
     ...given,
   };
   const { tripId, owner } = await stageTrip(services, await someone(services, 'Amara Bello'), trip);
+  scheduleTripDeletion(tripId);
   const joining = async (names: string[]) =>
     bringIn(services, tripId, await Promise.all(names.map((name) => someone(services, name))));
 
