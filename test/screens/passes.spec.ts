@@ -41,6 +41,7 @@ test('passes', async ({ openTrip }) => {
 test('packages and places', async ({ openTrip }) => {
   const { page } = await openTrip(amara);
   await row(page, 'Pitchside').click();
+  await button(page, 'Open the map').waitFor();
   await takePicture(page, 'experience');
   await tap(page, /12 of 12 places/);
   await takePicture(page, 'places');
@@ -70,6 +71,7 @@ test('packages and places', async ({ openTrip }) => {
 test('a guest’s package and places', async ({ openTrip }) => {
   const { page } = await openTrip(chiara);
   await row(page, 'Pitchside').click();
+  await button(page, 'Open the map').waitFor();
   await takePicture(page, 'experience-waiting');
   await tap(page, 'Back');
   await takePicture(page, 'experience-own-row');
