@@ -139,6 +139,22 @@ test('two sheets share one leg, and another day is another leg', () => {
   ]);
 });
 
+test.each(['cancelled', 'diverted'])(
+  'an outdated row moves nobody back to a %s flight',
+  (status) => {
+    const createSheet = (flightNumber) =>
+      `Name,Flight in,Arrival date\nMira Holt,${flightNumber},3 Jun`;
+    save(trip, createSheet('BA283'));
+    const [originalLeg] = legsInOrder(trip.records);
+    trip.run(trip.owner, 'leg.edit', { legId: originalLeg.id, from: {}, to: { status } });
+    save(trip, createSheet('AZ201'));
+
+    expect(preview(trip, createSheet('BA283')).unchanged).toMatchObject([
+      { kept: [`BA 283 on 3 Jun is ${status}, so they stay on AZ 201 on 3 Jun.`] },
+    ]);
+  },
+);
+
 test('full rooms can swap, and a row that does not fit waits until the admin makes space', () => {
   save(trip, FIRST);
   const swap = 'Name,Room\nOla Berg,0412\nTom Reyne,118';

@@ -1,7 +1,10 @@
 import { compact, difference, differenceBy } from 'es-toolkit';
 
+import { isBroken, outlookOf } from '../../flights/facts';
 import { journeysOf } from '../../flights/journeys';
 import { flightNumberWords } from '../../flights/number';
+import type { Leg } from '../../flights/records';
+import type { TripRecords } from '../../frame/records';
 import { isRefusal } from '../../frame/refusal';
 import { groupsOf } from '../../groups/groups';
 import { type Group, MAX_GROUPS_EACH } from '../../groups/records';
@@ -149,6 +152,12 @@ export const compareNights: Compare = ({ staged, id, guest }) => {
 const flightWords = ({ number, date }: ListedFlight): string =>
   `${flightNumberWords(number)} on ${formatDay(date, 'short')}`;
 
+/** Returns the first of `flights` whose leg is cancelled or diverted. */
+const findBrokenLeg = (records: TripRecords, flights: ListedFlight[]): Leg | undefined =>
+  flights
+    .map((flight) => legCalled(records, flight, 0))
+    .find((leg): leg is Leg => !isRefusal(leg) && isBroken(leg));
+
 /** A journey is left alone while it holds every flight that the row gives for it. */
 export const compareFlights: Compare = ({ records, id, guest }) =>
   inBunches(guest.flights, ({ direction }) => direction).flatMap((flights) => {
@@ -160,5 +169,11 @@ export const compareFlights: Compare = ({ records, id, guest }) =>
       return fault(unclear.direction === 'in' ? 'flightIn' : 'flightOut', unclear.number, reason);
     }
     const was = differenceBy(legsReplaced(records, id, flights), guest.flights, flightKey);
+    // An outdated file must not undo a rebooking.
+    const brokenLeg = findBrokenLeg(records, fresh);
+    if (brokenLeg && was.length > 0) {
+      const reason = `${flightWords(brokenLeg)} is ${outlookOf(brokenLeg).state}`;
+      return { kept: [`${reason}, so they stay on ${listed(was.map(flightWords))}.`] };
+    }
     return { to: { flights }, lines: [moved(was.map(flightWords), flights.map(flightWords))] };
   });
