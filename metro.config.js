@@ -31,8 +31,6 @@ config.resolver.blockList.push(
   new RegExp(`^${escapeRegExp(path.join(__dirname, 'out'))}($|[\\\\/])`),
 );
 
-config.transformerPath = require.resolve('./metro.transformer');
-
 // Terser and Metro's own renaming pass, which esbuild makes redundant, took half of a web build.
 config.transformer.minifierPath = require.resolve('./metro.minifier');
 config.transformer.optimizationSizeLimit = 0;
