@@ -55,7 +55,7 @@ const plan: Planned[] = [
   [3, '22:15', '23:30', 'experience', 'Nightcap with a Lions legend', hotel],
 ];
 
-/** A corporate weekend of 125, on its second day, with a count open. */
+/** Creates a corporate trip of 125 people, on its second day with a headcount open, and returns its id. */
 export async function stageRugbyWeekend(
   services: Services,
   desk: DeskClient,
