@@ -1,8 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
-import { MINUTE, SECOND } from './data/time/instant';
+import { MINUTE } from './data/time/instant';
 import { stackFor } from './dev/stack/layout';
 import { launchOptions, PHONE } from './test/e2e/support/browser';
+
+/** A step can include a function's cold start, while `npm test` runs two other checks. */
+const STEP_TIMEOUT_MS = MINUTE;
 
 const stack = stackFor('test');
 
@@ -12,15 +15,14 @@ export default defineConfig({
   // The default on two cores is one worker, which leaves them idle while a step waits.
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  timeout: 3 * MINUTE,
-  // A function's first call starts a worker, which takes seconds on a busy machine.
-  expect: { timeout: 20 * SECOND },
+  timeout: 5 * MINUTE,
+  expect: { timeout: STEP_TIMEOUT_MS },
   use: {
     ...PHONE,
     baseURL: stack.url('app'),
     // A page is too short-lived for V8's optimizing compilers to repay their CPU time.
     launchOptions: launchOptions(['--js-flags=--no-maglev --no-turbofan']),
-    actionTimeout: 20 * SECOND,
+    actionTimeout: STEP_TIMEOUT_MS,
     screenshot: 'only-on-failure',
   },
   projects: [

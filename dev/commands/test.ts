@@ -10,13 +10,14 @@ import { stackFor, withStack } from '../stack';
 import { buildWebApp } from '../stack/releaseApp';
 import { type CheckName, CHECKS } from './checks';
 
-const STATIC_CHECKS: CheckName[] = [
+const STANDALONE_CHECKS: CheckName[] = [
   'types',
   'lint',
   'formatting',
   'unused',
   'unusedInRelease',
   'importCycles',
+  'unit',
 ];
 
 /** The JVM's optimizing compiler would use half of the Firestore emulator's CPU time. */
@@ -47,13 +48,16 @@ runCommand(async () => {
   requireJava();
   requireChromium();
 
-  const unitRun = runCheck('unit');
+  const standaloneRun = runChecks(STANDALONE_CHECKS);
   await withStack(stack, { web: false, javaOptions: JAVA_OPTIONS }, async () => {
+    const webBuild = buildWebApp(stack);
     // `release` reuses the modules that the web build leaves in Metro's cache.
-    const releaseRun = buildWebApp(stack).then(() => runCheck('release'));
-    await Promise.all([unitRun, releaseRun, runCheck('server')]);
-    // Only short checks share the CPU with the journeys, whose steps have timeouts.
-    await Promise.all([runCheck('journeys'), runChecks(STATIC_CHECKS)]);
+    const releaseRun = webBuild.then(() => runCheck('release'));
+    const journeysRun = Promise.all([webBuild, runCheck('server')]).then(() =>
+      runCheck('journeys'),
+    );
+    // `withStack` stops every child process when it returns, so it must await all three.
+    await Promise.all([standaloneRun, releaseRun, journeysRun]);
   });
 
   if (failedChecks.length > 0) throw new Problem(`\nFailed: ${failedChecks.join(', ')}.`);

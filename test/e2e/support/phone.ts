@@ -4,6 +4,7 @@ import type { Stack } from '@/dev/stack/layout';
 
 import { PHONE } from './browser';
 import { openConnection } from './connection';
+import { startListenerCleanup } from './listenerCleanup';
 import { gatherErrors } from './pageErrors';
 
 export type PhoneOptions = BrowserContextOptions & {
@@ -52,6 +53,7 @@ export async function createPhone(
   let wasCutOff = false;
   const errors = gatherErrors(stack, context, () => wasCutOff);
   const page = await context.newPage();
+  const removeListeners = startListenerCleanup(page);
   if (path !== null) await page.goto(path);
 
   return {
@@ -66,8 +68,9 @@ export async function createPhone(
     reconnect: connection.reconnect,
     /** Prepares the phone for another test, as if the app had never been opened on it. */
     async resetState() {
-      connection.reconnect();
       await resetPage(page, stack);
+      await removeListeners();
+      connection.reconnect();
       wasCutOff = false;
       errors.length = 0;
     },
