@@ -4,7 +4,7 @@ import { MINUTE } from './data/time/instant';
 import { stackFor } from './dev/stack/layout';
 import { launchOptions, PHONE } from './test/e2e/support/browser';
 
-/** A step can include a function's cold start, while `npm test` runs two other checks. */
+/** A step can include a function's cold start, while `npm test` runs another check. */
 const STEP_TIMEOUT_MS = MINUTE;
 
 const stack = stackFor('test');

@@ -8,7 +8,9 @@ const jest = (...projects: string[]): Command => [
   '--no-watchman',
 ];
 
-/** The parts of `npm test`. `server` and `journeys` need a stack. */
+export const ALL_JOURNEYS: Command = ['playwright', 'test', '--project=e2e', '--retries=0'];
+
+/** The parts of `npm test`. `server` and the journeys need a stack. */
 export const CHECKS = {
   lint: ['eslint', '--max-warnings=0'],
   formatting: ['prettier', '--check', '.'],
@@ -19,7 +21,9 @@ export const CHECKS = {
   importCycles: ['knip', '--cycles'],
   unit: jest('unit', 'components', 'android'),
   server: [...jest('rules', 'functions'), '--runInBand'],
-  journeys: ['playwright', 'test', '--project=e2e', '--retries=0'],
+  journeys: [...ALL_JOURNEYS, '--grep-invert=@large'],
+  // A commit on a large trip blocks the emulator for seconds, so these run one at a time.
+  largeJourneys: [...ALL_JOURNEYS, '--grep=@large', '--workers=1', '--output=out/large-journeys'],
   release: [...jest('release'), '--runInBand'],
 } satisfies Record<string, Command>;
 

@@ -10,14 +10,13 @@ import { stackFor, withStack } from '../stack';
 import { buildWebApp } from '../stack/releaseApp';
 import { type CheckName, CHECKS } from './checks';
 
-const STANDALONE_CHECKS: CheckName[] = [
+const STATIC_CHECKS: CheckName[] = [
   'types',
   'lint',
   'formatting',
   'unused',
   'unusedInRelease',
   'importCycles',
-  'unit',
 ];
 
 /** The JVM's optimizing compiler would use half of the Firestore emulator's CPU time. */
@@ -48,16 +47,18 @@ runCommand(async () => {
   requireJava();
   requireChromium();
 
-  const standaloneRun = runChecks(STANDALONE_CHECKS);
+  const unitRun = runCheck('unit');
   await withStack(stack, { web: false, javaOptions: JAVA_OPTIONS }, async () => {
     const webBuild = buildWebApp(stack);
     // `release` reuses the modules that the web build leaves in Metro's cache.
-    const releaseRun = webBuild.then(() => runCheck('release'));
-    const journeysRun = Promise.all([webBuild, runCheck('server')]).then(() =>
-      runCheck('journeys'),
+    const backgroundRun = webBuild.then(() => runChecks(['release', ...STATIC_CHECKS]));
+    // The Firestore SDK logs an error after 10 s with no response, so at most one other check
+    // shares the CPU with the journeys.
+    const journeysRun = Promise.all([webBuild, unitRun, runCheck('server')]).then(() =>
+      runChecks(['largeJourneys', 'journeys']),
     );
-    // `withStack` stops every child process when it returns, so it must await all three.
-    await Promise.all([standaloneRun, releaseRun, journeysRun]);
+    // `withStack` stops every child process when it returns, so it must await both sequences.
+    await Promise.all([backgroundRun, journeysRun]);
   });
 
   if (failedChecks.length > 0) throw new Problem(`\nFailed: ${failedChecks.join(', ')}.`);

@@ -8,7 +8,7 @@ import { fromRoot } from '../process/root';
 import { runCommand } from '../process/shutdown';
 import { stackFor } from '../stack/layout';
 import { withAnyStack } from '../stack/testStack';
-import { CHECKS } from './checks';
+import { ALL_JOURNEYS } from './checks';
 
 const SPEC = '.spec.ts';
 const NO_BUILD = '--no-build';
@@ -29,6 +29,6 @@ runCommand(async () => {
   const rebuild = !process.argv.includes(NO_BUILD);
 
   await withAnyStack(stackFor('test'), { web: true, rebuild }, () =>
-    run([...CHECKS.journeys, ...specs, ...playwrightFlags]),
+    run([...ALL_JOURNEYS, ...specs, ...playwrightFlags]),
   );
 });

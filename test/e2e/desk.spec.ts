@@ -48,7 +48,7 @@ async function typeInto(page: Page, role: 'searchbox' | 'textbox', text: string)
   await page.keyboard.insertText(text);
 }
 
-test('each job takes no more taps than it should, on the large sample', async ({
+test('each job takes no more taps than it should, on the large sample @large', async ({
   openTrip,
   services,
 }) => {

@@ -31,7 +31,7 @@ async function sendAs(page: Page, format: RegExp) {
   return file;
 }
 
-test('500 rows come in, then a changed version, and the hotel gets its list and then the changes', async ({
+test('500 rows come in, then a changed version, and the hotel gets its list and then the changes @large', async ({
   openTrip,
   services,
 }) => {
