@@ -1,5 +1,6 @@
 import { delay, invariant, noop } from 'es-toolkit';
 
+import type { Device } from '@/data/account/device';
 import type { Profile } from '@/data/account/profile';
 import type { CodeAttempt, CodeRequest } from '@/data/account/signIn';
 import { SECOND } from '@/data/time/instant';
@@ -26,25 +27,35 @@ export const saveProfile =
     dispatch(accountLearned({ profile }));
   };
 
+/** `device` is undefined when the app has no notification permission. */
+const syncDeviceRegistration =
+  (device: Device | undefined): Thunk<Promise<void>> =>
+  async (dispatch, getState, tools) => {
+    const session = tools.session.current;
+    const savedDevice = getState().session.account?.device;
+    if (!session) return;
+
+    if (device && device.token !== session.registeredPushToken) {
+      dispatch(accountLearned({ device }));
+      await tools.backend.registerDevice(device);
+      session.registeredPushToken = device.token;
+    } else if (!device && savedDevice) {
+      // With no device, the server sends chases by e-mail.
+      session.registeredPushToken = undefined;
+      await tools.backend.unregisterDevice(savedDevice);
+      dispatch(accountLearned({ device: undefined }));
+    }
+  };
+
 /** A failure needs no message: every alert is also in Updates, and the next call tries again. */
 export const registerForPushes =
   (options = { mayAsk: true }): Thunk<Promise<void>> =>
-  (dispatch, getState, { push, backend }) =>
+  (dispatch, _getState, { push }) =>
     push
       .address(options)
       // Reminders wait for the same permission.
       .finally(() => options.mayAsk && dispatch(nudged()))
-      .then(async (device) => {
-        const registeredDevice = getState().session.account?.device;
-        if (device) {
-          dispatch(accountLearned({ device }));
-          await backend.registerDevice(device);
-        } else if (registeredDevice) {
-          // The notification permission was revoked. With no device, the server sends chases by e-mail.
-          await backend.unregisterDevice(registeredDevice);
-          dispatch(accountLearned({ device: undefined }));
-        }
-      })
+      .then((device) => dispatch(syncDeviceRegistration(device)))
       .catch(noop);
 
 /** Leaves nothing on the phone for whoever signs in next, unsent changes included. */

@@ -21,7 +21,14 @@ const reducer = combineSlices(sessionSlice, tripsSlice, outboxSlice, syncSlice, 
 export type AppState = ReturnType<typeof reducer>;
 
 /** The parts of a signed-in session that are not plain state. */
-type Session = { uid: string; shelf: Shelf; nextTurn: () => number; end: () => void };
+type Session = {
+  uid: string;
+  shelf: Shelf;
+  nextTurn: () => number;
+  end: () => void;
+  /** Not saved, so that each launch registers the device once. */
+  registeredPushToken?: string;
+};
 
 type Tools = Ports & {
   session: { current?: Session };

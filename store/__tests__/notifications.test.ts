@@ -47,6 +47,26 @@ describe('a phone that takes pushes', () => {
     expect(tom.isSilenced).toBeUndefined();
   });
 
+  test('does not register the same token twice in one launch', async () => {
+    await tom.dispatch(registerForPushes());
+    expect(tom.backend.registerDevice).toHaveBeenCalledTimes(1);
+  });
+
+  test('retries a registration that failed', async () => {
+    tom.push.address.mockResolvedValue({ ...DEVICE, token: 'new-token' });
+    tom.backend.registerDevice.mockClear().mockRejectedValueOnce(new Error('Offline'));
+    await tom.dispatch(registerForPushes());
+    await tom.dispatch(registerForPushes());
+    expect(tom.backend.registerDevice).toHaveBeenCalledTimes(2);
+  });
+
+  test('registers again when a revoked permission is granted', async () => {
+    tom.push.address.mockResolvedValueOnce(undefined);
+    await tom.dispatch(registerForPushes());
+    await tom.dispatch(registerForPushes());
+    expect(tom.backend.registerDevice).toHaveBeenCalledTimes(2);
+  });
+
   test('is unregistered once after the notification permission is revoked', async () => {
     tom.push.address.mockResolvedValue(undefined);
     await tom.dispatch(registerForPushes());
