@@ -36,7 +36,9 @@ test('a screen that loads and then fails', async ({ openTrip, services }) => {
   await setAdvice('AD', 'down');
   const { owner } = await setScene(services, { countryCode: 'AD' });
   const { page } = await openTrip(owner);
-  const blockedRoute = new Promise<Route>((resolve) => page.route('**/refreshAdvice', resolve));
+  const blockedRoute = new Promise<Route>((resolve) =>
+    page.route('**/refreshAdvice', resolve, { times: 1 }),
+  );
 
   await choose(page, 'Trip menu', 'Travel advice');
   await expect(page.getByLabel('Loading travel advice')).toBeVisible();
