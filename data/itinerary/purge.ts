@@ -7,10 +7,10 @@ import { recordIdSchema } from '../frame/ids';
 import type { TripRecord, TripRecords } from '../frame/records';
 import type { TimedOrder } from '../frame/timedWork';
 import { allotmentsOf, passesTo } from '../passes/passes';
-import { HOUR } from '../time/instant';
+import { DAY } from '../time/instant';
 
 /** Long enough for an `item.restore` that is queued offline to arrive. */
-export const PURGE_DELAY = 7 * 24 * HOUR;
+export const PURGE_DELAY = 7 * DAY;
 
 /** The records that `item.delete` retains, so that `item.restore` loses nothing. */
 export const getDependentRecords = (records: TripRecords, itemId: string): TripRecord[] =>
@@ -31,6 +31,7 @@ export const getPurgeOrders = (records: TripRecords): TimedOrder[] =>
 export const purgeItem = serverCommand({
   input: z.object({ itemId: recordIdSchema }),
   who: 'server',
+  worksWhenArchived: true,
   decide(records, { itemId }, { now }) {
     const tombstone = records.itemTombstone[itemId];
     // The item may have been restored, or deleted again, since the order was issued.

@@ -2,6 +2,8 @@ import { hospitalityTrip } from '@/test/support/hospitalityTrip';
 
 import { listRecords } from '../../frame/records';
 import { timedWork } from '../../frame/timedWork';
+import { imprintOf } from '../../lists/sent/imprint';
+import { passLists } from '../../lists/tables/stay';
 import { fieldsOf } from '../fields';
 import { PURGE_DELAY } from '../purge';
 
@@ -65,4 +67,20 @@ test('restoring the item cancels the purge', () => {
   trip.send('item.restore', { itemId: item.id, fields: fieldsOf(item), sortIndex: item.sortIndex });
   runPurgeAfter(PURGE_DELAY, item.id);
   expect(getStoredKinds(item.id)).toEqual(['allotment', 'item', 'pass']);
+});
+
+test('a purge runs on an archived trip, so it does not stay due', () => {
+  trip.send('item.delete', { itemId: trip.raceId });
+  trip.send('trip.archive', {});
+  runPurgeAfter(PURGE_DELAY, trip.raceId);
+  expect(getScheduledPurges()).toEqual([]);
+});
+
+test('a purge erases a removed member’s name that only the sent pass list retained', () => {
+  const [passList] = passLists(trip.records);
+  trip.send('list.markSent', { ...imprintOf(passList.table(), trip.records), id: passList.id });
+  trip.remove(mira);
+  trip.send('item.delete', { itemId: trip.raceId });
+  runPurgeAfter(PURGE_DELAY, trip.raceId);
+  expect(trip.records.leaver).toEqual({});
 });

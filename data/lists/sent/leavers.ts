@@ -1,5 +1,6 @@
 import type { FollowUp } from '../../frame/followUps';
 import { applyChanges, type Changes, type TripRecords } from '../../frame/records';
+import { findFixture } from '../../sport/fixtures/fixtures';
 import { normalizeText } from '../../text/search';
 import type { Leaver, SentList } from '../records';
 import { ownerMark, ownerOf } from './imprint';
@@ -7,19 +8,23 @@ import { ownerMark, ownerOf } from './imprint';
 const ownersOnLists = ({ sentList }: TripRecords): Set<string> =>
   new Set(Object.values(sentList).flatMap(({ lines }) => lines.map(ownerOf)));
 
-/** Nobody can send these again, so they would keep their leavers' names for good. */
-const listsOfDeletedHotels = ({ sentList, hotel }: TripRecords): SentList[] =>
-  Object.values(sentList).filter(({ id }) => {
-    const hotelId = /^rooming-(.+)/.exec(id)?.[1];
-    return hotelId && !hotel[hotelId];
-  });
+/** True if the list's hotel or fixture has gone. It cannot be sent again to release its leavers. */
+function isOrphanedList({ id }: SentList, records: TripRecords): boolean {
+  const [, listType, subjectId = ''] = /^(rooming|passes)-(.+)/.exec(id) ?? [];
+  if (listType === 'rooming') return !records.hotel[subjectId];
+  const isRestorable = subjectId in records.itemTombstone;
+  return listType === 'passes' && !findFixture(records, subjectId) && !isRestorable;
+}
 
 /** A supplier needs the name of whoever was dropped, so it is kept until every list has said so. */
 export const keepLeavers: FollowUp = (records, before) => {
   const tables = ['member', 'sentList', 'hotel'] as const;
-  if (tables.every((kind) => records[kind] === before[kind])) return {};
-  const ended = listsOfDeletedHotels(records);
-  const owners = ownersOnLists(applyChanges(records, { remove: ended }));
+  const isUnchanged = tables.every((kind) => records[kind] === before[kind]);
+  const orphanedLists = Object.values(records.sentList).filter((list) =>
+    isOrphanedList(list, records),
+  );
+  if (isUnchanged && orphanedLists.length === 0) return {};
+  const owners = ownersOnLists(applyChanges(records, { remove: orphanedLists }));
   const isOnAList = ({ id }: { id: string }): boolean => owners.has(ownerMark(id));
   return {
     put: Object.values(before.member)
@@ -30,7 +35,10 @@ export const keepLeavers: FollowUp = (records, before) => {
         name,
         email: before.contact[id]?.email ?? '',
       })),
-    remove: [...ended, ...Object.values(records.leaver).filter((leaver) => !isOnAList(leaver))],
+    remove: [
+      ...orphanedLists,
+      ...Object.values(records.leaver).filter((leaver) => !isOnAList(leaver)),
+    ],
   };
 };
 
