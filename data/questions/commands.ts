@@ -68,7 +68,11 @@ const edit = offlineCommand({
     if (!stored) return questionGone;
     const { edited, notices } = decideEdit(records, stored, asked, context);
     const audience = currentAudience(edited.audience, records);
-    return checkChoices(edited) ?? mergeChanges({ put: [{ ...edited, audience }] }, notices);
+    return (
+      checkChoices(edited) ??
+      checkSetsStand(records, edited.audience) ??
+      mergeChanges({ put: [{ ...edited, audience }] }, notices)
+    );
   },
   describe: (records, { id, to }) => ({
     title: `Edit ${questionName(records, id)}`,

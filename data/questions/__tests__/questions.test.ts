@@ -1,5 +1,6 @@
 import { clientsTrip } from '@/test/support/clientsTrip';
 
+import { groupKey } from '../../frame/keys';
 import { answersOwedBy, answerTotals, askingsOf, overdueAnswers, storedAnswer } from '../questions';
 
 let trip, mira, tom, leo, id;
@@ -74,4 +75,19 @@ test('a merge leaves one answer, and deleting the question leaves none', () => {
   ]);
   trip.send('question.delete', { id: everyone });
   expect(trip.records.questionAnswer).toEqual({});
+});
+
+test('an edit that adds a deleted group to the audience is refused', () => {
+  const { id: groupId } = trip.addGroup('Coach A', [tom]);
+  trip.send('group.delete', { id: groupId });
+  const { audience } = trip.records.question[id];
+  const result = trip.send('question.edit', {
+    id,
+    from: { audience },
+    to: { audience: [groupKey(groupId)] },
+  });
+  expect(result).toEqual({
+    refusal: 'A group or package that you chose has been deleted. Choose its people again.',
+    field: 'audience',
+  });
 });
