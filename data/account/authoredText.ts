@@ -11,7 +11,7 @@ import {
 import { normalizeText } from '../text/search';
 import type { Posted } from '../updates/records';
 import type { Identity } from './commands';
-import { REMOVED, withoutMentions } from './mentions';
+import { redactIdentity, REMOVED } from './mentions';
 
 /** The free-text fields, at any depth, that any admin can write or that are copied from such a field. */
 const ADMIN_TEXT_FIELDS: { kind: Kind; fields: string[] }[] = [
@@ -65,7 +65,7 @@ export function redactAuthoredText(
 ): Changes {
   // A one-word name is not searched for, since it could equally be a place or another person.
   const searchTerms = { ...identity, name: identity.name.includes(' ') ? identity.name : '' };
-  const redactText = (text: string): string => withoutMentions(text, searchTerms);
+  const redactText = (text: string): string => redactIdentity(text, searchTerms);
   const redactPhone = (phone: string): string => (phone === identity.phoneE164 ? '' : phone);
   const redactName = (name: string): string =>
     normalizeText(name) === normalizeText(identity.name) ? '' : redactText(name);

@@ -12,8 +12,14 @@ function spellingsOf(phoneE164: string, text: string): string[] {
     .map(({ startsAt, endsAt }) => text.slice(startsAt, endsAt));
 }
 
-export function withoutMentions(text: string, { name, email, phoneE164 }: Identity): string {
-  const mentions = compact([email, ...spellingsOf(phoneE164, text), name]).map(escapeRegExp);
-  if (mentions.length === 0) return text;
-  return text.replace(new RegExp(`(?<!\\p{L})(${mentions.join('|')})(?!\\p{L})`, 'gu'), REMOVED);
+function redactTerms(text: string, terms: string[], flags: 'gu' | 'giu'): string {
+  const pattern = compact(terms).map(escapeRegExp).join('|');
+  if (pattern === '') return text;
+  return text.replace(new RegExp(`(?<!\\p{L})(${pattern})(?!\\p{L})`, flags), REMOVED);
+}
+
+export function redactIdentity(text: string, { name, email, phoneE164 }: Identity): string {
+  const withoutContacts = redactTerms(text, [email, ...spellingsOf(phoneE164, text)], 'giu');
+  // In another letter case, a one-word name such as Will can be an ordinary word.
+  return redactTerms(withoutContacts, [name], name.includes(' ') ? 'giu' : 'gu');
 }

@@ -2,7 +2,7 @@ import { difference, forEachAsync } from 'es-toolkit';
 import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
 
 import type { Identity } from '@/data/account/commands';
-import { withoutMentions } from '@/data/account/mentions';
+import { redactIdentity } from '@/data/account/mentions';
 import { paths } from '@/data/frame/paths';
 
 import type { StoredDelivery } from '../deliveries/storedDelivery';
@@ -22,8 +22,8 @@ export async function scrubDeliveries(deliveries: Query, identity: Identity): Pr
       if (!isAwaited) return void (await stored.ref.delete());
 
       const words = {
-        title: withoutMentions(title, identity),
-        body: withoutMentions(body, identity),
+        title: redactIdentity(title, identity),
+        body: redactIdentity(body, identity),
       };
       const others = FieldValue.arrayRemove(...addresses);
       await unlessBeaten(stored.ref.update({ ...words, sent: others, unsent: others }));
