@@ -14,7 +14,7 @@ import { daySchema } from '../time/day';
 import { formatDay } from '../time/words';
 import { tripOf } from '../trips/trip';
 import { changeAfter } from './changes';
-import { fieldsOf, usualFields } from './fields';
+import { fieldsOf, getDuplicateFields, usualFields } from './fields';
 import { mergeItemEdit } from './merging';
 import { timesOn } from './moving';
 import {
@@ -108,19 +108,13 @@ const repeat = offlineCommand({
     const [trip, item] = [tripOf(records), records.item[itemId]];
     if (!item) return itemGone;
 
-    const state = item.state === 'cancelled' ? 'published' : item.state;
+    const fields = getDuplicateFields(fieldsOf(item, records.supplier[itemId]));
     const copies: Changes[] = [];
     for (const day of uniq(days)) {
       const times = timesOn(dayMovedAlong(day, trip, seen), item, trip.timeZone, pass);
       const fault = isRefusal(times) ? times : checkTimes(trip, times);
       if (fault) return fault;
-      const fields = {
-        ...fieldsOf(item, records.supplier[itemId]),
-        ...times,
-        state,
-        fixtureId: null,
-      };
-      const copy = newItem(newId(), fields, madeAt);
+      const copy = newItem(newId(), { ...fields, ...times, fixtureId: null }, madeAt);
       copies.push(
         mergeChanges(saveByTime(records, copy), sameLimitOn(copy.id, records.experience[itemId])),
       );

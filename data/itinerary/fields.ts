@@ -35,6 +35,10 @@ const supplierNames = supplierSchema.keyof().options;
 export const fieldsOf = (item: Item, supplier: Supplier | undefined): ItemFields =>
   pick({ ...noSupplier, ...supplier, ...item }, fieldNames);
 
+/** Returns the fields for a duplicate or a repeat, which goes ahead even if `fields` are cancelled. */
+export const getDuplicateFields = (fields: ItemFields): ItemFields =>
+  fields.state === 'cancelled' ? { ...fields, state: 'published', isPostponed: false } : fields;
+
 export const arrangementOf = (item: Arrangement): Arrangement => pick(item, arrangementNames);
 
 /** Parts a whole item into the record that its people get and the one that stays with admins. */

@@ -106,3 +106,9 @@ test.each([
     refusal: 'An itinerary holds at most 2,000 items',
   });
 });
+
+test('a repeat of a postponed item is published and not postponed', () => {
+  trip.editItem(itemId, { state: 'cancelled', isPostponed: true });
+  const { id } = run('item.repeat', { itemId, days: ['2027-06-04'], pass: null });
+  expect(trip.records.item[id]).toMatchObject({ state: 'published', isPostponed: false });
+});

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import type { OfflineCommandName, Order } from '@/data/frame/commands';
 import { type Edit, editBetween } from '@/data/frame/edit';
-import { fieldsOf } from '@/data/itinerary/fields';
+import { fieldsOf, getDuplicateFields } from '@/data/itinerary/fields';
 import { blankItemForm, type ItemForm, itemFormOf, itemFormSchema } from '@/data/itinerary/form';
 import { planSeenIn } from '@/data/itinerary/planMoves';
 import type { Item, ItemFields } from '@/data/itinerary/records';
@@ -39,7 +39,7 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
   const [opened] = useState((): ItemFields | undefined => {
     const item = records.item[itemId ?? copyOf ?? ''];
     const fields = item && fieldsOf(item, records.supplier[item.id]);
-    return copyOf && fields?.state === 'cancelled' ? { ...fields, state: 'published' } : fields;
+    return copyOf && fields ? getDuplicateFields(fields) : fields;
   });
   const schema = itemFormSchema(trip, itemId ? opened : undefined);
 
