@@ -36,13 +36,21 @@ export function useFixes(leg: Leg): (consequence: Consequence) => MenuAction[] {
   }
 
   function itemFixes({ id: itemId, title, audience }: Item, memberIds: string[]): MenuAction[] {
+    const hasLimitedPlaces = itemId in records.experience;
+    const message = `Took ${countOfPeople(memberIds.length)} off ${title}`;
     async function removeFromAudience(): Promise<void> {
       const [from, to] = [{ audience }, { audience: withoutPeople(audience, memberIds, records) }];
-      await queueUndoable(
-        { name: 'item.edit', input: { itemId, from, to } },
-        `Took ${countOfPeople(memberIds.length)} off ${title}`,
-        { name: 'item.edit', input: { itemId, from: to, to: from } },
+      await queueUndoable({ name: 'item.edit', input: { itemId, from, to } }, message, {
+        name: 'item.edit',
+        input: { itemId, from: to, to: from },
+      });
+    }
+    // There is no Undo, since the waiting list takes each freed place at once.
+    async function takeBackPlaces(): Promise<void> {
+      const results = await Promise.all(
+        memberIds.map((memberId) => queue({ name: 'place.takeBack', input: { itemId, memberId } })),
       );
+      if (results.every(Boolean)) toast({ message });
     }
     return [
       {
@@ -54,8 +62,8 @@ export function useFixes(leg: Leg): (consequence: Consequence) => MenuAction[] {
       {
         icon: UserMinus,
         label: 'Take them off it',
-        detail: 'It leaves their itinerary',
-        onPress: removeFromAudience,
+        detail: hasLimitedPlaces ? 'They lose their place' : 'It leaves their itinerary',
+        onPress: hasLimitedPlaces ? takeBackPlaces : removeFromAudience,
       },
     ];
   }
