@@ -55,6 +55,7 @@ export type Decision = Changes & { alerts?: Alert[]; deliveries?: Delivery[] };
 export const mergeDecisions = (...all: Decision[]): Decision => ({
   ...mergeChanges(...all),
   alerts: all.flatMap(({ alerts = [] }) => alerts),
+  deliveries: all.flatMap(({ deliveries = [] }) => deliveries),
 });
 
 /** A waiting command as its author would recognise it, with what they typed. */

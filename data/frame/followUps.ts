@@ -36,7 +36,7 @@ export function addFollowUps(
   let records = applyChanges(before, decision);
   for (const decideFollowUp of followUps) {
     const followUp = decideFollowUp(records, before, context);
-    merged = { ...merged, ...mergeDecisions(merged, followUp) };
+    merged = mergeDecisions(merged, followUp);
     // `applyChanges` copies each table that it changes, so it gets only the kinds of `followUp`.
     // An earlier removal overrides a later put, as it does when `merged` is applied.
     const { put = [], remove = [] } = followUp;

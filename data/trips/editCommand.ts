@@ -1,10 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
-import { offlineCommand } from '../frame/command';
+import { mergeDecisions, offlineCommand } from '../frame/command';
 import { mergeEdit } from '../frame/edit';
 import { EVERYONE } from '../frame/keys';
-import { mergeChanges } from '../frame/records';
 import { refusalFor } from '../frame/refusal';
 import { itemFates } from '../itinerary/planMoves';
 import { blameFor, overruledNotices } from '../notices/overruled';
@@ -51,17 +50,17 @@ export const editTrip = offlineCommand({
       zoneFate: edited.timeZone === trip.timeZone ? trip.zoneFate : fate,
     };
     const body = rescheduleMessage(trip, edited, fate === 'move' && moved.length > 0);
-    const { put: news = [], alerts } =
+    const news =
       tell && isRescheduled(trip, edited)
         ? announce(records, { body, urgent: true, audience: [EVERYONE] }, context)
         : {};
 
-    const changes = mergeChanges(
-      { put: [saved, ...moved, ...news] },
+    return mergeDecisions(
+      { put: [saved, ...moved] },
+      news,
       { put: shiftLodgingDates(records, days) },
       overruledNotices(records, TRIP_REF, merged, context),
     );
-    return { ...changes, alerts };
   },
   describe: (_records, { to }) => ({ title: 'Edit the trip', typed: describeTripFields(to) }),
 });
