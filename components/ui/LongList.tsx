@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { noop } from 'es-toolkit';
+import { createContext, type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
@@ -29,6 +30,9 @@ const DISMISSING = Platform.OS === 'web' ? 'none' : 'on-drag';
 // The default on phones, in points. A browser's default is twice this.
 const DRAW_DISTANCE = 250;
 
+/** Lets a component in `header` set the minimum height of the list's content, in points. */
+export const MinContentHeightContext = createContext<(height: number) => void>(noop);
+
 /** A page's body that draws only the rows in view, so 500 cost what 50 do. */
 export function LongList<Row>({
   rows,
@@ -40,6 +44,7 @@ export function LongList<Row>({
   empty,
   ...list
 }: Props<Row>): ReactElement {
+  const [minContentHeight, setMinContentHeight] = useState<number>();
   return (
     <FlashList
       {...list}
@@ -51,7 +56,7 @@ export function LongList<Row>({
       renderItem={({ item, index }) => renderRow(item, index)}
       ListHeaderComponent={
         <View style={styles.header}>
-          {header}
+          <MinContentHeightContext value={setMinContentHeight}>{header}</MinContentHeightContext>
           <View />
         </View>
       }
@@ -60,7 +65,7 @@ export function LongList<Row>({
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       keyboardDismissMode={DISMISSING}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { minHeight: minContentHeight }]}
     />
   );
 }

@@ -1,7 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
-import { MAX_ROWS_WITHOUT_SEARCH, SearchField } from '@/components/fields/SearchField';
+import { ListSearchField } from '@/components/fields/ListSearchField';
+import { MAX_ROWS_WITHOUT_SEARCH } from '@/components/fields/SearchField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { dotted } from '@/data/text/join';
@@ -26,7 +27,7 @@ export function RosterSearch({ view, tallied = [], namesOnly }: Props): ReactEle
   return (
     <>
       {(total > MAX_ROWS_WITHOUT_SEARCH || query !== '') && (
-        <SearchField
+        <ListSearchField
           label="Search people"
           placeholder={namesOnly ? 'Find a name' : 'Name, room, diet or phone'}
           value={query}

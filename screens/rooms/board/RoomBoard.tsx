@@ -6,7 +6,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { MAX_ROWS_WITHOUT_SEARCH, SearchField } from '@/components/fields/SearchField';
+import { ListSearchField } from '@/components/fields/ListSearchField';
+import { MAX_ROWS_WITHOUT_SEARCH } from '@/components/fields/SearchField';
 import { Callout } from '@/components/ui/Callout';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
@@ -98,7 +99,7 @@ export function RoomBoard({
             )}
             <SegmentBar segments={segments} value={shown} onChange={setShown} />
             {(rows.length > MAX_ROWS_WITHOUT_SEARCH || query !== '') && (
-              <SearchField
+              <ListSearchField
                 label="Search rooms"
                 placeholder="Name, number or type"
                 value={query}
