@@ -6,6 +6,7 @@ import { corner, space, Surface, useLargeText } from '@/theme';
 import { type Action, ActionButton } from './ActionButton';
 import { EdgeSpace } from './EdgeSpace';
 import { useAnnouncement } from './useAnnouncement';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { Words } from './Words';
 
 type Props = { message: string; action?: Action };
@@ -13,12 +14,13 @@ type Props = { message: string; action?: Action };
 const ABOVE_FOOTER = 84;
 const ABOVE_STACKED_FOOTER = 156;
 
-/** Floats over the screen, clear of its footer. Whoever shows it decides for how long. */
+/** Overlays the screen above its footer and the keyboard. The caller controls the duration. */
 export function Toast({ message, action }: Props): ReactElement {
   useAnnouncement(message);
   const largeText = useLargeText();
+  const keyboardHeight = useKeyboardHeight();
   return (
-    <View style={[styles.place, largeText && styles.higher]}>
+    <View style={[styles.place, largeText && styles.higher, { marginBottom: keyboardHeight }]}>
       <Surface name="inverse" role="alert" style={styles.toast}>
         <Words variant="label" style={styles.message}>
           {message}
