@@ -2,11 +2,11 @@ import * as Location from 'expo-location';
 
 import type { Fix } from '@/data/map/pings';
 
-import type { Permission } from './permission';
+import { getPermissionState, type Permission } from './permission';
 
 export const locationPermission: Permission = {
-  check: async () => (await Location.getForegroundPermissionsAsync()).status,
-  ask: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  check: async () => getPermissionState(await Location.getForegroundPermissionsAsync()),
+  ask: async () => getPermissionState(await Location.requestForegroundPermissionsAsync()),
 };
 
 // Only browsers read `maximumAge`. Without it, Expo lets them give a fix of any age.

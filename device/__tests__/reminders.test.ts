@@ -62,6 +62,13 @@ test('a reminder is set for its very moment, on a channel that exists', async ()
   ]);
 });
 
+test('the reminders channel enables vibration', async () => {
+  await setReminders([RACE]);
+  expect(system.setNotificationChannelAsync.mock.calls).toMatchObject([
+    ['reminders', { enableVibrate: true }],
+  ]);
+});
+
 test.each([{ at: june(6, '15:30') }, { title: 'Grand Prix' }, { body: 'Meet 15:00' }])(
   'one that changes to %j is replaced, and the others are left alone',
   async (change) => {

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { Permission } from '../permission';
+import { getPermissionState, type Permission } from '../permission';
 import type { PushReceiver } from './types';
 
 /** A push provider names one of these on Android, by whether the message is urgent. */
@@ -20,22 +20,23 @@ Notifications.setNotificationHandler({
 });
 
 export const notificationPermission: Permission = {
-  check: async () => (await Notifications.getPermissionsAsync()).status,
+  check: async () => getPermissionState(await Notifications.getPermissionsAsync()),
   async ask() {
     // Android 13 shows its question only once a channel exists.
-    await openChannels();
-    return (await Notifications.requestPermissionsAsync()).status;
+    await createChannels();
+    return getPermissionState(await Notifications.requestPermissionsAsync());
   },
 };
 
-async function openChannels(): Promise<void> {
+async function createChannels(): Promise<void> {
   for (const [id, channel] of Object.entries(channels)) {
-    await Notifications.setNotificationChannelAsync(id, channel);
+    // Vibration is off by default, and the app cannot change it once the channel exists.
+    await Notifications.setNotificationChannelAsync(id, { ...channel, enableVibrate: true });
   }
 }
 
 async function isAllowed(mayAsk: boolean): Promise<boolean> {
-  await openChannels();
+  await createChannels();
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted || !mayAsk || !canAskAgain) return granted;
   return (await notificationPermission.ask()) === 'granted';

@@ -21,6 +21,7 @@ const replaceAll: SetReminders = async (reminders) => {
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
   });
   const missing = Object.entries(wanted).filter(([identifier]) => !inPlace.includes(identifier));
   // All at once, so that one which the phone turns down holds up no other.

@@ -14,7 +14,7 @@ const CHANGE = openSystemSettings
 const standings: Record<PermissionState, { tag: string; detail: string }> = {
   granted: { tag: 'Allowed', detail: CHANGE },
   denied: { tag: 'Blocked', detail: CHANGE },
-  undetermined: { tag: 'Not asked', detail: 'Tap to allow it' },
+  undetermined: { tag: 'Not allowed', detail: 'Tap to allow it' },
   unavailable: { tag: 'Unavailable', detail: 'This needs the phone app' },
 };
 
