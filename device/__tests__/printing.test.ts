@@ -27,3 +27,12 @@ test('the share sheet gets the latest PDF, on A4 and under the document’s name
     ['Rooming.pdf', 'second 842'],
   ]);
 });
+
+test('the PDF does not inherit the Android font scale', async () => {
+  const printedFile = new File(Paths.cache, 'printed.pdf');
+  printedFile.create();
+  jest.mocked(printToFileAsync).mockResolvedValue(printedFile);
+
+  await sharePdf({ name: 'Rooming', html: '', isWide: false });
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
