@@ -25,11 +25,24 @@ export function CheckStep({ draft, onChange, onBack }: Props): ReactElement {
   const { tripId } = useTrip();
   const [finish, toast, review] = [useStepBack(onBack), useToast(), useReview(draft)];
   const { added, changed, problems, lookalikes, removedGuests, input, refusal } = review;
-  const [fixing, setFixing] = useState<number>();
-  const problem = problems.find(({ row }) => row === fixing);
-  const lookalike = lookalikes.find(({ guest }) => guest.row === fixing);
-  // The sheet stays for as long as its row has something wrong.
-  if (fixing !== undefined && !problem && !lookalike) setFixing(undefined);
+  // Separate states, because iOS cannot present WhoIsItSheet while it dismisses FixSheet.
+  const [problemRow, setProblemRow] = useState<number>();
+  const [lookalikeRow, setLookalikeRow] = useState<number>();
+  const problem = problems.find(({ row }) => row === problemRow);
+  const lookalike = lookalikes.find(({ guest }) => guest.row === lookalikeRow);
+  // Each sheet stays open until its row is resolved.
+  if (problemRow !== undefined && !problem) setProblemRow(undefined);
+  if (lookalikeRow !== undefined && !lookalike) setLookalikeRow(undefined);
+
+  function openSheet(rowNumber: number): void {
+    if (problems.some(({ row }) => row === rowNumber)) setProblemRow(rowNumber);
+    else setLookalikeRow(rowNumber);
+  }
+
+  function closeSheet(): void {
+    setProblemRow(undefined);
+    setLookalikeRow(undefined);
+  }
 
   const saving = useAttempt(
     (sent: ListImport, id) => askAfterOutbox(tripId, { name: 'list.import', input: sent }, id),
@@ -43,7 +56,7 @@ export function CheckStep({ draft, onChange, onBack }: Props): ReactElement {
   const saved = input.people.length;
   const skipped = [added, changed, problems, lookalikes, removedGuests].flat().length - saved;
   const trouble = refusal?.refusal ?? (saved > 0 && saving.problem?.message);
-  const sheet = { draft, onChange, onClose: () => setFixing(undefined) };
+  const sheet = { draft, onChange, onClose: closeSheet };
 
   return (
     <PlainPage
@@ -70,7 +83,7 @@ export function CheckStep({ draft, onChange, onBack }: Props): ReactElement {
         </>
       }
     >
-      <ReviewList review={review} draft={draft} onChange={onChange} onFix={setFixing} />
+      <ReviewList review={review} draft={draft} onChange={onChange} onFix={openSheet} />
       {problem && <FixSheet key={problem.row} {...sheet} problem={problem} problems={problems} />}
       {lookalike && <WhoIsItSheet {...sheet} lookalike={lookalike} />}
     </PlainPage>
