@@ -2,6 +2,7 @@ import { difference, intersection, partition, union } from 'es-toolkit';
 import { z } from 'zod';
 
 import { type Context, type Decision, mergeDecisions, offlineCommand } from '../frame/command';
+import { decideInSteps } from '../frame/decideInSteps';
 import { type Edit, mergeEdit } from '../frame/edit';
 import { recordIdSchema } from '../frame/ids';
 import { mergeChanges, type TripRecords } from '../frame/records';
@@ -24,7 +25,7 @@ import { flightNumberWords } from './number';
 import { type Leg, type LegFields, type Met, type OwnWay, sides, ways } from './records';
 import { reportFlights } from './reportCommand';
 import { checkFlightTimes, legFieldsSchema, newLegSchema, travellerIdsSchema } from './schema';
-import { inSteps, leaveLeg } from './seating';
+import { leaveLeg } from './seating';
 import { describeLegFields, legName, peopleLine } from './words';
 
 function checkHasNoTwin(edited: Leg, records: TripRecords): Refusal | undefined {
@@ -94,7 +95,7 @@ const setPeople = offlineCommand({
   input: z.object({ legId: recordIdSchema, add: travellerIdsSchema, remove: travellerIdsSchema }),
   who: 'admin',
   decide: (records, { legId, add: joining, remove: leaving }) =>
-    inSteps(records, [
+    decideInSteps(records, [
       (latest) => leaveLeg(latest, legId, leaving),
       ({ leg: { [legId]: leg } }) =>
         leg ? { put: [withTravellers(leg, joining, records)] } : legGone,

@@ -1,10 +1,11 @@
 import { chunk, compact, difference, intersection, unionBy, uniq } from 'es-toolkit';
 
-import { type Context, type Decision, mergeDecisions } from '../frame/command';
+import type { Context, Decision } from '../frame/command';
+import { decideInSteps, type DecisionStep } from '../frame/decideInSteps';
 import { editBetween } from '../frame/edit';
 import { memberKey } from '../frame/keys';
-import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
-import { isRefusal, type Refusal } from '../frame/refusal';
+import { type Changes, mergeChanges, type TripRecords } from '../frame/records';
+import type { Refusal } from '../frame/refusal';
 import { itemCommands } from '../itinerary/commands';
 import { fieldsOf, usualFields } from '../itinerary/fields';
 import type { Item, ItemFields } from '../itinerary/records';
@@ -22,21 +23,6 @@ import type { Leg, Side, TransferRules, TransferTie } from './records';
 import type { TransferOffer } from './transferOffer';
 import { type Ride, ridesOf } from './transfers';
 import { terminalWords } from './words';
-
-type Step = (records: TripRecords) => Decision | Refusal;
-
-/** Each step sees what those before it did, and a refusal undoes them all. */
-export function inSteps(records: TripRecords, steps: Step[]): Decision | Refusal {
-  const decisions: Decision[] = [];
-  let latest = records;
-  for (const step of steps) {
-    const decision = step(latest);
-    if (isRefusal(decision)) return decision;
-    decisions.push(decision);
-    latest = applyChanges(latest, decision);
-  }
-  return mergeDecisions(...decisions);
-}
 
 const tiedTo = (leg: Leg, tie: TransferTie): Leg => ({
   ...leg,
@@ -162,7 +148,7 @@ export function takeOffer(
       };
       const before = fieldsOf(item, records.supplier[item.id]);
       const edit = { itemId: item.id, ...editBetween(before, { ...before, ...times, audience }) };
-      return inSteps(records, [
+      return decideInSteps(records, [
         (latest) => itemCommands['item.edit'].decide(latest, edit, context),
         // Whoever takes an offer is told of it, so the item need not ask for that again.
         ({ item: { [item.id]: moved } }) => ({
@@ -175,10 +161,10 @@ export function takeOffer(
       ]);
     }
   }
-  return inSteps(records, [
+  return decideInSteps(records, [
     (latest) => leaveRides(latest, item ? [{ item, memberIds }] : []),
     ...chunk(memberIds, rules.seats).map(
-      (some): Step =>
+      (some): DecisionStep =>
         (latest) =>
           addTransfer(
             latest,

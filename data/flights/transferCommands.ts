@@ -2,6 +2,7 @@ import { compact, difference, intersection, without } from 'es-toolkit';
 import { z } from 'zod';
 
 import { offlineCommand } from '../frame/command';
+import { decideInSteps } from '../frame/decideInSteps';
 import { recordIdSchema } from '../frame/ids';
 import type { TripRecords } from '../frame/records';
 import { refuse } from '../frame/refusal';
@@ -14,7 +15,7 @@ import { legGone, withTravellers } from './legs';
 import { tellAboutFlight } from './news';
 import { sides } from './records';
 import { MAX_LEGS, travellerIdsSchema } from './schema';
-import { addTransfer, inSteps, leaveLeg, leaveRides, ridesGivenUp, takeOffer } from './seating';
+import { addTransfer, leaveLeg, leaveRides, ridesGivenUp, takeOffer } from './seating';
 import { type TransferOffer, transferOfferSchema, transferRulesSchema } from './transferOffer';
 import { ridesOf, transferNames } from './transfers';
 import { legName, peopleLine, routeWords } from './words';
@@ -42,7 +43,7 @@ const plan = offlineCommand({
   }),
   who: 'admin',
   decide: (records, { side, rules, runs }, context) =>
-    inSteps(
+    decideInSteps(
       records,
       runs.map((run) => (latest) => {
         // Another admin may have planned for the same people in the meantime.
@@ -84,7 +85,7 @@ const change = offlineCommand({
       title: `Your ${transferNames[offer.side]} has changed`,
       detail: transferNews(offer, records),
     };
-    return inSteps(records, [
+    return decideInSteps(records, [
       (latest) => leaveRides(latest, former),
       (latest) => takeOffer(latest, { legId, memberIds }, offer, context),
       () => tellAboutFlight(memberIds, words, context),
@@ -122,7 +123,7 @@ const rebook = offlineCommand({
         ...offers.map((offer) => transferNews(offer, records)),
       ].join(' '),
     };
-    return inSteps(records, [
+    return decideInSteps(records, [
       ...without([fromLegId, ...alsoLegIds], toLegId).map(
         (legId) => (latest: TripRecords) => leaveLeg(latest, legId, memberIds, offers),
       ),

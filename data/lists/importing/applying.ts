@@ -4,8 +4,9 @@ import { guestCommands } from '../../clients/guestCommands';
 import { affiliationOf } from '../../clients/hosts';
 import { withTravellers } from '../../flights/legs';
 import { MAX_LEGS, TOO_MANY_LEGS } from '../../flights/schema';
-import { inSteps, leaveLeg } from '../../flights/seating';
+import { leaveLeg } from '../../flights/seating';
 import { type Context, type Decision, mergeDecisions } from '../../frame/command';
+import { decideInSteps } from '../../frame/decideInSteps';
 import { freeing } from '../../frame/handOver';
 import { mergeChanges, type TripRecords } from '../../frame/records';
 import { isRefusal, type Refusal, refuse } from '../../frame/refusal';
@@ -21,7 +22,7 @@ import { moveBeds, movesInto } from '../../rooms/moves';
 import { setRoomNeeds } from '../../rooms/needsCommand';
 import { needsOf } from '../../rooms/nights';
 import { tripOf } from '../../trips/trip';
-import { inBunches } from './making';
+import { groupInOrder } from '../groupInOrder';
 import {
   flightKey,
   groupCalled,
@@ -148,13 +149,13 @@ export const applyFlights: Apply = (records, updates, { madeAt }) => {
     flights.map((flight) => ({ id, flight })),
   );
 
-  return inSteps(records, [
-    ...inBunches(left, ({ legId }) => legId).map(
+  return decideInSteps(records, [
+    ...groupInOrder(left, ({ legId }) => legId).map(
       (seats) => (latest: TripRecords) => leaveLeg(latest, seats[0].legId, idsOf(seats)),
     ),
     (latest) =>
       allOrNone(
-        inBunches(taken, ({ flight }) => flightKey(flight)).map((seats) => {
+        groupInOrder(taken, ({ flight }) => flightKey(flight)).map((seats) => {
           const leg = legCalled(latest, seats[0].flight, madeAt);
           return isRefusal(leg) ? leg : { put: [withTravellers(leg, idsOf(seats), latest)] };
         }),

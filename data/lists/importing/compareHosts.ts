@@ -6,8 +6,8 @@ import type { TripRecords } from '../../frame/records';
 import { isChild } from '../../parties/parties';
 import { nameKey } from '../../people/duplicates';
 import { getParticipants } from '../../people/participants';
+import { groupInOrder } from '../groupInOrder';
 import { type Compare, type Difference, fromTo } from './difference';
-import { inBunches } from './making';
 import type { GuestRow } from './matching';
 import type { PersonRef } from './schema';
 
@@ -37,7 +37,7 @@ export function hostsIn(
       isStaff: affiliationOf(records, id).isStaff,
     }));
   const called = new Map(
-    inBunches(people, ({ name }) => nameKey(name)).map((same) => [
+    groupInOrder(people, ({ name }) => nameKey(name)).map((same) => [
       nameKey(same[0].name),
       uniqBy(same, ({ ref }) => ref),
     ]),

@@ -25,9 +25,9 @@ import { listed } from '../../text/join';
 import { nameKey } from '../../text/sameName';
 import type { Day } from '../../time/day';
 import { formatDay } from '../../time/words';
+import { groupInOrder } from '../groupInOrder';
 import type { GuestField } from '../reading/written';
 import { type Compare, type Difference, fromTo } from './difference';
-import { inBunches } from './making';
 import {
   flightKey,
   groupCalled,
@@ -160,7 +160,7 @@ const findBrokenLeg = (records: TripRecords, flights: ListedFlight[]): Leg | und
 
 /** A journey is left alone while it holds every flight that the row gives for it. */
 export const compareFlights: Compare = ({ records, id, guest }) =>
-  inBunches(guest.flights, ({ direction }) => direction).flatMap((flights) => {
+  groupInOrder(guest.flights, ({ direction }) => direction).flatMap((flights) => {
     const fresh = differenceBy(flights, journeysOf(records, id).flat(), flightKey);
     if (fresh.length === 0) return [];
     const unclear = flights.find((flight) => isRefusal(legCalled(records, flight, 0)));

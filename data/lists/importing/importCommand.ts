@@ -2,8 +2,8 @@ import { compact, difference, partition, pick } from 'es-toolkit';
 
 import { guestCommands } from '../../clients/guestCommands';
 import { affiliationOf } from '../../clients/hosts';
-import { inSteps } from '../../flights/seating';
 import { type Context, type Decision, serverCommand } from '../../frame/command';
+import { decideInSteps } from '../../frame/decideInSteps';
 import type { TripRecords } from '../../frame/records';
 import { type Refusal, refuse } from '../../frame/refusal';
 import { doorAfter } from '../../joining/door';
@@ -57,7 +57,7 @@ function applyHosts(
   });
   if (moves.length === 0) return {};
   const staff = membersAmong(records, compact(newHosts.map(idOf)));
-  return inSteps(records, [
+  return decideInSteps(records, [
     () => ({ put: staff.map(({ id }) => ({ ...affiliationOf(records, id), isStaff: true })) }),
     (latest) => guestCommands['host.assign'].decide(latest, { moves }, context),
   ]);
@@ -96,7 +96,7 @@ export const importList = serverCommand({
     return (
       checkRosterTakes(records, newcomers.length) ??
       checkStillNew(records, newcomers, input.seenIds) ??
-      inSteps(records, [
+      decideInSteps(records, [
         (latest) => applyDetails(latest, updatesIn(known), context),
         (latest) => ({
           put: [

@@ -1,7 +1,7 @@
-import { clamp, compact, groupBy, maxBy, uniqBy } from 'es-toolkit';
+import { clamp, compact, maxBy, uniqBy } from 'es-toolkit';
 
-import { inSteps } from '../../flights/seating';
 import type { Context, Decision } from '../../frame/command';
+import { decideInSteps } from '../../frame/decideInSteps';
 import type { TripRecords } from '../../frame/records';
 import type { Refusal } from '../../frame/refusal';
 import { groupCommands } from '../../groups/commands';
@@ -15,6 +15,7 @@ import { MAX_BEDS, usualCapacity } from '../../rooms/schema';
 import { nameKey } from '../../text/sameName';
 import type { Day } from '../../time/day';
 import { tripOf } from '../../trips/trip';
+import { groupInOrder } from '../groupInOrder';
 import type { ListedGuest } from '../reading/guest';
 import { groupCalled, hotelCalled, packageCalled, roomCalled } from './named';
 import type { GuestUpdate } from './schema';
@@ -24,10 +25,6 @@ export type Asked = Pick<GuestUpdate, 'groups' | 'package' | 'hotel' | 'room' | 
   id: string;
 };
 
-/** Those that share a key, each in the order first met. */
-export const inBunches = <T>(all: T[], keyOf: (each: T) => string): [T, ...T[]][] =>
-  Object.values(groupBy(all, (each) => `key ${keyOf(each)}`)) as [T, ...T[]][];
-
 export const typeThatSleeps = (people: number): RoomType =>
   (['single', 'twin', 'triple'] as const)[people - 1] ?? 'family';
 
@@ -35,8 +32,8 @@ export const typeThatSleeps = (people: number): RoomType =>
 export function newHotelsIn(records: TripRecords, guests: ListedGuest[]): HotelFields[] {
   const { startDate, endDate } = tripOf(records);
   const unknown = guests.filter(({ hotel }) => hotel && !hotelCalled(records, hotel));
-  return inBunches(unknown, ({ hotel }) => nameKey(hotel)).map((theirs) => {
-    const stays = inBunches(theirs, ({ checkIn, checkOut }) => `${checkIn} ${checkOut}`);
+  return groupInOrder(unknown, ({ hotel }) => nameKey(hotel)).map((theirs) => {
+    const stays = groupInOrder(theirs, ({ checkIn, checkOut }) => `${checkIn} ${checkOut}`);
     const [usual] = maxBy(stays, ({ length }) => length) ?? theirs;
     const own = (day: Day | '', trips: Day): Day | null =>
       day && day !== trips && (usual.checkIn || startDate) < (usual.checkOut || endDate)
@@ -77,9 +74,9 @@ function makePackages(records: TripRecords, rows: Asked[], context: Context): De
   const names = compact(rows.map((row) => row.package)).filter(
     (name) => !packageCalled(records, name),
   );
-  return inSteps(
+  return decideInSteps(
     records,
-    inBunches(names, nameKey).map(
+    groupInOrder(names, nameKey).map(
       (same) => (latest) =>
         packageCommands['package.add'].decide(
           latest,
@@ -116,7 +113,7 @@ function makeRooms(
   const numbered: Room[] = [];
   const rooms: RoomFields[] = [];
 
-  for (const sharers of inBunches(rows, ({ room = '' }) => nameKey(room))) {
+  for (const sharers of groupInOrder(rows, ({ room = '' }) => nameKey(room))) {
     const [{ room: number = '' }] = sharers;
     const waiting = roomAwaitingNumber(records, hotelId, sharers);
     const [type = typeThatSleeps(sharers.length)] = compact(
@@ -127,7 +124,7 @@ function makeRooms(
       rooms.push({ number, type, capacity: clamp(sharers.length, usualCapacity[type], MAX_BEDS) });
   }
   const edits = numbered.map(({ id, number }) => ({ id, from: { number: '' }, to: { number } }));
-  return inSteps(records, [
+  return decideInSteps(records, [
     (latest) => roomCommands['room.edit'].decide(latest, { edits }, context),
     (latest) => roomCommands['room.add'].decide(latest, { hotelId, rooms }, context),
   ]);
@@ -144,14 +141,14 @@ export function makePlaces(
   const roomless = rows.filter((row) => row.hotel && row.room && !roomCalled(records, row));
   const seen = planSeenIn(tripOf(records));
 
-  return inSteps(records, [
+  return decideInSteps(records, [
     ...hotels
       .filter(({ name }) => named.has(nameKey(name)) && !hotelCalled(records, name))
       .map(
         (hotel) => (latest: TripRecords) =>
           roomCommands['hotel.add'].decide(latest, { ...hotel, seen }, context),
       ),
-    ...inBunches(roomless, ({ hotel = '' }) => nameKey(hotel)).map(
+    ...groupInOrder(roomless, ({ hotel = '' }) => nameKey(hotel)).map(
       (theirs) => (latest: TripRecords) => makeRooms(latest, theirs, context),
     ),
     (latest) => makeGroups(latest, rows, context),

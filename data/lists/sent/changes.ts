@@ -2,8 +2,8 @@ import { compact, pull, sortBy } from 'es-toolkit';
 
 import type { TripRecords } from '../../frame/records';
 import { dotted } from '../../text/join';
+import { groupInOrder } from '../groupInOrder';
 import { fromTo } from '../importing/difference';
-import { inBunches } from '../importing/making';
 import type { Imprint } from '../records';
 import type { ListLine, ListTable } from '../tables/table';
 import { cellMark, ownerMark, type SentCell, type SentLine, sentLines } from './imprint';
@@ -20,7 +20,7 @@ export function changesBetween(
   records: TripRecords,
 ): LineChange[] {
   const waiting = new Map<string, SentLine[]>(
-    inBunches(sentLines(sent), ({ owner }) => owner).map((theirs) => [theirs[0].owner, theirs]),
+    groupInOrder(sentLines(sent), ({ owner }) => owner).map((theirs) => [theirs[0].owner, theirs]),
   );
   const earlierOf = ({ id }: ListLine): SentLine[] => waiting.get(ownerMark(id)) ?? [];
 

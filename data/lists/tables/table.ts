@@ -6,7 +6,7 @@ import { normalizeText } from '../../text/search';
 import type { Day } from '../../time/day';
 import { formatDay } from '../../time/words';
 import type { Tally } from '../../documents/page';
-import { inBunches } from '../importing/making';
+import { groupInOrder } from '../groupInOrder';
 
 export type ListCell = string | number;
 
@@ -82,7 +82,7 @@ export function defineList<Entry extends { id: string; name: string }>({
 
 /** How often each label comes up, however it is spelt. */
 export const tallied = (labels: string[]): Tally[] =>
-  inBunches(labels, normalizeText).map((same) => ({ label: same[0], value: same.length }));
+  groupInOrder(labels, normalizeText).map((same) => ({ label: same[0], value: same.length }));
 
 // One number appears in several lists, and parsing it costs more than any other cell.
 const formatRecordPhone = memoizeByIdentity(({ phoneE164 }: { phoneE164: string }) =>

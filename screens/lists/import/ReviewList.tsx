@@ -11,7 +11,7 @@ import { Monogram } from '@/components/ui/Monogram';
 import { NothingYet } from '@/components/ui/NothingYet';
 import { TallyRow } from '@/components/ui/TallyRow';
 import { TallyTile } from '@/components/ui/TallyTile';
-import { inBunches } from '@/data/lists/importing/making';
+import { groupInOrder } from '@/data/lists/groupInOrder';
 import type { ComparedList, ComparedRow } from '@/data/lists/importing/plan';
 import type { ImportReview } from '@/data/lists/importing/review';
 import { dotted, listedBriefly } from '@/data/text/join';
@@ -83,7 +83,7 @@ function buildEntries({
     ),
     ...section(
       'Left as it is',
-      inBunches(kept, ({ why }) => why).map((same) => ({
+      groupInOrder(kept, ({ why }) => why).map((same) => ({
         type: 'kept',
         key: same[0].why,
         why: same[0].why,
