@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import type { TripRecords } from '../frame/records';
 import { noDetails, type PersonDetails, personFormSchema } from './details';
-import { nameKey } from './duplicates';
 import { detailsOf } from './person';
+import { getPersonNameKey } from './personNameKey';
 
 /** Someone from an address book, as it has them or as the admin has corrected them. */
 export type PickedContact = Pick<PersonDetails, 'name' | 'email' | 'phoneE164'> & { id: string };
@@ -31,9 +31,9 @@ const traitsOf = ({
   email,
   phoneE164,
 }: PersonDetails): [whole: string, number: string, name: string] => [
-  [nameKey(name), phoneE164, email].join('\n'),
+  [getPersonNameKey(name), phoneE164, email].join('\n'),
   phoneE164,
-  nameKey(name),
+  getPersonNameKey(name),
 ];
 
 export function reviewContacts(

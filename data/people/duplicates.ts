@@ -1,22 +1,12 @@
-import { compact, groupBy, partition, sortBy } from 'es-toolkit';
+import { groupBy, partition, sortBy } from 'es-toolkit';
 
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
-import { normalizeText } from '../text/search';
+import { getPersonNameKey } from './personNameKey';
 import type { Member, Rsvp } from './records';
 
 /** A row that still waits, and someone with another address who may be the same person. */
 export type Duplicate = { waiting: Member; joined: Member; shared: 'name' | 'number' };
-
-/** The same for "Holt, Mira" and "mira holt". */
-export const nameKey = (name: string): string =>
-  compact(
-    normalizeText(name)
-      .replace(/['’.]/g, '')
-      .split(/[\s,-]+/),
-  )
-    .sort()
-    .join(' ');
 
 const staysFirst: Rsvp[] = ['joined', 'invited', 'declined'];
 
@@ -29,7 +19,7 @@ export const likelyDuplicates = byTables(
   ({ member, contact, memo }) => {
     const [joiners, others] = partition(Object.values(member), ({ rsvp }) => rsvp === 'joined');
     // Prefixed, so that no name can be taken for an object's built-in property.
-    const byName = ({ name }: Member): string => `name ${nameKey(name)}`;
+    const byName = ({ name }: Member): string => `name ${getPersonNameKey(name)}`;
     const byNumber = ({ id }: Member): string => contact[id]?.phoneE164 || id;
     const [names, numbers] = [groupBy(joiners, byName), groupBy(joiners, byNumber)];
 

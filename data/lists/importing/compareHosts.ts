@@ -4,8 +4,8 @@ import { isCorporate } from '../../clients/booking';
 import { affiliationOf, hostOf } from '../../clients/hosts';
 import type { TripRecords } from '../../frame/records';
 import { isChild } from '../../parties/parties';
-import { nameKey } from '../../people/duplicates';
 import { getParticipants } from '../../people/participants';
+import { getPersonNameKey } from '../../people/personNameKey';
 import { groupInOrder } from '../groupInOrder';
 import { type Compare, type Difference, fromTo } from './difference';
 import type { GuestRow } from './matching';
@@ -37,13 +37,13 @@ export function hostsIn(
       isStaff: affiliationOf(records, id).isStaff,
     }));
   const called = new Map(
-    groupInOrder(people, ({ name }) => nameKey(name)).map((same) => [
-      nameKey(same[0].name),
+    groupInOrder(people, ({ name }) => getPersonNameKey(name)).map((same) => [
+      getPersonNameKey(same[0].name),
       uniqBy(same, ({ ref }) => ref),
     ]),
   );
   const candidatesFor = ({ host }: GuestRow): NamedHost[] =>
-    (host && isCorporate(records) && called.get(nameKey(host))) || [];
+    (host && isCorporate(records) && called.get(getPersonNameKey(host))) || [];
 
   const named = rows
     .map(({ guest }) => candidatesFor(guest))

@@ -3,8 +3,8 @@ import { compact, pick } from 'es-toolkit';
 import { affiliationOf } from '../../clients/hosts';
 import { groupsOf } from '../../groups/groups';
 import { packageOf } from '../../packages/packages';
-import { nameKey } from '../../people/duplicates';
 import { detailsOf, ownFields } from '../../people/person';
+import { getPersonNameKey } from '../../people/personNameKey';
 import { displayPhone } from '../../people/phone';
 import { roomsOf } from '../../rooms/beds';
 import { normalizeText } from '../../text/search';
@@ -34,7 +34,9 @@ type Field = keyof typeof labels;
 
 /** A spreadsheet changes case, spacing and line breaks by itself. */
 const gist = (field: Field, text: string): string =>
-  field === 'name' ? nameKey(text) : withoutSpaces(normalizeText(text)).replaceAll(';', '');
+  field === 'name'
+    ? getPersonNameKey(text)
+    : withoutSpaces(normalizeText(text)).replaceAll(';', '');
 
 const inWords = (field: Field, text: string): string =>
   field.endsWith('E164') ? displayPhone(text) : text;
@@ -46,7 +48,8 @@ const compareDetails: Compare = ({ records, id, guest }) => {
 
   const held = { ...detailsOf(records, member), ...affiliationOf(records, id) };
   const own: string[] = ownFields(records, member);
-  const isNameAsBefore = nameKey(listedNamesOf(records)[id] ?? '') === nameKey(guest.name);
+  const isNameAsBefore =
+    getPersonNameKey(listedNamesOf(records)[id] ?? '') === getPersonNameKey(guest.name);
 
   return fields
     .filter(

@@ -8,9 +8,9 @@ import type { TripRecords } from '../../frame/records';
 import { type Refusal, refuse } from '../../frame/refusal';
 import { doorAfter } from '../../joining/door';
 import { noDetails } from '../../people/details';
-import { nameKey } from '../../people/duplicates';
 import { checkRosterTakes, membersAmong, NOT_ON_TRIP } from '../../people/members';
 import { newPerson } from '../../people/person';
+import { getPersonNameKey } from '../../people/personNameKey';
 import type { Member } from '../../people/records';
 import {
   applyDetails,
@@ -38,9 +38,9 @@ function checkStillNew(
   newcomers: ImportedRow[],
   seenIds: string[],
 ): Refusal | undefined {
-  const names = new Set(newcomers.map(({ listedAs }) => nameKey(listedAs)));
+  const names = new Set(newcomers.map(({ listedAs }) => getPersonNameKey(listedAs)));
   const twin = membersAmong(records, difference(Object.keys(records.member), seenIds)).find(
-    ({ name }) => names.has(nameKey(name)),
+    ({ name }) => names.has(getPersonNameKey(name)),
   );
   return twin && refuse(`${twin.name} has just come on to the trip. Check the changes again.`);
 }

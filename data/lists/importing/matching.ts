@@ -2,9 +2,9 @@ import { compact, countBy, difference, uniqBy } from 'es-toolkit';
 
 import { affiliationOf } from '../../clients/hosts';
 import type { TripRecords } from '../../frame/records';
-import { nameKey } from '../../people/duplicates';
 import { byName, isAdmin } from '../../people/members';
 import { detailsOf } from '../../people/person';
+import { getPersonNameKey } from '../../people/personNameKey';
 import type { Member } from '../../people/records';
 import { normalizeText } from '../../text/search';
 import type { ListReading } from '../reading/people';
@@ -40,14 +40,14 @@ export function matchRows(
   const traitsOf = (member: Member): string[] => {
     const { name, email, phoneE164 } = detailsOf(records, member);
     return compact([
-      nameKey(name),
-      nameKey(listedNamesOf(records)[member.id] ?? ''),
+      getPersonNameKey(name),
+      getPersonNameKey(listedNamesOf(records)[member.id] ?? ''),
       email,
       phoneE164,
     ]);
   };
   const holders = (trait: string): Member[] => [...(index.get(trait) ?? [])];
-  const namesakes = ({ name }: { name: string }): Member[] => holders(nameKey(name));
+  const namesakes = ({ name }: { name: string }): Member[] => holders(getPersonNameKey(name));
   const only = (members: Member[]): Member | undefined =>
     members.length === 1 ? members[0] : undefined;
   const sharing = (field: 'email' | 'phoneE164') => (guest: GuestRow) =>
@@ -84,7 +84,7 @@ export function matchRows(
   const unread = uniqBy(problems, ({ row }) => row);
   const rowsNamed = countBy(
     [...open, ...unread.filter(({ isDoubt }) => !isDoubt)],
-    ({ name }) => `name ${nameKey(name)}`,
+    ({ name }) => `name ${getPersonNameKey(name)}`,
   );
   pairOff((guest) => {
     const member = only(namesakes(guest));
@@ -93,7 +93,7 @@ export function matchRows(
     const isAtOdds = (['email', 'phoneE164', 'company'] as const).some((field) =>
       clash(guest[field], held[field]),
     );
-    return (rowsNamed[`name ${nameKey(guest.name)}`] === 1 && !isAtOdds) ||
+    return (rowsNamed[`name ${getPersonNameKey(guest.name)}`] === 1 && !isAtOdds) ||
       isUnchanged(guest, member)
       ? member
       : undefined;

@@ -1,10 +1,10 @@
 import { without } from 'es-toolkit';
 
 import type { Changes, TripRecords } from '../../frame/records';
-import { nameKey } from '../../people/duplicates';
+import { getPersonNameKey } from '../../people/personNameKey';
 import { cellMark } from '../sent/imprint';
 
-export const hashName = (name: string): string => cellMark(nameKey(name));
+export const hashName = (name: string): string => cellMark(getPersonNameKey(name));
 
 export const getRemovedNameHashes = ({ listedNames }: TripRecords): string[] =>
   listedNames.listedNames?.removedNameHashes ?? [];

@@ -10,8 +10,8 @@ import { Callout } from '@/components/ui/Callout';
 import { QuietLine } from '@/components/ui/QuietLine';
 import type { PersonDetails } from '@/data/people/details';
 import { ownFields } from '@/data/people/person';
+import { getPersonNameKey } from '@/data/people/personNameKey';
 import { describeReplacement } from '@/data/people/removal';
-import { nameKey } from '@/data/text/sameName';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -37,7 +37,7 @@ export function PersonEditorScreen({
   );
   const form = usePersonForm(member, leaver);
   const takenNames = useMemo(
-    () => new Set(Object.values(records.member).map(({ name }) => nameKey(name))),
+    () => new Set(Object.values(records.member).map(({ name }) => getPersonNameKey(name))),
     [records.member],
   );
 
@@ -49,7 +49,7 @@ export function PersonEditorScreen({
       <DetailField key={name} name={name} {...form.field(name)} />
     ));
   const isNamesake =
-    !member && !form.busy && !form.wasSent() && takenNames.has(nameKey(form.values.name));
+    !member && !form.busy && !form.wasSent() && takenNames.has(getPersonNameKey(form.values.name));
   const words = member
     ? { eyebrow: 'Edit details', title: member.name, submitLabel: 'Save details' }
     : leaver
