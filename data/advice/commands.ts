@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { serverCommand } from '../frame/command';
-import type { Notice } from '../notices/records';
+import { createNotices } from '../notices/createNotices';
 import { getAdminIds } from '../people/members';
 import { opening } from '../text/opening';
 import { isOver } from '../trips/status';
@@ -14,7 +14,8 @@ const store = serverCommand({
   input: guidanceSchema.extend({ countryCode: z.string() }),
   who: 'server',
   worksWhenArchived: true,
-  decide(records, fetched, { now, seq, newId }) {
+  decide(records, fetched, context) {
+    const { now } = context;
     const trip = tripOf(records);
     // The country can change while the source is being asked.
     if (fetched.countryCode !== trip.countryCode) return {};
@@ -29,15 +30,7 @@ const store = serverCommand({
       excerpt: opening(advice.summary),
     } as const;
     const memberIds = getAdminIds(records);
-    const notices = memberIds.map((memberId): Notice => ({
-      kind: 'notice',
-      id: newId(),
-      createdBy: '',
-      createdAt: now,
-      position: seq,
-      memberId,
-      ...change,
-    }));
+    const notices = createNotices(memberIds, { ...change, createdBy: '' }, context);
     const { title, detail: body } = describeAdviceChange(change);
     return {
       put: [advice, ...notices],

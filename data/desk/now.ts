@@ -1,4 +1,4 @@
-import { compact, keyBy, minBy } from 'es-toolkit';
+import { compact, minBy } from 'es-toolkit';
 
 import { endOf, hasLanded, isBroken, isDisrupted } from '../flights/facts';
 import { journeysOf } from '../flights/journeys';
@@ -6,7 +6,7 @@ import type { Leg } from '../flights/records';
 import { airportWords, legName, statusWords, terminalWords } from '../flights/words';
 import { byTablesRead } from '../frame/byTablesRead';
 import type { Item } from '../itinerary/records';
-import { dueAt, isOnNow, nextItem, ownItems } from '../itinerary/schedule';
+import { dueAt, isOnNow, findNextItem, ownItems } from '../itinerary/schedule';
 import { keysOf } from '../people/access';
 import type { Member } from '../people/records';
 import { dotted } from '../text/join';
@@ -71,10 +71,7 @@ export const leadFor = byTablesRead((records, me: Member, now: Instant): Lead | 
   const trip = tripOf(records);
   if (trip.status === 'archived') return undefined;
   const items = ownItems(records, keysOf(me, records));
-  const item = nextItem(
-    keyBy(items, ({ id }) => id),
-    now,
-  );
+  const item = findNextItem(items, now);
   const flights = journeysOf(records, me.id)
     .flat()
     .map((leg) => legEngagement(leg, now));

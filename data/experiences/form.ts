@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { typedPlacesSchema } from '../groups/schema';
-import { noTime } from '../itinerary/form';
 import type { Item } from '../itinerary/records';
 import { audienceSchema } from '../people/audience';
 import type { Instant } from '../time/instant';
-import { type MomentChoice, momentChoiceAt, readMoment } from '../time/momentChoice';
+import { type MomentChoice, momentChoiceAt, noTime, readMoment } from '../time/momentChoice';
 import { dayAt } from '../time/zoned';
 import type { ExperienceFields } from './records';
 

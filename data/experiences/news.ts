@@ -2,6 +2,7 @@ import { itemLink, linkTo } from '../desk/links';
 import type { Decision } from '../frame/command';
 import type { AnyonesContext } from '../frame/followUps';
 import type { Item } from '../itinerary/records';
+import { createNotices } from '../notices/createNotices';
 import type { NoticeWords } from '../notices/wording';
 
 const wording = {
@@ -21,29 +22,30 @@ export function describePlaceNews({ title, news }: PlaceNews): NoticeWords {
   return { title: `${heading}: ${title}`, detail, typed: [] };
 }
 
-/** A push, and a notice in Updates, for each of them but whoever caused it. */
+/** Creates a push alert and a notice for each of `recipientIds` except the actor. */
 export function tellAboutPlace(
-  everyone: string[],
+  recipientIds: string[],
   { id: itemId, title }: Item,
   news: PlaceNews['news'],
-  { actor, now, seq, newId }: AnyonesContext,
+  context: AnyonesContext,
 ): Decision {
-  const memberIds = everyone.filter((id) => id !== actor?.id);
+  const memberIds = recipientIds.filter((id) => id !== context.actor?.id);
   if (memberIds.length === 0) return {};
-  const told = { itemId, title, news, createdBy: '', createdAt: now, position: seq };
-  const words = describePlaceNews(told);
+  const content = { itemId, title, news };
+  const message = describePlaceNews(content);
   const link = news === 'lost' ? linkTo.updates : itemLink(itemId);
   return {
-    // It has no author, who could be the traveller whose place this was.
-    put: memberIds.map((memberId) => ({
-      ...told,
-      kind: 'notice',
-      id: newId(),
-      topic: 'place',
-      memberId,
-    })),
+    // `createdBy` is empty, since the actor could be the traveller who gave up the place.
+    put: createNotices(memberIds, { ...content, topic: 'place', createdBy: '' }, context),
     alerts: [
-      { topic: 'personal', memberIds, title: words.title, body: words.detail, urgent: false, link },
+      {
+        topic: 'personal',
+        memberIds,
+        title: message.title,
+        body: message.detail,
+        urgent: false,
+        link,
+      },
     ],
   };
 }

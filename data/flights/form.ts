@@ -3,15 +3,13 @@ import { z } from 'zod';
 
 import { addDays, type Day } from '../time/day';
 import { type ClockTime, DAY, HOUR, type Instant } from '../time/instant';
-import { type MomentChoice, momentChoiceAt, readMoment } from '../time/momentChoice';
+import { momentChoiceAt, noTime, readMoment, type TimeChoice } from '../time/momentChoice';
 import { dayAt, firstInstantAt, instantsAt } from '../time/zoned';
 import { factsOf, noFacts } from './facts';
 import { isSameFlight } from './legs';
 import { normaliseFlightNumber } from './number';
 import type { Airport, Direction, FlightFacts, Leg, LegFields } from './records';
 import { type NewLeg, newLegSchema } from './schema';
-
-type TimeChoice = Omit<MomentChoice, 'day'>;
 
 /** Holds only what an admin typed, and nothing that the source said. */
 export type LegForm = Omit<LegFields, 'schedDep' | 'schedArr' | 'estDep' | 'estArr'> & {
@@ -23,8 +21,6 @@ export type LegForm = Omit<LegFields, 'schedDep' | 'schedArr' | 'estDep' | 'estA
   estDep: ClockTime | '';
   estArr: ClockTime | '';
 };
-
-export const noTime: TimeChoice = { time: '', pass: null };
 
 const clockOf = (instant: Instant | null, airport: Airport | null): TimeChoice =>
   instant && airport ? pick(momentChoiceAt(instant, airport.zone), ['time', 'pass']) : noTime;

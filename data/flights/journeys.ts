@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
 import { byName } from '../people/members';
+import type { Member } from '../people/records';
 import { type Day, daysBetween } from '../time/day';
 import { DAY, type Instant } from '../time/instant';
 import { endOf, factsOf } from './facts';
@@ -106,3 +107,9 @@ export const withNoFlight = byTables(['leg', 'ownWay', 'member'], (records) =>
     .map((member) => ({ member, missing: missingWays(records, member.id) }))
     .filter(({ member, missing }) => member.rsvp !== 'declined' && missing.length > 0),
 );
+
+/** Returns the participants who have no flight for `way` and are not making their own way. */
+export const listMembersWithoutFlight = (records: TripRecords, way: Way): Member[] =>
+  withNoFlight(records)
+    .filter(({ missing }) => missing.includes(way))
+    .map(({ member }) => member);

@@ -1,11 +1,11 @@
 import { uniq } from 'es-toolkit';
 
 import { legLink } from '../desk/links';
-import { type Context, type Decision, mergeDecisions } from '../frame/command';
-import { ADMINS } from '../frame/keys';
+import { type Decision, mergeDecisions } from '../frame/command';
+import type { AnyonesContext } from '../frame/followUps';
 import type { TripRecords } from '../frame/records';
-import { listAudienceMembers } from '../people/audience';
-import type { Member } from '../people/records';
+import { createNotices } from '../notices/createNotices';
+import { getAdminIds } from '../people/members';
 import { dotted } from '../text/join';
 import { MINUTE } from '../time/instant';
 import { formatDay, formatDuration } from '../time/words';
@@ -17,27 +17,17 @@ import { type FlightNews, legName, routeWords } from './words';
 /** Estimates drift by a few minutes at every check, which is no news. */
 const DELAY_WORTH_TELLING = 15 * MINUTE;
 
-type AnyContext = Context<Member | undefined>;
-
-/** An urgent alert, and a notice in Updates, for each of them but whoever caused it. */
+/** Creates an urgent alert and a notice for each of `recipientIds` except the actor. */
 export function tellAboutFlight(
-  everyone: string[],
+  recipientIds: string[],
   { title, detail, legId }: FlightNews,
-  { actor, now, seq, newId }: AnyContext,
+  context: AnyonesContext,
 ): Decision {
-  const memberIds = uniq(everyone).filter((id) => id !== actor?.id);
-  const posted = { createdBy: actor?.id ?? '', createdAt: now, position: seq };
+  const createdBy = context.actor?.id ?? '';
+  const memberIds = uniq(recipientIds).filter((id) => id !== createdBy);
+  const content = { title, detail, ...(legId && { legId }) };
   return {
-    put: memberIds.map((memberId) => ({
-      kind: 'notice',
-      id: newId(),
-      ...posted,
-      memberId,
-      topic: 'flight',
-      ...(legId && { legId }),
-      title,
-      detail,
-    })),
+    put: createNotices(memberIds, { ...content, topic: 'flight', createdBy }, context),
     alerts: [
       {
         topic: 'flights',
@@ -65,11 +55,11 @@ function headline({ told, report }: Leg, now: Outlook): string {
 }
 
 /** Saves a leg, and tells its people and the admins if its outlook has changed since they last heard. */
-export function saveAndAlert(leg: Leg, records: TripRecords, context: AnyContext): Decision {
+export function saveAndAlert(leg: Leg, records: TripRecords, context: AnyonesContext): Decision {
   const outlook = outlookOf(leg);
   if (hasLanded(leg) || !isNews(leg.told, outlook)) return { put: [leg] };
 
-  const adminIds = listAudienceMembers([ADMINS], records).map(({ id }) => id);
+  const adminIds = getAdminIds(records);
   const route = routeWords(leg);
   const words = {
     legId: leg.id,

@@ -6,12 +6,13 @@ import { editBetween } from '../frame/edit';
 import { memberKey } from '../frame/keys';
 import { type Changes, mergeChanges, type TripRecords } from '../frame/records';
 import type { Refusal } from '../frame/refusal';
+import { markChangeTold } from '../itinerary/changes';
 import { itemCommands } from '../itinerary/commands';
 import { fieldsOf, usualFields } from '../itinerary/fields';
 import type { Item, ItemFields } from '../itinerary/records';
 import { checkRoomFor, newItem, saveByTime } from '../itinerary/saving';
 import { isScheduled } from '../itinerary/schedule';
-import { checkTimes } from '../itinerary/times';
+import { checkTimes, offsetTimes } from '../itinerary/times';
 import type { Roster } from '../people/access';
 import { listAudienceMembers, withoutPeople, withPeople } from '../people/audience';
 import { listed } from '../text/join';
@@ -141,21 +142,14 @@ export function takeOffer(
     const { length: aboard } = listAudienceMembers(audience, records);
     const shift = startAt - item.startAt;
     if (how === 'join' ? shift === 0 && aboard <= rules.seats : aboard === memberIds.length) {
-      const times = {
-        startAt,
-        endAt: item.endAt && item.endAt + shift,
-        meetAt: item.meetAt && item.meetAt + shift,
-      };
+      const times = offsetTimes(item, shift);
       const before = fieldsOf(item, records.supplier[item.id]);
       const edit = { itemId: item.id, ...editBetween(before, { ...before, ...times, audience }) };
       return decideInSteps(records, [
         (latest) => itemCommands['item.edit'].decide(latest, edit, context),
         // Whoever takes an offer is told of it, so the item need not ask for that again.
         ({ item: { [item.id]: moved } }) => ({
-          put:
-            shift !== 0 && moved?.change
-              ? [{ ...moved, change: { ...moved.change, isTold: true } }]
-              : [],
+          put: shift !== 0 && moved?.change ? [markChangeTold(moved)] : [],
         }),
         () => ({ put: [tiedTo(leg, { itemId: item.id, side, rules })] }),
       ]);

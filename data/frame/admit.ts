@@ -8,7 +8,7 @@ import { addFollowUps } from './followUps';
 import { idsFrom } from './ids';
 import type { Operation } from './protocol';
 import type { TripRecords } from './records';
-import { isRefusal, type Refusal, refusalFor, refuse } from './refusal';
+import { isRefusal, ORGANISERS_ONLY, type Refusal, refusalFor, refuse } from './refusal';
 
 /** Whose operation it is, and whether the server itself issued it. */
 export type Sender = { uid?: string; isServer: boolean };
@@ -28,7 +28,7 @@ function checkRole(who: Who, sender: Sender, actor: Member | undefined): Refusal
   if (who === 'server') return sender.isServer ? undefined : refuse('The app cannot do that');
   if (!actor) return refuse('You are not on this trip');
   if (who === 'owner' && actor.role !== 'owner') return refuse('Only the owner can do that');
-  if (who === 'admin' && !isAdmin(actor.role)) return refuse('Only organisers can do that');
+  if (who === 'admin' && !isAdmin(actor.role)) return refuse(ORGANISERS_ONLY);
   return undefined;
 }
 

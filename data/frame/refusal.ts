@@ -6,6 +6,9 @@ export type Refusal = { refusal: string; field?: string };
 export const refuse = (refusal: string, field?: string): Refusal =>
   field ? { refusal, field } : { refusal };
 
+export const ORGANISERS_ONLY = 'Only organisers can do that';
+export const NO_PROFILE = 'Finish your profile first';
+
 export const isRefusal = (value: object): value is Refusal => 'refusal' in value;
 
 export const refusalFor = ({ issues: [issue] }: ZodError): Refusal =>

@@ -34,6 +34,11 @@ export function changeAfter(
   return isUnpublished || concernsNobody || !isNews(was, after) ? null : { was, isTold: false };
 }
 
+export const markChangeTold = (item: Item): Item => ({
+  ...item,
+  change: item.change && { ...item.change, isTold: true },
+});
+
 export type ChangeLine = { label: string; was: string; now: string };
 
 const NOT_SET = 'not set';

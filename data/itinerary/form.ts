@@ -5,7 +5,7 @@ import { type Refusal, refuse } from '../frame/refusal';
 import { displayPhone, phoneSchema } from '../people/phone';
 import type { Day } from '../time/day';
 import type { Instant } from '../time/instant';
-import { momentChoiceAt, readMoment } from '../time/momentChoice';
+import { momentChoiceAt, noTime, readMoment } from '../time/momentChoice';
 import type { Trip } from '../trips/records';
 import { usualFields } from './fields';
 import { endAsTyped, endOf, type FormTimes, meetingOf } from './formTimes';
@@ -15,7 +15,6 @@ import { checkDay, checkEnd, checkMeeting, lastMinuteOf } from './times';
 
 export type ItemForm = Omit<ItemFields, keyof ItemTimes | 'timing'> & FormTimes;
 
-export const noTime: ItemForm['meetAt'] = { time: '', pass: null };
 export const noEnd: ItemForm['endAt'] = { day: '', ...noTime };
 
 export const blankItemForm = (day: Day): ItemForm => ({

@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 
 import { keysGoingTo } from '../experiences/claims';
 import { type Key, opens } from '../frame/keys';
-import type { Table, TripRecords } from '../frame/records';
+import type { TripRecords } from '../frame/records';
 import { withWardKeys } from '../parties/care';
 import { DAY, type Instant, MINUTE } from '../time/instant';
 import { isOver } from '../trips/status';
@@ -26,9 +26,9 @@ export function isOnNow(item: Item, now: Instant): boolean {
   return isScheduled(item) && startAt <= now && now < end;
 }
 
-export const nextItem = (items: Table<Item>, now: Instant): Item | undefined =>
+export const findNextItem = (items: Item[], now: Instant): Item | undefined =>
   minBy(
-    Object.values(items).filter((item) => isScheduled(item) && item.startAt >= now),
+    items.filter((item) => isScheduled(item) && item.startAt >= now),
     dueAt,
   );
 

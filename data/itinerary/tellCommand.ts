@@ -6,7 +6,7 @@ import { followersOf } from '../sport/fixtures/fixtures';
 import { tellOnce } from '../sport/fixtures/telling';
 import { tripOf } from '../trips/trip';
 import { announce } from '../updates/announcementCommands';
-import { changeMessage } from './changes';
+import { changeMessage, markChangeTold } from './changes';
 import { itemGone } from './saving';
 
 /** Tells just an item's people what changed, once, however many admins ask. */
@@ -28,6 +28,6 @@ export const tellOfChange = serverCommand({
       context,
       'plan',
     );
-    return { put: [...put, { ...item, change: { ...item.change, isTold: true } }], alerts };
+    return { put: [...put, markChangeTold(item)], alerts };
   },
 });

@@ -74,3 +74,10 @@ export const checkTimes = (
   checkDay(trip, 'endAt', times.endAt, before) ??
   checkEnd(times.startAt, times.endAt) ??
   checkMeeting(times.startAt, times.meetAt);
+
+/** Adds `offset`, in milliseconds, to each time that is set. */
+export const offsetTimes = ({ startAt, endAt, meetAt }: ItemTimes, offset: number): ItemTimes => ({
+  startAt: startAt + offset,
+  endAt: endAt && endAt + offset,
+  meetAt: meetAt && meetAt + offset,
+});

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { serverCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
-import { refuse } from '../frame/refusal';
-import { declining } from '../people/declining';
+import { NO_PROFILE, ORGANISERS_ONLY, refuse } from '../frame/refusal';
+import { declineMembers } from '../people/declining';
 import { checkRosterTakes, isAdmin, memberIdsSchema } from '../people/members';
 import { memoOf } from '../people/person';
 import { CODE_REFUSED, liveCode } from '../trips/invite';
@@ -13,8 +13,6 @@ import { rowsByAddress } from './invitations';
 import { invitable, invitationMails, NOBODY_TO_INVITE } from './mails';
 import { admitsChoices } from './records';
 import { asking, requestCommands } from './requests';
-
-const NO_PROFILE = 'Finish your profile first';
 
 // The server's own, so that nobody can try codes except through the callable that limits guesses.
 const join = serverCommand({
@@ -55,7 +53,7 @@ const answer = serverCommand({
       .get(person.email)
       ?.find(({ id }) => id === memberId);
     if (!row) return refuse('This invitation is no longer open');
-    return rsvp === 'joined' ? admitting(records, row.id, person) : declining(records, row);
+    return rsvp === 'joined' ? admitting(records, row.id, person) : declineMembers(records, [row]);
   },
 });
 
@@ -64,7 +62,7 @@ const send = serverCommand({
   input: z.object({ memberIds: memberIdsSchema, appUrl: z.string() }),
   who: 'server',
   decide(records, { memberIds, appUrl }, { actor, now }) {
-    if (!actor || !isAdmin(actor.role)) return refuse('Only organisers can do that');
+    if (!actor || !isAdmin(actor.role)) return refuse(ORGANISERS_ONLY);
     const members = invitable(records, memberIds);
     if (members.length === 0) return refuse(NOBODY_TO_INVITE);
 

@@ -1,6 +1,7 @@
 import { compact, isEqual, unionBy } from 'es-toolkit';
 
 import type { TripRecords } from '../frame/records';
+import { hashText } from '../text/hashText';
 import { inviteOf } from '../trips/trip';
 import type { Admits, Door } from './records';
 
@@ -20,13 +21,12 @@ export const doorOf = ({ door }: TripRecords): Door =>
   door.door ?? { kind: 'door', id: 'door', admits: 'anyone', bars: [] };
 
 /** Recognises an address without keeping it, since its owner is no longer on the trip. */
-const markOf = (email: string): number =>
-  [...email].reduce((mark, letter) => (mark * 131 + letter.charCodeAt(0)) % (2 ** 45 - 55), 0);
+const hashEmail = (email: string): number => hashText(email, 2 ** 45 - 55);
 
 /** Gives, for an address, the code that stood when its owner was sent away. */
 export function barsOf(records: TripRecords): (email: string) => string | undefined {
   const codes = new Map(doorOf(records).bars.map(({ mark, code }) => [mark, code]));
-  return (email) => codes.get(markOf(email));
+  return (email) => codes.get(hashEmail(email));
 }
 
 /** The door with some addresses barred and others welcome again, if that changes it. */
@@ -35,8 +35,8 @@ export function doorAfter(
   { barred = [], welcome = [] }: { barred?: string[]; welcome?: string[] },
 ): Door[] {
   const [door, code = ''] = [doorOf(records), inviteOf(records)?.code];
-  const lifted = new Set(welcome.map(markOf));
-  const added = compact(barred).map((email) => ({ mark: markOf(email), code }));
+  const lifted = new Set(welcome.map(hashEmail));
+  const added = compact(barred).map((email) => ({ mark: hashEmail(email), code }));
   const bars = unionBy(added, door.bars, ({ mark }) => mark).filter(
     ({ mark }) => !lifted.has(mark),
   );

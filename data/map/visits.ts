@@ -3,7 +3,7 @@ import { keyBy } from 'es-toolkit';
 import type { Key } from '../frame/keys';
 import type { TripRecords } from '../frame/records';
 import { type Entry, plannedDays } from '../itinerary/days';
-import { nextItem, ownItems } from '../itinerary/schedule';
+import { findNextItem, ownItems } from '../itinerary/schedule';
 import type { Day } from '../time/day';
 import type { Instant } from '../time/instant';
 import type { Trip } from '../trips/records';
@@ -35,12 +35,7 @@ export function ownVisits(records: TripRecords, keys: Key[], trip: Trip): DayOfV
 
 export function nextVisit(days: DayOfVisits[], now: Instant): Visit | undefined {
   const visits = days.flatMap((day) => day.visits);
-  const next = nextItem(
-    keyBy(
-      visits.map(({ entry }) => entry.item),
-      ({ id }) => id,
-    ),
-    now,
-  );
+  const items = visits.map(({ entry }) => entry.item);
+  const next = findNextItem(items, now);
   return visits.find(({ entry }) => entry.item === next);
 }

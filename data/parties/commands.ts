@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { offlineCommand, serverCommand } from '../frame/command';
 import { recordIdSchema } from '../frame/ids';
 import { applyChanges, type TripRecords } from '../frame/records';
-import { type Refusal, refuse } from '../frame/refusal';
+import { ORGANISERS_ONLY, type Refusal, refuse } from '../frame/refusal';
 import { noDetails, type PersonDetails } from '../people/details';
 import { checkRosterTakes, nameOf, NOT_ON_TRIP } from '../people/members';
 import { checkIsParticipant } from '../people/participants';
@@ -79,7 +79,7 @@ const editDetails = offlineCommand({
     carerIdOf(records, input.memberId) === context.actor.id &&
     !NOT_FOR_LEADS.some((name) => name in input.to)
       ? rosterCommands['member.edit'].decide(records, input, context)
-      : refuse('Only organisers can do that'),
+      : refuse(ORGANISERS_ONLY),
 });
 
 export const partyCommands = {

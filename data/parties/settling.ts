@@ -1,8 +1,9 @@
 import { compact, difference, partition, uniq } from 'es-toolkit';
 
 import type { FollowUp } from '../frame/followUps';
-import { freeing, removing } from '../frame/handOver';
+import { removing } from '../frame/handOver';
 import { applyChanges, type Changes, mergeChanges, type TripRecords } from '../frame/records';
+import { declineMembers } from '../people/declining';
 import type { Member } from '../people/records';
 import { listed } from '../text/join';
 import { companionsOf, isChild, type Parties } from './parties';
@@ -36,12 +37,7 @@ function settleParty(records: TripRecords, leadId: string): Changes {
       remove: adults.map((id) => ({ kind: 'companion', id })),
     });
   }
-  const stranded = companions.filter(isComing);
-  return stranded.length === 0
-    ? {}
-    : mergeChanges(freeing(records, children), {
-        put: stranded.map((child) => ({ ...child, rsvp: 'declined' })),
-      });
+  return declineMembers(records, companions.filter(isComing));
 }
 
 /** When a lead goes, another adult of the party takes over. With none, the children go too. */

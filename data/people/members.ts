@@ -64,15 +64,20 @@ export const membersAmong = ({ member }: Pick<TripRecords, 'member'>, ids: strin
 
 export const memberIdsSchema = z.array(recordIdSchema).min(1).max(MAX_MEMBERS);
 
-/** Says why the roster cannot take this many more, if it cannot. */
-export function checkRosterTakes(records: TripRecords, newcomers: number): Refusal | undefined {
-  const free = MAX_MEMBERS - Object.keys(records.member).length;
-  if (newcomers <= free) return undefined;
-  return refuse(
-    free <= 0
-      ? `This trip is full: it already has ${MAX_MEMBERS} people`
-      : `That is ${countOfPeople(newcomers - free)} too many: a trip takes ${MAX_MEMBERS}`,
-  );
+/** If `addedCount` more members would exceed `MAX_MEMBERS`, returns a refusal that states the excess. */
+export function checkRosterSize(records: TripRecords, addedCount: number): Refusal | undefined {
+  const excessCount = Object.keys(records.member).length + addedCount - MAX_MEMBERS;
+  return excessCount > 0
+    ? refuse(`That is ${countOfPeople(excessCount)} too many: a trip takes ${MAX_MEMBERS}`)
+    : undefined;
+}
+
+/** Like `checkRosterSize`, with a separate message for a trip that is already full. */
+export function checkRosterTakes(records: TripRecords, addedCount: number): Refusal | undefined {
+  const isFull = Object.keys(records.member).length >= MAX_MEMBERS;
+  return isFull && addedCount > 0
+    ? refuse(`This trip is full: it already has ${MAX_MEMBERS} people`)
+    : checkRosterSize(records, addedCount);
 }
 
 export const nameOf = ({ member }: TripRecords, id: string): string =>

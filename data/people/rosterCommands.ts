@@ -10,7 +10,7 @@ import { doorAfter } from '../joining/door';
 import { overruledNotices } from '../notices/overruled';
 import { checkAdultIsComing } from '../parties/checks';
 import { dotted, listedBriefly } from '../text/join';
-import { declining } from './declining';
+import { declineMembers } from './declining';
 import { describeDetails, detailsSchema, type PersonDetails } from './details';
 import { checkRosterTakes, MAX_MEMBERS, membersAmong, nameOf, NOT_ON_TRIP } from './members';
 import { detailsOf, memoOf, newPerson, ownFields, withDetails } from './person';
@@ -81,7 +81,7 @@ const setRsvp = offlineCommand({
     const member = records.member[memberId];
     if (!member) return refuse(NOT_ON_TRIP);
     if (member.rsvp === 'joined') return refuse(`${member.name} has already joined`);
-    if (rsvp === 'declined') return declining(records, member);
+    if (rsvp === 'declined') return declineMembers(records, [member]);
     return checkAdultIsComing(records, memberId) ?? { put: [{ ...member, rsvp }] };
   },
   describe: (records, { memberId, rsvp }) => ({

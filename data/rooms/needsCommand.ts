@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { offlineCommand } from '../frame/command';
 import { decideEdit, editSchema } from '../frame/decideEdit';
 import { mergeChanges } from '../frame/records';
-import { refusalFor, refuse } from '../frame/refusal';
+import { ORGANISERS_ONLY, refusalFor, refuse } from '../frame/refusal';
 import { moveSince, planSeenSchema } from '../itinerary/planMoves';
 import { speaksFor } from '../parties/parties';
 import { isAdmin } from '../people/members';
@@ -25,7 +25,7 @@ export const setRoomNeeds = offlineCommand({
     const { actor } = context;
     const isOwnWish =
       speaksFor(records, actor, id) && isEqual(omit(asked.to, ['shareWith', 'wishedType']), {});
-    if (!isAdmin(actor.role) && !isOwnWish) return refuse('Only organisers can do that');
+    if (!isAdmin(actor.role) && !isOwnWish) return refuse(ORGANISERS_ONLY);
     const absent = checkIsParticipant(records, id);
     if (absent) return absent;
 

@@ -5,6 +5,10 @@ import { clockAt, firstInstantAt, instantsAt, type WallTime, wallTimeAt } from '
 /** A moment as a form holds it. `pass` says which is meant when the clocks show that time twice. */
 export type MomentChoice = { day: Day; time: ClockTime | ''; pass: 'first' | 'second' | null };
 
+export type TimeChoice = Omit<MomentChoice, 'day'>;
+
+export const noTime: TimeChoice = { time: '', pass: null };
+
 export type ClockChange = { kind: 'skipped'; instead: ClockTime } | { kind: 'repeated' };
 
 export function clockChangeAt({ day, time }: MomentChoice, zone: string): ClockChange | undefined {

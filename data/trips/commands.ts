@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { corporateBooking } from '../clients/booking';
 import { serverCommand } from '../frame/command';
-import { refuse } from '../frame/refusal';
+import { NO_PROFILE, refuse } from '../frame/refusal';
 import { newMember, withProfile } from '../people/person';
 import { newTripSchema } from '../sport/templates/newTrip';
 import { templateItems } from '../sport/templates/templateItems';
@@ -17,7 +17,7 @@ const create = serverCommand({
   gather: (outside) => Promise.all([outside.caller(), outside.unusedInviteCode()]),
   decide(records, { template, organisation, ...fields }, { facts: [person, code], now, newId }) {
     if (findTrip(records)) return refuse('That trip already exists');
-    if (!person) return refuse('Finish your profile first');
+    if (!person) return refuse(NO_PROFILE);
     return {
       put: [
         {

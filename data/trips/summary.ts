@@ -1,10 +1,10 @@
-import { groupBy, keyBy, sortBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 
 import { organisationOf } from '../clients/booking';
 import { needsYou } from '../desk/needsYou';
 import type { TripRecords } from '../frame/records';
 import type { Item } from '../itinerary/records';
-import { nextItem, ownItems } from '../itinerary/schedule';
+import { findNextItem, ownItems } from '../itinerary/schedule';
 import type { Access } from '../people/access';
 import { isAdmin, roleNames } from '../people/members';
 import type { Instant } from '../time/instant';
@@ -49,10 +49,7 @@ export function summarizeTrip(
     role: roleNames[access.role],
     unread: timelineOf(records).filter((update) => isUnread(update, access.memberId, seen)).length,
     concerns: isAdmin(access.role) ? needsYou(records, access.memberId, now).awake.length : 0,
-    next: nextItem(
-      keyBy(ownItems(records, access.keys), ({ id }) => id),
-      now,
-    ),
+    next: findNextItem(ownItems(records, access.keys), now),
   };
 }
 

@@ -3,7 +3,7 @@ import { inRange, uniq } from 'es-toolkit';
 import { boardOf } from '../../flights/boards';
 import { consequencesOf, missedWords } from '../../flights/consequences';
 import { endOf, isBroken, lateBy, outlookOf } from '../../flights/facts';
-import { legsInOrder, withNoFlight } from '../../flights/journeys';
+import { legsInOrder, listMembersWithoutFlight } from '../../flights/journeys';
 import { type Leg, type Side, ways } from '../../flights/records';
 import { withNoTransfer } from '../../flights/transfers';
 import { legName, routeWords } from '../../flights/words';
@@ -104,9 +104,7 @@ export const peopleWithNoFlight: Check = (records, now) =>
     const bitesAt = startOfDay(way === 'in' ? startDate : endDate, timeZone);
     if (now > bitesAt + DAY || !legsInOrder(records).some(({ direction }) => direction === way))
       return [];
-    const people = withNoFlight(records).flatMap(({ member, missing }) =>
-      missing.includes(way) ? member : [],
-    );
+    const people = listMembersWithoutFlight(records, way);
     if (people.length === 0) return [];
 
     const memberIds = idsIn(people);

@@ -6,7 +6,7 @@ import { at, newId, RACE, SUPPLIER } from '@/test/support/samples';
 
 import { itemCommands } from '../commands';
 import { MAX_ITEMS } from '../saving';
-import { nextItem } from '../schedule';
+import { findNextItem } from '../schedule';
 
 const OUTSIDE = 'Choose a day from Wed 2 Jun to Tue 8 Jun';
 
@@ -25,7 +25,9 @@ test('items are listed by the trip’s days, in order of time', () => {
     '2027-06-05': ['Brunch'],
     '2027-06-06': ['Nightcap', 'Race'],
   });
-  expect(nextItem(trip.records.item, at('2027-06-05T08:01Z')).title).toBe('Nightcap');
+  expect(findNextItem(Object.values(trip.records.item), at('2027-06-05T08:01Z')).title).toBe(
+    'Nightcap',
+  );
 });
 
 test.each([

@@ -8,7 +8,7 @@ import { inEachPhoneZone } from '@/test/support/zones';
 import { itemCommands } from '../commands';
 import { plannedDays } from '../days';
 import { describeEntry, standingOf, tileOf } from '../entryWords';
-import { nextItem } from '../schedule';
+import { findNextItem } from '../schedule';
 import { describeLength } from '../words';
 
 let trip;
@@ -92,7 +92,7 @@ describe('an item with no time yet', () => {
 
   test('is never next or on now', () => {
     const id = trip.addItem(unknown);
-    expect(nextItem(trip.records.item, june(6, '23:00'))).toBeUndefined();
+    expect(findNextItem(Object.values(trip.records.item), june(6, '23:00'))).toBeUndefined();
     expect(standingOf(trip.records.item[id], MONACO.timeZone, unknown.startAt)).toBeUndefined();
   });
 

@@ -7,13 +7,13 @@ import { MAX_LEGS, TOO_MANY_LEGS } from '../../flights/schema';
 import { leaveLeg } from '../../flights/seating';
 import { type Context, type Decision, mergeDecisions } from '../../frame/command';
 import { decideInSteps } from '../../frame/decideInSteps';
-import { freeing } from '../../frame/handOver';
-import { mergeChanges, type TripRecords } from '../../frame/records';
+import type { TripRecords } from '../../frame/records';
 import { isRefusal, type Refusal, refuse } from '../../frame/refusal';
 import { placePeople } from '../../groups/placing';
 import { planSeenIn } from '../../itinerary/planMoves';
 import { packageCommands } from '../../packages/commands';
 import { toPackage } from '../../packages/giving';
+import { declineMembers } from '../../people/declining';
 import { noDetails } from '../../people/details';
 import { membersAmong } from '../../people/members';
 import { detailsOf } from '../../people/person';
@@ -89,11 +89,7 @@ export const applyReplies: Apply = (records, updates) => {
   const ids = updates.filter(({ rsvp }) => rsvp).map(({ id }) => id);
   const members = membersAmong(records, ids);
   const joined = members.find(({ rsvp }) => rsvp === 'joined');
-  return joined
-    ? refuse(`${joined.name} has already joined`)
-    : mergeChanges(freeing(records, ids), {
-        put: members.map((member) => ({ ...member, rsvp: 'declined' })),
-      });
+  return joined ? refuse(`${joined.name} has already joined`) : declineMembers(records, members);
 };
 
 export const applyGroups: Apply = (records, updates) =>

@@ -1,8 +1,8 @@
 import { intersection, partition, sortBy, uniqBy } from 'es-toolkit';
 
 import type { TripRecords } from '../../frame/records';
-import { type Refusal, refuse } from '../../frame/refusal';
-import { MAX_MEMBERS } from '../../people/members';
+import type { Refusal } from '../../frame/refusal';
+import { checkRosterSize } from '../../people/members';
 import { countOfPeople } from '../../text/plural';
 import { listFieldLabels } from '../reading/fields';
 import type { RowProblem } from '../reading/people';
@@ -37,13 +37,6 @@ function noSpaceIn(berth: Berth, guest: GuestRow, limit: number): RowFault {
   return berth.kind === 'group'
     ? { field: 'groups', written: guest.groups.join('; '), reason }
     : { field: berth.kind, written: guest[berth.kind], reason };
-}
-
-function checkRosterSize(records: TripRecords, newcomers: number): Refusal | undefined {
-  const excess = Object.keys(records.member).length + newcomers - MAX_MEMBERS;
-  return excess > 0
-    ? refuse(`That is ${countOfPeople(excess)} too many: a trip takes ${MAX_MEMBERS}`)
-    : undefined;
 }
 
 /** What saving would do, given the rows that the admin has unticked. */

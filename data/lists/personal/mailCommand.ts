@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { serverCommand } from '../../frame/command';
 import type { Delivery } from '../../frame/delivery';
 import type { TripRecords } from '../../frame/records';
-import { refuse } from '../../frame/refusal';
+import { ORGANISERS_ONLY, refuse } from '../../frame/refusal';
 import { carerIdOf } from '../../parties/parties';
 import { isAdmin, memberIdsSchema, membersAmong } from '../../people/members';
 import { filterParticipantIds } from '../../people/participants';
@@ -24,7 +24,7 @@ export const mailItineraries = serverCommand({
   input: z.object({ memberIds: memberIdsSchema }),
   who: 'server',
   decide(records, { memberIds }, { actor, now }) {
-    if (!actor || !isAdmin(actor.role)) return refuse('Only organisers can do that');
+    if (!actor || !isAdmin(actor.role)) return refuse(ORGANISERS_ONLY);
     const members = membersAmong(records, filterParticipantIds(records, memberIds)).filter(
       (member) => itineraryAddress(records, member),
     );

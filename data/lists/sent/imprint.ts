@@ -1,20 +1,18 @@
 import { z } from 'zod';
 
 import type { TripRecords } from '../../frame/records';
+import { hashText } from '../../text/hashText';
 import type { Imprint } from '../records';
 import type { ListCell, ListTable } from '../tables/table';
 
-const fingerprint = (text: string, prime: number): string =>
-  [...text]
-    .reduce((mark, letter) => (mark * 131 + (letter.codePointAt(0) ?? 0)) % prime, 0)
-    .toString(36);
+const hashToBase36 = (text: string, prime: number): string => hashText(text, prime).toString(36);
 
 /** A third of the length of the id. */
-export const ownerMark = (id: string): string => fingerprint(id, 2 ** 41 - 21);
+export const ownerMark = (id: string): string => hashToBase36(id, 2 ** 41 - 21);
 
 /** Enough to tell that a value has changed, and too short to hold a name or a number. */
 export const cellMark = (cell: ListCell): string =>
-  cell === '' ? '' : `#${fingerprint(String(cell), 2 ** 25 - 39)}`;
+  cell === '' ? '' : `#${hashToBase36(String(cell), 2 ** 25 - 39)}`;
 
 export const imprintSchema = z.object({
   headings: z.array(z.string().max(300)).max(120),

@@ -2,7 +2,7 @@ import { differenceBy, memoize, sortBy } from 'es-toolkit';
 
 import { boardOf } from '../../flights/boards';
 import { isBroken, type LegEnd } from '../../flights/facts';
-import { withNoFlight } from '../../flights/journeys';
+import { listMembersWithoutFlight } from '../../flights/journeys';
 import type { Leg, Side } from '../../flights/records';
 import { ridesOf } from '../../flights/transfers';
 import { clockAtAirport, legName, statusWords, terminalWords } from '../../flights/words';
@@ -43,7 +43,7 @@ const formatFlightTime = memoizeByIdentity(({ at, airport }: LegEnd, day: Day) =
 export function flightList(records: TripRecords, side: Side): TripList {
   const { way, time, ...cover } = boards[side];
   const { timeZone } = tripOf(records);
-  const { length: waiting } = withNoFlight(records).filter(({ missing }) => missing.includes(way));
+  const { length: waiting } = listMembersWithoutFlight(records, way);
   const entries = boardOf(records, side).flatMap(({ passengers, end, day }) =>
     byName(
       passengers.map(({ memberId: id, leg }) => ({ id, name: nameOf(records, id), leg, end, day })),

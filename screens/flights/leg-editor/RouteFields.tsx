@@ -5,11 +5,12 @@ import { DayField } from '@/components/fields/DayField';
 import { TextField } from '@/components/fields/TextField';
 import { TimeField } from '@/components/fields/TimeField';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { arrivalDay, type LegForm, noTime } from '@/data/flights/form';
+import { arrivalDay, type LegForm } from '@/data/flights/form';
 import type { FlightFacts } from '@/data/flights/records';
 import { MAX_TERMINAL_LENGTH } from '@/data/flights/schema';
 import { clockAtAirport } from '@/data/flights/words';
 import { addDays } from '@/data/time/day';
+import { noTime } from '@/data/time/momentChoice';
 import type { Fields } from '@/hooks/useFields';
 
 import { AirportField } from './AirportField';

@@ -13,7 +13,7 @@ import { NothingYet } from '@/components/ui/NothingYet';
 import { QuietLine } from '@/components/ui/QuietLine';
 import { boardOf, type Movement, type Passenger } from '@/data/flights/boards';
 import { hasLanded, isBroken } from '@/data/flights/facts';
-import { withNoFlight } from '@/data/flights/journeys';
+import { listMembersWithoutFlight } from '@/data/flights/journeys';
 import type { Side } from '@/data/flights/records';
 import { transferNames, withNoTransfer } from '@/data/flights/transfers';
 import { airportWords, provenanceWords } from '@/data/flights/words';
@@ -51,7 +51,7 @@ export function Board({ side, freshness }: { side: Side; freshness: Freshness })
   const unseated = movements
     .filter(({ day, legs }) => day >= today && !legs.some(isBroken))
     .flatMap((movement) => withNoTransfer(movement, side, records)).length;
-  const flightless = withNoFlight(records).filter(({ missing }) => missing.includes(way)).length;
+  const flightless = listMembersWithoutFlight(records, way).length;
 
   const named = ({ passengers }: Movement): (Passenger & Member)[] =>
     byName(

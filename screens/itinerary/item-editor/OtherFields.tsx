@@ -9,11 +9,12 @@ import { MoreFields } from '@/components/fields/MoreFields';
 import { TextField } from '@/components/fields/TextField';
 import { TimeField } from '@/components/fields/TimeField';
 import { ToggleRow } from '@/components/fields/ToggleRow';
-import { type ItemForm, noTime } from '@/data/itinerary/form';
+import type { ItemForm } from '@/data/itinerary/form';
 import { meetingOf } from '@/data/itinerary/formTimes';
 import { MAX_NOTES_LENGTH } from '@/data/itinerary/schema';
 import type { Roster } from '@/data/people/access';
 import { phoneHint } from '@/data/people/phone';
+import { noTime } from '@/data/time/momentChoice';
 import type { Trip } from '@/data/trips/records';
 import type { Fields } from '@/hooks/useFields';
 

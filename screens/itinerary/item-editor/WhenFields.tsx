@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { MomentField } from '@/components/fields/MomentField';
 import { CheckRow } from '@/components/ui/CheckRow';
-import { type ItemForm, noEnd, noTime } from '@/data/itinerary/form';
+import { type ItemForm, noEnd } from '@/data/itinerary/form';
 import { endOf, followingStart } from '@/data/itinerary/formTimes';
 import { plannableDays } from '@/data/itinerary/times';
-import type { MomentChoice } from '@/data/time/momentChoice';
+import { type MomentChoice, noTime } from '@/data/time/momentChoice';
 import type { Trip } from '@/data/trips/records';
 import type { Fields } from '@/hooks/useFields';
 
