@@ -25,12 +25,11 @@ import { changesSinceSent, outOfDateLists, tripLists } from '@/data/lists/tables
 import type { ListType, TripList } from '@/data/lists/tables/table';
 import { dotted } from '@/data/text/join';
 import { countOf } from '@/data/text/plural';
-import { formatDay } from '@/data/time/words';
-import { dayAt } from '@/data/time/zoned';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { PlainPage } from '../shared/PlainPage';
+import { SentTag } from './SentTag';
 
 const icons: Record<ListType, LucideIcon> = {
   rooming: BedDouble,
@@ -58,9 +57,7 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>): ReactElement 
       records.sentList[list.id]?.sentAt,
     ];
     if (length > 0) return <StateTag tone="alarm" label={countOf(length, 'change')} />;
-    return (
-      sentAt && <StateTag label={`Sent ${formatDay(dayAt(sentAt, trip.timeZone), 'short')}`} />
-    );
+    return sentAt && <SentTag sentAt={sentAt} />;
   }
 
   const block = (label: string, some: TripList[]): ReactNode =>

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
@@ -8,7 +6,6 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Callout } from '@/components/ui/Callout';
 import { GroupLabel } from '@/components/ui/GroupLabel';
 import { LongList } from '@/components/ui/LongList';
-import { SideBySide } from '@/components/ui/SideBySide';
 import { isMet } from '@/data/flights/boards';
 import { isDisrupted } from '@/data/flights/facts';
 import { connectionsOf } from '@/data/flights/journeys';
@@ -32,6 +29,7 @@ import { useTrip } from '@/hooks/useTrip';
 
 import { LostEdit } from '../../desk/LostEdit';
 import { SyncLine } from '../../desk/SyncLine';
+import { MenuAndEditButtons } from '../../shared/MenuAndEditButtons';
 import { PersonRow } from '../../shared/PersonRow';
 import { PlainPage } from '../../shared/PlainPage';
 import { LegCard } from '../parts/LegCard';
@@ -101,20 +99,11 @@ export function LegPage({ leg }: { leg: Leg }): ReactElement {
       title={journeyWords([leg]) || legName(leg)}
       footer={
         canEdit && (
-          <SideBySide>
-            <ActionButton
-              variant="outline"
-              icon={Ellipsis}
-              label="Actions"
-              onPress={() => sheets.open('menu')}
-            />
-            <ActionButton
-              variant={actions ? 'outline' : 'lime'}
-              icon={Pencil}
-              label="Edit"
-              onPress={() => navigate('LegEditor', { tripId, legId: leg.id })}
-            />
-          </SideBySide>
+          <MenuAndEditButtons
+            editVariant={actions ? 'outline' : 'lime'}
+            onOpenMenu={() => sheets.open('menu')}
+            onEdit={() => navigate('LegEditor', { tripId, legId: leg.id })}
+          />
         )
       }
     >

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
-import Phone from 'lucide-react-native/icons/phone';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,12 +12,11 @@ import { isMet, type Passenger } from '@/data/flights/boards';
 import type { Side } from '@/data/flights/records';
 import { ridesOf, ridesWords } from '@/data/flights/transfers';
 import { legName, operatorWords } from '@/data/flights/words';
-import { whoToCall } from '@/data/parties/parties';
 import type { Member } from '@/data/people/records';
 import { dotted } from '@/data/text/join';
-import { useReach } from '@/hooks/useReach';
 import { useTrip } from '@/hooks/useTrip';
 
+import { CallButton } from '../../shared/CallButton';
 import { useFlightEdits } from '../useFlightEdits';
 
 export function PassengerRow({
@@ -30,10 +28,9 @@ export function PassengerRow({
 }): ReactElement {
   const { navigate } = useNavigation();
   const { tripId, trip, records, canEdit } = useTrip();
-  const [{ markMet }, reach] = [useFlightEdits(), useReach()];
+  const { markMet } = useFlightEdits();
   const { memberId, name, leg } = passenger;
   const wasMet = isMet(records, passenger, side);
-  const phone = records.contact[whoToCall(records, passenger).id]?.phoneE164;
   const rides = ridesOf(leg, records, [memberId]).filter((ride) => ride.side === side);
 
   return (
@@ -52,14 +49,7 @@ export function PassengerRow({
       onPress={() => navigate('Traveller', { tripId, memberId })}
       trailing={
         <>
-          {phone && !wasMet ? (
-            <IconButton
-              variant="outline"
-              icon={Phone}
-              label={`Call ${name}`}
-              onPress={() => reach.call(phone)}
-            />
-          ) : null}
+          {!wasMet && <CallButton member={passenger} />}
           {canEdit && (
             <IconButton
               variant={wasMet ? 'outline' : 'lime'}

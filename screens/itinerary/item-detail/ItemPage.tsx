@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
 import { sportArt } from '@/components/art/sportArt';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { HeaderBand } from '@/components/ui/HeaderBand';
 import { Page } from '@/components/ui/Page';
-import { SideBySide } from '@/components/ui/SideBySide';
 import { isSurprise } from '@/data/experiences/claims';
 import { standingOf } from '@/data/itinerary/entryWords';
 import type { Item, ItemState } from '@/data/itinerary/records';
@@ -23,6 +19,7 @@ import { useTrip } from '@/hooks/useTrip';
 import { SyncLine } from '../../desk/SyncLine';
 import { ClaimButton } from '../../experiences/ClaimButton';
 import { PlacesPanel } from '../../experiences/PlacesPanel';
+import { MenuAndEditButtons } from '../../shared/MenuAndEditButtons';
 import { useGoBack } from '../../shared/useGoBack';
 import { TiedTo } from '../../sport/fixture/TiedTo';
 import { ItemAbout } from './ItemAbout';
@@ -61,19 +58,10 @@ export function ItemPage({ item }: { item: Item }): ReactElement {
           <ClaimButton item={item} experience={experience} />
         ) : (
           canEdit && (
-            <SideBySide>
-              <ActionButton
-                variant="outline"
-                icon={Ellipsis}
-                label="Actions"
-                onPress={() => sheets.open('menu')}
-              />
-              <ActionButton
-                icon={Pencil}
-                label="Edit"
-                onPress={() => navigate('ItemEditor', { tripId, itemId: item.id })}
-              />
-            </SideBySide>
+            <MenuAndEditButtons
+              onOpenMenu={() => sheets.open('menu')}
+              onEdit={() => navigate('ItemEditor', { tripId, itemId: item.id })}
+            />
           )
         )
       }

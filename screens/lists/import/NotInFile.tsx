@@ -7,13 +7,12 @@ import { listedNamesOf } from '@/data/lists/importing/matching';
 import { rosterOf } from '@/data/people/access';
 import { membersAmong } from '@/data/people/members';
 import type { Member } from '@/data/people/records';
-import { describeRemoval, whoTheyAre } from '@/data/people/removal';
 import { countOf } from '@/data/text/plural';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import { space } from '@/theme';
 
-import { ConfirmCommand } from '../../shared/ConfirmCommand';
+import { RemoveSheet } from '../../people/leaving/RemoveSheet';
 
 export function NotInFile({ absent }: { absent: Member[] }): ReactElement {
   const { records } = useTrip();
@@ -42,13 +41,7 @@ export function NotInFile({ absent }: { absent: Member[] }): ReactElement {
         onChange={(_audience, ids) => setChosen(membersAmong(records, ids))}
         onGone={() => chosen.length > 0 && sheets.open('confirm')}
       />
-      <ConfirmCommand
-        {...sheets.props('confirm')}
-        title={`Remove ${whoTheyAre(chosen)}?`}
-        consequence={sheets.props('confirm').visible ? describeRemoval(records, chosen) : ''}
-        confirmLabel="Remove"
-        order={{ name: 'member.remove', input: { memberIds: chosen.map(({ id }) => id) } }}
-      />
+      <RemoveSheet {...sheets.props('confirm')} members={chosen} staysOnScreen />
     </View>
   );
 }

@@ -7,7 +7,6 @@ import { PeoplePickerSheet } from '@/components/sheets/PeoplePickerSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { LongList } from '@/components/ui/LongList';
 import { NothingYet } from '@/components/ui/NothingYet';
-import { StateTag } from '@/components/ui/StateTag';
 import { memberKey } from '@/data/frame/keys';
 import { itineraryAddress } from '@/data/lists/personal/mailCommand';
 import { rosterOf } from '@/data/people/access';
@@ -16,14 +15,13 @@ import { getParticipants } from '@/data/people/participants';
 import type { Member } from '@/data/people/records';
 import { dotted } from '@/data/text/join';
 import { searchBy } from '@/data/text/search';
-import { formatDay } from '@/data/time/words';
-import { dayAt } from '@/data/time/zoned';
 import { useSheets } from '@/hooks/useSheets';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { PersonRow } from '../../shared/PersonRow';
 import { PlainPage } from '../../shared/PlainPage';
+import { SentTag } from '../SentTag';
 import { ConfirmMail } from './ConfirmMail';
 
 export function ItinerariesScreen({ navigation }: ScreenProps<'Itineraries'>): ReactElement {
@@ -54,9 +52,7 @@ export function ItinerariesScreen({ navigation }: ScreenProps<'Itineraries'>): R
           member.uid ? 'Has the app' : 'Not on the app',
           !itineraryAddress(records, member) && 'No e-mail',
         )}
-        status={
-          sentAt && <StateTag label={`Sent ${formatDay(dayAt(sentAt, trip.timeZone), 'short')}`} />
-        }
+        status={sentAt && <SentTag sentAt={sentAt} />}
         onPress={() => navigation.navigate('PersonalItinerary', { tripId, memberId: member.id })}
       />
     );

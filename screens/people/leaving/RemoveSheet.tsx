@@ -8,11 +8,15 @@ import { useTrip } from '@/hooks/useTrip';
 import { ConfirmCommand } from '../../shared/ConfirmCommand';
 import { useAfterRemoval } from './useAfterRemoval';
 
-export function RemoveSheet({
-  members,
-  ...sheet
-}: SheetState & { members: Member[] }): ReactElement {
+type Props = SheetState & {
+  members: Member[];
+  /** Set it where leaving the screen after the removal would discard unsaved work. */
+  staysOnScreen?: boolean;
+};
+
+export function RemoveSheet({ members, staysOnScreen, ...sheet }: Props): ReactElement {
   const { records } = useTrip();
+  const leaveScreen = useAfterRemoval(members, 'Removed');
 
   return (
     <ConfirmCommand
@@ -22,7 +26,7 @@ export function RemoveSheet({
       consequence={sheet.visible ? describeRemoval(records, members) : ''}
       confirmLabel="Remove"
       order={{ name: 'member.remove', input: { memberIds: members.map(({ id }) => id) } }}
-      onDone={useAfterRemoval(members, 'Removed')}
+      onDone={staysOnScreen ? undefined : leaveScreen}
     />
   );
 }

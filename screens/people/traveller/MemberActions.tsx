@@ -3,10 +3,8 @@ import { compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Merge from 'lucide-react-native/icons/merge';
-import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -14,8 +12,6 @@ import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { type MenuAction, MenuSheet } from '@/components/sheets/MenuSheet';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { SideBySide } from '@/components/ui/SideBySide';
 import { describeChildrenLeft } from '@/data/parties/settling';
 import { mergeableWith } from '@/data/people/duplicates';
 import type { Member } from '@/data/people/records';
@@ -26,6 +22,7 @@ import { useTrip } from '@/hooks/useTrip';
 
 import { useHistoryAction } from '../../desk/history/useHistoryAction';
 import { ConfirmCommand } from '../../shared/ConfirmCommand';
+import { MenuAndEditButtons } from '../../shared/MenuAndEditButtons';
 import { RemoveSheet } from '../leaving/RemoveSheet';
 import { type HandOverSheet, HandOverSheets } from './HandOverSheets';
 
@@ -80,19 +77,12 @@ export function MemberActions({ member, onMerged }: Props): ReactElement {
 
   return (
     <>
-      <SideBySide>
-        <ActionButton
-          variant="outline"
-          icon={Ellipsis}
-          label="More"
-          onPress={() => sheets.open('menu')}
-        />
-        <ActionButton
-          icon={Pencil}
-          label="Edit details"
-          onPress={() => navigate('PersonEditor', { tripId, memberId })}
-        />
-      </SideBySide>
+      <MenuAndEditButtons
+        menuLabel="More"
+        editLabel="Edit details"
+        onOpenMenu={() => sheets.open('menu')}
+        onEdit={() => navigate('PersonEditor', { tripId, memberId })}
+      />
       <MenuSheet {...sheets.props('menu')} title={name} actions={actions} />
       <HandOverSheets member={member} sheets={sheets} onMerged={onMerged} />
       <ConfirmSheet
