@@ -4,6 +4,7 @@ import { byTables } from '../frame/byTables';
 import type { TripRecords } from '../frame/records';
 import { type Refusal, refuse } from '../frame/refusal';
 import { byName, NOT_ON_TRIP } from './members';
+import type { Member } from './records';
 
 // A participant is a member who has not declined: one who is invited or has joined.
 
@@ -21,3 +22,7 @@ export function checkIsParticipant(records: TripRecords, memberId: string): Refu
 /** Returns the unique `memberIds` that still refer to participants. */
 export const filterParticipantIds = (records: TripRecords, memberIds: string[]): string[] =>
   uniq(memberIds).filter((id) => !checkIsParticipant(records, id));
+
+/** Returns the members to whom the trip's ownership can be transferred, sorted by name. */
+export const listOwnerCandidates = (records: TripRecords): Member[] =>
+  getParticipants(records).filter(({ role, rsvp }) => role !== 'owner' && rsvp === 'joined');

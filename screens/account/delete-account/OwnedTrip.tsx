@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Headline } from '@/components/ui/Headline';
 import { Panel } from '@/components/ui/Panel';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { byName, roleNames } from '@/data/people/members';
+import { listOwnerCandidates } from '@/data/people/participants';
 import { dotted } from '@/data/text/join';
 import { countOfPeople } from '@/data/text/plural';
 import type { TripSummary } from '@/data/trips/summary';
@@ -24,7 +24,6 @@ export function OwnedTrip({ summary }: { summary: TripSummary }): ReactElement {
   const open = useOpenTrip(tripId);
   const sheets = useSheets<TripSheet>();
   const members = Object.values(open?.records.member ?? {});
-  const heirs = byName(members.filter(({ role, rsvp }) => role !== 'owner' && rsvp === 'joined'));
 
   useEffect(() => void dispatch(tripOpened(tripId)), [dispatch, tripId]);
 
@@ -45,7 +44,7 @@ export function OwnedTrip({ summary }: { summary: TripSummary }): ReactElement {
               spokenLabel={`Delete ${trip.name}`}
               onPress={() => sheets.open('delete')}
             />
-            {heirs.length > 0 && (
+            {listOwnerCandidates(open.records).length > 0 && (
               <ActionButton
                 compact
                 label="Transfer"
@@ -54,14 +53,7 @@ export function OwnedTrip({ summary }: { summary: TripSummary }): ReactElement {
               />
             )}
           </SideBySide>
-          <OwnerSheets
-            sheets={sheets}
-            heirs={heirs.map(({ id, name, role }) => ({
-              value: id,
-              label: name,
-              detail: roleNames[role],
-            }))}
-          />
+          <OwnerSheets sheets={sheets} />
         </OpenTripContext>
       )}
     </Panel>

@@ -1,11 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
 import { Linking } from 'react-native';
-import { Provider } from 'react-redux';
 
-import { TripGate } from '@/screens/shared/TripGate';
+import { renderTripScreen } from '@/test/support/renderTripScreen';
 import { setUpWorld } from '@/test/support/world';
 
 import { AddContactsScreen } from '../contacts';
@@ -17,7 +14,6 @@ jest.mock('expo-contacts', () => ({
 }));
 
 const world = setUpWorld();
-const { Navigator, Screen } = createNativeStackNavigator();
 const REFUSED = 'Awayside cannot see your contacts';
 
 async function press(name, role = 'button') {
@@ -28,15 +24,7 @@ async function press(name, role = 'button') {
 test('refused contacts are explained, and can be picked once Settings allows them', async () => {
   const niamh = await world.phoneOf('Niamh');
   const trip = await world.tripOf(niamh);
-  render(
-    <Provider store={niamh.store}>
-      <NavigationContainer>
-        <Navigator screenLayout={({ children }) => <TripGate tripId={trip}>{children}</TripGate>}>
-          <Screen name="AddContacts" component={AddContactsScreen} />
-        </Navigator>
-      </NavigationContainer>
-    </Provider>,
-  );
+  renderTripScreen(niamh, trip, AddContactsScreen);
 
   jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted: false });
   await press('Open contacts');

@@ -1,7 +1,8 @@
 import { compact } from 'es-toolkit';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 
-import { type Option, OptionSheet } from '@/components/sheets/OptionSheet';
+import { DeferredOptionSheet } from '@/components/sheets/DeferredOptionSheet';
+import type { Option } from '@/components/sheets/OptionSheet';
 import { byName, rsvpNames } from '@/data/people/members';
 import type { Member } from '@/data/people/records';
 import type { SheetState } from '@/hooks/useSheets';
@@ -13,9 +14,7 @@ type Props = SheetState & {
   onChosen: (value: string) => void;
 };
 
-/** Reports its choice once it has gone, since iOS cannot show the next sheet any sooner. */
 export function OtherPersonSheet({ people, first, onChosen, ...sheet }: Props): ReactElement {
-  const chosen = useRef<string>(undefined);
   const options = sheet.visible
     ? byName(people).map(({ id, name, rsvp }) => ({
         value: id,
@@ -24,17 +23,7 @@ export function OtherPersonSheet({ people, first, onChosen, ...sheet }: Props): 
       }))
     : [];
 
-  function report(): void {
-    if (chosen.current) onChosen(chosen.current);
-    chosen.current = undefined;
-  }
-
   return (
-    <OptionSheet
-      {...sheet}
-      options={compact([first, ...options])}
-      onChoose={(value) => (chosen.current = value)}
-      onGone={report}
-    />
+    <DeferredOptionSheet {...sheet} options={compact([first, ...options])} onChoose={onChosen} />
   );
 }

@@ -1,40 +1,38 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { type Option, OptionSheet } from '@/components/sheets/OptionSheet';
+import { DeferredOptionSheet } from '@/components/sheets/DeferredOptionSheet';
+import { roleNames } from '@/data/people/members';
+import { listOwnerCandidates } from '@/data/people/participants';
 import { countOf, countOfPeople } from '@/data/text/plural';
 import { useTrip } from '@/hooks/useTrip';
 
 import { ConfirmCommand } from '../../../shared/ConfirmCommand';
 import type { TripSheets } from './sheets';
 
-type Props = { sheets: TripSheets; heirs: Option[] };
-
-export function OwnerSheets({ sheets, heirs }: Props): ReactElement {
+export function OwnerSheets({ sheets }: { sheets: TripSheets }): ReactElement {
   const { trip, records } = useTrip();
   const [heirId, setHeirId] = useState('');
-  const hasJustChosen = useRef(false);
+  const candidates = listOwnerCandidates(records).map(({ id, name, role }) => ({
+    value: id,
+    label: name,
+    detail: roleNames[role],
+  }));
   const heirName = records.member[heirId]?.name ?? 'them';
   const people = countOfPeople(Object.keys(records.member).length);
   const items = countOf(Object.keys(records.item).length, 'item');
 
   function chooseHeir(memberId: string): void {
     setHeirId(memberId);
-    hasJustChosen.current = true;
-  }
-
-  function askIfChosen(): void {
-    if (hasJustChosen.current) sheets.open('handOver');
-    hasJustChosen.current = false;
+    sheets.open('handOver');
   }
 
   return (
     <>
-      <OptionSheet
+      <DeferredOptionSheet
         {...sheets.props('chooseHeir')}
         title="Choose the new owner"
-        options={heirs}
+        options={candidates}
         onChoose={chooseHeir}
-        onGone={askIfChosen}
       />
       <ConfirmCommand
         {...sheets.props('handOver')}

@@ -15,13 +15,11 @@ import { useMenuActions } from './useMenuActions';
 export function TripMenu({ sheets }: { sheets: TripSheets }): ReactElement {
   const dispatch = useAppDispatch();
   const { tripId, trip, records, me } = useTrip();
-  const people = useMemo(
+  const travellerOptions = useMemo(
     () =>
-      byName(Object.values(records.member)).map((member) => ({
-        ...member,
-        value: member.id,
-        label: member.name,
-      })),
+      byName(Object.values(records.member))
+        .filter(({ role }) => role === 'traveller')
+        .map(({ id, name }) => ({ value: id, label: name })),
     [records.member],
   );
 
@@ -31,7 +29,7 @@ export function TripMenu({ sheets }: { sheets: TripSheets }): ReactElement {
       <OptionSheet
         {...sheets.props('viewAs')}
         title="View as"
-        options={people.filter(({ role }) => role === 'traveller')}
+        options={travellerOptions}
         onChoose={(memberId) => dispatch(viewedAs({ tripId, memberId }))}
       />
       <ConfirmCommand
@@ -41,12 +39,7 @@ export function TripMenu({ sheets }: { sheets: TripSheets }): ReactElement {
         confirmLabel="Leave trip"
         order={{ name: 'member.leave', input: {} }}
       />
-      {me.role === 'owner' && (
-        <OwnerSheets
-          sheets={sheets}
-          heirs={people.filter(({ id, rsvp }) => id !== me.id && rsvp === 'joined')}
-        />
-      )}
+      {me.role === 'owner' && <OwnerSheets sheets={sheets} />}
     </>
   );
 }

@@ -17,6 +17,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import type { MenuAction } from '@/components/sheets/MenuSheet';
 import { packageOf } from '@/data/packages/packages';
+import { listOwnerCandidates } from '@/data/people/participants';
 import { countryName } from '@/data/trips/countries';
 import { useTrip } from '@/hooks/useTrip';
 
@@ -97,7 +98,7 @@ export function useMenuActions({ open }: TripSheets): MenuAction[] {
         onPress: () => navigation.navigate('CopyTrip', { tripId }),
       },
       amOwner &&
-        members.length > 1 && {
+        listOwnerCandidates(records).length > 0 && {
           icon: Crown,
           label: 'Transfer ownership',
           detail: 'Do this first if you want to leave',
