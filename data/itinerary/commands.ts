@@ -8,6 +8,7 @@ import { type Changes, mergeChanges } from '../frame/records';
 import { isRefusal } from '../frame/refusal';
 import { blameFor, overruledNotices } from '../notices/overruled';
 import { checkSetsStand } from '../people/audience';
+import { canFollow } from '../sport/fixtures/fixtures';
 import { followingSchema, withFollowers } from '../sport/fixtures/following';
 import { listed } from '../text/join';
 import { daySchema } from '../time/day';
@@ -157,8 +158,10 @@ const restoreItem = offlineCommand({
   decide(records, { itemId: id, fields, sortIndex, change, seen }, { madeAt }) {
     if (records.item[id]) return {};
     const trip = tripOf(records);
+    // A tied item can be postponed only through its fixture.
+    const isOffWithFixture = canFollow(fields) && offWord(fields) === 'postponed';
     const item = movedAlong(
-      { ...newItem(id, fields, madeAt), sortIndex, change },
+      { ...newItem(id, fields, madeAt), sortIndex, change, isOffWithFixture },
       moveSince(trip, seen),
     );
     return (
