@@ -13,11 +13,13 @@ type Moves = InputOf<'host.assign'>['moves'];
 export function useHostMoves(): (moves: Moves) => void {
   const [dispatch, toast] = [useAppDispatch(), useToast()];
   const { tripId } = useTrip();
-  return (moves) =>
+  return (moves) => {
+    if (moves.length === 0) return;
     void dispatch(
       askAfterOutbox(tripId, { name: 'host.assign', input: { moves } }, dispatch(newOperationId())),
     ).then(
       () => toast({ message: `Host changed for ${countOf(moves.length, 'guest')}` }),
       (error: unknown) => toast(problemOf(error)),
     );
+  };
 }
