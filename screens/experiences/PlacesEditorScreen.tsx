@@ -53,8 +53,8 @@ export function PlacesEditorScreen({
 function PlacesForm({ item, isNew }: { item: Item; isNew: boolean }): ReactElement {
   const { tripId, trip, records } = useTrip();
   const now = useNow();
-  const zone = trip.timeZone;
-  // Times are read against the start that they were shown for, even if the item moves meanwhile.
+  // The form's times are relative to the initial zone and start, even if either changes meanwhile.
+  const [zone] = useState(trip.timeZone);
   const [opened] = useState({ item, fields: wholeExperience(records, item) });
   const form = useFields({
     schema: experienceFormSchema(opened.item, zone, now),
@@ -82,15 +82,15 @@ function PlacesForm({ item, isNew }: { item: Item; isNew: boolean }): ReactEleme
   ): Omit<ComponentProps<typeof MomentField>, 'dayLabel' | 'timeLabel'> {
     const { value, error, onChange } = field(name);
     const days = {
-      first: dayAt(Math.min(now, item.startAt), zone),
-      last: dayAt(item.startAt, zone),
+      first: dayAt(Math.min(now, opened.item.startAt), zone),
+      last: dayAt(opened.item.startAt, zone),
     };
     return { zone, days, value, error, onChange: (change) => onChange({ ...value, ...change }) };
   }
 
   return (
     <FormPage
-      eyebrow={dotted(isNew && 'Step 2 of 2', formatMoment(item.startAt, zone))}
+      eyebrow={dotted(isNew && 'Step 2 of 2', formatMoment(opened.item.startAt, zone))}
       title="Set the places"
       detail={item.title}
       form={form}

@@ -8,12 +8,16 @@ import { TripGate } from '@/screens/shared/TripGate';
 const { Navigator, Screen } = createNativeStackNavigator();
 
 /** Renders `component` as the only screen of the trip `tripId`, on the store of a test phone. */
-export const renderTripScreen = ({ store }, tripId, component) =>
+export const renderTripScreen = ({ store }, tripId, component, params = {}) =>
   render(
     <Provider store={store}>
       <NavigationContainer>
         <Navigator screenLayout={({ children }) => <TripGate tripId={tripId}>{children}</TripGate>}>
-          <Screen name="ScreenUnderTest" component={component} initialParams={{ tripId }} />
+          <Screen
+            name="ScreenUnderTest"
+            component={component}
+            initialParams={{ tripId, ...params }}
+          />
         </Navigator>
       </NavigationContainer>
     </Provider>,

@@ -35,7 +35,7 @@ const typeChoices = itemTypes.map((type) => ({
 export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElement {
   const { itemId, then } = screen.route.params;
   const { trip, records } = useTrip();
-  const { form, isGone, foreseen, saveAndAddAnother, knockOn } = useItemForm(screen);
+  const { form, initialTrip, isGone, foreseen, saveAndAddAnother, knockOn } = useItemForm(screen);
   const sheets = useSheets<'follow'>();
   const used = useMemo(() => venuesUsed(records.item), [records.item]);
   const { field, values } = form;
@@ -48,7 +48,7 @@ export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElemen
 
   return (
     <FormPage
-      eyebrow={dotted(then && 'Step 1 of 2', `${trip.city} time`)}
+      eyebrow={dotted(then && 'Step 1 of 2', `${initialTrip.city} time`)}
       title={itemId ? 'Edit item' : `New ${then ? 'experience' : 'item'}`}
       art={sportArt[trip.sport]}
       form={knockOn ? { ...form, submit: () => sheets.open('follow') } : form}
@@ -65,7 +65,7 @@ export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElemen
     >
       <TextField {...field('title')} label="Title" placeholder="What is happening?" />
       <ChoiceChips {...field('type')} label="Type" options={typeChoices} />
-      <WhenFields form={form} trip={trip} />
+      <WhenFields form={form} trip={initialTrip} />
       {canFollow(values) && <TieFields form={form} itemId={itemId} foreseen={foreseen} />}
       <VenueField
         label="Venue"
@@ -76,7 +76,12 @@ export function ItemEditorScreen(screen: ScreenProps<'ItemEditor'>): ReactElemen
         onChange={chooseVenue}
       />
       {isFixture(values) && <FixtureFields form={form} />}
-      <OtherFields form={form} trip={trip} roster={records} startsOpen={itemId !== undefined} />
+      <OtherFields
+        form={form}
+        trip={initialTrip}
+        roster={records}
+        startsOpen={itemId !== undefined}
+      />
       {knockOn && <FollowSheet {...sheets.props('follow')} {...knockOn} />}
     </FormPage>
   );

@@ -4,11 +4,12 @@ import type { OfflineCommandName, Order } from '@/data/frame/commands';
 import { type Edit, editBetween } from '@/data/frame/edit';
 import { fieldsOf, getDuplicateFields } from '@/data/itinerary/fields';
 import { blankItemForm, type ItemForm, itemFormOf, itemFormSchema } from '@/data/itinerary/form';
-import { planSeenIn } from '@/data/itinerary/planMoves';
+import { editMovedAlong, moveSince, planSeenIn, timesMovedAlong } from '@/data/itinerary/planMoves';
 import type { Item, ItemFields } from '@/data/itinerary/records';
 import { dayToPlan } from '@/data/itinerary/times';
 import { type Following, knockOnsOf } from '@/data/sport/fixtures/following';
 import { dayAt } from '@/data/time/zoned';
+import type { Trip } from '@/data/trips/records';
 import { type Fields, useFields } from '@/hooks/useFields';
 import { useNow } from '@/hooks/useNow';
 import { useToast } from '@/hooks/useToast';
@@ -20,6 +21,8 @@ import { useGoBack } from '../../shared/useGoBack';
 
 type ItemEditing = {
   form: Fields<ItemForm>;
+  /** The trip when the editor opened. The form's days and times are relative to it. */
+  initialTrip: Trip;
   isGone: boolean;
   /** The item as it would be saved, once its times are in order. */
   foreseen: ItemFields | undefined;
@@ -41,9 +44,11 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
     const fields = item && fieldsOf(item, records.supplier[item.id]);
     return copyOf && fields ? getDuplicateFields(fields) : fields;
   });
-  const schema = itemFormSchema(trip, itemId ? opened : undefined);
+  const [initialTrip] = useState(trip);
+  const schema = itemFormSchema(initialTrip, itemId ? opened : undefined);
 
-  const seen = planSeenIn(trip);
+  const seen = planSeenIn(initialTrip);
+  const planMove = moveSince(trip, seen);
   // It may be about to become a surprise, so it is a draft until it has its places.
   const orderFor = (fields: ItemFields): Order<OfflineCommandName> =>
     itemId && opened
@@ -64,18 +69,18 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
   const form = useFields({
     schema,
     initial: opened
-      ? itemFormOf(opened, trip.timeZone)
-      : blankItemForm(dayToPlan(trip, askedDay, now)),
+      ? itemFormOf(opened, initialTrip.timeZone)
+      : blankItemForm(dayToPlan(initialTrip, askedDay, now)),
     send: (fields) => queueCommand(tripId, orderFor(fields)),
-    onDone(addedId, { title, startAt }) {
+    onDone(addedId, fields) {
       if (itemId) return goBack();
       if (then)
         return navigation.replace('PlacesEditor', { tripId, itemId: addedId, step: 'last' });
-      const day = dayAt(startAt, trip.timeZone);
+      const day = dayAt(timesMovedAlong(fields, planMove).startAt, trip.timeZone);
       if (!wantsAnother.current)
         return navigation.popTo('TripHome', { tripId, section: 'itinerary', day });
       navigation.replace('ItemEditor', { tripId, day });
-      toast({ message: `Added ${title}` });
+      toast({ message: `Added ${fields.title}` });
     },
   });
 
@@ -85,19 +90,19 @@ export function useItemForm({ navigation, route }: ScreenProps<'ItemEditor'>): I
     form.submit();
   }
 
-  const foreseen = schema.safeParse({
+  const parsedFields = schema.safeParse({
     ...form.values,
     title: form.values.title || 'Untitled',
   }).data;
-  const [was, edit] = [
-    records.item[itemId ?? ''],
-    opened && foreseen && editBetween(opened, foreseen),
-  ];
+  const was = records.item[itemId ?? ''];
+  const formEdit = opened && parsedFields && editBetween(opened, parsedFields);
+  const edit = was && formEdit && editMovedAlong(formEdit, was, planMove);
 
   return {
     form: { ...form, submit: () => save(false) },
+    initialTrip,
     isGone: (itemId ?? copyOf) !== undefined && !opened,
-    foreseen,
+    foreseen: parsedFields && timesMovedAlong(parsedFields, planMove),
     knockOn:
       was && edit && knockOnsOf(records, { was, now: { ...was, ...edit.to } }).length > 0
         ? { fixture: was, edit, onConfirm: (chosen) => save(false, chosen) }

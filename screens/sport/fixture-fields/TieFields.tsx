@@ -15,10 +15,11 @@ type Props = { form: Fields<ItemForm>; itemId?: string; foreseen?: ItemFields };
 /** Offers to tie an item to a fixture on its day. */
 export function TieFields({ form: { field, values }, itemId, foreseen }: Props): ReactElement {
   const { trip, records } = useTrip();
+  // `foreseen` is on a different day from the form if the trip has moved since the editor opened.
+  const day = foreseen ? dayAt(foreseen.startAt, trip.timeZone) : values.startAt.day;
   const offered = fixturesOf(records).filter(
     ({ id, startAt }) =>
-      id !== itemId &&
-      (id === values.fixtureId || dayAt(startAt, trip.timeZone) === values.startAt.day),
+      id !== itemId && (id === values.fixtureId || dayAt(startAt, trip.timeZone) === day),
   );
 
   return (
