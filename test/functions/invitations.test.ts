@@ -2,6 +2,10 @@ import { compact, countBy, range } from 'es-toolkit';
 
 import { DAY } from '@/data/time/instant';
 import { addPeople } from '@/dev/samples/stage';
+import { spendToday } from '@/functions/src/limits/spendToday';
+import { runnerFor } from '@/functions/src/runner/runnerFor';
+import { tripEndpoints } from '@/functions/src/trips/endpoints';
+import { MAILS_PER_DAY } from '@/functions/src/trips/mailMembers';
 
 import { crowd } from '../support/bookings';
 import { newId } from '../support/samples';
@@ -27,6 +31,13 @@ const invite = (memberIds, user = trip.owner) =>
   });
 const invited = async () =>
   (await documentsIn(server, 'invitations')).map(({ email }) => email).sort();
+
+/** Creates an instance whose runner throws, as it does when it cannot commit. */
+function createFailingInstance() {
+  const services = { ...server.services };
+  jest.spyOn(runnerFor(services), 'issue').mockRejectedValue(new Error('Commit failed'));
+  return tripEndpoints(services);
+}
 
 test('of twelve who arrive together for the last three places, nine are told that the trip is full', async () => {
   await trip.send('member.add', { people: crowd(496) });
@@ -99,4 +110,37 @@ test('an admin sends 2,000 invitations a day, also in calls that arrive together
   await expect(invite(memberIds.slice(0, 1))).rejects.toMatchObject(refused('resource-exhausted'));
   server.pass(DAY);
   await invite(memberIds.slice(0, 1));
+});
+
+describe('with one e-mail left for the day', () => {
+  let call;
+  const sendInvitation = (instance = newInstance(server)) =>
+    callAs(trip.owner, instance.sendInvitations, call);
+
+  beforeEach(async () => {
+    const people = [{ name: 'Tom', email: 'tom@example.com' }];
+    const memberIds = await addPeople(server.services, trip, people);
+    call = { operationId: newId(), tripId: trip.tripId, memberIds };
+    const allowance = { name: `mails:${trip.owner.email}`, limit: MAILS_PER_DAY };
+    await spendToday(server.services, allowance, MAILS_PER_DAY - 1);
+  });
+
+  test('a retry after a lost response gets the first result', async () => {
+    const firstResult = await sendInvitation();
+    await expect(sendInvitation()).resolves.toEqual(firstResult);
+  });
+
+  test('a call that throws is refunded', async () => {
+    await expect(sendInvitation(createFailingInstance())).rejects.toThrow('Commit failed');
+    await sendInvitation();
+    expect(await documentsIn(server, 'deliveries')).toHaveLength(1);
+  });
+});
+
+test('a join that throws does not count as a wrong code', async () => {
+  const user = await newcomer(server, 'Tom');
+  for (let attempt = 0; attempt < 10; attempt++) {
+    await expect(join(user, createFailingInstance())).rejects.toThrow('Commit failed');
+  }
+  await expect(join(user)).resolves.toMatchObject({ tripId: trip.tripId });
 });

@@ -47,6 +47,19 @@ export async function takeTurn(
   return undefined;
 }
 
+/** Returns the result of `action`. If it throws, refunds `turn` and rethrows. */
+export async function refundOnError<Result>(
+  turn: Turn,
+  action: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await action();
+  } catch (error) {
+    await turn.giveBack();
+    throw error;
+  }
+}
+
 export async function restoreAllowance(db: Firestore, { name }: Allowance): Promise<void> {
   const { docs: taken } = await slotsOf(db, name).get();
   await Promise.all(taken.map(({ ref }) => ref.delete()));

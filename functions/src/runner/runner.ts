@@ -35,6 +35,8 @@ export type Runner = {
   issue(tripId: string, order: Order, as?: { user: SignedInUser; id?: string }): Promise<Verdict>;
   /** A trip's records as they stand, of which there are none if there is no such trip. */
   read(tripId: string): Promise<TripRecords>;
+  /** True if the operation has already run, so that `issue` would only repeat its verdict. */
+  hasReceipt(tripId: string, operationId: string): Promise<boolean>;
   runTimedWork(tripId: string): Promise<void>;
 };
 
@@ -131,6 +133,11 @@ export function createRunner(ledger: Ledger, now: Clock): Runner {
       // Work that the call made due need not wait for the tick, which is there if this fails.
       await runDue(tripId, warmTrips.memo(tripId).copy.records).catch(logger.error);
       return outcomes;
+    },
+
+    async hasReceipt(tripId, operationId) {
+      const { receipts } = await ledger.readCallState(tripId, [operationId]);
+      return receipts.has(operationId);
     },
 
     async runTimedWork(tripId) {

@@ -3,7 +3,7 @@ import type { StoredInvitation } from '@/data/joining/invitations';
 import { HOUR } from '@/data/time/instant';
 import { CODE_REFUSED, type JoinCall, type Joined } from '@/data/trips/invite';
 
-import { takeTurn } from '../limits/takeTurn';
+import { refundOnError, takeTurn } from '../limits/takeTurn';
 import { refusal } from '../refusal';
 import { runnerFor } from '../runner/runnerFor';
 import type { Services } from '../services';
@@ -24,11 +24,13 @@ export async function joinTrip(
   });
   if (!guess) throw refusal('resource-exhausted', 'Too many wrong codes. Try again in an hour.');
 
-  const tripId = await tripIdOfCode(services.db, code);
+  const tripId = await refundOnError(guess, () => tripIdOfCode(services.db, code));
   if (tripId === undefined) throw refusal('failed-precondition', CODE_REFUSED);
 
   const order = { name: 'member.join', input: { code } } as const;
-  const verdict = await runnerFor(services).issue(tripId, order, { user, id });
+  const verdict = await refundOnError(guess, () =>
+    runnerFor(services).issue(tripId, order, { user, id }),
+  );
   const wasWrong = verdict.status === 'refused' && verdict.refusal === CODE_REFUSED;
   if (!wasWrong) await guess.giveBack();
 
