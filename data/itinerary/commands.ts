@@ -8,7 +8,6 @@ import { type Changes, mergeChanges } from '../frame/records';
 import { isRefusal } from '../frame/refusal';
 import { blameFor, overruledNotices } from '../notices/overruled';
 import { checkSetsStand } from '../people/audience';
-import { canFollow } from '../sport/fixtures/fixtures';
 import { followingSchema, withFollowers } from '../sport/fixtures/following';
 import { listed } from '../text/join';
 import { daySchema } from '../time/day';
@@ -152,14 +151,13 @@ const restoreItem = offlineCommand({
     fields: itemFieldsSchema,
     sortIndex: z.int(),
     change: z.object({ was: arrangementSchema, isTold: z.boolean() }).nullable().default(null),
+    isOffWithFixture: z.boolean().default(false),
     seen: planSeenSchema,
   }),
   who: 'admin',
-  decide(records, { itemId: id, fields, sortIndex, change, seen }, { madeAt }) {
+  decide(records, { itemId: id, fields, sortIndex, change, isOffWithFixture, seen }, { madeAt }) {
     if (records.item[id]) return {};
     const trip = tripOf(records);
-    // A tied item can be postponed only through its fixture.
-    const isOffWithFixture = canFollow(fields) && offWord(fields) === 'postponed';
     const item = movedAlong(
       { ...newItem(id, fields, madeAt), sortIndex, change, isOffWithFixture },
       moveSince(trip, seen),

@@ -50,7 +50,7 @@ export function ItemMenu({
   const [queue, toast, goBack, edit] = [useQueue(), useToast(), useGoBack(), useItemEdit(item)];
   const day = dayAt(item.startAt, trip.timeZone);
   const { stepsFor } = useReorder(day, itemsStartingOn(day, records.item, trip.timeZone));
-  const { id: itemId, sortIndex, state, change } = item;
+  const { id: itemId, sortIndex, state, change, isOffWithFixture } = item;
   const seen = planSeenIn(trip);
   const history = useHistoryAction(itemId);
 
@@ -62,7 +62,10 @@ export function ItemMenu({
     toast({
       message: `Deleted ${item.title}${passes > 0 ? `, with ${countOfPasses(passes)}` : ''}`,
       onUndo: () =>
-        queue({ name: 'item.restore', input: { itemId, fields, sortIndex, change, seen } }),
+        queue({
+          name: 'item.restore',
+          input: { itemId, fields, sortIndex, change, isOffWithFixture, seen },
+        }),
     });
   }
 
