@@ -3,6 +3,7 @@ import { compact, mapValues } from 'es-toolkit';
 import { addEventListener, createURL, getInitialURL } from 'expo-linking';
 
 import { appUrl } from '@/api/settings';
+import { dismissOpenSheets } from '@/components/sheets/openSheets';
 import { recordIdSchema } from '@/data/frame/ids';
 import { notificationTaps } from '@/device/notification-taps';
 
@@ -25,8 +26,14 @@ export const links: LinkingOptions<Routes> = {
   },
 
   subscribe(open) {
-    const subscription = addEventListener('url', ({ url }) => open(url));
-    const stop = notificationTaps.watch((path) => open(prefix + path));
+    async function followLink(url: string): Promise<void> {
+      // A sheet is a native modal, so it would cover the linked screen.
+      await dismissOpenSheets();
+      open(url);
+    }
+
+    const subscription = addEventListener('url', ({ url }) => void followLink(url));
+    const stop = notificationTaps.watch((path) => void followLink(prefix + path));
     return () => {
       subscription.remove();
       stop();

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { ColumnWidthContext } from '../ui/SideBySide';
+import { useSheetRegistration } from './openSheets';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 type Props = SheetPanelProps & {
@@ -15,11 +16,17 @@ export type SheetBasics = Pick<Props, 'visible' | 'onClose' | 'onGone' | 'eyebro
 export function Sheet({ onGone, ...panel }: Props): ReactElement {
   const { visible, title, onClose } = panel;
   const wasVisible = useRef(false);
-  const reportGone = useEffectEvent(() => onGone?.());
+  const reportDismissal = useSheetRegistration(visible, onClose);
+
+  function handleDismiss(): void {
+    onGone?.();
+    reportDismissal();
+  }
+  const handleAndroidDismiss = useEffectEvent(handleDismiss);
 
   useEffect(() => {
     // Android's Modal goes at once and never calls onDismiss.
-    if (wasVisible.current && Platform.OS === 'android') reportGone();
+    if (wasVisible.current && Platform.OS === 'android') handleAndroidDismiss();
     wasVisible.current = visible;
   }, [visible]);
 
@@ -32,7 +39,7 @@ export function Sheet({ onGone, ...panel }: Props): ReactElement {
       aria-label={title}
       visible={visible}
       onRequestClose={() => onClose()}
-      onDismiss={onGone}
+      onDismiss={handleDismiss}
     >
       {/* A sheet is full width, even if the control that renders it is in a column. */}
       <ColumnWidthContext value={null}>
