@@ -26,7 +26,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e' },
+    // Without a GPU, the sheets' animations take a quarter of the browser's CPU time.
+    { name: 'e2e', testDir: 'test/e2e', use: { reducedMotion: 'reduce' } },
     { name: 'light', testDir: 'test/screens', use: { colorScheme: 'light', deviceScaleFactor: 2 } },
     { name: 'dark', testDir: 'test/screens', use: { colorScheme: 'dark', deviceScaleFactor: 2 } },
   ],

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { Modal, Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ColumnWidthContext } from '../ui/SideBySide';
 import { useSheetRegistration } from './openSheets';
@@ -15,6 +16,7 @@ export type SheetBasics = Pick<Props, 'visible' | 'onClose' | 'onGone' | 'eyebro
 
 export function Sheet({ onGone, ...panel }: Props): ReactElement {
   const { visible, title, onClose } = panel;
+  const isMotionReduced = useReducedMotion();
   const wasVisible = useRef(false);
   const reportDismissal = useSheetRegistration(visible, onClose);
 
@@ -35,7 +37,7 @@ export function Sheet({ onGone, ...panel }: Props): ReactElement {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       visible={visible}
       onRequestClose={() => onClose()}

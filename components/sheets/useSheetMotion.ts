@@ -7,6 +7,7 @@ import {
   Platform,
   type ViewStyle,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 const RISE = 64;
 const FADE_TIME = 300;
@@ -28,9 +29,12 @@ const settle = (drop: Animated.Value, delay: number = 0): void =>
 
 /** A sheet rises as it appears, and closes when it is dragged far enough down. */
 export function useSheetMotion(onClose: () => void): SheetMotion {
-  const [drop] = useState(() => new Animated.Value(RISE));
+  const isMotionReduced = useReducedMotion();
+  const [drop] = useState(() => new Animated.Value(isMotionReduced ? 0 : RISE));
 
-  useEffect(() => settle(drop), [drop]);
+  useEffect(() => {
+    if (!isMotionReduced) settle(drop);
+  }, [drop, isMotionReduced]);
 
   const { panHandlers } = useMemo(
     () =>

@@ -28,7 +28,10 @@ test('an organiser creates a trip, invites, plans, tells and counts', async ({
     await someone(services, 'Amara Bello'),
     await someone(services, 'Tom Reyne'),
   ];
-  const { page } = await openPhone({ timeZone: 'America/Los_Angeles' });
+  const { page } = await openPhone({
+    timeZone: 'America/Los_Angeles',
+    reducedMotion: 'no-preference',
+  });
   await expect(button(page, 'Send me a code')).toBeVisible();
   await checkAccessibility(page, 'Sign-in');
   await signIn(page, amara.email);

@@ -19,9 +19,10 @@ export async function addItem(page: Page, title: string, starts: string) {
 export async function choose(page: Page, menu: 'Trip menu' | 'Actions', action: string) {
   const entry = button(sheet(page), new RegExp(`^${action}`));
   await tap(page, menu);
-  const title = (await sheet(page).getAttribute('aria-label'))!;
+  // A locator would also match the next sheet, which can have the same title.
+  const menuElement = (await sheet(page).elementHandle())!;
   await entry.click();
-  await expect(page.getByRole('dialog', { name: title, exact: true })).toBeHidden();
+  await menuElement.waitForElementState('hidden');
 }
 
 type Point = { x: number; y: number };
