@@ -17,7 +17,23 @@ const PRECOMPILED_PATHS = [
   'react-native-(gesture-handler|paper|paper-dates|reanimated|screens|svg|worklets)/lib',
 ];
 
-const SWC_WITH_JSX = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
+const AUTOMATIC_JSX = { react: { runtime: 'automatic' } };
+
+const SWC_WITH_JSX = ['@swc/jest', { jsc: { transform: AUTOMATIC_JSX } }];
+
+const SWC_WITH_FLOW = [
+  '@swc/jest',
+  {
+    jsc: {
+      parser: { syntax: 'flow', jsx: true, enums: true, components: true },
+      // In Flow, a class field with no initializer only declares a type.
+      transform: { ...AUTOMATIC_JSX, useDefineForClassFields: false },
+    },
+  },
+];
+
+/** Each test file reloads every module, so a module is loaded only when it is first used. */
+const SWC_WITH_LAZY_IMPORTS = ['@swc/jest', { module: { lazy: true } }];
 
 const project = (displayName, folders, testMatch) => ({
   displayName,
@@ -31,7 +47,7 @@ const project = (displayName, folders, testMatch) => ({
 const nodeProject = (displayName, folders) => ({
   ...project(displayName, folders, '**/*.test.ts'),
   testEnvironment: 'node',
-  transform: { '\\.ts$': '@swc/jest' },
+  transform: { '\\.ts$': SWC_WITH_LAZY_IMPORTS },
   setupFilesAfterEnv: ['<rootDir>/test/setup/stackTraces.ts'],
 });
 
@@ -45,6 +61,7 @@ function createNativeProject(displayName, directories, preset) {
       '^(?!.*/node_modules/).*\\.tsx?$': SWC_WITH_JSX,
       [`/node_modules/(${[...ES_MODULES, ...PRECOMPILED_PATHS].join('|')})[^/]*/.*\\.[cm]?js$`]:
         SWC_WITH_JSX,
+      '/node_modules/(react-native|@react-native/[^/]+)/.*\\.js$': SWC_WITH_FLOW,
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),

@@ -10,6 +10,7 @@ import { Navigation } from '@/navigation/Navigation';
 import { screens } from '@/navigation/routes';
 import { ChosenLook } from '@/screens/account/ChosenLook';
 import { DeadEnd } from '@/screens/shared/DeadEnd';
+import { userNamed } from '@/test/support/samples';
 import { seedTrip } from '@/test/support/seedTrip';
 import { setUpWorld } from '@/test/support/world';
 
@@ -53,10 +54,16 @@ async function createSeededTrip() {
   const host = await world.phoneOf('Mira');
   const traveller = await world.phoneOf('Omar');
   const tripId = await world.tripOf(organiser, { travellers: [host, traveller] });
+
+  // With their listeners held, the phones sync once instead of after every command.
+  const phones = [organiser, host, traveller];
+  for (const { line } of phones) line.set({ holdsListeners: true });
   await seedTrip(async (name, input) => {
-    await organiser.ask(tripId, name, input);
-    return organiser.shown(tripId);
+    const verdict = await world.runner.issue(tripId, { name, input }, { user: userNamed('Niamh') });
+    expect(verdict).toMatchObject({ status: 'done' });
+    return world.runner.read(tripId);
   });
+  for (const { line } of phones) line.set({ holdsListeners: false });
   await world.pass();
   return { organiser, host, traveller, tripId };
 }
