@@ -90,5 +90,11 @@ export async function stageRugbyFlights(
     flight.flightIata === 'BA553' ? { ...flight, status: 'cancelled' } : flight,
     ...rest,
   ]);
-  await stageFlights(earlier(services, 2 * MINUTE), desk, tripId, owner, latest);
+  // The server stops checking KL1603 six hours after its scheduled arrival.
+  const lastCheckTime = Math.min(
+    services.now() - 2 * MINUTE,
+    firstInstantAt({ day: matchDay, time: '18:00' }, 'Europe/Rome'),
+  );
+  const atLastCheck = earlier(services, services.now() - lastCheckTime);
+  await stageFlights(atLastCheck, desk, tripId, owner, latest);
 }

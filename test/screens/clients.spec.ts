@@ -37,6 +37,7 @@ test('corporate organiser', async ({ openTrip }) => {
   await paper.setViewportSize({ width: 720, height: 1500 });
   await paper.setContent((await page.locator('iframe[srcdoc]').getAttribute('srcdoc'))!);
   await takePicture(paper, 'clients-report-paper');
+  await paper.close();
 });
 
 test('booking and questions', async ({ openTrip }) => {
