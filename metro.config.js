@@ -1,5 +1,5 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { escapeRegExp } = require('es-toolkit');
-const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
 const REQUIRED_SETTINGS = {
@@ -25,7 +25,8 @@ const withoutSettings = (store) => ({
   clear: () => store.clear(),
 });
 
-const config = getDefaultConfig(__dirname);
+// Expo's default config, plus the debug IDs that match a crash report to its source map.
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 config.cacheStores = config.cacheStores.map(withoutSettings);
 config.resolver.blockList.push(
   new RegExp(`^${escapeRegExp(path.join(__dirname, 'out'))}($|[\\\\/])`),
