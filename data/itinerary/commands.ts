@@ -11,6 +11,7 @@ import { checkSetsStand } from '../people/audience';
 import { followingSchema, withFollowers } from '../sport/fixtures/following';
 import { listed } from '../text/join';
 import { daySchema } from '../time/day';
+import { instantSchema } from '../time/instant';
 import { formatDay } from '../time/words';
 import { tripOf } from '../trips/trip';
 import { changeAfter } from './changes';
@@ -144,6 +145,8 @@ const deleteItem = offlineCommand({
   describe: (records, { itemId }) => ({ title: `Delete ${titleOf(records, itemId)}`, typed: [] }),
 });
 
+const editMarkSchema = z.object({ at: instantSchema, by: recordIdSchema });
+
 // Undo keeps the id, so that calendars and the edits waiting on other phones still find the item.
 const restoreItem = offlineCommand({
   input: z.object({
@@ -152,16 +155,14 @@ const restoreItem = offlineCommand({
     sortIndex: z.int(),
     change: z.object({ was: arrangementSchema, isTold: z.boolean() }).nullable().default(null),
     isOffWithFixture: z.boolean().default(false),
+    edits: z.partialRecord(itemFieldsSchema.keyof(), editMarkSchema).default({}),
     seen: planSeenSchema,
   }),
   who: 'admin',
-  decide(records, { itemId: id, fields, sortIndex, change, isOffWithFixture, seen }, { madeAt }) {
+  decide(records, { itemId: id, fields, seen, ...metadata }, { madeAt }) {
     if (records.item[id]) return {};
     const trip = tripOf(records);
-    const item = movedAlong(
-      { ...newItem(id, fields, madeAt), sortIndex, change, isOffWithFixture },
-      moveSince(trip, seen),
-    );
+    const item = movedAlong({ ...newItem(id, fields, madeAt), ...metadata }, moveSince(trip, seen));
     return (
       checkTimes(trip, item, item) ??
       checkRoomFor(1, records) ??

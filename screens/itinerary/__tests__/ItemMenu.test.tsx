@@ -62,3 +62,18 @@ describe('after Undo restores a tied item and its fixture is put back on', () =>
     expect(organiser.shown(tripId).item[lunchId].state).toBe('cancelled');
   });
 });
+
+test('after Undo, an earlier offline edit still loses to the later one', async () => {
+  const { niamh: organiser, mira: coadmin, trip: tripId, race: raceId } = await world.party();
+  coadmin.line.set({ offline: true });
+  await coadmin.editItem(tripId, raceId, { title: 'Earlier title' });
+  await world.pass();
+  await organiser.editItem(tripId, raceId, { title: 'Later title' });
+  await deleteItemAndUndo(organiser, tripId, raceId);
+  await world.pass();
+
+  coadmin.line.set({ offline: false });
+  await world.pass();
+
+  expect(coadmin.shown(tripId).item[raceId].title).toBe('Later title');
+});

@@ -50,7 +50,7 @@ export function ItemMenu({
   const [queue, toast, goBack, edit] = [useQueue(), useToast(), useGoBack(), useItemEdit(item)];
   const day = dayAt(item.startAt, trip.timeZone);
   const { stepsFor } = useReorder(day, itemsStartingOn(day, records.item, trip.timeZone));
-  const { id: itemId, sortIndex, state, change, isOffWithFixture } = item;
+  const { id: itemId, sortIndex, state, change, isOffWithFixture, edits } = item;
   const seen = planSeenIn(trip);
   const history = useHistoryAction(itemId);
 
@@ -64,7 +64,7 @@ export function ItemMenu({
       onUndo: () =>
         queue({
           name: 'item.restore',
-          input: { itemId, fields, sortIndex, change, isOffWithFixture, seen },
+          input: { itemId, fields, sortIndex, change, isOffWithFixture, edits, seen },
         }),
     });
   }
