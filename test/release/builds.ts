@@ -42,7 +42,9 @@ export async function buildNativeBundles(settings: Record<string, string>) {
   const outputDirectory = stack.file('release', 'native');
   const platformFlags = ['--platform', 'ios', '--platform', 'android'];
   const outputFlags = ['--no-bytecode', '--no-minify', '--source-maps'];
-  await exportApp(outputDirectory, settings, [...platformFlags, ...outputFlags]);
+  // Nearly halves the build time, and outputs the same modules as metro.config.js.
+  const env = { ...settings, EXPO_OVERRIDE_METRO_CONFIG: require.resolve('./metro/config') };
+  await exportApp(outputDirectory, env, [...platformFlags, ...outputFlags]);
 
   // Libraries' comments contain example emulator addresses, and Hermes discards comments.
   function readWithoutComments(platform: string) {

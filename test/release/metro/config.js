@@ -1,0 +1,4 @@
+module.exports = {
+  ...require('../../../metro.config'),
+  transformerPath: require.resolve('./transformer'),
+};
