@@ -1,7 +1,10 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, Platform, View } from 'react-native';
-import DraggableFlatList, { type DraggableFlatListProps } from 'react-native-draggable-flatlist';
+import DraggableFlatList, {
+  type DragEndParams,
+  type DraggableFlatListProps,
+} from 'react-native-draggable-flatlist';
 import { State } from 'react-native-gesture-handler';
 
 import { corner, space, themedStyles } from '@/theme';
@@ -24,6 +27,12 @@ type Props<Row> = {
 /** Further than a scroll needs, so that a swipe elsewhere on a row scrolls the page. */
 const DRAG_STARTS_AFTER = 16;
 
+/**
+ * The library clamps a dragged row to the container, and its hit test excludes the last row's bottom
+ * edge. A container shorter by this much lets a fast drag reach the last index.
+ */
+const CONTAINER_INSET = 1;
+
 // A browser passes swipes on only from a list that could scroll, and a phone only from one that cannot.
 const SCROLLS = Platform.OS === 'web';
 
@@ -34,6 +43,12 @@ function readDrag(motion: Motion | undefined, grabbedAt: number): ReturnType<Dra
   const [moved, above] = [motion.touchTranslate.value, motion.hoverOffset.value];
   const room = moved < 0 ? above : motion.containerSize.value - motion.activeCellSize.value - above;
   return { fingerY: grabbedAt + moved, direction: room > 1 ? Math.sign(moved) : 0 };
+}
+
+/** True if no pan gesture is in progress. `disabled` is set while a dropped row is animating. */
+function isPanIdle({ panGestureState, disabled }: Motion): boolean {
+  const state = panGestureState.value;
+  return (state === State.UNDETERMINED || state === State.END) && !disabled.value;
 }
 
 /** A short list, shown whole within a scrolling page, whose rows are dragged by a handle. */
@@ -68,29 +83,25 @@ export function DragList<Row>({
   const keys = rows.map(keyOf).join();
   useEffect(() => () => setDragging(false), [keys, setDragging]);
 
-  async function finish({
-    data,
-    from,
-    to,
-  }: {
-    data: Row[];
-    from: number;
-    to: number;
-  }): Promise<void> {
-    const row = data[to];
+  // The library clears its active row only when `data` changes, so the list is remounted.
+  function cancelDrag(): void {
+    if (isDragging.current) setResets(resets + 1);
     setDragging(false);
-    if (!row) return;
-    if (from === to) return onTapHandle(row);
+  }
+
+  function handleTap(row: Row): void {
+    cancelDrag();
+    onTapHandle(row);
+  }
+
+  async function handleDragEnd({ data, from, to }: DragEndParams<Row>): Promise<void> {
+    const row = data[to];
+    if (!row) return cancelDrag();
+    if (from === to) return handleTap(row);
+    setDragging(false);
     setDropped(data);
     await onDrop(row, data);
     setDropped(undefined);
-  }
-
-  // A tap can be over before the drag that it began has started, and only a new list ends that.
-  function tap(row: Row): void {
-    if (isDragging.current) setResets(resets + 1);
-    setDragging(false);
-    onTapHandle(row);
   }
 
   function handleFor(row: Row, drag: () => void): ReactNode {
@@ -99,23 +110,27 @@ export function DragList<Row>({
       grabbedAt.current = nativeEvent.pageY;
       if (type !== 'keydown') drag();
     }
-    // A lifted row takes no clicks in a browser, so a tap is told by where it ends.
-    function letGo(event: GestureResponderEvent): void {
+    // A lifted row receives no click event in a browser, so a tap is detected by its end position.
+    function handlePressOut(event: GestureResponderEvent): void {
       if (!isDragging.current) return;
       // A press that the page's scrolling ends has no position, and so is no tap.
       const isTap = Math.abs(event.nativeEvent.pageY - grabbedAt.current) <= DRAG_STARTS_AFTER / 2;
-      if (!isTap) return;
-      // The click that follows would land on whatever the tap opens.
-      event.preventDefault();
-      tap(row);
+      if (isTap) {
+        // Prevents the click event that follows from reaching the sheet that the tap opens.
+        event.preventDefault();
+        handleTap(row);
+      } else if (motion.current && isPanIdle(motion.current)) {
+        // A blocked JS thread can start a drag after its pan has ended, and no event would end it.
+        cancelDrag();
+      }
     }
     return (
       label && (
         <Tappable
           label={label}
           onPressIn={grab}
-          onPressOut={letGo}
-          onPress={() => tap(row)}
+          onPressOut={handlePressOut}
+          onPress={() => handleTap(row)}
           style={styles.handle}
         >
           <Glyph icon={GripVertical} tone="quiet" size="medium" />
@@ -137,12 +152,16 @@ export function DragList<Row>({
       outerScrollOffset={offset}
       onAnimValInit={(values) => void (motion.current = values)}
       onDragBegin={() => setDragging(true)}
-      onDragEnd={finish}
+      onDragEnd={handleDragEnd}
+      style={styles.list}
+      containerStyle={styles.container}
     />
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  container: { marginBottom: CONTAINER_INSET },
+  list: { marginBottom: -CONTAINER_INSET },
   handle: {
     alignSelf: 'stretch',
     alignItems: 'flex-end',

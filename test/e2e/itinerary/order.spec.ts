@@ -13,12 +13,14 @@ import {
   rows,
   setScene,
   sheet,
+  shown,
+  startDrag,
   swipe,
   tap,
   test,
+  textBox,
+  waitUntilAbove,
 } from '../support';
-import { shown } from '../support/gestures';
-import { handleOf } from '../support/itinerary';
 
 const hourly = (day: number, titles: string[]) =>
   titles.map((title, index): Planned => [day, `${10 + index}:00`, null, 'experience', title]);
@@ -88,6 +90,37 @@ test('a swipe on the rows scrolls, and dragging works further down', async ({
   await expect(row(page, 'Late')).toHaveText([/Late brunch/, /Late lunch/]);
 });
 
+test('a row that reaches the end of its day in one frame is dropped last', async ({
+  openTrip,
+  services,
+}) => {
+  const { owner } = await setScene(services, { plan: hourly(1, ['Brunch', 'Pit walk']) });
+  const { page } = await openTrip(owner);
+
+  const touch = await startDrag(page, 'Brunch');
+  await touch.moveBy(24);
+  await touch.moveBy(80, 1);
+  await waitUntilAbove(page, 'Pit walk', 'Brunch');
+  await touch.release();
+  await expect(rows(page)).toHaveText([/Pit walk/, /Brunch/]);
+});
+
+test('a row opens its item after another row is dropped at its own index', async ({
+  openTrip,
+  services,
+}) => {
+  const { owner } = await setScene(services, { plan: hourly(1, ['Brunch', 'Pit walk']) });
+  const { page } = await openTrip(owner);
+  const touch = await startDrag(page, 'Brunch');
+  await touch.moveBy(28);
+  await touch.release();
+  await finishSheet(page, 'Close');
+
+  await row(page, 'Pit walk').tap();
+  await tap(page, 'Edit');
+  await expect(textBox(page, 'Title')).toHaveValue('Pit walk');
+});
+
 test('a long day scrolls under a drag, and still scrolls after one is cut short', async ({
   openTrip,
   services,
@@ -101,20 +134,23 @@ test('a long day scrolls under a drag, and still scrolls after one is cut short'
   });
   const { page } = await openTrip(owner);
 
-  await swipe(page, await handleOf(page, 'Visit A'), 780, () =>
-    expect(row(page, 'Visit L')).toBeInViewport({ ratio: 1 }),
-  );
+  const downwardDrag = await startDrag(page, 'Visit A');
+  await downwardDrag.moveTo(780);
+  await expect(row(page, 'Visit L')).toBeInViewport({ ratio: 1 });
+  await downwardDrag.release();
   await expect(row(page, 'Visit').last()).toContainText('Visit A');
-  await swipe(page, await handleOf(page, 'Visit J'), 240, () =>
-    expect(row(page, 'Visit B')).toBeInViewport({ ratio: 1 }),
-  );
+
+  const upwardDrag = await startDrag(page, 'Visit J');
+  await upwardDrag.moveTo(240);
+  await expect(row(page, 'Visit B')).toBeInViewport({ ratio: 1 });
+  await upwardDrag.release();
   await expect(row(page, 'Visit').first()).toContainText('Visit J');
 
-  const held = await handleOf(page, 'Visit C');
-  await swipe(page, held, held.y + 60, async () => {
-    await runAs(services, tripId, owner, ordersFor(trip, [[1, '12:30', null, 'meal', 'Snack']]));
-    await expect(row(page, 'Snack')).toBeVisible();
-  });
+  const interruptedDrag = await startDrag(page, 'Visit C');
+  await interruptedDrag.moveBy(60);
+  await runAs(services, tripId, owner, ordersFor(trip, [[1, '12:30', null, 'meal', 'Snack']]));
+  await expect(row(page, 'Snack')).toBeVisible();
+  await interruptedDrag.release();
   await swipe(page, { x: 180, y: 750 }, 260);
   await swipe(page, { x: 180, y: 750 }, 260);
   await expect(shown(page, /^Day 2 of 4/)).toBeInViewport();

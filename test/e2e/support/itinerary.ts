@@ -27,35 +27,76 @@ export async function choose(page: Page, menu: 'Trip menu' | 'Actions', action: 
 
 type Point = { x: number; y: number };
 
-/** Playwright can only tap, so a moving finger goes through the browser's own touch input. */
-export async function swipe(
-  page: Page,
-  from: Point,
-  toY: number,
-  whileHeld = (): Promise<unknown> => page.waitForTimeout(300),
-) {
-  const browser = await page.context().newCDPSession(page);
-  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Point[]) =>
-    browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+const MOVE_STEP_COUNT = 20;
+const DRAG_OVERSHOOT = 20;
 
-  await touch('touchStart', from);
-  await page.waitForTimeout(300);
-  for (let step = 1; step <= 20; step++) {
-    await touch('touchMove', { x: from.x, y: from.y + ((toY - from.y) * step) / 20 });
+/** A finger that rests this long before it lifts starts no momentum scroll. */
+const SWIPE_HOLD_MS = 300;
+
+/** Playwright can only tap, so a moving touch is sent through the DevTools protocol. */
+async function startTouch(page: Page, start: Point) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Point[]) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let { y } = start;
+
+  async function moveBy(deltaY: number, stepCount = MOVE_STEP_COUNT) {
+    for (let step = 0; step < stepCount; step++) {
+      y += deltaY / stepCount;
+      await sendTouch('touchMove', { x: start.x, y });
+    }
   }
-  await whileHeld();
-  await touch('touchEnd');
+
+  await sendTouch('touchStart', start);
+  return { moveBy, moveTo: (toY: number) => moveBy(toY - y), release: () => sendTouch('touchEnd') };
 }
 
-export async function handleOf(page: Page, title: string): Promise<Point> {
-  const handle = button(page, `Reorder ${title}`);
-  await handle.click({ trial: true });
-  const { x, y, width, height } = (await handle.boundingBox())!;
+export async function swipe(page: Page, from: Point, toY: number) {
+  const touch = await startTouch(page, from);
+  await touch.moveTo(toY);
+  await page.waitForTimeout(SWIPE_HOLD_MS);
+  await touch.release();
+}
+
+const getHandle = (page: Page, title: string) => button(page, `Reorder ${title}`);
+
+async function getHandleCenter(page: Page, title: string): Promise<Point> {
+  const { x, y, width, height } = (await getHandle(page, title).boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Drags one item by its handle to just past another. */
-export async function drag(page: Page, title: string, pastTitle: string) {
-  const [from, to] = [await handleOf(page, title), await handleOf(page, pastTitle)];
-  await swipe(page, from, to.y + 20 * Math.sign(to.y - from.y));
+const getDistanceY = async (page: Page, fromTitle: string, toTitle: string) =>
+  (await getHandleCenter(page, toTitle)).y - (await getHandleCenter(page, fromTitle)).y;
+
+async function waitUntilDraggable(page: Page) {
+  // A slow save shows the sync line and later hides it, and both move the handles.
+  await page.waitForFunction(
+    () => !Object.keys(localStorage).some((key) => key.includes('/outbox/')),
+  );
+  // In a browser, the list resets in an idle callback after a reorder, which cancels a newer drag.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+}
+
+/** Presses the handle of the row with `title` until the row is lifted, and returns the touch. */
+export async function startDrag(page: Page, title: string) {
+  const handle = getHandle(page, title);
+  await handle.click({ trial: true });
+  await waitUntilDraggable(page);
+  const touch = await startTouch(page, await getHandleCenter(page, title));
+  await expect(handle).toHaveCSS('pointer-events', 'none');
+  return touch;
+}
+
+/** Waits until a drag has displaced a row, which leaves the two more than the overshoot apart. */
+export const waitUntilAbove = (page: Page, upperTitle: string, lowerTitle: string) =>
+  expect.poll(() => getDistanceY(page, upperTitle, lowerTitle)).toBeGreaterThan(2 * DRAG_OVERSHOOT);
+
+/** Drags the row with `title` just past the row with `targetTitle`. */
+export async function drag(page: Page, title: string, targetTitle: string) {
+  const touch = await startDrag(page, title);
+  const distance = await getDistanceY(page, title, targetTitle);
+  await touch.moveBy(distance + Math.sign(distance) * DRAG_OVERSHOOT);
+  if (distance < 0) await waitUntilAbove(page, title, targetTitle);
+  else await waitUntilAbove(page, targetTitle, title);
+  await touch.release();
 }

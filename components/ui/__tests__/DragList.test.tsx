@@ -1,0 +1,54 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+
+import { DragList } from '../DragList';
+
+jest.mock('react-native-draggable-flatlist', () => {
+  const { createElement } = require('react');
+  const { View } = require('react-native');
+  return function DraggableFlatList({ data: [item], renderItem, onDragBegin, onAnimValInit }) {
+    const row = renderItem({ item, drag: onDragBegin });
+    return createElement(View, { testID: 'list', onAnimValInit }, row);
+  };
+});
+
+/** Ends a press on the handle far from its start, and returns whether the drag is still active. */
+function pressAndLeaveHandle({ panState, isAnimating = false }) {
+  const onDrag = jest.fn();
+  render(
+    <DragList
+      rows={['Brunch']}
+      keyOf={(title) => title}
+      handleLabelOf={(title) => `Reorder ${title}`}
+      renderRow={(_title, handle) => <>{handle}</>}
+      page={{ offset: { value: 0 } as never, onDrag }}
+      onDrop={jest.fn()}
+      onTapHandle={jest.fn()}
+    />,
+  );
+  fireEvent(screen.getByTestId('list'), 'animValInit', {
+    panGestureState: { value: panState },
+    disabled: { value: isAnimating },
+  });
+
+  const handle = screen.getByRole('button', { name: 'Reorder Brunch' });
+  fireEvent(handle, 'pressIn', { nativeEvent: { pageY: 100 } });
+  fireEvent(handle, 'pressOut', { nativeEvent: { pageY: 200 } });
+  return { isDragging: onDrag.mock.lastCall[0] !== undefined };
+}
+
+test('a drag that starts after its pan gesture has ended is cancelled', () => {
+  expect(pressAndLeaveHandle({ panState: State.END }).isDragging).toBe(false);
+});
+
+test('a drag whose pan gesture never began is cancelled', () => {
+  expect(pressAndLeaveHandle({ panState: State.UNDETERMINED }).isDragging).toBe(false);
+});
+
+test('a drag continues when its pan gesture takes over from the press', () => {
+  expect(pressAndLeaveHandle({ panState: State.ACTIVE }).isDragging).toBe(true);
+});
+
+test('a drag continues while the dropped row is animating', () => {
+  expect(pressAndLeaveHandle({ panState: State.END, isAnimating: true }).isDragging).toBe(true);
+});
