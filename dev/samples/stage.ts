@@ -15,7 +15,6 @@ import type { Runner } from '@/functions/src/runner/runner';
 import { runnerFor } from '@/functions/src/runner/runnerFor';
 import type { Services } from '@/functions/src/services';
 import { accountFor } from '@/functions/src/sign-in/accounts';
-import { joinTrip } from '@/functions/src/trips/joinTrip';
 
 // Sets a scene through the real commands, for the sample trips, the tests and the bench.
 
@@ -82,11 +81,15 @@ export async function bringIn(
   return Promise.all(
     people.map(async (person) => {
       const memberId = newId();
-      await joinTrip(
-        services,
-        { operationId: memberId, code },
-        { uid: person.uid, email: person.email },
+      // `joinTrip` would add five Firestore requests per person, for its rate limit and lookups.
+      const verdict = await runnerFor(services).issue(
+        tripId,
+        { name: 'member.join', input: { code } },
+        { user: { uid: person.uid, email: person.email }, id: memberId },
       );
+      if (verdict.status === 'refused') {
+        throw new Error(`member.join was refused for ${person.email}: ${verdict.refusal}`);
+      }
       return { ...person, memberId };
     }),
   );

@@ -5,6 +5,7 @@ import { stackFor } from '@/dev/stack/layout';
 import { stackServices } from '@/dev/stack/services';
 import type { Services } from '@/functions/src/services';
 
+import '../../setup/stackTraces';
 import { tap } from './gestures';
 import { BLANK_PATH, createPhone, type Phone, type PhoneOptions } from './phone';
 import { restoreSession } from './restoreSession';
