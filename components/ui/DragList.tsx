@@ -36,6 +36,12 @@ const CONTAINER_INSET = 1;
 // A browser passes swipes on only from a list that could scroll, and a phone only from one that cannot.
 const SCROLLS = Platform.OS === 'web';
 
+/**
+ * Passed on to the list's NativeViewGestureHandler. In a browser, that handler activates first and
+ * fails the pan gesture. Minified builds hide this, as the library identifies it by its class name.
+ */
+const WEB_SCROLL_HANDLER_PROPS = { enabled: false };
+
 type Motion = Parameters<NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>>[0];
 
 function readDrag(motion: Motion | undefined, grabbedAt: number): ReturnType<Drag> {
@@ -148,6 +154,7 @@ export function DragList<Row>({
         <View style={isActive && styles.lifted}>{renderRow(item, handleFor(item, drag))}</View>
       )}
       scrollEnabled={SCROLLS}
+      {...(Platform.OS === 'web' && WEB_SCROLL_HANDLER_PROPS)}
       activationDistance={DRAG_STARTS_AFTER}
       outerScrollOffset={offset}
       onAnimValInit={(values) => void (motion.current = values)}

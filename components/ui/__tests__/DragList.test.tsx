@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { DragList } from '../DragList';
@@ -6,15 +7,15 @@ import { DragList } from '../DragList';
 jest.mock('react-native-draggable-flatlist', () => {
   const { createElement } = require('react');
   const { View } = require('react-native');
-  return function DraggableFlatList({ data: [item], renderItem, onDragBegin, onAnimValInit }) {
+  return function DraggableFlatList({ data: [item], renderItem, onDragBegin, ...props }) {
     const row = renderItem({ item, drag: onDragBegin });
-    return createElement(View, { testID: 'list', onAnimValInit }, row);
+    return createElement(View, { testID: 'list', ...props }, row);
   };
 });
 
-/** Ends a press on the handle far from its start, and returns whether the drag is still active. */
-function pressAndLeaveHandle({ panState, isAnimating = false }) {
-  const onDrag = jest.fn();
+afterEach(() => jest.restoreAllMocks());
+
+function renderList(onDrag = jest.fn()) {
   render(
     <DragList
       rows={['Brunch']}
@@ -26,6 +27,12 @@ function pressAndLeaveHandle({ panState, isAnimating = false }) {
       onTapHandle={jest.fn()}
     />,
   );
+}
+
+/** Ends a press on the handle far from its start, and returns whether the drag is still active. */
+function pressAndLeaveHandle({ panState, isAnimating = false }) {
+  const onDrag = jest.fn();
+  renderList(onDrag);
   fireEvent(screen.getByTestId('list'), 'animValInit', {
     panGestureState: { value: panState },
     disabled: { value: isAnimating },
@@ -51,4 +58,10 @@ test('a drag continues when its pan gesture takes over from the press', () => {
 
 test('a drag continues while the dropped row is animating', () => {
   expect(pressAndLeaveHandle({ panState: State.END, isAnimating: true }).isDragging).toBe(true);
+});
+
+test('the scroll handler is disabled in a browser, where it would fail the pan gesture', () => {
+  jest.replaceProperty(Platform, 'OS', 'web');
+  renderList();
+  expect(screen.getByTestId('list')).toHaveProp('enabled', false);
 });
