@@ -130,13 +130,18 @@ export function DragList<Row>({
         cancelDrag();
       }
     }
+    // A mouse drag ends with a click on the handle, while the dropped row is still animating.
+    function handlePress(): void {
+      const isDropAnimating = motion.current?.disabled.value;
+      if (!isDropAnimating) handleTap(row);
+    }
     return (
       label && (
         <Tappable
           label={label}
           onPressIn={grab}
           onPressOut={handlePressOut}
-          onPress={() => handleTap(row)}
+          onPress={handlePress}
           style={styles.handle}
         >
           <Glyph icon={GripVertical} tone="quiet" size="medium" />

@@ -15,7 +15,7 @@ jest.mock('react-native-draggable-flatlist', () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-function renderList(onDrag = jest.fn()) {
+function renderList({ onDrag = jest.fn(), onTapHandle = jest.fn() } = {}) {
   render(
     <DragList
       rows={['Brunch']}
@@ -24,7 +24,7 @@ function renderList(onDrag = jest.fn()) {
       renderRow={(_title, handle) => <>{handle}</>}
       page={{ offset: { value: 0 } as never, onDrag }}
       onDrop={jest.fn()}
-      onTapHandle={jest.fn()}
+      onTapHandle={onTapHandle}
     />,
   );
 }
@@ -32,7 +32,7 @@ function renderList(onDrag = jest.fn()) {
 /** Ends a press on the handle far from its start, and returns whether the drag is still active. */
 function pressAndLeaveHandle({ panState, isAnimating = false }) {
   const onDrag = jest.fn();
-  renderList(onDrag);
+  renderList({ onDrag });
   fireEvent(screen.getByTestId('list'), 'animValInit', {
     panGestureState: { value: panState },
     disabled: { value: isAnimating },
@@ -58,6 +58,19 @@ test('a drag continues when its pan gesture takes over from the press', () => {
 
 test('a drag continues while the dropped row is animating', () => {
   expect(pressAndLeaveHandle({ panState: State.END, isAnimating: true }).isDragging).toBe(true);
+});
+
+test.each([
+  ['at rest is a tap', false, 1],
+  ['while the dropped row is animating is not a tap', true, 0],
+])('a click on the handle %s', (_label, isAnimating, expectedTapCount) => {
+  const onTapHandle = jest.fn();
+  renderList({ onTapHandle });
+  fireEvent(screen.getByTestId('list'), 'animValInit', { disabled: { value: isAnimating } });
+
+  fireEvent.press(screen.getByRole('button'));
+
+  expect(onTapHandle).toHaveBeenCalledTimes(expectedTapCount);
 });
 
 test('the scroll handler is disabled in a browser, where it would fail the pan gesture', () => {
